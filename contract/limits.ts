@@ -1,0 +1,24 @@
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Counted in code points. The empty nickname is valid. */
+export const NICKNAME_MAX_LENGTH = 20;
+export const FRIEND_MAX_COUNT = 10;
+/** Preset ids are the integers from 1 to `PRESET_COUNT`. */
+export const PRESET_COUNT = 12;
+/** Signals kept for each sender, recipient and kind. Must cover every signal rate limit. */
+export const SIGNAL_MAX_COUNT = 10;
+/** Lifetime of a signal or a duo mission. */
+export const RETENTION_MS = 30 * DAY_MS;
+
+/** Allows `maxCount` events in any sliding window of `windowMs`. */
+export interface RateLimit {
+  maxCount: number;
+  windowMs: number;
+}
+
+export const PAW_RATE_LIMIT: RateLimit = { maxCount: 1, windowMs: MINUTE_MS };
+export const PRESET_RATE_LIMIT: RateLimit = { maxCount: 10, windowMs: HOUR_MS };
+export const FAILED_GUESS_RATE_LIMIT: RateLimit = { maxCount: 10, windowMs: HOUR_MS };

@@ -1,0 +1,112 @@
+import { signInAnonymously, signOut, type User } from 'firebase/auth';
+
+import { invokeCallable } from './firebaseCallable';
+import type { FirebaseClients } from './firebaseClients';
+import { convertToFriendsApiError, isAccountDeletedError } from './firebaseErrors';
+import { type FriendsApi, FriendsApiError } from './friendsApi';
+import { runWithDeadline } from './friendsApiDeadline';
+
+/** Calls `getClients` once, on first use, so Firebase costs nothing at start-up. */
+export function createFirebaseFriendsApi(getClients: () => FirebaseClients): FriendsApi {
+  let clients: FirebaseClients | undefined;
+  let pendingSignIn: Promise<User> | undefined;
+  let pendingDeletion: Promise<void> | undefined;
+  let deletionCount = 0;
+
+  function loadClients(): FirebaseClients {
+    clients ??= getClients();
+    return clients;
+  }
+
+  /** Concurrent `signInAnonymously` calls would create one user each, so they share a promise. */
+  async function getOrCreateUser(assertActive: () => void): Promise<User> {
+    const { auth } = loadClients();
+    await auth.authStateReady();
+    assertActive();
+    pendingSignIn ??= signInAnonymously(auth)
+      .then(({ user }) => user)
+      .finally(() => {
+        pendingSignIn = undefined;
+      });
+    return pendingSignIn;
+  }
+
+  async function endSession(user: User): Promise<void> {
+    const { auth } = loadClients();
+    if (auth.currentUser?.uid === user.uid) await signOut(auth);
+  }
+
+  async function runAsUser<Result>(
+    action: () => Promise<Result>,
+    assertActive: () => void,
+  ): Promise<Result> {
+    const user = await getOrCreateUser(assertActive);
+    try {
+      // The functions SDK discards token errors and would send the request without a token.
+      await user.getIdToken();
+      assertActive();
+      return await action();
+    } catch (error) {
+      // A cancelled operation leaves the session to `deleteAccount`, which still needs it.
+      assertActive();
+      if (isAccountDeletedError(error)) await endSession(user);
+      throw error;
+    }
+  }
+
+  /** Runs `action` signed in, and once more as a new user if the auth user no longer exists. */
+  async function runInSession<Result>(action: () => Promise<Result>): Promise<Result> {
+    if (pendingDeletion) throw new FriendsApiError('account_deleted');
+    const initialDeletionCount = deletionCount;
+
+    try {
+      return await runWithDeadline((assertWithinDeadline) => {
+        // An operation that predates `deleteAccount` must not create an identity after it.
+        const assertActive = (): void => {
+          assertWithinDeadline();
+          if (deletionCount !== initialDeletionCount) throw new FriendsApiError('account_deleted');
+        };
+        return runAsUser(action, assertActive).catch((error: unknown) => {
+          if (!isAccountDeletedError(error)) throw error;
+          return runAsUser(action, assertActive);
+        });
+      });
+    } catch (error) {
+      throw convertToFriendsApiError(error);
+    }
+  }
+
+  async function deleteCurrentUser(assertWithinDeadline: () => void): Promise<void> {
+    const { auth, functions } = loadClients();
+    await auth.authStateReady();
+    await pendingSignIn?.catch(() => undefined);
+    const user = auth.currentUser;
+    if (!user) return;
+
+    try {
+      await user.getIdToken();
+      assertWithinDeadline();
+      await invokeCallable(functions, 'deleteAll', {});
+    } catch (error) {
+      if (!isAccountDeletedError(error)) throw error;
+    }
+    await endSession(user);
+  }
+
+  return {
+    signIn: () => runInSession(() => Promise.resolve()),
+    call: (name, request) =>
+      runInSession(() => invokeCallable(loadClients().functions, name, request)),
+    deleteAccount: () => {
+      deletionCount += 1;
+      pendingDeletion ??= runWithDeadline(deleteCurrentUser)
+        .catch((error: unknown) => {
+          throw convertToFriendsApiError(error);
+        })
+        .finally(() => {
+          pendingDeletion = undefined;
+        });
+      return pendingDeletion;
+    },
+  };
+}
