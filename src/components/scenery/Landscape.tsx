@@ -5,7 +5,7 @@ import { Circle, Defs, G, LinearGradient, Path, Rect, Stop, Svg } from 'react-na
 import { LANDSCAPE_PALETTES, type LandscapeScheme, SKY_TOP_COLORS } from './landscapePalettes';
 
 /** Height of the band at the top that stays the flat `SKY_TOP_COLORS` value. */
-const FLAT_SKY_HEIGHT = 70;
+const FLAT_SKY_HEIGHT = 64;
 const SCENE_WIDTH = 600;
 const SCENE_HEIGHT = 240;
 const SCENE_VIEW_BOX = `0 0 ${SCENE_WIDTH} ${SCENE_HEIGHT}`;
@@ -63,7 +63,7 @@ export const Landscape = memo(function Landscape({
           <Defs>
             <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
               <Stop offset={0} stopColor={skyTopColor} />
-              <Stop offset={0.4} stopColor={palette.skyMiddle} />
+              <Stop offset={0.45} stopColor={palette.skyMiddle} />
               <Stop offset={0.75} stopColor={palette.horizon} />
             </LinearGradient>
           </Defs>

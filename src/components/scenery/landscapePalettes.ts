@@ -14,7 +14,7 @@ export interface LandscapePalette {
 
 export const SKY_TOP_COLORS: Record<LandscapeScheme, string> = {
   light: '#D3E7E6',
-  dark: '#1B3A5C',
+  dark: '#1F4265',
 };
 
 /** Every colour except the dark `celestial` keeps 4.5:1 contrast with the scheme's text colour. */
@@ -36,7 +36,7 @@ export const LANDSCAPE_PALETTES: Record<LandscapeScheme, LandscapePalette> = {
     farHill: '#2F5D70',
     middleHill: '#33686F',
     nearHill: '#3A7373',
-    trees: '#224B58',
+    trees: '#234D59',
     celestial: '#E6DFC0',
   },
 };

@@ -7,9 +7,9 @@ import { CompanionBody } from './CompanionBody';
 import { CENTER_X } from './geometry';
 import { SPECIES_ARTWORK } from './speciesArtwork';
 
-const BACKGROUND_COLOR = '#4C8C8E';
-const CROP_SIZE = 176;
-const CROP_TOP = -8;
+const BACKGROUND_COLOR = '#6B9C9B';
+const CROP_SIZE = 184;
+const CROP_TOP = -12;
 
 interface CompanionPortraitProps {
   appearance: CompanionAppearance;

@@ -20,11 +20,11 @@ function CatTail({ fur }: FurProps): ReactElement {
     <>
       <Stroke d={TAIL} color={fur.outline} width={18.6} />
       <Stroke d={TAIL} color={fur.base} width={16} />
-      <Stroke
-        d="M195 179L205 178M201 198L210 195M201 215L211 218M191 228L196 237M201 160L208 166"
-        color={fur.shade}
-        width={4.5}
+      <Path
+        d="M212 194Q205 194 199 199Q206 201 213 200ZM212 218Q206 213 200 213Q204 220 209 224ZM196 239Q194 232 189 229Q188 236 190 242ZM207 177Q201 174 195 176Q200 181 208 182Z"
+        fill={fur.shade}
       />
+      <Stroke d="M204 163Q206 159.5 210 157" color={fur.highlight} width={16} />
     </>
   );
 }
@@ -119,13 +119,13 @@ export const CAT_ARTWORK: SpeciesArtwork = {
     tiltDegrees: 3,
     topY: 39,
     halfWidth: 47,
-    ear: { offsetX: 48, y: 70, scale: 0.95 },
+    ear: { offsetX: 51, y: 69, scale: 0.92 },
     eyes: {
       offsetX: 21,
       y: 79,
-      path: 'M-9.5-2C-6-7.5 7-9.5 9 4C3 9-8 8-9.5-2Z',
+      path: 'M-9.5 0C-7-8.5 7-10 8.5 3C4 8.5-7 8.5-9.5 0Z',
       irisColor: '#B4C070',
-      pupilRadii: [4, 5.4],
+      pupilRadii: [4.8, 5.7],
     },
   },
   neckTransform: 'translate(120 114) scale(0.88)',

@@ -5,7 +5,7 @@ import { INK_COLOR } from './furPalettes';
 import type { FurProps, SpeciesArtwork } from './geometry';
 import { Mirrored, Outline, Shading, Stroke } from './shapes';
 
-const TAIL = 'M168 240C200 245 224 226 227 188Q227 179 221 185C211 203 196 214 168 212Z';
+const TAIL = 'M168 241C203 247 227 226 228 189Q227 178 221 185C211 203 196 214 168 212Z';
 const HAUNCH = 'M86 164C64 174 51 197 53 220C54 234 62 245 78 245H121V164Z';
 const HIND_PAW = 'M43 244C43 236 52 231 64 231C78 231 88 236 88 248H48Q43 248 43 244Z';
 const TORSO =
@@ -15,10 +15,10 @@ const FORELEG =
 export const DOG_SKULL =
   'M120 17C102 17 87 21 81 35C76 47 74 62 76 76C78 92 87 104 97 112C103 120 110 124 120 124C130 124 137 120 143 112C153 104 162 92 164 76C166 62 164 47 159 35C153 21 138 17 120 17Z';
 export const DOG_EAR =
-  'M95 21C82 18 69 23 62 33C55 43 48 57 50 69C52 81 62 94 70 96C76 97 79 90 80 81C81 69 80 57 83 46C85 36 88 27 95 21Z';
+  'M94 22C83 20 71 24 65 32C58 41 50 54 51 64C52 76 64 94 72 98C77 100 80 92 81 82C82 70 80 58 83 46C85 37 88 28 94 22Z';
 export const DOG_NOSE =
   'M120 75C111 75 106 77 106 83C106 89 114 94 120 94C126 94 134 89 134 83C134 77 129 75 120 75Z';
-export const DOG_LIPS = 'M120 93V100M93 95C97 107 112 108 120 100C128 108 143 107 147 95';
+export const DOG_LIPS = 'M120 93V101M96 98C99 108 112 109 120 101C128 109 141 108 144 98';
 
 function DogTail({ fur }: FurProps): ReactElement {
   return (
@@ -60,7 +60,7 @@ function DogBody({ fur }: FurProps): ReactElement {
         />
         <Shading ellipse={[87, 160, 12, 30]} color={fur.highlight} opacity={0.55} />
         <Shading ellipse={[97, 212, 8, 30]} color={fur.highlight} opacity={0.45} />
-        <Path d="M99 172Q104 190 115 199L114 206Q102 194 99 172Z" fill={fur.shade} />
+        <Path d="M103 180Q110 196 121 198V206H113Q111 192 103 180Z" fill={fur.shade} />
       </Mirrored>
       <Path
         d="M99 128C95 146 100 163 107 174L108 168Q112 181 120 189Q128 181 132 168L133 174C140 163 145 146 141 128Z"
@@ -81,34 +81,33 @@ function DogHead({ fur }: FurProps): ReactElement {
       <Outline d="M81 35C87 21 102 17 120 17C138 17 153 21 159 35" color={fur.outline} />
       <Path d={DOG_SKULL} fill={fur.base} />
       <Shading ellipse={[120, 35, 32, 17]} color={fur.highlight} opacity={0.7} />
-      <Path d="M120 28Q123 42 120 55Q117 42 120 28Z" fill={fur.shade} opacity={0.45} />
+      <Path d="M120 28Q123 42 120 55Q117 42 120 28Z" fill={fur.shade} opacity={0.25} />
       <Mirrored>
         <Shading ellipse={[91, 79, 11, 15]} color={fur.highlight} opacity={0.45} />
         <Path d="M92 25C84 44 88 70 81 95L76 76L80 36Z" fill={fur.shade} opacity={0.45} />
         <Path d={DOG_EAR} fill={fur.shade} />
-        <Shading ellipse={[67, 56, 13, 25]} color={fur.base} opacity={0.9} />
-        <Path d="M84 25Q64 29 57 54Q67 33 84 25Z" fill={fur.highlight} opacity={0.7} />
-        <Path d="M92 48Q99 41 108 45Q109 48 106 48Q99 45 92 48Z" fill={fur.highlight} />
+        <Shading ellipse={[68, 58, 13, 25]} color={fur.base} opacity={0.9} />
+        <Path d="M84 26Q67 30 58 54Q69 34 84 26Z" fill={fur.highlight} opacity={0.7} />
+        <Path
+          d="M93 47Q99 41 107 44Q108 47 105 47Q99 44 93 47Z"
+          fill={fur.highlight}
+          opacity={0.8}
+        />
       </Mirrored>
       <Path d="M101 104Q104 123 120 123Q136 123 139 104Z" fill={fur.highlight} opacity={0.5} />
       <Path
-        d="M100 103Q110 107 120 99Q130 107 140 103Q134 117 120 117Q106 117 100 103Z"
+        d="M105 106Q113 107 120 101Q127 107 135 106Q131 115 120 115Q109 115 105 106Z"
         fill={INK_COLOR}
       />
-      <Path d="M111 108Q120 103 129 108V113C129 124 111 124 111 113Z" fill="#D9858B" />
-      <Stroke d="M120 107V115" color="#B9636C" width={1.2} />
+      <Path d="M112 109Q120 104 128 109V112C128 122 112 122 112 112Z" fill="#D9858B" />
+      <Stroke d="M120 108V114" color="#B9636C" width={1.2} />
       <Path
-        d="M120 55C113 55 113 63 106 70C98 77 94 86 95 97C100 107 112 108 120 100C128 108 140 107 145 97C146 86 142 77 134 70C127 63 127 55 120 55Z"
+        d="M120 55C113 55 113 63 106 70C98 77 94 87 96 98C99 108 112 109 120 101C128 109 141 108 144 98C146 87 142 77 134 70C127 63 127 55 120 55Z"
         fill={fur.highlight}
         opacity={0.6}
       />
       <Shading ellipse={[120, 66, 10, 16]} color={fur.highlight} />
-      <Stroke
-        d={`${DOG_LIPS}M91 96Q92 93 95 93M149 96Q148 93 145 93`}
-        color={INK_COLOR}
-        width={1.7}
-        opacity={0.85}
-      />
+      <Stroke d={DOG_LIPS} color={INK_COLOR} width={1.7} opacity={0.85} />
       <Path d={DOG_NOSE} fill="#1C1D23" />
       <Stroke d="M112 84L115 86M128 84L125 86" color="#040507" width={4} />
       <Stroke d="M113 79Q120 77 127 79" color="#FFFFFF" width={2} opacity={0.35} />
@@ -130,8 +129,8 @@ export const DOG_ARTWORK: SpeciesArtwork = {
       offsetX: 20,
       y: 58,
       path: 'M-7.5 1.5C-6.5-3.5-3-6 1-6C5-6 7.5-2 7.5 3C4 6.5-4 7-7.5 1.5Z',
-      irisColor: '#8A5327',
-      pupilRadii: [4.3, 4.3],
+      irisColor: '#774622',
+      pupilRadii: [4.6, 4.6],
     },
   },
   neckTransform: 'translate(120 112)',

@@ -8,11 +8,11 @@ const BILL_COLOR = '#F0A445';
 const BILL_SHADE = '#C9752A';
 
 const TAIL =
-  'M172 160Q200 158 215 136Q220 146 214 158L223 154Q223 168 213 177L219 177Q210 200 178 206Z';
+  'M168 168Q198 161 215 136Q220 146 214 158L223 154Q223 168 213 177L219 177Q208 197 170 202Z';
 const TORSO =
   'M78 90C81 118 54 134 52 168C50 206 82 228 124 228C164 228 194 208 199 174C190 152 164 148 146 140C130 132 124 114 126 90Z';
 const WING =
-  'M116 164C132 148 164 158 198 164Q197 174 186 180L191 182Q185 192 172 195L175 198C150 214 100 198 116 164Z';
+  'M116 164C132 148 162 158 192 166Q192 175 183 180L188 182Q183 192 172 195L175 198C150 214 100 198 116 164Z';
 const SKULL =
   'M120 27C98 27 85 43 84 64C83 73 80 78 81 87C83 104 100 113 120 113C140 113 157 104 159 87C160 78 157 73 156 64C155 43 142 27 120 27Z';
 const CREST = 'M112 30Q113 17 127 15Q123 20 124 24Q129 20 136 22Q131 25 130 31Z';
@@ -56,7 +56,7 @@ function DuckBody({ fur }: FurProps): ReactElement {
         fill={fur.highlight}
         opacity={0.4}
       />
-      <Stroke d="M186 180Q174 182 163 179M172 195Q160 196 150 191" color={fur.base} />
+      <Stroke d="M183 180Q174 182 163 179M172 195Q160 196 150 191" color={fur.base} />
       <Path d="M78 100Q82 121 102 121Q122 121 126 100Z" fill={fur.shade} opacity={0.7} />
     </>
   );
@@ -72,15 +72,15 @@ function DuckHead({ fur }: FurProps): ReactElement {
       <Mirrored>
         <Shading ellipse={[95, 85, 13, 13]} color={fur.highlight} opacity={0.7} />
       </Mirrored>
-      <Path d="M100 96C103 112 137 112 140 96Z" fill={BILL_SHADE} />
+      <Path d="M101 97C105 112 135 112 139 97Z" fill="#DF8C35" />
       <Path
-        d="M120 69C111 69 111 78 104 84C97 89 94 94 99 98C108 106 132 106 141 98C146 94 143 89 136 84C129 78 129 69 120 69Z"
+        d="M120 69C111 69 111 78 104 84C100 87 96 89 96 92C103 106 137 106 144 92C144 89 140 87 136 84C129 78 129 69 120 69Z"
         fill={BILL_COLOR}
         stroke={BILL_SHADE}
       />
       <Shading ellipse={[120, 91, 17, 8]} color="#FFD68E" opacity={0.8} />
       <Stroke
-        d="M116 77L115 80M124 77L125 80M116 102Q120 100 124 102"
+        d="M116 77L115 80M124 77L125 80M95 91C102 106 138 106 145 91"
         color={BILL_SHADE}
         width={1.8}
       />
@@ -101,11 +101,11 @@ export const DUCK_ARTWORK: SpeciesArtwork = {
     eyes: {
       offsetX: 19,
       y: 64,
-      path: 'M-6 1C-6-8 6-8 6 1C6 8-6 8-6 1Z',
-      irisColor: '#7A5230',
+      path: 'M-6.2 1.5C-6-7 5.5-7.5 6 1.5C4.5 7-4.5 7-6.2 1.5Z',
+      irisColor: '#85592F',
       pupilRadii: [3.8, 4],
     },
   },
-  neckTransform: 'translate(102 109) scale(0.68 0.72)',
+  neckTransform: 'translate(102 109) scale(0.7 0.73)',
   tailPivot: { x: 184, y: 182 },
 };

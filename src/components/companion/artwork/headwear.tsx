@@ -9,7 +9,8 @@ export interface HeadwearProps {
 }
 
 const LENS_RADIUS = 14;
-const FRAME_COLOR = '#3BA3B5';
+const FRAME_EDGE_COLOR = '#14606F';
+const FRAME_COLOR = '#6CCAD9';
 
 export function EarDefenders({ head: { ear, topY } }: HeadwearProps): ReactElement {
   const leftX = CENTER_X - ear.offsetX;
@@ -32,15 +33,24 @@ export function Glasses({ head: { eyes, halfWidth } }: HeadwearProps): ReactElem
   const bridge = `M${lensX + LENS_RADIUS} ${eyes.y - 2}Q${CENTER_X - 3} ${eyes.y - 5} ${CENTER_X} ${eyes.y - 5}`;
   return (
     <Mirrored>
+      <Stroke d={temple + bridge} color={FRAME_EDGE_COLOR} width={4} />
+      <Circle
+        cx={lensX}
+        cy={eyes.y}
+        r={LENS_RADIUS}
+        fill="none"
+        stroke={FRAME_EDGE_COLOR}
+        strokeWidth={4}
+      />
       <Circle
         cx={lensX}
         cy={eyes.y}
         r={LENS_RADIUS}
         fill="none"
         stroke={FRAME_COLOR}
-        strokeWidth={2.8}
+        strokeWidth={2}
       />
-      <Stroke d={temple + bridge} color={FRAME_COLOR} width={2.8} />
+      <Stroke d={temple + bridge} color={FRAME_COLOR} width={2} />
     </Mirrored>
   );
 }

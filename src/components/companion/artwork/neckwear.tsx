@@ -44,9 +44,14 @@ export function TagCollar(): ReactElement {
 export function Bandana(): ReactElement {
   return (
     <>
-      <Path d="M36 2Q46-9 56-6Q52 3 41 5Q53 6 56 17Q43 17 36 6Z" fill="#9E4532" />
-      <Path d="M-38-2Q0 28 38-2L41 8Q28 42 2 62Q0 63-2 62Q-28 42-41 8Z" fill="#C25B43" />
-      <Path d="M-38-3Q0 30 38-3L41 7Q0 43-41 7Z" fill="#9E4532" />
+      <Path d="M36 2Q46-9 56-6Q52 3 41 5Q53 6 56 17Q43 17 36 6Z" fill="#962F31" />
+      <Path
+        d="M-38-2Q0 28 38-2L41 8Q28 42 2 62Q0 63-2 62Q-28 42-41 8Z"
+        fill="#C9463F"
+        stroke={IVORY}
+        strokeWidth={1.4}
+      />
+      <Path d="M-38-3Q0 30 38-3L41 7Q0 43-41 7Z" fill="#962F31" />
       <Stroke d="M-32 20Q-20 42 0 56Q20 42 32 20" color={IVORY} width={1.1} opacity={0.8} />
       <Path d="M0 39l3 4-3 4-3-4ZM-12 29l3 4-3 4-3-4ZM12 29l3 4-3 4-3-4Z" fill={IVORY} />
     </>
@@ -106,7 +111,7 @@ export function Scarf(): ReactElement {
 export function BellCollar(): ReactElement {
   return (
     <>
-      <Stroke d="M-38 2Q0 42 38 2" color="#C2453F" width={7} />
+      <Stroke d="M-38 2Q0 42 38 2" color="#962F3F" width={7} />
       <Circle cy={46} r={3.6} fill={GOLD_SHADE} />
       <Path
         d="M0 23C-12 23-7 37-13 42Q-14 45-10 45H10Q14 45 13 42C7 37 12 23 0 23Z"
@@ -129,7 +134,7 @@ export function FlowerGarland(): ReactElement {
           fill="#5FA578"
         />
         <Flower transform="translate(-36 5) scale(0.85)" color="#B9A3E0" />
-        <Flower transform="translate(-21 21) rotate(20)" color={IVORY} />
+        <Flower transform="translate(-21 21) rotate(20)" color="#8FC4E8" />
       </Mirrored>
       <Flower transform="translate(0 29) scale(1.25)" color="#E892A2" />
     </>

@@ -6,7 +6,6 @@ import {
   interpolate,
   useAnimatedStyle,
   useSharedValue,
-  withSequence,
   withTiming,
 } from 'react-native-reanimated';
 
@@ -26,12 +25,11 @@ export function useReactionStyles(reactionCount: number): ReactionStyles {
 
   useEffect(() => {
     if (reactionCount > previousCount.current) {
-      progress.set(
-        withSequence(
-          withTiming(0, { duration: 0 }),
-          withTiming(1, { duration: REACTION_DURATION_MS, easing: Easing.linear }),
-        ),
-      );
+      // One unit of `progress` is one reaction; a running reaction finishes before the next starts.
+      const current = progress.get();
+      const target = Math.ceil(current) + 1;
+      const duration = (target - current) * REACTION_DURATION_MS;
+      progress.set(withTiming(target, { duration, easing: Easing.linear }));
     }
     previousCount.current = reactionCount;
   }, [progress, reactionCount]);
@@ -41,7 +39,9 @@ export function useReactionStyles(reactionCount: number): ReactionStyles {
     return { transform: [{ rotate: `${(wagFraction * WAG_DEGREES).toFixed(2)}deg` }] };
   }, [progress]);
   const eyelidStyle = useAnimatedStyle<ViewStyle>(
-    () => ({ opacity: interpolate(progress.get(), [0.1, 0.17, 0.4, 0.48], [0, 1, 1, 0], 'clamp') }),
+    () => ({
+      opacity: interpolate(progress.get() % 1, [0.1, 0.17, 0.4, 0.48], [0, 1, 1, 0], 'clamp'),
+    }),
     [progress],
   );
 
