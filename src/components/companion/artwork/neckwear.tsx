@@ -86,12 +86,12 @@ export function SunflowerLanyard(): ReactElement {
 export function BowTie(): ReactElement {
   return (
     <>
-      <Stroke d="M-38 2Q0 44 38 2" color="#7A3350" width={5} />
+      <Stroke d="M-38 2Q0 44 38 2" color="#54418F" width={5} />
       <Mirrored axisX={0}>
-        <Path d="M0 24Q-12 13-24 12Q-30 27-24 42Q-12 41 0 30Z" fill="#AE4E72" />
-        <Stroke d="M-5 25L-15 22M-5 29L-15 32" color="#7A3350" />
+        <Path d="M0 24Q-12 13-24 12Q-30 27-24 42Q-12 41 0 30Z" fill="#9580D6" />
+        <Stroke d="M-5 25L-15 22M-5 29L-15 32" color="#54418F" />
       </Mirrored>
-      <Rect x={-5.5} y={20} width={11} height={14} rx={4} fill="#C76C8D" />
+      <Rect x={-5.5} y={20} width={11} height={14} rx={4} fill="#6F59B5" />
     </>
   );
 }
