@@ -1,0 +1,56 @@
+import backgroundImage from '../../assets/illustrations/farm/background.svg';
+import cowImage from '../../assets/illustrations/farm/cow.svg';
+import duckImage from '../../assets/illustrations/farm/duck.svg';
+import henImage from '../../assets/illustrations/farm/hen.svg';
+import horseImage from '../../assets/illustrations/farm/horse.svg';
+import pigImage from '../../assets/illustrations/farm/pig.svg';
+import sheepImage from '../../assets/illustrations/farm/sheep.svg';
+import birdsongSound from '../../assets/sounds/birdsong.wav';
+import cowSound from '../../assets/sounds/cow.wav';
+import duckSound from '../../assets/sounds/duck.wav';
+import henSound from '../../assets/sounds/hen.wav';
+import horseSound from '../../assets/sounds/horse.wav';
+import pigSound from '../../assets/sounds/pig.wav';
+import sheepSound from '../../assets/sounds/sheep.wav';
+
+/** Ordered as the scene reads: top to bottom, then left to right. */
+export const FARM_ANIMAL_IDS = ['horse', 'cow', 'sheep', 'pig', 'hen', 'duck'] as const;
+
+export type FarmAnimalId = (typeof FARM_ANIMAL_IDS)[number];
+
+/** A rectangle in scene units, measured from the top left corner of the scene. */
+export interface SceneFrame {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+export interface FarmAnimal {
+  image: number;
+  sound: number;
+  /** Has the same aspect ratio as `image`. */
+  frame: SceneFrame;
+}
+
+export const FARM_SCENE_SIZE = { width: 350, height: 480 } as const;
+
+/** Height in scene units that is reserved for a name label under each frame. */
+export const FARM_LABEL_HEIGHT = 22;
+
+export const FARM_BACKGROUND_IMAGE: number = backgroundImage;
+
+export const FARM_BIRDSONG_SOUND: number = birdsongSound;
+
+export const FARM_ANIMALS: Record<FarmAnimalId, FarmAnimal> = {
+  horse: {
+    image: horseImage,
+    sound: horseSound,
+    frame: { x: 22, y: 148, width: 112, height: 100 },
+  },
+  cow: { image: cowImage, sound: cowSound, frame: { x: 198, y: 184, width: 124, height: 92 } },
+  sheep: { image: sheepImage, sound: sheepSound, frame: { x: 22, y: 282, width: 88, height: 72 } },
+  pig: { image: pigImage, sound: pigSound, frame: { x: 134, y: 304, width: 90, height: 66 } },
+  hen: { image: henImage, sound: henSound, frame: { x: 260, y: 310, width: 64, height: 70 } },
+  duck: { image: duckImage, sound: duckSound, frame: { x: 48, y: 386, width: 72, height: 66 } },
+};
