@@ -1,0 +1,119 @@
+import { CALLABLE_NAMES } from '../../contract/callables';
+import { createResponder } from '../../dev/testFriendResponder';
+import type { FirebaseClients } from '../../src/services/firebaseClients';
+import { createFirebaseFriendsApi } from '../../src/services/firebaseFriendsApi';
+import type { FriendsApi } from '../../src/services/friendsApi';
+import { findPathsMentioning } from './database';
+import { createTestClients, getHttpOutcome } from './testClients';
+import { auth } from './testUsers';
+
+function createClient(): { api: FriendsApi; clients: FirebaseClients } {
+  const clients = createTestClients();
+  return { api: createFirebaseFriendsApi(() => clients), clients };
+}
+
+async function createClientWithProfile(): Promise<
+  ReturnType<typeof createClient> & { userId: string; inviteCode: string }
+> {
+  const client = createClient();
+  await client.api.call('createProfile', { nickname: 'Ana' });
+  const { profile } = await client.api.call('listFriends', {});
+  return { ...client, ...profile };
+}
+
+async function countAuthUsers(): Promise<number> {
+  return (await auth.listUsers()).users.length;
+}
+
+// The emulator starts one process for each function, which must not count against the deadline.
+beforeAll(async () => {
+  const clients = createTestClients();
+  for (const name of CALLABLE_NAMES) await getHttpOutcome(clients, name, {});
+});
+
+it('exchanges a paw, a preset and a duo mission with the test friend', async () => {
+  const { api } = await createClientWithProfile();
+  const testFriend = await createClientWithProfile();
+  const { friend } = await api.call('redeemCode', { code: testFriend.inviteCode });
+
+  await api.call('sendPaw', { friendId: friend.id, requestId: undefined });
+  await api.call('sendPreset', { friendId: friend.id, presetId: 12 });
+  await api.call('setDuoDone', { duoId: friend.duo.id });
+  await createResponder(testFriend.api)();
+
+  const { friends, signals } = await api.call('listFriends', {});
+  expect(signals.map(({ kind }) => kind).sort()).toEqual(['paw', 'preset']);
+  expect(friends).toMatchObject([{ duo: { isDoneBySelf: true, isDoneByFriend: true } }]);
+  await expect(api.call('sendPaw', { friendId: friend.id })).rejects.toMatchObject({
+    name: 'FriendsApiError',
+    code: 'rate_limited',
+  });
+});
+
+it('updates the profile, regenerates the code and removes a friend', async () => {
+  const { api, inviteCode } = await createClientWithProfile();
+  const other = await createClientWithProfile();
+  await other.api.call('redeemCode', { code: inviteCode });
+
+  await api.call('updateProfile', { nickname: ' Bia ' });
+  await api.call('regenerateCode', {});
+  const removal = await api.call('removeFriend', { friendId: other.userId });
+
+  expect(await api.call('listFriends', {})).toMatchObject({
+    profile: { nickname: 'Bia', inviteCode: removal.inviteCode },
+    friends: [],
+  });
+});
+
+it('creates one auth user for concurrent sign-ins', async () => {
+  const { api } = createClient();
+  const initialCount = await countAuthUsers();
+
+  await Promise.all([api.signIn(), api.signIn(), api.call('createProfile', { nickname: '' })]);
+
+  expect(await countAuthUsers()).toBe(initialCount + 1);
+});
+
+it('deletes the documents and the auth user, then signs out', async () => {
+  const { api, clients, userId } = await createClientWithProfile();
+
+  await api.deleteAccount();
+
+  expect(clients.auth.currentUser).toBeNull();
+  expect(await findPathsMentioning(userId)).toEqual([]);
+  await expect(auth.getUser(userId)).rejects.toMatchObject({ code: 'auth/user-not-found' });
+});
+
+it('finishes deleteAccount when the auth user is already deleted', async () => {
+  const { api, clients, userId } = await createClientWithProfile();
+  await getHttpOutcome(clients, 'deleteAll', {});
+
+  await api.deleteAccount();
+
+  expect(clients.auth.currentUser).toBeNull();
+  expect(await findPathsMentioning(userId)).toEqual([]);
+});
+
+it('replaces a session whose auth user was deleted while its token is valid', async () => {
+  const { api, clients, userId } = await createClientWithProfile();
+  await getHttpOutcome(clients, 'deleteAll', {});
+
+  await expect(api.call('listFriends', {})).rejects.toMatchObject({ code: 'no_profile' });
+  await api.call('createProfile', { nickname: '' });
+
+  expect((await api.call('listFriends', {})).profile.userId).not.toBe(userId);
+});
+
+it('replaces a session whose token cannot be refreshed', async () => {
+  const { api, clients, userId } = await createClientWithProfile();
+  await getHttpOutcome(clients, 'deleteAll', {});
+  const user = clients.auth.currentUser;
+  if (!user) throw new Error('expected a signed-in user');
+  const getIdToken = user.getIdToken.bind(user);
+  jest.spyOn(user, 'getIdToken').mockImplementation(() => getIdToken(true));
+
+  await api.signIn();
+
+  expect(clients.auth.currentUser?.uid).toEqual(expect.not.stringMatching(userId));
+  await expect(api.call('createProfile', { nickname: '' })).resolves.toHaveProperty('inviteCode');
+});

@@ -1,0 +1,67 @@
+import { isValidInviteCode } from '../../contract/codes';
+import { reserveInviteCode } from '../src/inviteCodes';
+import { findPathsMentioning } from './database';
+import { getOutcome } from './outcomes';
+import { auth, createFriendPair, createUser, firestore, NOW_MS } from './testUsers';
+
+describe('createProfile', () => {
+  it('returns the same valid code and keeps the profile when retried', async () => {
+    const ana = await createUser('Ana');
+
+    const retry = await ana.call('createProfile', { nickname: 'Outra' });
+
+    expect(isValidInviteCode(ana.inviteCode)).toBe(true);
+    expect(retry).toEqual({ inviteCode: ana.inviteCode });
+    expect(await ana.call('listFriends', {})).toEqual({
+      profile: { userId: ana.id, nickname: 'Ana', inviteCode: ana.inviteCode, pushEnabled: true },
+      friends: [],
+      signals: [],
+    });
+    expect(await findPathsMentioning(ana.id)).toHaveLength(2);
+  });
+
+  it('skips a generated code that another user holds', async () => {
+    const ana = await createUser();
+    const context = { firestore, auth, userId: 'collision', nowMs: NOW_MS };
+    const generateCode = jest.fn(() => 'ZZZZZZ').mockReturnValueOnce(ana.inviteCode);
+
+    const code = await firestore.runTransaction((transaction) =>
+      reserveInviteCode(context, transaction, generateCode),
+    );
+    await firestore.doc(`inviteCodes/${code}`).delete();
+
+    expect(code).toBe('ZZZZZZ');
+  });
+});
+
+describe('updateProfile', () => {
+  it('changes only the given fields, and friends see the new nickname', async () => {
+    const { ana, bia } = await createFriendPair();
+
+    await ana.call('updateProfile', { pushEnabled: false });
+    const { profile } = await ana.call('updateProfile', { nickname: '' });
+
+    expect(profile).toMatchObject({ nickname: '', pushEnabled: false });
+    expect((await bia.call('listFriends', {})).friends).toMatchObject([{ nickname: '' }]);
+  });
+});
+
+describe('regenerateCode', () => {
+  it('invalidates the old code and activates the new one', async () => {
+    const [ana, bia] = await Promise.all([createUser(), createUser()]);
+
+    const { inviteCode } = await ana.call('regenerateCode', {});
+
+    expect(await getOutcome(bia.call('redeemCode', { code: ana.inviteCode }))).toBe('not_found');
+    expect(await getOutcome(bia.call('redeemCode', { code: inviteCode }))).toBe('ok');
+  });
+
+  it('issues one code for each requestId', async () => {
+    const ana = await createUser();
+
+    const first = await ana.call('regenerateCode', { requestId: 'a' });
+
+    expect(await ana.call('regenerateCode', { requestId: 'a' })).toEqual(first);
+    expect(await ana.call('regenerateCode', { requestId: 'b' })).not.toEqual(first);
+  });
+});

@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+
+import { getApps, initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import type { CallableName, CallableRequest, CallableResponse } from '../../contract/callables';
+import { EMULATOR_PROJECT_ID } from '../../dev/emulators';
+import { HANDLERS } from '../src/handlers';
+
+if (!process.env.FIRESTORE_EMULATOR_HOST || !process.env.FIREBASE_AUTH_EMULATOR_HOST) {
+  throw new Error('emulator tests must run inside `firebase emulators:exec`');
+}
+// Prevents the Admin SDK from probing a cloud metadata server for credentials.
+process.env.METADATA_SERVER_DETECTION = 'none';
+
+const app = getApps()[0] ?? initializeApp({ projectId: EMULATOR_PROJECT_ID });
+export const firestore = getFirestore(app);
+export const auth = getAuth(app);
+
+afterAll(() => firestore.terminate());
+
+/** 12:00 in São Paulo. */
+export const NOW_MS = Date.parse('2027-03-10T15:00:00Z');
+
+/** Calls the handlers in this process, against the emulators, so that a test controls the time. */
+export interface TestUser {
+  id: string;
+  /** The code at creation. */
+  inviteCode: string;
+  call<Name extends CallableName>(
+    name: Name,
+    request: CallableRequest<Name>,
+    nowMs?: number,
+  ): Promise<CallableResponse<Name>>;
+}
+
+export async function createUserWithoutProfile(): Promise<Omit<TestUser, 'inviteCode'>> {
+  const { uid: userId } = await auth.createUser({ uid: randomUUID() });
+  return {
+    id: userId,
+    call: (name, request, nowMs = NOW_MS) =>
+      HANDLERS[name]({ firestore, auth, userId, nowMs }, request),
+  };
+}
+
+export async function createUser(nickname = ''): Promise<TestUser> {
+  const user = await createUserWithoutProfile();
+  return { ...user, ...(await user.call('createProfile', { nickname })) };
+}
+
+/** Creates `count` users, each of whom redeems `inviteCode`. */
+export async function createFriendsOf(
+  { inviteCode }: { inviteCode: string },
+  count: number,
+): Promise<TestUser[]> {
+  const friends = await Promise.all(Array.from({ length: count }, () => createUser()));
+  for (const friend of friends) await friend.call('redeemCode', { code: inviteCode });
+  return friends;
+}
+
+export async function createFriendPair(): Promise<{ ana: TestUser; bia: TestUser }> {
+  const [ana, bia] = await Promise.all([createUser('Ana'), createUser('Bia')]);
+  await ana.call('redeemCode', { code: bia.inviteCode });
+  return { ana, bia };
+}
+
+export async function getDuoIdOf(user: TestUser, nowMs?: number): Promise<string> {
+  const [friend] = (await user.call('listFriends', {}, nowMs)).friends;
+  if (!friend) throw new Error(`user ${user.id} has no friend`);
+  return friend.duo.id;
+}
+
+/** Stores a document in every shared collection of `user` and their first friend, `friend`. */
+export async function createSharedHistory(user: TestUser, friend: TestUser): Promise<void> {
+  await user.call('sendPaw', { friendId: friend.id });
+  await friend.call('sendPreset', { friendId: user.id, presetId: 1 });
+  await user.call('setDuoDone', { duoId: await getDuoIdOf(user) });
+}
