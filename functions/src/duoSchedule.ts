@@ -4,11 +4,16 @@ import missions from '../../content/missions.json';
 import { DAY_MS } from '../../contract/limits';
 import { DUO_TIME_ZONE } from '../../contract/region';
 
-/**
- * The pool is `light-001` to `light-040`. Its size is fixed, and mission ids are permanent, so
- * adding or reordering content changes no duo mission.
- */
-export const DUO_POOL_SIZE = 40;
+const LAST_MISSION_NUMBER = 42;
+/** These concern meals and the toilet, which are too personal to report to a friend. */
+const EXCLUDED_MISSION_IDS = ['light-012', 'light-019'];
+/** A fixed list of permanent ids, so adding or reordering content changes no duo mission. */
+const DUO_MISSION_IDS = Array.from(
+  { length: LAST_MISSION_NUMBER },
+  (_value, index) => `light-${String(index + 1).padStart(3, '0')}`,
+).filter((missionId) => !EXCLUDED_MISSION_IDS.includes(missionId));
+
+export const DUO_POOL_SIZE = DUO_MISSION_IDS.length;
 /** Coprime with `DUO_POOL_SIZE`, so a mission repeats only after the whole pool. */
 const DAILY_STRIDE = 17;
 
@@ -31,7 +36,9 @@ export function selectDuoMissionId(friendshipId: string, date: string): string {
   const offset = createHash('sha256').update(friendshipId).digest().readUInt32BE();
   const dayIndex = Date.parse(date) / DAY_MS;
   const poolIndex = (offset + dayIndex * DAILY_STRIDE) % DUO_POOL_SIZE;
-  return `light-${String(poolIndex + 1).padStart(3, '0')}`;
+  const missionId = DUO_MISSION_IDS[poolIndex];
+  if (!missionId) throw new RangeError(`date ${date} maps to no duo mission`);
+  return missionId;
 }
 
 export function getMissionText(missionId: string): string {
