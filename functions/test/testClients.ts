@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { afterAll } from '@jest/globals';
 import { deleteApp, getApps } from 'firebase/app';
 import { inMemoryPersistence, signInAnonymously } from 'firebase/auth';
 import { httpsCallable } from 'firebase/functions';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { afterAll } from '@jest/globals';
 import { getApps, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
