@@ -1,9 +1,7 @@
 /**
  * Writes the app icons and splash images to assets/images from the companion artwork.
- * Usage: tsx --tsconfig scripts/icons/tsconfig.json scripts/renderIcons.tsx
- * Uses the browser at CHROMIUM_PATH, or `chromium` on PATH.
+ * Usage: npm run icons
  */
-import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
@@ -11,6 +9,7 @@ import type { ReactElement } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
 
 import { CENTER_X } from '../src/components/companion/artwork/geometry';
+import { findChromium } from './findChromium';
 import { HeadSilhouette, IconScene, Labrador, SplashBadge } from './icons/iconArtwork';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/images');
@@ -69,12 +68,6 @@ function renderMarkup({ crop, artwork }: IconSpec): string {
     <svg viewBox={viewBox} style={{ position: 'fixed', inset: 0 }}>
       {artwork}
     </svg>,
-  );
-}
-
-function findChromium(): string {
-  return (
-    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim()
   );
 }
 

@@ -1,0 +1,6 @@
+import { execFileSync } from 'node:child_process';
+
+/** Returns `CHROMIUM_PATH`, or the path of `chromium` on PATH. */
+export function findChromium(): string {
+  return process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium']).toString().trim();
+}
