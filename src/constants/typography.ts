@@ -1,0 +1,34 @@
+/** Android needs one font family for each weight. */
+export const FONT_FAMILIES = {
+  regular: 'Inter_400Regular',
+  semiBold: 'Inter_600SemiBold',
+  bold: 'Inter_700Bold',
+  extraBold: 'Inter_800ExtraBold',
+} as const;
+
+interface TextStyleToken {
+  fontFamily: string;
+  fontSize: number;
+  lineHeightRatio: number;
+  /** The share of a text scale above 1 that applies. Large styles grow less than body text. */
+  growthRatio: number;
+}
+
+const { regular, semiBold, bold, extraBold } = FONT_FAMILIES;
+
+export const TEXT_STYLES = {
+  display: { fontFamily: extraBold, fontSize: 34, lineHeightRatio: 1.2, growthRatio: 0.2 },
+  title: { fontFamily: extraBold, fontSize: 28, lineHeightRatio: 1.18, growthRatio: 0.35 },
+  scene: { fontFamily: semiBold, fontSize: 20, lineHeightRatio: 1.35, growthRatio: 0.65 },
+  heading: { fontFamily: bold, fontSize: 18, lineHeightRatio: 1.3, growthRatio: 0.8 },
+  strong: { fontFamily: bold, fontSize: 16, lineHeightRatio: 1.35, growthRatio: 1 },
+  body: { fontFamily: regular, fontSize: 16, lineHeightRatio: 1.45, growthRatio: 1 },
+  label: { fontFamily: semiBold, fontSize: 14, lineHeightRatio: 1.35, growthRatio: 1 },
+  caption: { fontFamily: regular, fontSize: 14, lineHeightRatio: 1.45, growthRatio: 1 },
+  small: { fontFamily: semiBold, fontSize: 12, lineHeightRatio: 1.35, growthRatio: 1 },
+} satisfies Record<string, TextStyleToken>;
+
+export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** From this text scale on, rows stack and decoration gives way to text. */
+export const LARGE_TEXT_SCALE = 1.4;

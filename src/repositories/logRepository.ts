@@ -1,0 +1,51 @@
+import { getMonth, listMonths } from '../domain/dates';
+import type { LocalDate } from '../schemas/datedRecord';
+import type { Database } from './database';
+import { createListRepository, type ListOptions, type ListRepository } from './listRepository';
+
+/** Dated records under one key a month, so that a write costs the same after ten years. */
+export interface LogRepository<Item> extends ListRepository<Item> {
+  /** Returns the records from `firstDate` to `lastDate`, inclusive. Reads only those months. */
+  readRange(firstDate: LocalDate, lastDate: LocalDate): Promise<Item[]>;
+}
+
+export function createLogRepository<Item extends { date: LocalDate }>(
+  database: Database,
+  name: string,
+  options: ListOptions<Item>,
+): LogRepository<Item> {
+  const keyPrefix = `${name}:`;
+
+  function getShard(month: string): ListRepository<Item> {
+    return createListRepository(database, keyPrefix + month, options);
+  }
+
+  async function readMonths(months: string[]): Promise<Item[]> {
+    return (await Promise.all(months.map((month) => getShard(month).readAll()))).flat();
+  }
+
+  return {
+    async readAll() {
+      const keys = await database.listKeys(keyPrefix);
+      return readMonths(keys.map((key) => key.slice(keyPrefix.length)));
+    },
+    async readRange(firstDate, lastDate) {
+      const items = await readMonths(listMonths(firstDate, lastDate));
+      return items.filter(({ date }) => date >= firstDate && date <= lastDate);
+    },
+    save: (item) => getShard(getMonth(item.date)).save(item),
+    remove: (item) => getShard(getMonth(item.date)).remove(item),
+    async merge(items, resolveConflict) {
+      const itemsByMonth = new Map<string, Item[]>();
+      for (const item of items) {
+        const month = getMonth(item.date);
+        const monthItems = itemsByMonth.get(month) ?? [];
+        monthItems.push(item);
+        itemsByMonth.set(month, monthItems);
+      }
+      for (const [month, monthItems] of itemsByMonth) {
+        await getShard(month).merge(monthItems, resolveConflict);
+      }
+    },
+  };
+}

@@ -1,0 +1,63 @@
+import { z } from 'zod/v3';
+
+export const THEME_IDS = [
+  'street',
+  'friends',
+  'work',
+  'college',
+  'family',
+  'phone',
+  'health',
+  'money',
+  'noise',
+  'setbacks',
+  'dating',
+] as const;
+
+export const TOPIC_TAGS = [
+  'interoception',
+  'last-minute-change',
+  'delayed-processing',
+  'masking-burnout',
+  'rumination',
+  'adjustment-without-disclosure',
+] as const;
+
+export const MISSION_LEVELS = ['light', 'medium', 'bigger'] as const;
+
+export const themeIdSchema = z.enum(THEME_IDS);
+export const situationIdSchema = z.string().regex(/^[a-z]+-\d{3}$/);
+export const optionIndexSchema = z.number().int().min(0).max(2);
+
+const contentTextSchema = z.string().min(1);
+
+export const themeSchema = z.object({
+  id: themeIdSchema,
+  title: contentTextSchema,
+  order: z.number().int(),
+});
+
+export const situationSchema = z.object({
+  id: situationIdSchema,
+  themeId: themeIdSchema,
+  text: contentTextSchema,
+  options: z.array(z.object({ text: contentTextSchema, outcome: contentTextSchema })).length(3),
+  tags: z.array(z.enum([...TOPIC_TAGS, 'sensitive'])),
+});
+
+export const missionSchema = z.object({
+  id: z.string().regex(/^[a-z]+-\d{3}$/),
+  level: z.enum(MISSION_LEVELS),
+  text: contentTextSchema,
+});
+
+export const presetSchema = z.object({ id: z.number().int(), text: contentTextSchema });
+
+export type ThemeId = (typeof THEME_IDS)[number];
+export type TopicTag = (typeof TOPIC_TAGS)[number];
+export type MissionLevel = (typeof MISSION_LEVELS)[number];
+export type Theme = z.infer<typeof themeSchema>;
+export type Situation = z.infer<typeof situationSchema>;
+export type SituationOption = Situation['options'][number];
+export type Mission = z.infer<typeof missionSchema>;
+export type Preset = z.infer<typeof presetSchema>;
