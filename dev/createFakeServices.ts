@@ -1,0 +1,69 @@
+import type { AppServices } from '../src/services/appServices';
+import { createFakeAudio, type FakeAudio } from './fakeAudio';
+import { createFakeClock, type FakeClock } from './fakeClock';
+import {
+  createFakeAccessibility,
+  createFakeHaptics,
+  createFakeKeepAwake,
+  createFakeLifecycle,
+  createFakeNetwork,
+  type FakeAccessibility,
+  type FakeHaptics,
+  type FakeKeepAwake,
+  type FakeLifecycle,
+  type FakeNetwork,
+} from './fakeDevice';
+import { createFakeDialer, type FakeDialer } from './fakeDialer';
+import { createFakeFiles, type FakeFiles } from './fakeFiles';
+import { createFakeFriendsApi, type FakeFriendsApi } from './fakeFriendsApi';
+import { createFakeMedia, type FakeMedia } from './fakeMedia';
+import { createFakePhotoPicker, type FakePhotoPicker } from './fakePhotoPicker';
+import { createFakeRandom } from './fakeRandom';
+import { createFakeReminders, type FakeReminders } from './fakeReminders';
+import { createFakeStorage, type FakeStorage } from './fakeStorage';
+import { createFakeTextSharing, type FakeTextSharing } from './fakeTextSharing';
+
+export interface FakeServices extends AppServices {
+  accessibility: FakeAccessibility;
+  audio: FakeAudio;
+  clock: FakeClock;
+  dialer: FakeDialer;
+  files: FakeFiles;
+  friendsApi: FakeFriendsApi;
+  haptics: FakeHaptics;
+  keepAwake: FakeKeepAwake;
+  lifecycle: FakeLifecycle;
+  mediaStore: FakeMedia;
+  network: FakeNetwork;
+  photoPicker: FakePhotoPicker;
+  reminders: FakeReminders;
+  storage: FakeStorage;
+  textSharing: FakeTextSharing;
+}
+
+/** Returns in-memory services for tests and scenarios. */
+export function createFakeServices(): FakeServices {
+  return {
+    accessibility: createFakeAccessibility(),
+    audio: createFakeAudio(),
+    clock: createFakeClock(),
+    dialer: createFakeDialer(),
+    files: createFakeFiles(),
+    friendsApi: createFakeFriendsApi(),
+    haptics: createFakeHaptics(),
+    keepAwake: createFakeKeepAwake(),
+    launchScreen: {
+      hold: () => undefined,
+      loadFonts: async () => undefined,
+      hide: () => undefined,
+    },
+    lifecycle: createFakeLifecycle(),
+    mediaStore: createFakeMedia(),
+    network: createFakeNetwork(),
+    photoPicker: createFakePhotoPicker(),
+    random: createFakeRandom(),
+    reminders: createFakeReminders(),
+    storage: createFakeStorage(),
+    textSharing: createFakeTextSharing(),
+  };
+}

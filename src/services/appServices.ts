@@ -1,0 +1,38 @@
+import type { Accessibility } from './accessibility';
+import type { Audio } from './audio';
+import type { Clock } from './clock';
+import type { Dialer } from './dialer';
+import type { Files } from './files';
+import type { FriendsApi } from './friendsApi';
+import type { Haptics } from './haptics';
+import type { KeepAwake } from './keepAwake';
+import type { KeyValueStorage } from './keyValueStorage';
+import type { LaunchScreen } from './launchScreen';
+import type { Lifecycle } from './lifecycle';
+import type { MediaStore } from './mediaStore';
+import type { Network } from './network';
+import type { PhotoPicker } from './photoPicker';
+import type { Random } from './random';
+import type { Reminders } from './reminders';
+import type { TextSharing } from './textSharing';
+
+/** Everything outside the app's own code. An entry point builds it and passes it to `App`. */
+export interface AppServices {
+  accessibility: Accessibility;
+  audio: Audio;
+  clock: Clock;
+  dialer: Dialer;
+  files: Files;
+  friendsApi: FriendsApi;
+  haptics: Haptics;
+  keepAwake: KeepAwake;
+  launchScreen: LaunchScreen;
+  lifecycle: Lifecycle;
+  mediaStore: MediaStore;
+  network: Network;
+  photoPicker: PhotoPicker;
+  random: Random;
+  reminders: Reminders;
+  storage: KeyValueStorage;
+  textSharing: TextSharing;
+}

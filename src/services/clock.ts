@@ -1,0 +1,5 @@
+export interface Clock {
+  getNow(): Date;
+}
+
+export const deviceClock: Clock = { getNow: () => new Date() };

@@ -1,0 +1,40 @@
+import { deviceAccessibility } from './accessibility';
+import type { AppServices } from './appServices';
+import { deviceAudio } from './audio';
+import { deviceClock } from './clock';
+import { deviceDialer } from './dialer';
+import { deviceFiles } from './files';
+import type { FriendsApi } from './friendsApi';
+import { deviceHaptics } from './haptics';
+import { deviceKeepAwake } from './keepAwake';
+import { deviceStorage } from './keyValueStorage';
+import { deviceLaunchScreen } from './launchScreen';
+import { deviceLifecycle } from './lifecycle';
+import { deviceMediaStore } from './mediaStore';
+import { createDeviceNetwork } from './network';
+import { devicePhotoPicker } from './photoPicker';
+import { deviceRandom } from './random';
+import { deviceReminders } from './reminders';
+import { deviceTextSharing } from './textSharing';
+
+export function createDeviceServices(friendsApi: FriendsApi): AppServices {
+  return {
+    accessibility: deviceAccessibility,
+    audio: deviceAudio,
+    clock: deviceClock,
+    dialer: deviceDialer,
+    files: deviceFiles,
+    friendsApi,
+    haptics: deviceHaptics,
+    keepAwake: deviceKeepAwake,
+    launchScreen: deviceLaunchScreen,
+    lifecycle: deviceLifecycle,
+    mediaStore: deviceMediaStore,
+    network: createDeviceNetwork(),
+    photoPicker: devicePhotoPicker,
+    random: deviceRandom,
+    reminders: deviceReminders,
+    storage: deviceStorage,
+    textSharing: deviceTextSharing,
+  };
+}

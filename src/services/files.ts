@@ -1,0 +1,66 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+const SHARED_DIRECTORY_NAME = 'shared';
+
+/** Cache directories in which this app or an Expo module leaves copies of the user's data. */
+const COPY_DIRECTORY_NAMES = [
+  SHARED_DIRECTORY_NAME,
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+  'Print',
+];
+
+const A4_SIZE_POINTS = { width: 595, height: 842 };
+
+export interface PickedFile {
+  sizeBytes: number;
+  readText(): Promise<string>;
+}
+
+/** The share methods also resolve when the user cancels the share sheet. */
+export interface Files {
+  shareJson(fileName: string, json: string): Promise<void>;
+  sharePdf(fileName: string, html: string): Promise<void>;
+  /** Returns null on cancel. */
+  pickFile(): Promise<PickedFile | null>;
+  /** A share target may read its file after the sheet closes, so this runs at the next launch. */
+  purgeCachedCopies(): Promise<void>;
+}
+
+function prepareSharedFile(fileName: string): File {
+  const file = new File(Paths.cache, SHARED_DIRECTORY_NAME, fileName);
+  file.parentDirectory.create({ idempotent: true });
+  if (file.exists) file.delete();
+  return file;
+}
+
+export const deviceFiles: Files = {
+  async shareJson(fileName, json) {
+    const file = prepareSharedFile(fileName);
+    file.write(json);
+    await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  },
+  async sharePdf(fileName, html) {
+    const file = prepareSharedFile(fileName);
+    const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS });
+    await new File(uri).move(file);
+    await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
+  async pickFile() {
+    // Messaging and drive apps often change the MIME type, so every type is offered.
+    const asset = (await getDocumentAsync({ type: '*/*' })).assets?.[0];
+    if (!asset) return null;
+    const file = new File(asset.uri);
+    return { sizeBytes: file.size, readText: () => file.text() };
+  },
+  async purgeCachedCopies() {
+    for (const directoryName of COPY_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, directoryName);
+      if (directory.exists) directory.delete();
+    }
+  },
+};
