@@ -1,0 +1,50 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+}
+
+export interface ChoiceGroupProps<Value> {
+  /** The accessible name of the group. */
+  label: string;
+  choices: readonly Choice<Value>[];
+  value: Value | null | undefined;
+  onChange(value: Value): void;
+}
+
+/** A radio group with one row for each choice. */
+export function ChoiceList<Value extends string | number>({
+  label,
+  choices,
+  value,
+  onChange,
+}: ChoiceGroupProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} className="gap-2.5">
+      {choices.map((choice) => {
+        const isChecked = choice.value === value;
+        return (
+          <Touchable
+            key={choice.value}
+            role="radio"
+            label={choice.label}
+            aria-checked={isChecked}
+            onPress={() => onChange(choice.value)}
+            className={`min-h-14 flex-row items-center gap-3 rounded-option ${isChecked ? 'border-2 border-primary bg-primaryTint px-[15px] py-[11px]' : 'border border-border bg-surface px-4 py-3'}`}
+          >
+            <AppText className="flex-1">{choice.label}</AppText>
+            <Icon icon={isChecked ? CircleDot : Circle} color={isChecked ? 'primary' : 'outline'} />
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon } from './Icon';
+
+interface EmptyStateProps extends PropsWithChildren {
+  icon: LucideIcon;
+  title: string;
+  body: string;
+}
+
+/** Says why there is nothing to show and what to do next. `children` are its actions. */
+export function EmptyState({ icon, title, body, children }: EmptyStateProps): ReactElement {
+  return (
+    <Card>
+      <View className="items-center gap-2 py-4">
+        <View className="mb-2 h-[72px] w-[72px] items-center justify-center rounded-full bg-primaryTint">
+          <Icon icon={icon} color="primary" size={32} />
+        </View>
+        <AppText role="heading" variant="heading" className="text-center">
+          {title}
+        </AppText>
+        <AppText color="textMuted" className="text-center">
+          {body}
+        </AppText>
+      </View>
+      {children && <View className="gap-2">{children}</View>}
+    </Card>
+  );
+}

@@ -1,0 +1,58 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppearance, useColors } from '../../hooks/useAppearance';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { joinLabels } from './joinLabels';
+import { Touchable } from './Touchable';
+
+interface HeroCardProps {
+  eyebrow?: string;
+  title: string;
+  subtitle?: string;
+  icon: LucideIcon;
+  onPress(): void;
+}
+
+/** The gradient card of a screen's main action. */
+export function HeroCard({ eyebrow, title, subtitle, icon, onPress }: HeroCardProps): ReactElement {
+  const colors = useColors();
+  const { isLargeText } = useAppearance();
+  return (
+    <Touchable
+      label={joinLabels(eyebrow, title, subtitle)}
+      onPress={onPress}
+      className="flex-row items-center gap-3 overflow-hidden rounded-card px-4 py-[18px]"
+    >
+      <LinearGradient
+        colors={[colors.heroStart, colors.heroEnd]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={StyleSheet.absoluteFill}
+      />
+      <View className="flex-1 gap-0.5">
+        {eyebrow && (
+          <AppText variant="label" color="onFill">
+            {eyebrow}
+          </AppText>
+        )}
+        <AppText variant="heading" color="onFill">
+          {title}
+        </AppText>
+        {subtitle && (
+          <AppText variant="caption" color="onFill">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {!isLargeText && (
+        <View className="h-12 w-12 items-center justify-center rounded-full bg-fillOverlay">
+          <Icon icon={icon} color="onFill" />
+        </View>
+      )}
+    </Touchable>
+  );
+}

@@ -1,0 +1,22 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { ColorToken } from '../../constants/designTokens';
+import { useColors } from '../../hooks/useAppearance';
+
+interface IconProps {
+  icon: LucideIcon;
+  color?: ColorToken;
+  size?: number;
+}
+
+/** Decorative: the text beside it carries the meaning. */
+export function Icon({ icon: Glyph, color = 'text', size = 22 }: IconProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View aria-hidden>
+      <Glyph color={colors[color]} size={size} />
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useTapGuard } from '../../hooks/useTapGuard';
+import { translate } from '../../i18n/translate';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
+
+interface InlineConfirmationProps {
+  message: string;
+  confirmLabel: string;
+  onConfirm(): void;
+  onCancel(): void;
+}
+
+/** Asks before an action that cannot be undone. A dialog would cover the crisis button. */
+export function InlineConfirmation({
+  message,
+  confirmLabel,
+  onConfirm,
+  onCancel,
+}: InlineConfirmationProps): ReactElement {
+  // The second tap of a double tap on the button that opened this must not confirm.
+  const guardTap = useTapGuard({ isGuardedOnMount: true });
+  useAnnouncement(message);
+  return (
+    <View className="gap-3 rounded-option border border-outline bg-surface p-4">
+      <AppText>{message}</AppText>
+      <ButtonRow>
+        <Button label={translate('common.cancel')} variant="secondary" onPress={onCancel} />
+        <Button label={confirmLabel} variant="destructive" onPress={() => guardTap(onConfirm)} />
+      </ButtonRow>
+    </View>
+  );
+}

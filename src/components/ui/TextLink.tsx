@@ -1,0 +1,38 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+
+import type { Tone } from './tones';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface TextLinkProps {
+  label: string;
+  onPress(): void;
+  icon?: LucideIcon;
+  tone?: Tone;
+  /** Distinguishes links that show the same `label`. It should contain `label`. */
+  accessibleName?: string;
+}
+
+/** A minor action inside a card or beside text. */
+export function TextLink({
+  label,
+  onPress,
+  icon,
+  tone = 'primary',
+  accessibleName = label,
+}: TextLinkProps): ReactElement {
+  return (
+    <Touchable
+      label={accessibleName}
+      onPress={onPress}
+      className="max-w-full flex-row items-center gap-1.5 self-start"
+    >
+      {icon && <Icon icon={icon} color={tone} size={18} />}
+      <AppText variant="label" color={tone} className={icon ? 'shrink' : 'shrink underline'}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}

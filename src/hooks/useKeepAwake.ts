@@ -1,0 +1,17 @@
+import { useEffect, useId } from 'react';
+
+import { useIsActive } from './useIsActive';
+import { useServices } from './useServices';
+
+/** Keeps the display on while this screen is visible. */
+export function useKeepAwake(): void {
+  const { keepAwake } = useServices();
+  const isActive = useIsActive();
+  const tag = useId();
+
+  useEffect(() => {
+    if (!isActive) return;
+    keepAwake.activate(tag);
+    return () => keepAwake.deactivate(tag);
+  }, [isActive, keepAwake, tag]);
+}

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { detectCrisisText } from '../domain/crisisText';
+import { cleanText, findTextProblem, type TextProblem } from '../domain/text';
+import { translate } from '../i18n/translate';
+import { useAction } from './useAction';
+import { useAppearance } from './useAppearance';
+import { useDraft } from './useDraft';
+
+interface TextFormOptions {
+  draftKey: string;
+  initialValue?: string;
+  maxLength: number;
+  isOptional?: boolean;
+  /** Receives the cleaned text. The draft is discarded once it resolves. */
+  onSubmit(text: string): Promise<unknown>;
+}
+
+export interface TextForm {
+  /** Props for `TextField`. */
+  field: {
+    value: string;
+    maxLength: number;
+    error: string | undefined;
+    onChangeText(text: string): void;
+    onSubmitEditing(): void;
+  };
+  submit(): void;
+  discard(): void;
+  saveError: Error | null;
+}
+
+/**
+ * The rules of every free-text field: the draft survives Back, blank or long text is refused, and
+ * text that states a crisis opens Crisis and stays an unsaved draft.
+ */
+export function useTextForm({
+  draftKey,
+  initialValue = '',
+  maxLength,
+  isOptional = false,
+  onSubmit,
+}: TextFormOptions): TextForm {
+  const navigation = useNavigation();
+  const { colorScheme } = useAppearance();
+  const draft = useDraft(draftKey, initialValue);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const problem = findTextProblem(draft.value, maxLength);
+  const blockingProblem: TextProblem | null = isOptional && problem === 'blank' ? null : problem;
+  const isProblemShown = blockingProblem === 'tooLong' || hasSubmitted;
+
+  function discard(): void {
+    draft.discard();
+    setHasSubmitted(false);
+  }
+
+  const save = useAction(async () => {
+    await onSubmit(cleanText(draft.value));
+    discard();
+  });
+
+  function submit(): void {
+    setHasSubmitted(true);
+    if (detectCrisisText(draft.value)) {
+      navigation.navigate('Crisis', { reason: 'text', isDark: colorScheme === 'dark' });
+    } else if (!blockingProblem) {
+      void save.run();
+    }
+  }
+
+  return {
+    field: {
+      value: draft.value,
+      maxLength,
+      error:
+        blockingProblem && isProblemShown
+          ? translate(`common.textProblem.${blockingProblem}`, { maxLength })
+          : undefined,
+      onChangeText: draft.setValue,
+      onSubmitEditing: submit,
+    },
+    submit,
+    discard,
+    saveError: save.error,
+  };
+}

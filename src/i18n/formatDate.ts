@@ -1,0 +1,39 @@
+import { getLocalNoon } from '../domain/dates';
+import type { LocalDate } from '../schemas/datedRecord';
+import { calendar } from './ptBR/calendar';
+
+/** "9:41" */
+export function formatClockTime(hour: number, minute: number): string {
+  return `${hour}:${String(minute).padStart(2, '0')}`;
+}
+
+/** "9:41", in the phone's time zone. */
+export function formatTime(instant: Date | string): string {
+  const time = new Date(instant);
+  return formatClockTime(time.getHours(), time.getMinutes());
+}
+
+/** "janeiro" */
+export function formatMonth(date: LocalDate): string {
+  return calendar.months[getLocalNoon(date).getMonth()] ?? '';
+}
+
+/** "segunda-feira" */
+export function formatWeekday(date: LocalDate): string {
+  return calendar.weekdays[getLocalNoon(date).getDay()] ?? '';
+}
+
+/** "11 de janeiro" */
+export function formatDayAndMonth(date: LocalDate): string {
+  return `${getLocalNoon(date).getDate()} de ${formatMonth(date)}`;
+}
+
+/** "11 de janeiro de 2027" */
+export function formatLongDate(date: LocalDate): string {
+  return `${formatDayAndMonth(date)} de ${date.slice(0, 4)}`;
+}
+
+/** "11/01/2027" */
+export function formatNumericDate(date: LocalDate): string {
+  return date.split('-').reverse().join('/');
+}

@@ -1,0 +1,23 @@
+export const crisis = {
+  headerButton: 'CVV 188',
+  headerButtonLabel: 'Linha de apoio em crise, CVV 188',
+  title: 'Você pode falar com alguém agora.',
+  body: 'Por telefone, o CVV atende de graça no Brasil, 24 horas por dia. Você não precisa dizer seu nome.',
+  reason: {
+    answer: 'Esta tela abriu por causa de uma resposta do questionário. Ninguém foi avisado.',
+    total: 'Esta tela abriu por causa do total das suas respostas. Ninguém foi avisado.',
+    text: 'Esta tela abriu por causa do que você escreveu. O texto não foi salvo, e ninguém foi avisado.',
+  },
+  call: 'Ligar para %{number}',
+  callHint: 'Se o botão não funcionar, disque %{number}.',
+  callFailed: 'O telefone não abriu. Abra o app de telefone e disque %{number}.',
+  firstSentenceLabel: 'Você pode começar assim',
+  firstSentence: '“Não estou bem e preciso conversar. Posso demorar para responder.”',
+  chat: 'Prefiro escrever',
+  chatDetail: 'O chat do CVV usa internet e só atende em alguns horários.',
+  chatFailed: 'O chat não abriu. No navegador, digite cvv.org.br/chat.',
+  emergency: 'Ligar para 192 (SAMU)',
+  emergencyDetail: 'Se há risco de vida agora.',
+  breathe: 'Respirar',
+  notNow: 'Agora não',
+};

@@ -1,0 +1,51 @@
+import { about } from './about';
+import { breathing } from './breathing';
+import { cards } from './cards';
+import { checkIn } from './checkIn';
+import { common } from './common';
+import { companion } from './companion';
+import { companionEditor } from './companionEditor';
+import { crisis } from './crisis';
+import { diary } from './diary';
+import { favoritePerson } from './favoritePerson';
+import { firstRun } from './firstRun';
+import { friends } from './friends';
+import { home } from './home';
+import { mission } from './mission';
+import { phrases } from './phrases';
+import { practice } from './practice';
+import { reminder } from './reminder';
+import { report } from './report';
+import { screeners } from './screeners';
+import { search } from './search';
+import { selfCheck } from './selfCheck';
+import { settings } from './settings';
+import { sos } from './sos';
+import { userData } from './userData';
+
+export const ptBR = {
+  about,
+  breathing,
+  cards,
+  checkIn,
+  common,
+  companion,
+  companionEditor,
+  crisis,
+  diary,
+  favoritePerson,
+  firstRun,
+  friends,
+  home,
+  mission,
+  phrases,
+  practice,
+  reminder,
+  report,
+  screeners,
+  search,
+  selfCheck,
+  settings,
+  sos,
+  userData,
+};

@@ -1,0 +1,74 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import { getDefaultCompanion } from '../domain/companion';
+import type { Species } from '../schemas/companion';
+import type { CompanionState } from './companionStore';
+import type { SettingsState } from './settingsStore';
+import type { StoreContext } from './storeContext';
+
+/** After this time the app opens without the reads or fonts that are still pending. */
+export const STARTUP_TIMEOUT_MS = 2500;
+
+export interface SessionState {
+  phase: 'starting' | 'firstRun' | 'ready';
+  start(): Promise<void>;
+  /** Reads the data that Home shows again, as after a failed read or a restore. */
+  reload(): Promise<void>;
+  saveFirstRun(nickname: string, species: Species): Promise<void>;
+  enterApp(): void;
+}
+
+interface SessionDependencies {
+  settings: StoreApi<SettingsState>;
+  companion: StoreApi<CompanionState>;
+}
+
+export function createSessionStore(
+  { services, repositories }: StoreContext,
+  { settings, companion }: SessionDependencies,
+): StoreApi<SessionState> {
+  async function loadHomeData(): Promise<void> {
+    await Promise.allSettled([settings.getState().load(), companion.getState().load()]);
+  }
+
+  /** A failure is silent: the next launch, or the first use of Friends, signs in again. */
+  async function signInSilently(): Promise<void> {
+    try {
+      if (!(await repositories.pendingDeletion.exists())) await services.friendsApi.signIn();
+    } catch {
+      // Only Friends needs the identity, and it reports its own errors.
+    }
+  }
+
+  return createStore((set, get) => ({
+    phase: 'starting',
+    async start() {
+      // Only a successful read that finds nothing leads to first run, which writes the companion.
+      let isFirstRun = false;
+      const reads = Promise.allSettled([
+        repositories.firstRunCompleted.exists().then((exists) => (isFirstRun = !exists)),
+        services.launchScreen.loadFonts(),
+        loadHomeData(),
+      ]);
+      await new Promise<void>((resolve) => {
+        const timeoutId = setTimeout(resolve, STARTUP_TIMEOUT_MS);
+        void reads.then(() => {
+          clearTimeout(timeoutId);
+          resolve();
+        });
+      });
+      if (isFirstRun) set({ phase: 'firstRun' });
+      else get().enterApp();
+    },
+    reload: loadHomeData,
+    async saveFirstRun(nickname, species) {
+      if (nickname) await settings.getState().update({ nickname });
+      await companion.getState().update(getDefaultCompanion(species));
+      await repositories.firstRunCompleted.update(() => true);
+    },
+    enterApp() {
+      set({ phase: 'ready' });
+      void signInSilently();
+    },
+  }));
+}
