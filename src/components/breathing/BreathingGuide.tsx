@@ -1,0 +1,44 @@
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import type { BreathingPhase, BreathingState } from '../../domain/breathing';
+import { useHaptics } from '../../hooks/useHaptics';
+import { useIsActive } from '../../hooks/useIsActive';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
+import { useServices } from '../../hooks/useServices';
+import { useCompanionStore, useSettingsStore } from '../../hooks/useStores';
+import { translate } from '../../i18n/translate';
+import { CompanionPortrait } from '../companion/artwork/CompanionPortrait';
+import { BreathingOrb } from './BreathingOrb';
+
+const ORB_MAX_SIZE = 320;
+const ORB_MIN_SIZE = 240;
+const PORTRAIT_MIN_WINDOW_HEIGHT = 780;
+
+/** The orb and the companion. It marks each phase by speech and, if chosen, by vibration. */
+export function BreathingGuide({ state }: { state: BreathingState }): ReactElement {
+  const { accessibility } = useServices();
+  const { height } = useWindowDimensions();
+  const companion = useCompanionStore((store) => store.companion);
+  const isVibrating = useSettingsStore(({ settings }) => settings.isBreathingVibrationEnabled);
+  const playImpact = useHaptics();
+  const isActive = useIsActive();
+  useKeepAwake();
+
+  const markPhase = useEffectEvent((phase: BreathingPhase) => {
+    if (!isActive) return;
+    accessibility.announce(translate(`breathing.phase.${phase}`));
+    if (isVibrating) playImpact(phase === 'inhale' ? 'medium' : 'light');
+  });
+  useEffect(() => markPhase(state.phase), [state.phase]);
+
+  const orbSize = Math.max(ORB_MIN_SIZE, Math.min(ORB_MAX_SIZE, height * 0.35));
+  return (
+    <View className="grow items-center justify-center gap-4">
+      <BreathingOrb state={state} size={orbSize} />
+      {height >= PORTRAIT_MIN_WINDOW_HEIGHT && (
+        <CompanionPortrait appearance={companion} size={88} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { useBreathing } from '../../hooks/useBreathing';
+import { translate } from '../../i18n/translate';
+import { Screen } from '../layout/Screen';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { BreathingGuide } from './BreathingGuide';
+
+/** Breathing outside the SOS tab, which the user can stop at any moment. */
+export function BreathingView({ onStop }: { onStop(): void }): ReactElement {
+  const state = useBreathing();
+  return (
+    <Screen
+      footer={<Button variant="secondary" label={translate('breathing.stop')} onPress={onStop} />}
+    >
+      <AppText color="textMuted">{translate('breathing.instruction')}</AppText>
+      <BreathingGuide state={state} />
+    </Screen>
+  );
+}

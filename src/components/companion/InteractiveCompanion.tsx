@@ -1,0 +1,36 @@
+import { type ReactElement, useState } from 'react';
+
+import { useAppearance } from '../../hooks/useAppearance';
+import { useCompanionStore } from '../../hooks/useStores';
+import { translate } from '../../i18n/translate';
+import { Touchable } from '../ui/Touchable';
+import { CompanionFigure } from './artwork/CompanionFigure';
+
+interface InteractiveCompanionProps {
+  height: number;
+  /** Each increase plays the same reaction as a tap. */
+  eventCount?: number;
+}
+
+/** The user's companion. It answers a tap with a short wag and blink, and is otherwise still. */
+export function InteractiveCompanion({
+  height,
+  eventCount = 0,
+}: InteractiveCompanionProps): ReactElement {
+  const companion = useCompanionStore((state) => state.companion);
+  const { isMotionReduced } = useAppearance();
+  const [tapCount, setTapCount] = useState(0);
+  return (
+    <Touchable
+      label={translate('companion.figureLabel', { name: companion.name })}
+      onPress={() => setTapCount(tapCount + 1)}
+    >
+      <CompanionFigure
+        key={String(isMotionReduced)}
+        appearance={companion}
+        height={height}
+        reactionCount={isMotionReduced ? 0 : tapCount + eventCount}
+      />
+    </Touchable>
+  );
+}

@@ -1,0 +1,3 @@
+export function FriendsTile(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SignalNoticesSwitch(): null {
+  return null;
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useAppearance } from '../../hooks/useAppearance';
+import { useCompanionStore, useSettingsStore } from '../../hooks/useStores';
+import { translate } from '../../i18n/translate';
+import { InteractiveCompanion } from '../companion/InteractiveCompanion';
+import { ScenicBanner } from '../scenery/ScenicBanner';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+
+const NARROW_WINDOW_WIDTH = 360;
+
+export function HomeBanner(): ReactElement {
+  const navigation = useNavigation();
+  const nickname = useSettingsStore(({ settings }) => settings.nickname);
+  const name = useCompanionStore(({ companion }) => companion.name);
+  const { isLargeText } = useAppearance();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const editLabel = translate('home.editCompanion', { name });
+
+  return (
+    <ScenicBanner>
+      <View className={`w-full ${isLargeText ? 'flex-col' : 'flex-row'}`}>
+        <View className={`items-start gap-1 pt-2 ${isLargeText ? 'flex-none' : 'flex-1'}`}>
+          <AppText role="heading" variant="title">
+            {translate(nickname ? 'home.greetingWithNickname' : 'home.greeting', { nickname })}
+          </AppText>
+          <AppText>{translate('home.companionLine', { name })}</AppText>
+          <Touchable
+            label={editLabel}
+            onPress={() => navigation.navigate('CompanionEditor')}
+            className="mt-auto max-w-full justify-center"
+          >
+            <View className="flex-row items-center gap-1.5 rounded-button bg-surface px-3 py-1.5">
+              <Icon icon={Pencil} size={16} />
+              <AppText variant="label" className="shrink">
+                {editLabel}
+              </AppText>
+            </View>
+          </Touchable>
+        </View>
+        <View className="self-end">
+          <InteractiveCompanion height={isNarrow || isLargeText ? 140 : 180} />
+        </View>
+      </View>
+    </ScenicBanner>
+  );
+}

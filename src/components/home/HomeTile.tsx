@@ -1,0 +1,36 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+
+import { useAppearance } from '../../hooks/useAppearance';
+import { AppText } from '../ui/AppText';
+import { TouchableCard } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+import { joinLabels } from '../ui/joinLabels';
+import type { Tone } from '../ui/tones';
+
+interface HomeTileProps {
+  icon: LucideIcon;
+  tone: Tone;
+  title: string;
+  subtitle: string;
+  onPress(): void;
+}
+
+export function HomeTile({ icon, tone, title, subtitle, onPress }: HomeTileProps): ReactElement {
+  const { isLargeText } = useAppearance();
+  return (
+    <TouchableCard
+      label={joinLabels(title, subtitle)}
+      onPress={onPress}
+      className={`p-3.5 ${isLargeText ? 'flex-none' : 'flex-1'}`}
+    >
+      <IconTile icon={icon} tone={tone} />
+      <AppText variant="strong" className="mt-2">
+        {title}
+      </AppText>
+      <AppText variant="caption" color="textMuted">
+        {subtitle}
+      </AppText>
+    </TouchableCard>
+  );
+}

@@ -1,0 +1,42 @@
+import { FlashList } from '@shopify/flash-list';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { OverflowTitle } from './OverflowTitle';
+
+const CONTENT_STYLE = { paddingHorizontal: 20, paddingBottom: 8 };
+const NO_POSITION_ANCHOR = { disabled: true };
+
+interface ListScreenProps<Item> extends PropsWithChildren {
+  items: readonly Item[];
+  getKey(item: Item): string;
+  /** Rows are recycled, so a row must keep no state of its own. */
+  renderItem(item: Item): ReactElement;
+}
+
+/** `Screen` for a long list: it renders only the visible rows. `children` precede them. */
+export function ListScreen<Item>({
+  items,
+  getKey,
+  renderItem,
+  children,
+}: ListScreenProps<Item>): ReactElement {
+  return (
+    <View className="w-full max-w-column flex-1 self-center">
+      <FlashList
+        data={items}
+        keyExtractor={getKey}
+        renderItem={({ item }) => <View className="pb-3">{renderItem(item)}</View>}
+        ListHeaderComponent={
+          <View className="gap-3 pb-3 pt-2">
+            <OverflowTitle />
+            {children}
+          </View>
+        }
+        contentContainerStyle={CONTENT_STYLE}
+        maintainVisibleContentPosition={NO_POSITION_ANCHOR}
+        keyboardShouldPersistTaps="handled"
+      />
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useRef,
+} from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { useAppearance } from '../../hooks/useAppearance';
+import { type ScrollToView, ScrollToViewContext } from '../../hooks/useScrollToView';
+import { OverflowTitle } from './OverflowTitle';
+
+/** Below this window height a pinned footer would leave too little room for the content. */
+const PINNED_FOOTER_MIN_WINDOW_HEIGHT = 660;
+const SCROLL_MARGIN = 8;
+const COLUMN_CLASS = 'w-full max-w-column self-center px-5';
+
+interface ScreenProps extends PropsWithChildren {
+  /** Spans the full width above the content. */
+  banner?: ReactElement;
+  /** The main buttons. They stay at the bottom, or follow the content when space is short. */
+  footer?: ReactNode;
+}
+
+/** A scrolling column with the app's gutter and gap. A new `key` returns it to the top. */
+export function Screen({ banner, footer, children }: ScreenProps): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const { isLargeText } = useAppearance();
+  const { height } = useWindowDimensions();
+  const isFooterPinned = !isLargeText && height >= PINNED_FOOTER_MIN_WINDOW_HEIGHT;
+  const footerView = footer && <View className={`${COLUMN_CLASS} gap-2 pb-3 pt-2`}>{footer}</View>;
+
+  const scrollToView = useCallback<ScrollToView>((viewRef) => {
+    if (!contentRef.current) return;
+    viewRef.current?.measureLayout(contentRef.current, (_x, y) =>
+      scrollRef.current?.scrollTo({ y: Math.max(0, y - SCROLL_MARGIN), animated: false }),
+    );
+  }, []);
+
+  return (
+    <ScrollToViewContext value={scrollToView}>
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        bounces={false}
+        contentContainerClassName="grow"
+      >
+        <View ref={contentRef} collapsable={false} className="grow">
+          {banner}
+          <View className={`${COLUMN_CLASS} grow gap-3 pb-4 ${banner ? 'pt-3' : 'pt-2'}`}>
+            <OverflowTitle />
+            {children}
+          </View>
+          {!isFooterPinned && footerView}
+        </View>
+      </ScrollView>
+      {isFooterPinned && footer && (
+        <View className="border-t border-border pt-1">{footerView}</View>
+      )}
+    </ScrollToViewContext>
+  );
+}

@@ -1,0 +1,3 @@
+export function MissionCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SelfCheckCard(): null {
+  return null;
+}

@@ -1,0 +1,64 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { useAction } from '../../hooks/useAction';
+import { useServices } from '../../hooks/useServices';
+import { translate } from '../../i18n/translate';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { Card } from '../ui/Card';
+import { Notice } from '../ui/Notice';
+import { StatusLine } from '../ui/StatusLine';
+
+interface CodeCardProps {
+  code: string;
+  /** The sentence that the share sheet receives. It contains `code`. */
+  shareMessage: string;
+}
+
+/** Shows a code that another person will type, with buttons to copy it and to send it. */
+export function CodeCard({ code, shareMessage }: CodeCardProps): ReactElement {
+  const { textSharing } = useServices();
+  const [copiedCode, setCopiedCode] = useState<string | null>(null);
+  const sharing = useAction((perform: () => Promise<void>) => perform());
+  const middleIndex = code.length / 2;
+
+  async function copyCode(): Promise<void> {
+    await textSharing.copyText(code);
+    setCopiedCode(code);
+  }
+
+  return (
+    <Card className="gap-3">
+      <View
+        accessible
+        role="img"
+        aria-label={Array.from(code).join(' ')}
+        className="items-center rounded-button bg-input px-2 py-5"
+      >
+        <AppText variant="display" className="text-center" style={{ letterSpacing: 2 }}>
+          {`${code.slice(0, middleIndex)} ${code.slice(middleIndex)}`}
+        </AppText>
+      </View>
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon={Copy}
+          label={translate('common.sharing.copy')}
+          onPress={() => sharing.run(copyCode)}
+        />
+        <Button
+          variant="secondary"
+          icon={Share2}
+          label={translate('common.sharing.share')}
+          onPress={() => sharing.run(() => textSharing.shareText(shareMessage))}
+        />
+      </ButtonRow>
+      {copiedCode === code && <StatusLine message={translate('common.sharing.copied')} />}
+      {sharing.error && <Notice message={translate('common.sharing.failed')} />}
+    </Card>
+  );
+}

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { translate } from '../../i18n/translate';
+import { StorageError } from '../../repositories/storageError';
+import { Notice } from '../ui/Notice';
+
+/** Says why a write failed. It renders nothing while `error` is null. */
+export function SaveErrorNotice({ error }: { error: Error | null }): ReactElement | null {
+  if (!error) return null;
+  const code = error instanceof StorageError ? error.code : 'write_failed';
+  return <Notice tone="crisis" message={translate(`common.saveError.${code}`)} />;
+}

@@ -1,0 +1,59 @@
+import { DefaultTheme, type InitialState, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAppearance, useColors } from '../hooks/useAppearance';
+import { usePendingDeletion } from '../hooks/usePendingDeletion';
+import { useSessionStore } from '../hooks/useStores';
+import { getScreenProps } from './getScreenProps';
+import { stackRoutes } from './routes';
+import { firstRunRoutes } from './routes/firstRunRoutes';
+import { TabNavigator } from './TabNavigator';
+
+const FADE_DURATION_MS = 150;
+
+const Stack = createNativeStackNavigator();
+
+function renderScreens(routes: object): ReactElement[] {
+  return getScreenProps(routes).map((props) => <Stack.Screen key={props.name} {...props} />);
+}
+
+const FIRST_RUN_SCREENS = renderScreens(firstRunRoutes);
+const STACK_SCREENS = renderScreens(stackRoutes);
+
+export function RootNavigator({ initialState }: { initialState?: InitialState }): ReactElement {
+  const phase = useSessionStore((state) => state.phase);
+  const { colorScheme, isMotionReduced } = useAppearance();
+  const { background } = useColors();
+  usePendingDeletion();
+  if (phase === 'starting') return <View style={{ flex: 1, backgroundColor: background }} />;
+
+  return (
+    <NavigationContainer
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+      theme={{
+        ...DefaultTheme,
+        dark: colorScheme === 'dark',
+        colors: { ...DefaultTheme.colors, background },
+      }}
+    >
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'none' : 'fade',
+          animationDuration: FADE_DURATION_MS,
+        }}
+      >
+        {phase === 'firstRun' ? (
+          FIRST_RUN_SCREENS
+        ) : (
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+        )}
+        {/* The key closes these screens when first run ends. */}
+        <Stack.Group navigationKey={phase}>{STACK_SCREENS}</Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,46 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+import type { ParamListOf } from '../defineRoute';
+import { cardRoutes } from './cardRoutes';
+import { crisisRoutes } from './crisisRoutes';
+import { diaryRoutes } from './diaryRoutes';
+import { favoritePersonRoutes } from './favoritePersonRoutes';
+import { friendsRoutes } from './friendsRoutes';
+import { missionRoutes } from './missionRoutes';
+import { practiceRoutes } from './practiceRoutes';
+import { screenerRoutes } from './screenerRoutes';
+import { selfCheckRoutes } from './selfCheckRoutes';
+import { settingsRoutes } from './settingsRoutes';
+import { sosRoutes } from './sosRoutes';
+import { userDataRoutes } from './userDataRoutes';
+import type { firstRunRoutes } from './firstRunRoutes';
+import type { tabRoutes } from './tabRoutes';
+
+/** The screens that open above the tabs, or above first run. */
+export const stackRoutes = {
+  ...cardRoutes,
+  ...crisisRoutes,
+  ...diaryRoutes,
+  ...favoritePersonRoutes,
+  ...friendsRoutes,
+  ...missionRoutes,
+  ...practiceRoutes,
+  ...screenerRoutes,
+  ...selfCheckRoutes,
+  ...settingsRoutes,
+  ...sosRoutes,
+  ...userDataRoutes,
+};
+
+export type TabParamList = ParamListOf<typeof tabRoutes>;
+
+export type StackParamList = ParamListOf<typeof stackRoutes & typeof firstRunRoutes> & {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- It types useNavigation.
+    interface RootParamList extends StackParamList {}
+  }
+}

@@ -1,0 +1,20 @@
+import { type ReactElement, useState } from 'react';
+
+import { BreathingView } from '../../components/breathing/BreathingView';
+import { CrisisView } from '../../components/crisis/CrisisView';
+import { ErrorView } from '../../components/layout/ErrorView';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+
+/** Shown when the navigator itself fails, so it reaches Crisis and breathing without one. */
+export function FatalErrorScreen({ onRetry }: { onRetry(): void }): ReactElement {
+  const [view, setView] = useState<'error' | 'crisis' | 'breathing'>('error');
+  return (
+    <ScreenFrame isDark={view === 'breathing'} onOpenCrisis={() => setView('crisis')}>
+      {view === 'error' && <ErrorView onRetry={onRetry} />}
+      {view === 'crisis' && (
+        <CrisisView onBreathe={() => setView('breathing')} onClose={() => setView('error')} />
+      )}
+      {view === 'breathing' && <BreathingView onStop={() => setView('crisis')} />}
+    </ScreenFrame>
+  );
+}

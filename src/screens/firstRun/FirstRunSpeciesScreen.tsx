@@ -1,0 +1,47 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { SpeciesPicker } from '../../components/companion/SpeciesPicker';
+import { FirstRunStep } from '../../components/firstRun/FirstRunStep';
+import { SaveErrorNotice } from '../../components/storage/SaveErrorNotice';
+import { Button } from '../../components/ui/Button';
+import { useAction } from '../../hooks/useAction';
+import { useDraft } from '../../hooks/useDraft';
+import { useSessionStore } from '../../hooks/useStores';
+import { translate } from '../../i18n/translate';
+import type { Species } from '../../schemas/companion';
+
+export function FirstRunSpeciesScreen({
+  route,
+}: StaticScreenProps<{ nickname: string }>): ReactElement {
+  const { saveFirstRun, enterApp } = useSessionStore((state) => state);
+  const species = useDraft<Species>('firstRun.species', 'dog');
+  const finish = useAction(async () => {
+    await saveFirstRun(route.params.nickname, species.value);
+    enterApp();
+  });
+
+  return (
+    <FirstRunStep
+      step={3}
+      species={species.value}
+      title={translate('firstRun.species.title')}
+      body={translate('firstRun.species.body')}
+      footer={
+        <>
+          <SaveErrorNotice error={finish.error} />
+          {finish.error && (
+            <Button
+              variant="secondary"
+              label={translate('firstRun.species.finishUnsaved')}
+              onPress={enterApp}
+            />
+          )}
+          <Button label={translate('firstRun.species.finish')} onPress={finish.run} />
+        </>
+      }
+    >
+      <SpeciesPicker value={species.value} onChange={species.setValue} />
+    </FirstRunStep>
+  );
+}

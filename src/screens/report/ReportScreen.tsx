@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '../../components/layout/Screen';
+
+export function ReportScreen(): ReactElement {
+  return <Screen />;
+}
