@@ -1,0 +1,19 @@
+import '../global.css';
+
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
+
+import { App } from '../src/App';
+import { createBrowserAppProps } from './createBrowserAppProps';
+import { createPhoneServices } from './createPhoneServices';
+
+if (Platform.OS === 'web') {
+  void createBrowserAppProps().then((props) =>
+    registerRootComponent(() => createElement(App, props)),
+  );
+} else {
+  const services = createPhoneServices();
+  services.launchScreen.hold();
+  registerRootComponent(() => createElement(App, { services }));
+}

@@ -1,0 +1,48 @@
+import type { InitialState } from '@react-navigation/native';
+
+import type { StackParamList, TabParamList } from '../src/navigation/routes';
+import { createRepositories, type Repositories } from '../src/repositories/createRepositories';
+import { createFakeServices, type FakeServices } from './createFakeServices';
+
+type StackRoute = {
+  [Name in keyof StackParamList]: { name: Name; params?: StackParamList[Name] };
+}[keyof StackParamList];
+
+export interface AppContext {
+  services: FakeServices;
+  /** Over the same storage as the app, for seeding and for reading what the app wrote. */
+  repositories: Repositories;
+}
+
+export interface AppSetup {
+  /** The default is a user who has finished first run. */
+  isFirstRun?: boolean;
+  tab?: keyof TabParamList;
+  /** A screen that is open above the tab, or above the welcome. */
+  route?: StackRoute;
+  textScale?: number;
+  /** The services of an earlier launch, to start the app again on the same phone. */
+  services?: FakeServices;
+  /** Seeds data and arranges failures before the app starts. */
+  setUp?(context: AppContext): unknown;
+}
+
+/** Builds the fake phone that a test or a scenario starts the app on. */
+export async function prepareApp({
+  isFirstRun = false,
+  tab = 'Home',
+  route,
+  textScale = 1,
+  services: earlierServices,
+  setUp,
+}: AppSetup): Promise<AppContext & { initialState: InitialState }> {
+  const services = earlierServices ?? createFakeServices();
+  const repositories = createRepositories(services.storage, () => undefined);
+  if (!isFirstRun && !earlierServices) await repositories.firstRunCompleted.update(() => true);
+  if (textScale !== 1) await repositories.settings.write({ textScale });
+  await setUp?.({ services, repositories });
+
+  const firstRoute = isFirstRun ? { name: 'Welcome' } : { name: 'Tabs', params: { screen: tab } };
+  const routes = route ? [firstRoute, route] : [firstRoute];
+  return { services, repositories, initialState: { routes, index: routes.length - 1 } };
+}

@@ -1,0 +1,40 @@
+import { cardScenarios } from './card';
+import { companionScenarios } from './companion';
+import { crisisScenarios } from './crisis';
+import { diaryScenarios } from './diary';
+import { favoritePersonScenarios } from './favoritePerson';
+import { firstRunScenarios } from './firstRun';
+import { friendsScenarios } from './friends';
+import { homeScenarios } from './home';
+import { missionScenarios } from './mission';
+import { phraseScenarios } from './phrase';
+import { practiceScenarios } from './practice';
+import { reportScenarios } from './report';
+import { screenerScenarios } from './screener';
+import { searchScenarios } from './search';
+import { selfCheckScenarios } from './selfCheck';
+import { settingsScenarios } from './settings';
+import { sosScenarios } from './sos';
+import { userDataScenarios } from './userData';
+import type { Scenario } from './scenario';
+
+export const SCENARIOS: Scenario[] = [
+  ...cardScenarios,
+  ...companionScenarios,
+  ...crisisScenarios,
+  ...diaryScenarios,
+  ...favoritePersonScenarios,
+  ...firstRunScenarios,
+  ...friendsScenarios,
+  ...homeScenarios,
+  ...missionScenarios,
+  ...phraseScenarios,
+  ...practiceScenarios,
+  ...reportScenarios,
+  ...screenerScenarios,
+  ...searchScenarios,
+  ...selfCheckScenarios,
+  ...settingsScenarios,
+  ...sosScenarios,
+  ...userDataScenarios,
+];

@@ -1,0 +1,31 @@
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+
+import { type AppSetup, prepareApp } from '../dev/prepareApp';
+import { App } from '../src/App';
+import { DOUBLE_TAP_MS } from '../src/hooks/useTapGuard';
+
+/** Runs the timers of the next `durationMs`, and the promises and renders that they cause. */
+export async function advanceTime(durationMs = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Starts the real navigator, stores and repositories on fake services and fake timers. */
+export async function renderApp(setup: AppSetup = {}) {
+  jest.useFakeTimers();
+  const { services, repositories, initialState } = await prepareApp(setup);
+  render(<App services={services} initialState={initialState} />);
+  await advanceTime();
+  await advanceTime();
+  return { services, repositories, user: userEvent.setup() };
+}
+
+/** Presses a control as one deliberate tap: the next press is not part of a double tap. */
+export async function press(name: string | RegExp, role = 'button') {
+  await userEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(DOUBLE_TAP_MS);
+}
+
+/** Replaces the text of the field labelled `label`. */
+export async function fill(label: string | RegExp, text: string) {
+  await userEvent.paste(screen.getByLabelText(label), text);
+}
