@@ -49,6 +49,7 @@ export function createStores(services: AppServices, restartApp: () => void): Sto
   const context = { services, repositories };
   const settings = createSettingsStore(context);
   const companion = createCompanionStore(context);
+  const userData = createUserDataStore(context, restartApp);
 
   return {
     card: createCardStore(context),
@@ -65,8 +66,8 @@ export function createStores(services: AppServices, restartApp: () => void): Sto
     reminder: createReminderStore(context, settings),
     screener: createScreenerStore(context),
     selfCheck: createSelfCheckStore(context),
-    session: createSessionStore(context, { settings, companion }),
+    session: createSessionStore(context, { settings, companion, userData }),
     settings,
-    userData: createUserDataStore(context, restartApp),
+    userData,
   };
 }

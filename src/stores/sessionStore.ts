@@ -5,6 +5,7 @@ import type { Species } from '../schemas/companion';
 import type { CompanionState } from './companionStore';
 import type { SettingsState } from './settingsStore';
 import type { StoreContext } from './storeContext';
+import type { UserDataState } from './userDataStore';
 
 /** After this time the app opens without the reads or fonts that are still pending. */
 export const STARTUP_TIMEOUT_MS = 2500;
@@ -21,11 +22,12 @@ export interface SessionState {
 interface SessionDependencies {
   settings: StoreApi<SettingsState>;
   companion: StoreApi<CompanionState>;
+  userData: StoreApi<UserDataState>;
 }
 
 export function createSessionStore(
   { services, repositories }: StoreContext,
-  { settings, companion }: SessionDependencies,
+  { settings, companion, userData }: SessionDependencies,
 ): StoreApi<SessionState> {
   async function loadHomeData(): Promise<void> {
     await Promise.allSettled([settings.getState().load(), companion.getState().load()]);
@@ -49,6 +51,7 @@ export function createSessionStore(
         repositories.firstRunCompleted.exists().then((exists) => (isFirstRun = !exists)),
         services.launchScreen.loadFonts(),
         loadHomeData(),
+        userData.getState().load(),
       ]);
       await new Promise<void>((resolve) => {
         const timeoutId = setTimeout(resolve, STARTUP_TIMEOUT_MS);
