@@ -13,6 +13,9 @@ const IDIOMS = [
 const INTENT =
   '(quero|qro|kero|queria|querendo|vou|vo|preciso|prefiro|preferia|desejo|decidi|pretendo|planejo|planejando|tentei|tentar|tentando|vontade de|gostaria de|pens\\w+ em|melhor)';
 const ADVERBS = '( (muito|mesmo|so|apenas|logo|e|era|eu|de|realmente|simplesmente|poder))*';
+/** "Viver" also means to reside: "não quero mais viver com meus pais". */
+const NOT_ABOUT_HOUSING =
+  '(?! (com (meus|minhas|meu|minha) (pais?|mae|familia|irma?os?|irmas?|sogr[oa]|ex)|de aluguel|(na|nessa|nesta) cidade)\\b)';
 
 const CRISIS_PATTERNS = [
   `${INTENT}${ADVERBS} (morrer|morre|estar mort[oa]|ter morrido|desviver)`,
@@ -26,9 +29,9 @@ const CRISIS_PATTERNS = [
   'auto ?(mutil\\w+|lesao|exterminio)',
   '(tirar|tiro|acabar com|dar (um )?fim (a|na|em)|por (um )?fim (a|na|em)) (a )?(minha|propria|minha propria) vida',
   `${INTENT}${ADVERBS} acabar com tudo`,
-  'nao (quero|queria|aguento|consigo|suporto) (mais )?(viver|existir|estar viv[oa]|continuar viv\\w+)(?! (com|sem|de|em|n[oa]|aqui)\\b)',
+  `nao (quero|queria|aguento|consigo|suporto) (mais )?(viver|existir|estar viv[oa]|continuar viv\\w+)${NOT_ABOUT_HOUSING}`,
   'nao (quero|queria) (mais acordar|acordar mais|ter nascido)(?! (cedo|tarde)\\b)',
-  '(cansei|cansad[oa]|desisti|desistir) de (viver|existir)(?! (com|sem|de|em|n[oa]|aqui)\\b)',
+  `(cansei|cansad[oa]|desisti|desistir) de (viver|existir)${NOT_ABOUT_HOUSING}`,
   '(nao vale (mais )?a pena|sem (vontade|motivo|razao) (de|para|pra)|nao (tenho|vejo) (mais )?(vontade|motivo|razao|sentido) (de|para|pra|em)) viver',
   '(sumir|desaparecer) (para|pra) sempre',
   'dormir e (nao|nunca) (mais )?acordar',

@@ -1,0 +1,25 @@
+import { cleanText, findTextProblem, getInitials } from './text';
+
+it('cleans pasted text to the same result as typed text', () => {
+  expect(cleanText('\u202A Joa\u0303o \r\n da\u00A0Silva\u202C ')).toBe('João da Silva');
+});
+
+it('keeps the joiners of an emoji sequence', () => {
+  expect(cleanText('🐕‍🦺')).toBe('🐕‍🦺');
+});
+
+it.each([
+  [' \u200B\n', 'blank'],
+  ['🐕🐕🐕', null],
+  ['abcd', 'tooLong'],
+])('finds the problem of %j with maxLength 3', (input, expectedProblem) => {
+  expect(findTextProblem(input, 3)).toBe(expectedProblem);
+});
+
+it.each([
+  ['maria da conceição', 'MC'],
+  ['Érica', 'É'],
+  ['🌻 Mãe', 'M'],
+])('returns the initials of "%s"', (name, expectedInitials) => {
+  expect(getInitials(name)).toBe(expectedInitials);
+});

@@ -1,0 +1,210 @@
+import fc from 'fast-check';
+
+import { createFakeStorage } from '../../dev/fakeStorage';
+import { createRepositories } from './createRepositories';
+
+const JANUARY_KEY = 'aolado:moodEntries:2027-01';
+
+function createEntry(id, date = '2027-01-11') {
+  return { id, at: `${date}T12:00:00.000Z`, date, mood: 3, energy: 4 };
+}
+
+function encodeValue(data, version = 1) {
+  return JSON.stringify({ version, data });
+}
+
+function setUpRepositories(values = {}) {
+  const storage = createFakeStorage();
+  storage.values = new Map(Object.entries(values));
+  const problems = [];
+  return { storage, problems, ...createRepositories(storage, (problem) => problems.push(problem)) };
+}
+
+describe('a log', () => {
+  it('stores each month under its own versioned key', async () => {
+    const { storage, moodEntries } = setUpRepositories();
+
+    await moodEntries.save(createEntry('a'));
+    await moodEntries.save(createEntry('b', '2027-02-01'));
+
+    expect(Object.fromEntries(storage.values)).toEqual({
+      [JANUARY_KEY]: encodeValue([createEntry('a')]),
+      'aolado:moodEntries:2027-02': encodeValue([createEntry('b', '2027-02-01')]),
+    });
+  });
+
+  it('reads only the months of a range', async () => {
+    const { storage, moodEntries } = setUpRepositories();
+    const dates = ['2026-11-30', '2026-12-30', '2026-12-31', '2027-01-01', '2027-01-02'];
+    await moodEntries.merge(dates.map((date) => createEntry(date, date)));
+    storage.failingReadKeys = /2026-11/;
+
+    const entries = await moodEntries.readRange('2026-12-31', '2027-01-01');
+
+    expect(entries.map(({ date }) => date)).toEqual(['2026-12-31', '2027-01-01']);
+  });
+
+  it('leaves no trace of a removed record', async () => {
+    const { storage, moodEntries } = setUpRepositories();
+    await moodEntries.save(createEntry('a'));
+
+    await moodEntries.remove(createEntry('a'));
+
+    expect(storage.values.size).toBe(0);
+  });
+
+  it('keeps every record of concurrent saves', async () => {
+    await fc.assert(
+      fc.asyncProperty(fc.scheduler(), fc.uniqueArray(fc.uuid()), async (scheduler, ids) => {
+        const { storage, moodEntries } = setUpRepositories();
+        storage.getItem = scheduler.scheduleFunction(storage.getItem);
+        storage.setItem = scheduler.scheduleFunction(storage.setItem);
+
+        const saves = Promise.all(ids.map((id) => moodEntries.save(createEntry(id))));
+        const entries = await scheduler.waitFor(saves.then(moodEntries.readAll));
+
+        expect(entries.map(({ id }) => id)).toEqual(ids);
+      }),
+      { seed: 1, numRuns: 30 },
+    );
+  });
+
+  it('refuses an invalid record before it writes', async () => {
+    const { storage, moodEntries } = setUpRepositories();
+
+    await expect(moodEntries.save({ ...createEntry('a'), mood: 6 })).rejects.toThrow();
+
+    expect(storage.values.size).toBe(0);
+  });
+});
+
+describe('a rejected read', () => {
+  it('prevents the write and is reported', async () => {
+    const storedText = encodeValue([createEntry('a')]);
+    const { storage, problems, moodEntries } = setUpRepositories({ [JANUARY_KEY]: storedText });
+    storage.failingReadKeys = /moodEntries/;
+
+    await expect(moodEntries.save(createEntry('b'))).rejects.toMatchObject({ code: 'read_failed' });
+
+    expect(storage.values.get(JANUARY_KEY)).toBe(storedText);
+    expect(problems).toEqual(['read_failed']);
+  });
+});
+
+describe('truncated JSON', () => {
+  const truncatedText = encodeValue([createEntry('a')]).slice(0, -20);
+
+  it('is reported while the other months load', async () => {
+    const { problems, moodEntries } = setUpRepositories({ [JANUARY_KEY]: truncatedText });
+    await moodEntries.save(createEntry('b', '2026-12-01'));
+
+    expect(await moodEntries.readAll()).toEqual([createEntry('b', '2026-12-01')]);
+    expect(problems).toEqual(['damaged']);
+  });
+
+  it('is copied to its own key before a write replaces it', async () => {
+    const { storage, moodEntries } = setUpRepositories({ [JANUARY_KEY]: truncatedText });
+
+    await moodEntries.save(createEntry('b'));
+
+    expect(storage.values.get('aolado:damaged:moodEntries:2027-01:0')).toBe(truncatedText);
+    expect(await moodEntries.readAll()).toEqual([createEntry('b')]);
+  });
+
+  it('does not replace an earlier damaged copy', async () => {
+    const { storage, moodEntries } = setUpRepositories({ [JANUARY_KEY]: truncatedText });
+    await moodEntries.save(createEntry('b'));
+    storage.values.set(JANUARY_KEY, '{');
+
+    await moodEntries.save(createEntry('c'));
+
+    expect([...storage.values.values()]).toEqual(expect.arrayContaining([truncatedText, '{']));
+  });
+});
+
+describe('one invalid record', () => {
+  const invalidEntry = { ...createEntry('invalid'), mood: 'bom' };
+  const values = { [JANUARY_KEY]: encodeValue([invalidEntry, null, createEntry('a')]) };
+
+  it('is reported while the others load', async () => {
+    const { problems, moodEntries } = setUpRepositories(values);
+
+    expect(await moodEntries.readAll()).toEqual([createEntry('a')]);
+    expect(problems).toEqual(['damaged']);
+  });
+
+  it('survives a save and a removal', async () => {
+    const { storage, moodEntries } = setUpRepositories(values);
+
+    await moodEntries.save(createEntry('b'));
+    await moodEntries.remove(createEntry('a'));
+
+    expect(storage.values.get(JANUARY_KEY)).toBe(
+      encodeValue([invalidEntry, null, createEntry('b')]),
+    );
+  });
+});
+
+describe('one invalid setting', () => {
+  const values = { 'aolado:settings': encodeValue({ nickname: 'Ana', textScale: 'huge' }) };
+
+  it('costs no other setting', async () => {
+    expect(await setUpRepositories(values).settings.read()).toEqual({ nickname: 'Ana' });
+  });
+
+  it('survives a change of another setting', async () => {
+    const { storage, settings } = setUpRepositories(values);
+
+    await settings.write({ nickname: 'Bia' });
+
+    expect(storage.values.get('aolado:settings')).toBe(
+      encodeValue({ nickname: 'Bia', textScale: 'huge' }),
+    );
+  });
+});
+
+describe('a newer format', () => {
+  it('is never overwritten', async () => {
+    const newerText = encodeValue({ rows: [] }, 2);
+    const { storage, moodEntries } = setUpRepositories({ [JANUARY_KEY]: newerText });
+
+    await expect(moodEntries.save(createEntry('a'))).rejects.toMatchObject({
+      code: 'newer_format',
+    });
+
+    expect(storage.values.get(JANUARY_KEY)).toBe(newerText);
+  });
+});
+
+describe('a full disk', () => {
+  it('rejects the save and keeps the stored records', async () => {
+    const { storage, moodEntries } = setUpRepositories();
+    await moodEntries.save(createEntry('a'));
+    storage.isFull = true;
+
+    await expect(moodEntries.save(createEntry('b'))).rejects.toMatchObject({
+      code: 'write_failed',
+    });
+
+    expect(await moodEntries.readAll()).toEqual([createEntry('a')]);
+  });
+});
+
+describe('eraseAndClose', () => {
+  it('keeps the keys of other libraries', async () => {
+    const { storage, moodEntries, eraseAndClose } = setUpRepositories({ 'firebase:user': 'x' });
+    await moodEntries.save(createEntry('a'));
+
+    await eraseAndClose();
+
+    expect([...storage.values.keys()]).toEqual(['firebase:user']);
+  });
+
+  it('lets no write in flight restore a record', async () => {
+    const { storage, moodEntries, eraseAndClose } = setUpRepositories();
+
+    await Promise.allSettled([moodEntries.save(createEntry('a')), eraseAndClose()]);
+
+    expect(storage.values.size).toBe(0);
+  });
+});

@@ -1,0 +1,92 @@
+import { screen } from '@testing-library/react-native';
+
+import { fill, press, renderApp } from '../../../test/renderApp';
+
+async function goToSpecies(nickname = '') {
+  await press('Começar');
+  await fill(/Apelido/, nickname);
+  await press('Continuar');
+}
+
+function countSignIns({ friendsApi }) {
+  return friendsApi.calls.filter(({ name }) => name === 'signIn').length;
+}
+
+it('reaches Home with the crisis button and no sign-up form (acceptance check 1)', async () => {
+  await renderApp({ isFirstRun: true });
+  expect(screen.getByText('Este app não substitui atendimento profissional.')).toBeOnTheScreen();
+
+  await goToSpecies();
+  expect(screen.queryByLabelText(/e-?mail|senha/i, { includeHiddenElements: true })).toBeNull();
+  await press('Ir para o Início');
+
+  expect(screen.getByRole('heading', { name: 'Olá.' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Linha de apoio em crise, CVV 188' }),
+  ).toBeOnTheScreen();
+});
+
+it('keeps the nickname and the species for the next launch', async () => {
+  const { services } = await renderApp({ isFirstRun: true });
+  await goToSpecies('  Ana ');
+  await press('Gato', 'radio');
+  await press('Ir para o Início');
+
+  await renderApp({ services });
+
+  expect(screen.getByText('Olá, Ana.')).toBeOnTheScreen();
+  expect(screen.getByText('Nino está aqui com você.')).toBeOnTheScreen();
+});
+
+it('refuses a nickname of 21 characters and keeps the text', async () => {
+  await renderApp({ isFirstRun: true });
+
+  await goToSpecies('a'.repeat(21));
+
+  expect(screen.getByText(/O limite é de 20 caracteres/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('a'.repeat(21))).toBeOnTheScreen();
+});
+
+it('keeps the nickname after Back', async () => {
+  await renderApp({ isFirstRun: true });
+  await goToSpecies('Ana');
+
+  await press('Voltar');
+  await press('Voltar');
+  await press('Começar');
+
+  expect(screen.getByDisplayValue('Ana')).toBeOnTheScreen();
+});
+
+it('signs in only when first run ends', async () => {
+  const { services } = await renderApp({ isFirstRun: true });
+  await goToSpecies();
+  expect(countSignIns(services)).toBe(0);
+
+  await press('Ir para o Início');
+
+  expect(countSignIns(services)).toBe(1);
+});
+
+it('repeats a failed sign-in on the next launch', async () => {
+  const { services } = await renderApp({ isFirstRun: true });
+  services.friendsApi.state.failure = 'unreachable';
+  await goToSpecies();
+  await press('Ir para o Início');
+
+  await renderApp({ services });
+
+  expect(countSignIns(services)).toBe(2);
+});
+
+it('lets the user into the app on a full disk', async () => {
+  const { services } = await renderApp({ isFirstRun: true });
+  services.storage.isFull = true;
+  await goToSpecies();
+
+  await press('Ir para o Início');
+  expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();
+  await press('Continuar sem salvar');
+
+  expect(screen.getByRole('tab', { name: 'SOS' })).toBeOnTheScreen();
+});

@@ -1,0 +1,69 @@
+import { screen } from '@testing-library/react-native';
+
+import { advanceTime, press, renderApp } from '../../../test/renderApp';
+import { STARTUP_TIMEOUT_MS } from '../../stores/sessionStore';
+
+const neverSettle = () => new Promise(() => undefined);
+
+it('opens without waiting for the server', async () => {
+  await renderApp({ setUp: ({ services }) => (services.friendsApi.state.failure = 'hang') });
+
+  expect(screen.getByText('Olá.')).toBeOnTheScreen();
+});
+
+it('opens when the fonts fail to load', async () => {
+  await renderApp({
+    setUp: ({ services }) => (services.launchScreen.loadFonts = () => Promise.reject(new Error())),
+  });
+
+  expect(screen.getByText('Olá.')).toBeOnTheScreen();
+});
+
+it('opens after the start-up timeout when storage never answers', async () => {
+  await renderApp({ setUp: ({ services }) => (services.storage.getItem = neverSettle) });
+
+  await advanceTime(STARTUP_TIMEOUT_MS);
+
+  expect(screen.getByRole('tab', { name: 'SOS' })).toBeOnTheScreen();
+});
+
+describe('when every read is rejected', () => {
+  async function setUp({ services, repositories }) {
+    await repositories.settings.write({ nickname: 'Ana' });
+    services.storage.failingReadKeys = /./;
+  }
+
+  it('says so and does not repeat first run', async () => {
+    await renderApp({ setUp });
+
+    expect(screen.getAllByText(/não conseguiu ler/)[0]).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Começar' })).toBeNull();
+  });
+
+  it('shows the data after a retry', async () => {
+    const { services, user } = await renderApp({ setUp });
+    services.storage.failingReadKeys = null;
+
+    await user.press(screen.getAllByRole('button', { name: 'Tentar de novo' })[0]);
+    await advanceTime();
+
+    expect(screen.getByText('Olá, Ana.')).toBeOnTheScreen();
+    expect(screen.queryByText(/não conseguiu ler/)).toBeNull();
+  });
+});
+
+it.each([
+  ['truncated JSON', '{"version":1,"data":{"na', /danificada/],
+  ['an invalid field', '{"version":1,"data":{"fur":99}}', /danificada/],
+  ['a newer format', '{"version":2,"data":{}}', /versão mais nova/],
+])('tells the user about %s and keeps it', async (_case, storedText, expectedNotice) => {
+  const { services } = await renderApp({
+    setUp: ({ services }) => services.storage.setItem('aolado:companion', storedText),
+  });
+  expect(screen.getByText(expectedNotice)).toBeOnTheScreen();
+
+  await press('Fechar aviso');
+
+  expect(screen.queryByText(expectedNotice)).toBeNull();
+  expect(services.storage.values.get('aolado:companion')).toBe(storedText);
+});
