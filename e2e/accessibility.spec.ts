@@ -1,0 +1,67 @@
+import { AxeBuilder } from '@axe-core/playwright';
+
+import { expect, test } from './fixtures';
+import { DEVICES, emulateDevice, listScenarios, openScenario } from './scenarioRunner';
+
+const SHARD_COUNT = 4;
+const TARGET_MIN_SIZE = 48;
+
+async function findAxeViolations(page) {
+  // The legacy mode skips the second page that the default mode opens for frames.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`);
+}
+
+function findSmallTargets(page) {
+  return page
+    .locator('[tabindex="0"][role]:visible, button:visible, input:visible')
+    .evaluateAll(
+      (controls, minSize) =>
+        controls
+          .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < minSize)
+          .map((control) => `small target: ${control.getAttribute('aria-label')}`),
+      TARGET_MIN_SIZE,
+    );
+}
+
+function findOverflowingText(page) {
+  return page.locator('[dir=auto]:visible').evaluateAll((texts) =>
+    texts
+      .filter((text) => {
+        const { left, right } = text.getBoundingClientRect();
+        return left < 0 || right > innerWidth;
+      })
+      .map((text) => `text outside the window: ${text.textContent}`),
+  );
+}
+
+for (let shardIndex = 0; shardIndex < SHARD_COUNT; shardIndex += 1) {
+  test(`scenario shard ${shardIndex + 1} has no serious violation, small target or overflow`, async ({
+    page,
+    previewUrl,
+  }) => {
+    test.setTimeout(600_000);
+    // The small phone with 200% text is the hardest layout.
+    const device = DEVICES.at(-1);
+    await emulateDevice(page, device);
+    const scenarios = (await listScenarios(page, previewUrl)).filter(
+      (_, index) => index % SHARD_COUNT === shardIndex,
+    );
+    expect(scenarios).not.toEqual([]);
+
+    for (const scenario of scenarios) {
+      await openScenario(page, previewUrl, scenario, device);
+      const problems = [
+        ...(await findAxeViolations(page)),
+        ...(await findSmallTargets(page)),
+        ...(await findOverflowingText(page)),
+      ];
+      expect.soft(problems, scenario.name).toEqual([]);
+    }
+  });
+}

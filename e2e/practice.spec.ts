@@ -1,0 +1,32 @@
+import workSituations from '../content/situations/work.json';
+import { completeFirstRun, expect, test } from './fixtures';
+
+test('a new user rehearses a situation, and it is still counted after a restart', async ({
+  page,
+  previewUrl,
+}) => {
+  const { options } = workSituations[0];
+  await completeFirstRun(page, previewUrl, 'Ana');
+
+  await page.getByRole('tab', { name: 'Praticar' }).click();
+  await page.getByRole('button', { name: /^Trabalho/ }).click();
+  await page.getByRole('button', { name: options[1].text }).click();
+  await expect(page.getByText(options[1].outcome)).toBeVisible();
+  await page.getByRole('button', { name: 'Próxima situação' }).click();
+  await expect(page.getByText(workSituations[1].text)).toBeVisible();
+
+  await page.reload();
+  await page.getByRole('tab', { name: 'Praticar' }).click();
+  await expect(page.getByRole('button', { name: 'Trabalho. 1 situação vista' })).toBeVisible();
+});
+
+test('finishing first run creates an anonymous identity', async ({ page, previewUrl }) => {
+  const signUpResponse = page.waitForResponse(
+    (response) =>
+      response.url().includes('accounts:signUp') && response.request().method() === 'POST',
+  );
+
+  await completeFirstRun(page, previewUrl, 'Ana');
+
+  expect((await signUpResponse).ok()).toBe(true);
+});
