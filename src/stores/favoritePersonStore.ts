@@ -1,9 +1,70 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import type { FavoritePerson } from '../schemas/favoritePerson';
 import type { StoreContext } from './storeContext';
 
-export type FavoritePersonState = object;
+export interface FavoritePersonInput extends Omit<FavoritePerson, 'photoId'> {
+  /** The URI of a picked photo, null to remove the stored photo, or undefined to keep it. */
+  newPhotoUri?: string | null;
+}
 
-export function createFavoritePersonStore(_context: StoreContext): StoreApi<FavoritePersonState> {
-  return createStore(() => ({}));
+export interface FavoritePersonState {
+  person: FavoritePerson | null;
+  /** Null when there is no photo or its file is missing. */
+  photoUri: string | null;
+  load(): Promise<void>;
+  /** A photo that cannot be stored does not fail the save: the previous photo stays. */
+  save(input: FavoritePersonInput): Promise<{ hasPhotoFailed: boolean }>;
+  remove(): Promise<void>;
+}
+
+export function createFavoritePersonStore({
+  services: { mediaStore },
+  repositories,
+}: StoreContext): StoreApi<FavoritePersonState> {
+  /** A failure leaves only an unreferenced file, which "delete all" removes. */
+  async function removePhoto(photoId: string | null | undefined): Promise<void> {
+    if (photoId) await mediaStore.remove(photoId).catch(() => undefined);
+  }
+
+  return createStore((set) => {
+    async function setPerson(person: FavoritePerson | null): Promise<void> {
+      const photoId = person?.photoId;
+      set({ person, photoUri: photoId ? await mediaStore.get(photoId).catch(() => null) : null });
+    }
+
+    return {
+      person: null,
+      photoUri: null,
+      load: async () => setPerson(await repositories.favoritePerson.read()),
+      async save({ name, phone, newPhotoUri }) {
+        const newPhotoId = newPhotoUri
+          ? await mediaStore.save(newPhotoUri).catch(() => undefined)
+          : newPhotoUri;
+        let previousPhotoId: string | null = null;
+        const person = await repositories.favoritePerson
+          .update((stored) => {
+            previousPhotoId = stored?.photoId ?? null;
+            return {
+              name,
+              phone,
+              photoId: newPhotoId === undefined ? previousPhotoId : newPhotoId,
+            };
+          })
+          .catch(async (error: unknown) => {
+            await removePhoto(newPhotoId);
+            throw error;
+          });
+        if (previousPhotoId !== person.photoId) await removePhoto(previousPhotoId);
+        await setPerson(person);
+        return { hasPhotoFailed: Boolean(newPhotoUri) && !newPhotoId };
+      },
+      async remove() {
+        const stored = await repositories.favoritePerson.read();
+        await repositories.favoritePerson.remove();
+        await removePhoto(stored?.photoId);
+        await setPerson(null);
+      },
+    };
+  });
 }

@@ -1,6 +1,15 @@
+import { translate } from '../../i18n/translate';
 import { FavoritePersonEditorScreen } from '../../screens/favoritePerson/FavoritePersonEditorScreen';
+import { FavoritePersonScreen } from '../../screens/favoritePerson/FavoritePersonScreen';
 import { defineRoute } from '../defineRoute';
 
 export const favoritePersonRoutes = {
-  FavoritePersonEditor: defineRoute(() => FavoritePersonEditorScreen),
+  FavoritePerson: defineRoute(
+    () => FavoritePersonScreen,
+    () => ({ title: translate('favoritePerson.title'), isDark: true }),
+  ),
+  FavoritePersonEditor: defineRoute(
+    () => FavoritePersonEditorScreen,
+    (params) => ({ title: translate('favoritePerson.title'), isDark: params?.isDark }),
+  ),
 };

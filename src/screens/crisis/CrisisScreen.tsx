@@ -2,6 +2,8 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react';
 
 import { type CrisisReason, CrisisView } from '../../components/crisis/CrisisView';
+import { CrisisMessageCard } from '../../components/favoritePerson/CrisisMessageCard';
+import { ErrorBoundary } from '../../components/layout/ErrorBoundary';
 
 type CrisisParams = {
   reason?: CrisisReason;
@@ -16,6 +18,10 @@ export function CrisisScreen({ route }: StaticScreenProps<CrisisParams>): ReactE
       reason={route.params.reason}
       onBreathe={() => navigation.navigate('Breathing')}
       onClose={navigation.goBack}
-    />
+    >
+      <ErrorBoundary renderFallback={() => null}>
+        <CrisisMessageCard />
+      </ErrorBoundary>
+    </CrisisView>
   );
 }

@@ -1,0 +1,81 @@
+import { useState } from 'react';
+
+import { PERSON_NAME_MAX_LENGTH } from '../../constants/limits';
+import { formatPhoneNumber, parsePhoneInput } from '../../domain/phoneNumber';
+import { useDraft } from '../../hooks/useDraft';
+import { useFavoritePersonStore } from '../../hooks/useStores';
+import { type TextForm, useTextForm } from '../../hooks/useTextForm';
+import { translate } from '../../i18n/translate';
+
+/** Rejects the name form's submission, so that its draft stays. The phone field shows the cause. */
+class PhoneInputError extends Error {}
+
+interface FavoritePersonForm extends Omit<TextForm, 'field'> {
+  nameField: Omit<TextForm['field'], 'onSubmitEditing'>;
+  phoneField: Omit<TextForm['field'], 'maxLength'>;
+  photoUri: string | null;
+  setPhotoUri(photoUri: string | null): void;
+  isPhotoMissing: boolean;
+  hasPhotoFailed: boolean;
+}
+
+/** Keeps the name, phone and photo as drafts. `onSaved` runs once all three are stored. */
+export function useFavoritePersonForm(onSaved: () => void): FavoritePersonForm {
+  const { person, photoUri, save } = useFavoritePersonStore((state) => state);
+  const phone = useDraft('favoritePerson.phone', person ? formatPhoneNumber(person.phone) : '');
+  const newPhotoUri = useDraft<string | null | undefined>('favoritePerson.photo', undefined);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [hasPhotoFailed, setHasPhotoFailed] = useState(false);
+  const { phoneNumber, problem } = parsePhoneInput(phone.value);
+  const isPhotoUnchanged = newPhotoUri.value === undefined;
+
+  const nameForm = useTextForm({
+    draftKey: 'favoritePerson.name',
+    initialValue: person?.name,
+    maxLength: PERSON_NAME_MAX_LENGTH,
+    async onSubmit(name) {
+      if (!phoneNumber) throw new PhoneInputError(`The phone input has problem ${problem}`);
+      const result = await save({ name, phone: phoneNumber, newPhotoUri: newPhotoUri.value });
+      phone.discard();
+      newPhotoUri.discard();
+      setHasPhotoFailed(result.hasPhotoFailed);
+      if (!result.hasPhotoFailed) onSaved();
+    },
+  });
+  const { onSubmitEditing: submitName, ...nameField } = nameForm.field;
+
+  function submit(): void {
+    setHasSubmitted(true);
+    setHasPhotoFailed(false);
+    submitName();
+  }
+
+  return {
+    nameField,
+    phoneField: {
+      value: phone.value,
+      error:
+        hasSubmitted && problem
+          ? translate(`favoritePerson.editor.phoneProblem.${problem}`)
+          : undefined,
+      onChangeText(text) {
+        // The error is hidden while typing, so that it does not change with each digit.
+        setHasSubmitted(false);
+        phone.setValue(text);
+      },
+      onSubmitEditing: submit,
+    },
+    photoUri: isPhotoUnchanged ? photoUri : (newPhotoUri.value ?? null),
+    setPhotoUri: newPhotoUri.setValue,
+    isPhotoMissing: isPhotoUnchanged && Boolean(person?.photoId) && !photoUri,
+    hasPhotoFailed,
+    submit,
+    discard() {
+      setHasSubmitted(false);
+      nameForm.discard();
+      phone.discard();
+      newPhotoUri.discard();
+    },
+    saveError: nameForm.saveError instanceof PhoneInputError ? null : nameForm.saveError,
+  };
+}

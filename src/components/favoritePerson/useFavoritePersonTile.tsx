@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { translate } from '../../i18n/translate';
+import { PersonPicture } from './PersonPicture';
+import { useFavoritePerson } from './useFavoritePerson';
+
+const PICTURE_SIZE = 84;
+
+export interface FavoritePersonTile {
+  title: string;
+  subtitle: string;
+  picture: ReactElement;
+  onPress(): void;
+}
+
+/** Returns the contents of the favourite person's tile among the SOS options. */
+export function useFavoritePersonTile(): FavoritePersonTile {
+  const navigation = useNavigation();
+  const { person, photoUri, load } = useFavoritePerson();
+  // A pending or failed read must not look like an empty value.
+  const isUnset = load.status === 'ready' && !person;
+
+  return {
+    title: person?.name ?? translate('favoritePerson.title'),
+    subtitle: translate(isUnset ? 'favoritePerson.tileUnset' : 'favoritePerson.tileAction'),
+    picture: <PersonPicture name={person?.name} photoUri={photoUri} size={PICTURE_SIZE} />,
+    onPress() {
+      if (isUnset) navigation.navigate('FavoritePersonEditor', { isDark: true });
+      else navigation.navigate('FavoritePerson');
+    },
+  };
+}

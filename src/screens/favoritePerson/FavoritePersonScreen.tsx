@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+
+import { ContactCard } from '../../components/favoritePerson/ContactCard';
+import { MessageCard } from '../../components/favoritePerson/MessageCard';
+import { useFavoritePerson } from '../../components/favoritePerson/useFavoritePerson';
+import { Screen } from '../../components/layout/Screen';
+import { LoadGate } from '../../components/storage/LoadGate';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { translate } from '../../i18n/translate';
+
+export function FavoritePersonScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { person, photoUri, load } = useFavoritePerson();
+  const openEditor = (): void => navigation.navigate('FavoritePersonEditor', { isDark: true });
+
+  return (
+    <Screen>
+      {person ? (
+        <ContactCard person={person} photoUri={photoUri} />
+      ) : (
+        <LoadGate load={load}>
+          <EmptyState
+            icon={UserRound}
+            title={translate('favoritePerson.emptyTitle')}
+            body={translate('favoritePerson.purpose')}
+          >
+            <Button label={translate('favoritePerson.choose')} onPress={openEditor} />
+          </EmptyState>
+        </LoadGate>
+      )}
+      <MessageCard title={translate('favoritePerson.message.title')} phoneNumber={person?.phone} />
+      {person && (
+        <Button variant="plain" label={translate('favoritePerson.edit')} onPress={openEditor} />
+      )}
+    </Screen>
+  );
+}
