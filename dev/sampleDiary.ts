@@ -1,0 +1,44 @@
+import { addDays } from '../src/domain/dates';
+import type { DatedRecord } from '../src/schemas/datedRecord';
+import { type MoodEntry, SCALE_VALUES, type ScaleValue } from '../src/schemas/moodEntry';
+import { FAKE_START_TIME } from './fakeClock';
+import type { AppContext } from './prepareApp';
+
+export const SAMPLE_TODAY = FAKE_START_TIME.slice(0, 10);
+
+function createRecord(idPrefix: string, daysAgo: number, time: string): DatedRecord {
+  const date = addDays(SAMPLE_TODAY, -daysAgo);
+  const at = new Date(`${date}T${time}:00-03:00`).toISOString();
+  return { id: `${idPrefix}-${at}`, at, date };
+}
+
+export function createMoodEntry(
+  daysAgo: number,
+  mood: ScaleValue,
+  energy: ScaleValue,
+  time = '08:15',
+): MoodEntry {
+  return { ...createRecord('mood', daysAgo, time), mood, energy };
+}
+
+function roundToScale(value: number): ScaleValue {
+  return SCALE_VALUES.find((scaleValue) => value < scaleValue + 0.5) ?? 5;
+}
+
+/** Returns a deterministic history with blank days, and a blank month about half a year ago. */
+export function createMoodEntries(dayCount: number): MoodEntry[] {
+  return Array.from({ length: dayCount }, (_, daysAgo) => daysAgo)
+    .filter((daysAgo) => ![4, 6].includes(daysAgo % 13) || daysAgo === 6)
+    .filter((daysAgo) => daysAgo < 150 || daysAgo > 185)
+    .map((daysAgo) =>
+      createMoodEntry(
+        daysAgo,
+        roundToScale(3.3 + Math.cos(daysAgo / 29) * 0.8 + Math.sin(daysAgo * 1.7)),
+        roundToScale(2.5 + Math.sin(daysAgo / 41) * 0.7 + Math.sin(daysAgo * 1.1 - 0.6)),
+      ),
+    );
+}
+
+export function seedMoodEntries(entries: MoodEntry[]): (context: AppContext) => Promise<void> {
+  return ({ repositories }) => repositories.moodEntries.merge(entries);
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import type { Period } from '../../domain/moodHistory';
+import { translate } from '../../i18n/translate';
+import { SegmentedControl } from '../ui/SegmentedControl';
+
+const DIARY_PERIODS: readonly Period[] = [7, 30, 365];
+
+interface PeriodPickerProps {
+  periods?: readonly Period[];
+  value: Period;
+  onChange(period: Period): void;
+}
+
+export function PeriodPicker({
+  periods = DIARY_PERIODS,
+  value,
+  onChange,
+}: PeriodPickerProps): ReactElement {
+  return (
+    <SegmentedControl
+      label={translate('diary.period')}
+      choices={periods.map((period) => ({
+        value: period,
+        label: translate(`diary.periods.${period}`),
+      }))}
+      value={value}
+      onChange={onChange}
+    />
+  );
+}
