@@ -1,4 +1,5 @@
 import '../global.css';
+import './preview.css';
 
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';

@@ -25,7 +25,7 @@ export function HomeBanner(): ReactElement {
   return (
     <ScenicBanner>
       <View className={`w-full ${isLargeText ? 'flex-col' : 'flex-row'}`}>
-        <View className={`items-start gap-1 pt-2 ${isLargeText ? 'flex-none' : 'flex-1'}`}>
+        <View className={`items-start gap-1 pt-2 ${isLargeText ? 'grow-0' : 'flex-1'}`}>
           <AppText role="heading" variant="title">
             {translate(nickname ? 'home.greetingWithNickname' : 'home.greeting', { nickname })}
           </AppText>

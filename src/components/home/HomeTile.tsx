@@ -22,7 +22,7 @@ export function HomeTile({ icon, tone, title, subtitle, onPress }: HomeTileProps
     <TouchableCard
       label={joinLabels(title, subtitle)}
       onPress={onPress}
-      className={`p-3.5 ${isLargeText ? 'flex-none' : 'flex-1'}`}
+      className={`p-3.5 ${isLargeText ? 'grow-0' : 'flex-1'}`}
     >
       <IconTile icon={icon} tone={tone} />
       <AppText variant="strong" className="mt-2">

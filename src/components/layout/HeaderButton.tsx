@@ -6,7 +6,7 @@ import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
 /** The header does not scroll, so its text stops growing at this scale. */
-export const HEADER_MAX_TEXT_SCALE = 1.25;
+export const HEADER_MAX_TEXT_SCALE = 1.15;
 
 interface HeaderButtonProps {
   icon: LucideIcon;

@@ -29,7 +29,7 @@ export function SegmentedControl<Value extends string | number>({
             label={choice.label}
             aria-checked={isChecked}
             onPress={() => onChange(choice.value)}
-            className={`items-center justify-center rounded-tile border-[1.5px] px-1 ${isLargeText ? 'flex-none' : 'flex-1'} ${isChecked ? 'border-primary bg-surface' : 'border-transparent bg-transparent'}`}
+            className={`items-center justify-center rounded-tile border-[1.5px] px-1 ${isLargeText ? 'grow-0' : 'flex-1'} ${isChecked ? 'border-primary bg-surface' : 'border-transparent bg-transparent'}`}
           >
             <AppText
               variant="label"

@@ -25,7 +25,7 @@ export function SwitchRow({ title, subtitle, isOn, onChange }: SwitchRowProps): 
       onPress={() => onChange(!isOn)}
       className={`gap-3 px-4 py-3 ${isLargeText ? 'flex-col' : 'flex-row items-center'}`}
     >
-      <View className={isLargeText ? 'flex-none' : 'flex-1'}>
+      <View className={isLargeText ? 'grow-0' : 'flex-1'}>
         <AppText variant="strong">{title}</AppText>
         {subtitle && (
           <AppText variant="caption" color="textMuted">
