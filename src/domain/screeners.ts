@@ -11,6 +11,7 @@ export interface BandRange {
   max: number;
 }
 
+export type ScreenerCrisisReason = 'answer' | 'total';
 export type ScreenerScore = Pick<Screener, 'type' | 'answers' | 'total' | 'band' | 'crisisFlag'>;
 
 const MAX_ANSWER = 3;
@@ -57,7 +58,7 @@ export function isSelfHarmItem(type: ScreenerType, itemIndex: number): boolean {
 export function findCrisisReason(
   type: ScreenerType,
   answers: readonly number[],
-): 'answer' | 'total' | null {
+): ScreenerCrisisReason | null {
   if (type !== 'PHQ9') return null;
   if ((answers[SELF_HARM_ITEM_INDEX] ?? 0) > 0) return 'answer';
   return sumAnswers(answers) >= PHQ9_CRISIS_TOTAL ? 'total' : null;
@@ -75,4 +76,35 @@ export function scoreScreener(type: ScreenerType, answers: readonly number[]): S
     band: getScreenerBand(type, total),
     crisisFlag: findCrisisReason(type, answers) !== null,
   };
+}
+
+/** Returns why `screener` is flagged, or null. A stored flag holds even if its answers differ. */
+export function findFlagReason(screener: ScreenerScore): ScreenerCrisisReason | null {
+  return (
+    findCrisisReason(screener.type, screener.answers) ?? (screener.crisisFlag ? 'total' : null)
+  );
+}
+
+export function replaceAnswer(
+  answers: readonly number[],
+  itemIndex: number,
+  answer: number,
+): number[] {
+  return [...answers.slice(0, itemIndex), answer, ...answers.slice(itemIndex + 1)];
+}
+
+/**
+ * Returns why selecting `answer` opens Crisis, or null. Item 9 opens it whenever the answers are
+ * flagged. Another item opens it only when a correction raises the flag of complete answers.
+ */
+export function findSelectionCrisisReason(
+  type: ScreenerType,
+  answers: readonly number[],
+  itemIndex: number,
+  answer: number,
+): ScreenerCrisisReason | null {
+  const isCorrectionOfUnflagged =
+    answers.length === SCREENER_ITEM_COUNTS[type] && findCrisisReason(type, answers) === null;
+  if (!isSelfHarmItem(type, itemIndex) && !isCorrectionOfUnflagged) return null;
+  return findCrisisReason(type, replaceAnswer(answers, itemIndex, answer));
 }

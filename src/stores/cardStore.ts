@@ -1,9 +1,33 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import type { CommunicationCard } from '../schemas/communicationCard';
 import type { StoreContext } from './storeContext';
 
-export type CardState = object;
+/** The user's own cards. The built-in cards are interface strings and need no storage. */
+export interface CardState {
+  cards: CommunicationCard[];
+  load(): Promise<void>;
+  /** Replaces the text of the card `id`, or appends a card when `id` is absent. */
+  save(text: string, id?: string): Promise<void>;
+  remove(card: CommunicationCard): Promise<void>;
+}
 
-export function createCardStore(_context: StoreContext): StoreApi<CardState> {
-  return createStore(() => ({}));
+export function createCardStore({ services, repositories }: StoreContext): StoreApi<CardState> {
+  return createStore((set) => ({
+    cards: [],
+    load: async () => set({ cards: await repositories.communicationCards.readAll() }),
+    async save(text, id = services.random.createId()) {
+      const savedCard = { id, text };
+      await repositories.communicationCards.save(savedCard);
+      set(({ cards }) => ({
+        cards: cards.some((card) => card.id === id)
+          ? cards.map((card) => (card.id === id ? savedCard : card))
+          : [...cards, savedCard],
+      }));
+    },
+    async remove(card) {
+      await repositories.communicationCards.remove(card);
+      set(({ cards }) => ({ cards: cards.filter(({ id }) => id !== card.id) }));
+    },
+  }));
 }

@@ -1,8 +1,23 @@
+import { translate } from '../../i18n/translate';
 import { CardDisplayScreen } from '../../screens/cards/CardDisplayScreen';
+import { CardEditorScreen } from '../../screens/cards/CardEditorScreen';
 import { CardsScreen } from '../../screens/cards/CardsScreen';
 import { defineRoute } from '../defineRoute';
 
 export const cardRoutes = {
-  CardDisplay: defineRoute(() => CardDisplayScreen),
-  Cards: defineRoute(() => CardsScreen),
+  Cards: defineRoute(
+    () => CardsScreen,
+    () => ({ title: translate('cards.title'), isDark: true }),
+  ),
+  CardDisplay: defineRoute(
+    () => CardDisplayScreen,
+    () => ({ isDark: true }),
+  ),
+  CardEditor: defineRoute(
+    () => CardEditorScreen,
+    ({ card }) => ({
+      title: translate(card ? 'cards.editor.editTitle' : 'cards.editor.newTitle'),
+      isDark: true,
+    }),
+  ),
 };

@@ -1,8 +1,56 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { Text, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '../../components/layout/Screen';
+import { AppText } from '../../components/ui/AppText';
+import { COLUMN_MAX_WIDTH } from '../../constants/designTokens';
+import { TEXT_STYLES } from '../../constants/typography';
+import { CARD_LINE_HEIGHT_RATIO, getCardFontSize, splitSentences } from '../../domain/cardLayout';
+import { useAppearance, useColors } from '../../hooks/useAppearance';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 
-export function CardDisplayScreen(_props: StaticScreenProps<{ text: string }>): ReactElement {
-  return <Screen />;
+/** The gutters of `Screen`. */
+const HORIZONTAL_MARGIN = 40;
+/** The header and the vertical padding of `Screen`. */
+const VERTICAL_MARGIN = 92;
+
+/** The size comes from the window and not from a layout event, so the first frame is final. */
+export function CardDisplayScreen({ route }: StaticScreenProps<{ text: string }>): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const { textScale } = useAppearance();
+  const colors = useColors();
+  useKeepAwake();
+
+  const sentences = splitSentences(route.params.text);
+  const fontSize = getCardFontSize(
+    sentences,
+    {
+      width: Math.min(width, COLUMN_MAX_WIDTH) - HORIZONTAL_MARGIN,
+      height: height - insets.top - insets.bottom - VERTICAL_MARGIN,
+    },
+    Math.max(TEXT_STYLES.title.fontSize, TEXT_STYLES.body.fontSize * textScale),
+  );
+  const [firstSentence, ...otherSentences] = sentences;
+
+  return (
+    <Screen>
+      <View className="grow justify-center">
+        <AppText
+          variant="heading"
+          textBreakStrategy="simple"
+          style={{ fontSize, lineHeight: fontSize * CARD_LINE_HEIGHT_RATIO }}
+        >
+          {otherSentences.length > 0 ? (
+            <Text style={{ color: colors.accent }}>{`${firstSentence}\n`}</Text>
+          ) : (
+            firstSentence
+          )}
+          {otherSentences.join('\n')}
+        </AppText>
+      </View>
+    </Screen>
+  );
 }

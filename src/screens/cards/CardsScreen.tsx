@@ -1,7 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
+import { BuiltInCardGrid } from '../../components/cards/BuiltInCardGrid';
+import { OwnCardRow } from '../../components/cards/OwnCardRow';
 import { Screen } from '../../components/layout/Screen';
+import { LoadGate } from '../../components/storage/LoadGate';
+import { ReadProblemNotice } from '../../components/storage/ReadProblemNotice';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { SectionHeading } from '../../components/ui/SectionHeading';
+import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
+import { useCardStore } from '../../hooks/useStores';
+import { translate } from '../../i18n/translate';
 
+/** Everything that depends on storage is below the built-in cards, so they never wait or move. */
 export function CardsScreen(): ReactElement {
-  return <Screen />;
+  const navigation = useNavigation();
+  const cards = useCardStore((state) => state.cards);
+  const load = useLoadOnFocus(useCardStore((state) => state.load));
+  const isEmpty = load.status === 'ready' && cards.length === 0;
+
+  return (
+    <Screen>
+      <AppText color="textMuted">{translate('cards.hint')}</AppText>
+      <BuiltInCardGrid />
+      <SectionHeading
+        title={translate('cards.own.heading')}
+        subtitle={isEmpty ? translate('cards.own.empty') : undefined}
+      />
+      {cards.map((card) => (
+        <OwnCardRow key={card.id} card={card} />
+      ))}
+      <LoadGate load={load} skeletonRowCount={1}>
+        <ReadProblemNotice onRetry={load.retry} />
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label={translate('cards.own.add')}
+          onPress={() => navigation.navigate('CardEditor', {})}
+        />
+      </LoadGate>
+    </Screen>
+  );
 }

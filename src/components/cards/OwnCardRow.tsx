@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+
+import { useAppearance } from '../../hooks/useAppearance';
+import { translate } from '../../i18n/translate';
+import type { CommunicationCard } from '../../schemas/communicationCard';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+
+export function OwnCardRow({ card }: { card: CommunicationCard }): ReactElement {
+  const navigation = useNavigation();
+  const { isLargeText } = useAppearance();
+  const { text } = card;
+  return (
+    <Card variant="flush" className={isLargeText ? 'flex-col' : 'flex-row'}>
+      <Touchable
+        label={text}
+        onPress={() => navigation.navigate('CardDisplay', { text })}
+        className={`justify-center p-4 ${isLargeText ? 'flex-none' : 'flex-1'}`}
+      >
+        <AppText variant={isLargeText ? 'label' : 'strong'}>{text}</AppText>
+      </Touchable>
+      <Touchable
+        label={translate('cards.own.editLabel', { text })}
+        onPress={() => navigation.navigate('CardEditor', { card })}
+        className={`items-center border-border px-4 py-3 ${isLargeText ? 'flex-row gap-2 border-t' : 'flex-col justify-center gap-1 border-l'}`}
+      >
+        <Icon icon={Pencil} color="primary" size={18} />
+        <AppText variant="label" color="primary">
+          {translate('cards.own.edit')}
+        </AppText>
+      </Touchable>
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { BAND_RANGES } from '../../domain/screeners';
+import type { Screener } from '../../schemas/screener';
+import { AppText } from '../ui/AppText';
+
+const RANGE_MAX_TEXT_SCALE = 1.1;
+
+/** Draws the totals of each band and marks that of `screener`. The text beside it says the same. */
+export function BandScale({ screener }: { screener: Screener }): ReactElement {
+  return (
+    <View aria-hidden className="flex-row gap-1 py-1">
+      {BAND_RANGES[screener.type].map(({ band, min, max }) => (
+        <View
+          key={band}
+          className={`flex-1 items-center rounded-full py-1.5 ${band === screener.band ? 'bg-primary' : 'bg-input'}`}
+        >
+          <AppText
+            variant="small"
+            color={band === screener.band ? 'onPrimary' : 'textMuted'}
+            maxScale={RANGE_MAX_TEXT_SCALE}
+          >
+            {`${min}–${max}`}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+
+/** The last row of a flush card. It shows `children` on request. */
+export function Disclosure({
+  label,
+  children,
+}: PropsWithChildren<{ label: string }>): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <View className="border-t border-border">
+      <Touchable
+        label={label}
+        aria-expanded={isOpen}
+        onPress={() => setIsOpen(!isOpen)}
+        className="flex-row items-center gap-2 px-4 py-2"
+      >
+        <AppText variant="label" color="primary" className="flex-1">
+          {label}
+        </AppText>
+        <Icon icon={isOpen ? ChevronUp : ChevronDown} color="primary" size={20} />
+      </Touchable>
+      {isOpen && <View className="gap-3 px-4 pb-4">{children}</View>}
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAppearance } from '../../hooks/useAppearance';
+import { translate } from '../../i18n/translate';
+import { getScreenerContent } from '../../repositories/screenerContent';
+import type { Screener } from '../../schemas/screener';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { joinLabels } from '../ui/joinLabels';
+import { BandScale } from './BandScale';
+import { describeScreener } from './describeScreener';
+import { Disclosure } from './Disclosure';
+
+export function ScoreCard({ screener }: { screener: Screener }): ReactElement {
+  const { isLargeText } = useAppearance();
+  const { caption, total, band, flag } = describeScreener(screener);
+  const { items, options } = getScreenerContent(screener.type);
+  return (
+    <Card variant="flush">
+      <View className="gap-1.5 p-4">
+        <AppText variant="label" color="textMuted">
+          {caption}
+        </AppText>
+        <AppText role="heading" variant="title">
+          {total}
+        </AppText>
+        {/* One element, so that a screen reader never speaks a flagged band alone. */}
+        <View accessible className="gap-1">
+          <AppText variant={isLargeText ? 'label' : 'heading'}>{band}</AppText>
+          {flag && (
+            <AppText variant="label" color="crisis">
+              {flag}
+            </AppText>
+          )}
+        </View>
+        <BandScale screener={screener} />
+        <AppText variant="caption">{translate('screeners.result.screening')}</AppText>
+      </View>
+      <Disclosure label={translate('screeners.result.showAnswers')}>
+        {screener.answers.map((answer, itemIndex) => (
+          <View key={itemIndex} accessible>
+            <AppText variant="caption" color="textMuted">
+              {joinLabels(String(itemIndex + 1), items[itemIndex])}
+            </AppText>
+            <AppText variant="label">{options[answer]?.label}</AppText>
+          </View>
+        ))}
+      </Disclosure>
+    </Card>
+  );
+}

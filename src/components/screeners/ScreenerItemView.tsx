@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { isSelfHarmItem } from '../../domain/screeners';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAppearance } from '../../hooks/useAppearance';
+import { useMountGuard } from '../../hooks/useMountGuard';
+import { screeners } from '../../i18n/ptBR/screeners';
+import { translate } from '../../i18n/translate';
+import { getScreenerContent } from '../../repositories/screenerContent';
+import type { ScreenerType } from '../../schemas/screener';
+import { Screen } from '../layout/Screen';
+import { SaveErrorNotice } from '../storage/SaveErrorNotice';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { ChoiceList } from '../ui/ChoiceList';
+import { joinLabels } from '../ui/joinLabels';
+import { CrisisLineNotice } from './CrisisLineNotice';
+import { Disclosure } from './Disclosure';
+
+const EXPLANATIONS: Record<ScreenerType, Record<number, string>> = screeners.explanations;
+
+interface ScreenerItemViewProps {
+  type: ScreenerType;
+  itemIndex: number;
+  answer: number | undefined;
+  /** The failure to store a correction. */
+  saveError: Error | undefined;
+  onSelect(answer: number): void;
+  onNext(): void;
+}
+
+/** Give it a `key` for each item: it ignores the second tap of the double tap that opened it. */
+export function ScreenerItemView({
+  type,
+  itemIndex,
+  answer,
+  saveError,
+  onSelect,
+  onNext,
+}: ScreenerItemViewProps): ReactElement {
+  const { stem, items, options } = getScreenerContent(type);
+  const { isLargeText } = useAppearance();
+  const guardTap = useMountGuard();
+  const number = itemIndex + 1;
+  const position = translate('screeners.item.position', { number, itemCount: items.length });
+  const explanation = EXPLANATIONS[type][number];
+  useAnnouncement(joinLabels(position, items[itemIndex]));
+
+  return (
+    <Screen
+      footer={
+        <>
+          <SaveErrorNotice error={saveError ?? null} />
+          <Button
+            label={translate(
+              number < items.length ? 'screeners.item.next' : 'screeners.item.finish',
+            )}
+            isDisabled={answer === undefined}
+            onPress={() => guardTap(onNext)}
+          />
+        </>
+      }
+    >
+      <Card variant="flush">
+        <View className="gap-1.5 p-4">
+          <AppText variant="label" color="primary">
+            {position}
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {stem}
+          </AppText>
+          <AppText role="heading" variant={isLargeText ? 'label' : 'scene'}>
+            {items[itemIndex]}
+          </AppText>
+        </View>
+        {explanation && (
+          <Disclosure label={translate('screeners.item.explain')}>
+            <AppText variant={isLargeText ? 'caption' : 'body'}>{explanation}</AppText>
+            <AppText variant="caption" color="textMuted">
+              {translate('screeners.item.explanationNote')}
+            </AppText>
+          </Disclosure>
+        )}
+      </Card>
+      {isSelfHarmItem(type, itemIndex) && (
+        <CrisisLineNotice message={translate('screeners.item.selfHarmNote')} />
+      )}
+      <ChoiceList
+        label={translate('screeners.item.options')}
+        choices={options}
+        value={answer}
+        onChange={(value) => guardTap(() => onSelect(value))}
+      />
+    </Screen>
+  );
+}

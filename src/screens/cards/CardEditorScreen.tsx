@@ -1,0 +1,74 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+
+import { Screen } from '../../components/layout/Screen';
+import { RemoveControl } from '../../components/storage/RemoveControl';
+import { SaveErrorNotice } from '../../components/storage/SaveErrorNotice';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { TextField } from '../../components/ui/TextField';
+import { TextLink } from '../../components/ui/TextLink';
+import { CARD_TEXT_MAX_LENGTH } from '../../constants/limits';
+import { useServices } from '../../hooks/useServices';
+import { useCardStore } from '../../hooks/useStores';
+import { useTapGuard } from '../../hooks/useTapGuard';
+import { useTextForm } from '../../hooks/useTextForm';
+import { translate } from '../../i18n/translate';
+import type { CommunicationCard } from '../../schemas/communicationCard';
+
+type CardEditorParams = {
+  /** Without it, the screen adds a card. */
+  card?: CommunicationCard;
+};
+
+export function CardEditorScreen({ route }: StaticScreenProps<CardEditorParams>): ReactElement {
+  const { card } = route.params;
+  const navigation = useNavigation();
+  const { accessibility } = useServices();
+  const { save, remove } = useCardStore((state) => state);
+  // A save resets the field to `savedText`, which a second tap during the fade would store.
+  const guardTap = useTapGuard();
+  const savedText = card?.text ?? '';
+  const form = useTextForm({
+    draftKey: `cards.${card?.id ?? 'new'}`,
+    initialValue: savedText,
+    maxLength: CARD_TEXT_MAX_LENGTH,
+    async onSubmit(text) {
+      await save(text, card?.id);
+      if (!navigation.isFocused()) return;
+      accessibility.announce(translate('cards.editor.saved'));
+      navigation.goBack();
+    },
+  });
+  const submitOnce = (): void => guardTap(form.submit);
+
+  return (
+    <Screen>
+      <AppText variant="caption" color="textMuted">
+        {translate('cards.editor.hint')}
+      </AppText>
+      <TextField
+        {...form.field}
+        multiline
+        label={translate('cards.editor.label')}
+        onSubmitEditing={submitOnce}
+      />
+      <SaveErrorNotice error={form.saveError} />
+      <Button label={translate('common.save')} onPress={submitOnce} />
+      {form.field.value !== savedText && (
+        <TextLink icon={Undo2} label={translate('cards.editor.discard')} onPress={form.discard} />
+      )}
+      {card && (
+        <RemoveControl
+          label={translate('cards.editor.remove')}
+          question={translate('cards.editor.removeQuestion')}
+          confirmLabel={translate('cards.editor.removeConfirm')}
+          failureMessage={translate('cards.editor.removeFailed')}
+          onRemove={() => remove(card).then(form.discard)}
+          onRemoved={navigation.goBack}
+        />
+      )}
+    </Screen>
+  );
+}

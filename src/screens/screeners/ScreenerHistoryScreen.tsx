@@ -1,0 +1,39 @@
+import Archive from 'lucide-react-native/icons/archive';
+import type { ReactElement } from 'react';
+
+import { ListScreen } from '../../components/layout/ListScreen';
+import { ScreenerRow } from '../../components/screeners/ScreenerRow';
+import { LoadGate } from '../../components/storage/LoadGate';
+import { ReadProblemNotice } from '../../components/storage/ReadProblemNotice';
+import { AppText } from '../../components/ui/AppText';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
+import { useScreenerStore } from '../../hooks/useStores';
+import { translate } from '../../i18n/translate';
+
+export function ScreenerHistoryScreen(): ReactElement {
+  const results = useScreenerStore((state) => state.results);
+  const load = useLoadOnFocus(useScreenerStore((state) => state.loadResults));
+  return (
+    <ListScreen
+      items={load.status === 'ready' ? results : []}
+      getKey={({ id }) => id}
+      renderItem={(screener) => <ScreenerRow screener={screener} />}
+    >
+      <LoadGate load={load}>
+        <ReadProblemNotice onRetry={load.retry} />
+        {results.length > 0 ? (
+          <AppText variant="caption" color="textMuted">
+            {translate('screeners.history.note')}
+          </AppText>
+        ) : (
+          <EmptyState
+            icon={Archive}
+            title={translate('screeners.history.emptyTitle')}
+            body={translate('screeners.history.emptyBody')}
+          />
+        )}
+      </LoadGate>
+    </ListScreen>
+  );
+}
