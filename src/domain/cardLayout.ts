@@ -11,7 +11,7 @@ const CHARACTER_WIDTHS: readonly [RegExp, number][] = [
   [/[frt.,:;!'()]/, 0.42],
   [/[mw]/, 0.92],
   [/[MW@%]/, 1.05],
-  [/[a-zà-åç-ö÷-ÿ?]/, 0.64],
+  [/[a-zà-åç-öø-ÿ?]/, 0.64],
   [/[!-~À-ÅÇ-Ý]/, 0.79],
 ];
 /** Covers emoji and the scripts that a fallback font draws. */

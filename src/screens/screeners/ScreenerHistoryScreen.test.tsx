@@ -1,0 +1,104 @@
+import { screen } from '@testing-library/react-native';
+
+import { press, renderApp } from '../../../test/renderApp';
+import { scoreScreener } from '../../domain/screeners';
+
+function createScreener(date, type, answers) {
+  return { id: date, at: `${date}T15:00:00.000Z`, date, ...scoreScreener(type, answers) };
+}
+
+const flagged = createScreener('2019-03-02', 'PHQ9', [0, 0, 0, 0, 0, 0, 0, 0, 1]);
+const unflagged = createScreener('2027-01-04', 'GAD7', [1, 1, 1, 1, 1, 0, 0]);
+
+function renderScreeners() {
+  return renderApp({
+    route: { name: 'Screeners' },
+    setUp: ({ repositories }) => repositories.screeners.merge([flagged, unflagged]),
+  });
+}
+
+async function openHistory() {
+  const app = await renderScreeners();
+  await press(/^Resultados anteriores/);
+  return app;
+}
+
+it('shows no past result before the tap that asks for it', async () => {
+  await renderScreeners();
+
+  expect(screen.queryByText(/Total|Faixa/)).toBeNull();
+});
+
+it('lists the newest result first', async () => {
+  await openHistory();
+
+  const [newest, oldest] = screen.getAllByRole('button', { name: /Total/ });
+  expect(newest).toHaveAccessibleName(/4 de janeiro de 2027. Total: 5 de 21. Faixa: leve$/);
+  expect(oldest).toHaveAccessibleName(/2 de março de 2019/);
+});
+
+it('never lists the band of a flagged result alone', async () => {
+  await openHistory();
+
+  const row = screen.getByRole('button', { name: /Faixa: mínima. Inclui pensamentos/ });
+  expect(row).toHaveTextContent(/Faixa: mínimaInclui pensamentos de se ferir/);
+});
+
+it('leads from the banner of a past flagged result to Crisis', async () => {
+  await openHistory();
+  await press(/^PHQ-9/);
+
+  await press('Ver como falar com o CVV');
+
+  expect(screen.getByRole('button', { name: 'Ligar para 188' })).toBeOnTheScreen();
+});
+
+it('shows the answers of a result on request', async () => {
+  await openHistory();
+  await press(/^GAD-7/);
+
+  await press('Ver minhas respostas');
+
+  expect(screen.getAllByText('Vários dias')).toHaveLength(5);
+});
+
+it('deletes a result after confirmation', async () => {
+  const { repositories } = await openHistory();
+  await press(/^PHQ-9/);
+
+  await press('Apagar este resultado');
+  await press('Apagar');
+
+  expect(screen.getAllByRole('button', { name: /Total/ })).toHaveLength(1);
+  expect(await repositories.screeners.readAll()).toEqual([unflagged]);
+});
+
+it('keeps a result and says so when its deletion fails', async () => {
+  const { services } = await openHistory();
+  await press(/^PHQ-9/);
+  services.storage.failingReadKeys = /screeners/;
+
+  await press('Apagar este resultado');
+  await press('Apagar');
+
+  expect(screen.getByText(/Não foi possível apagar/)).toBeOnTheScreen();
+  expect(screen.getByText('Total: 1 de 27')).toBeOnTheScreen();
+});
+
+it('shows an empty state', async () => {
+  await renderApp({ route: { name: 'ScreenerHistory' } });
+
+  expect(screen.getByText('Nenhum resultado salvo')).toBeOnTheScreen();
+});
+
+it('offers a retry, and no empty state, after a failed read', async () => {
+  const { services } = await renderScreeners();
+  services.storage.failingReadKeys = /screeners/;
+  await press(/^Resultados anteriores/);
+  expect(screen.queryByText('Nenhum resultado salvo')).toBeNull();
+  services.storage.failingReadKeys = null;
+
+  await press('Tentar de novo');
+
+  expect(screen.getAllByRole('button', { name: /Total/ })).toHaveLength(2);
+});
