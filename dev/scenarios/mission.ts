@@ -1,3 +1,54 @@
+import { getLocalDate } from '../../src/domain/dates';
+import { getMissions } from '../../src/repositories/contentRepository';
+import type { DailyMission } from '../../src/schemas/dailyMission';
+import type { AppSetup } from '../prepareApp';
 import type { Scenario } from './scenario';
 
-export const missionScenarios: Scenario[] = [];
+const LONG_CUSTOM_TEXT =
+  'Estou organizando minha coleção de mapas antigos por região e por década, com intervalos para beber água e descansar do barulho da obra.';
+
+const route = { name: 'Mission' } as const;
+const openForm = { press: 'Já estou fazendo algo que conta' };
+const saveForm = { press: 'Salvar como feita' };
+const longestMission = getMissions().reduce((longest, mission) =>
+  mission.text.length > longest.text.length ? mission : longest,
+);
+
+function seedToday(fields: Partial<DailyMission>): AppSetup['setUp'] {
+  return ({ services, repositories }) =>
+    repositories.dailyMissions.save({
+      date: getLocalDate(services.clock.getNow()),
+      missionId: null,
+      customText: null,
+      status: 'open',
+      swaps: 0,
+      ...fields,
+    });
+}
+
+export const missionScenarios: Scenario[] = [
+  { name: 'mission', route },
+  { name: 'mission-swapped', route, steps: [{ press: 'Média' }, { press: 'Trocar' }] },
+  { name: 'mission-longest', route, setUp: seedToday({ missionId: longestMission.id }) },
+  { name: 'mission-done', route, steps: [{ press: 'Marcar como feita' }, { waitMs: 1000 }] },
+  { name: 'mission-custom', route, steps: [openForm] },
+  { name: 'mission-custom-blank', route, steps: [openForm, saveForm] },
+  {
+    name: 'mission-custom-done',
+    route,
+    setUp: seedToday({ customText: LONG_CUSTOM_TEXT, status: 'done' }),
+  },
+  {
+    name: 'mission-save-failed',
+    route,
+    setUp: ({ services }) => (services.storage.isFull = true),
+    steps: [{ press: 'Marcar como feita' }],
+  },
+  {
+    name: 'mission-read-failed',
+    route,
+    setUp: ({ services }) => (services.storage.failingReadKeys = /dailyMissions/),
+  },
+  { name: 'mission-home-open', setUp: seedToday({ missionId: longestMission.id }) },
+  { name: 'mission-home-done', setUp: seedToday({ missionId: 'light-001', status: 'done' }) },
+];

@@ -1,3 +1,67 @@
+import { getThemeId } from '../../src/domain/practice';
+import { selectTopThemes } from '../../src/domain/selfCheck';
+import { createSeed } from '../../src/domain/selfCheckSeed';
+import { getSeedSituationIds } from '../../src/repositories/selfCheckPoolRepository';
+import type { ThemeId } from '../../src/schemas/content';
+import type { SelfCheckResult } from '../../src/schemas/selfCheck';
+import { createDatedRecord } from '../../src/stores/createDatedRecord';
+import { createFakeRandom } from '../fakeRandom';
+import type { AppContext } from '../prepareApp';
 import type { Scenario } from './scenario';
 
-export const selfCheckScenarios: Scenario[] = [];
+const seed = createSeed(1, createFakeRandom().getFraction);
+const situationIds = getSeedSituationIds(seed);
+
+function createResult(answersByTheme: Partial<Record<ThemeId, number>>): SelfCheckResult {
+  const answers = situationIds.map((id) => answersByTheme[getThemeId(id) ?? 'street'] ?? 0);
+  return { seed, situationIds, answers, topThemes: selectTopThemes({ situationIds, answers }) };
+}
+
+const result = createResult({ work: 2, family: 1, phone: 1 });
+
+function seedResult({ services, repositories }: AppContext): Promise<void> {
+  return repositories.selfChecks.save({ ...createDatedRecord(services), ...result });
+}
+
+const introductionRoute = { name: 'SelfCheck' } as const;
+const questionsRoute = { name: 'SelfCheckQuestions', params: { seed } } as const;
+const answerStep = { press: 'Eu teria dúvida' };
+
+export const selfCheckScenarios: Scenario[] = [
+  { name: 'self-check', route: introductionRoute },
+  { name: 'self-check-again', route: introductionRoute, setUp: seedResult },
+  {
+    name: 'self-check-paused',
+    route: introductionRoute,
+    steps: [{ press: 'Começar' }, answerStep, { press: 'Pausar' }],
+  },
+  {
+    name: 'self-check-read-failed',
+    route: introductionRoute,
+    setUp: ({ services }) => (services.storage.failingReadKeys = /selfChecks/),
+  },
+  { name: 'self-check-question', route: questionsRoute, steps: [answerStep] },
+  {
+    name: 'self-check-save-failed',
+    route: questionsRoute,
+    setUp: ({ services }) => (services.storage.isFull = true),
+    steps: [
+      ...situationIds.slice(1).flatMap(() => [answerStep, { press: 'Próxima' }]),
+      answerStep,
+      { press: 'Ver temas sugeridos' },
+    ],
+  },
+  { name: 'self-check-result', route: { name: 'SelfCheckResult', params: { result } } },
+  {
+    name: 'self-check-result-unsaved',
+    route: { name: 'SelfCheckResult', params: { result: createResult({}), isUnsaved: true } },
+  },
+  { name: 'self-check-suggested-themes', tab: 'Practice', setUp: seedResult },
+  { name: 'self-check-seed', route: { name: 'SelfCheckSeed', params: { seed } } },
+  { name: 'self-check-seed-entry', route: { name: 'SelfCheckSeedEntry' } },
+  {
+    name: 'self-check-seed-typo',
+    route: { name: 'SelfCheckSeedEntry' },
+    steps: [{ fill: 'Código da autoavaliação', text: '3abc-defg' }, { press: 'Começar' }],
+  },
+];

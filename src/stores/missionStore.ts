@@ -1,9 +1,69 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import {
+  completeMission,
+  createDailyMission,
+  reopenMission,
+  selectLevel,
+  swapMission,
+} from '../domain/mission';
+import { getMissions } from '../repositories/contentRepository';
+import type { Mission, MissionLevel } from '../schemas/content';
+import type { DailyMission } from '../schemas/dailyMission';
+import type { LocalDate } from '../schemas/datedRecord';
 import type { StoreContext } from './storeContext';
 
-export type MissionState = object;
+export interface MissionState {
+  /** A date is absent until it is loaded, and null when it has no record. */
+  recordsByDate: Partial<Record<LocalDate, DailyMission | null>>;
+  load(date: LocalDate): Promise<void>;
+  /** Loads `date` and stores its first mission if it has none, so that Home shows it. */
+  open(date: LocalDate): Promise<void>;
+  selectLevel(date: LocalDate, level: MissionLevel): Promise<void>;
+  swap(date: LocalDate): Promise<void>;
+  complete(date: LocalDate, customText?: string): Promise<void>;
+  reopen(date: LocalDate): Promise<void>;
+}
 
-export function createMissionStore(_context: StoreContext): StoreApi<MissionState> {
-  return createStore(() => ({}));
+type MissionChange = (missions: Mission[], record: DailyMission) => DailyMission;
+
+export function createMissionStore({ repositories }: StoreContext): StoreApi<MissionState> {
+  return createStore((set, get) => {
+    function setRecord(date: LocalDate, record: DailyMission | null): void {
+      set(({ recordsByDate }) => ({ recordsByDate: { ...recordsByDate, [date]: record } }));
+    }
+
+    /** Applies `change` to the stored record, so that concurrent actions build on each other. */
+    async function updateRecord(date: LocalDate, change: MissionChange): Promise<void> {
+      const missions = getMissions();
+      let record = change(missions, createDailyMission(missions, date));
+      await repositories.dailyMissions.merge([record], (stored) => {
+        record = change(missions, stored);
+        return record;
+      });
+      setRecord(date, record);
+    }
+
+    return {
+      recordsByDate: {},
+      async load(date) {
+        const records = await repositories.dailyMissions.readRange(date, date);
+        setRecord(date, records.at(-1) ?? null);
+      },
+      async open(date) {
+        await get().load(date);
+        if (get().recordsByDate[date]) return;
+        // The date determines the first mission, so a failed write loses nothing.
+        await updateRecord(date, (_missions, record) => record).catch(() => undefined);
+      },
+      selectLevel: (date, level) =>
+        updateRecord(date, (missions, record) => selectLevel(missions, record, level)),
+      swap: (date) => updateRecord(date, swapMission),
+      complete: (date, customText) =>
+        updateRecord(date, (missions, record) =>
+          completeMission(missions, record, customText ?? null),
+        ),
+      reopen: (date) => updateRecord(date, reopenMission),
+    };
+  });
 }

@@ -1,9 +1,58 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { addDays, getLocalDate } from '../domain/dates';
+import { findLatestSelfCheck } from '../domain/selfCheck';
+import type { SelfCheck, SelfCheckResult } from '../schemas/selfCheck';
+import { createDatedRecord } from './createDatedRecord';
 import type { StoreContext } from './storeContext';
 
-export type SelfCheckState = object;
+const RECENT_DAY_COUNT = 365;
+/** Covers a result from a later date, after the clock has moved back. */
+const FUTURE_DAY_COUNT = 31;
 
-export function createSelfCheckStore(_context: StoreContext): StoreApi<SelfCheckState> {
-  return createStore(() => ({}));
+export interface SelfCheckState {
+  latest: SelfCheck | null;
+  /** The unfinished self-check. It is kept in memory only. */
+  attempt: Pick<SelfCheck, 'seed' | 'answers'> | null;
+  load(): Promise<void>;
+  /** The first answer for another `seed` replaces the attempt. */
+  setAnswer(seed: string, index: number, answer: number): void;
+  discardAttempt(): void;
+  /** Ends the attempt once the write has succeeded. */
+  save(result: SelfCheckResult): Promise<void>;
+}
+
+export function createSelfCheckStore({
+  services,
+  repositories,
+}: StoreContext): StoreApi<SelfCheckState> {
+  /** Reads older months only when the last year has no result. */
+  async function readLatest(): Promise<SelfCheck | null> {
+    const today = getLocalDate(services.clock.getNow());
+    const recent = await repositories.selfChecks.readRange(
+      addDays(today, -RECENT_DAY_COUNT),
+      addDays(today, FUTURE_DAY_COUNT),
+    );
+    return findLatestSelfCheck(
+      recent.length > 0 ? recent : await repositories.selfChecks.readAll(),
+    );
+  }
+
+  return createStore((set, get) => ({
+    latest: null,
+    attempt: null,
+    load: async () => set({ latest: await readLatest() }),
+    setAnswer(seed, index, answer) {
+      const { attempt } = get();
+      const answers = attempt?.seed === seed ? [...attempt.answers] : [];
+      answers[index] = answer;
+      set({ attempt: { seed, answers } });
+    },
+    discardAttempt: () => set({ attempt: null }),
+    async save(result) {
+      const selfCheck = { ...createDatedRecord(services), ...result };
+      await repositories.selfChecks.save(selfCheck);
+      set({ latest: selfCheck, attempt: null });
+    },
+  }));
 }

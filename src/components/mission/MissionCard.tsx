@@ -1,3 +1,31 @@
-export function MissionCard(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+
+import { findMissionText } from '../../domain/mission';
+import { useDailyMission } from '../../hooks/useDailyMission';
+import { useRetryWithReadProblem } from '../../hooks/useRetryWithReadProblem';
+import { translate } from '../../i18n/translate';
+import { getMissions } from '../../repositories/contentRepository';
+import { HeroCard } from '../ui/HeroCard';
+import { Skeleton } from '../ui/Skeleton';
+
+export function MissionCard(): ReactElement {
+  const navigation = useNavigation();
+  const { record, load } = useDailyMission('load');
+  useRetryWithReadProblem(load);
+  if (load.status === 'loading') return <Skeleton rowCount={1} />;
+
+  const isEmpty = load.status === 'ready' && !record;
+  const isDone = record?.status === 'done';
+  const missionText = record && findMissionText(getMissions(), record);
+  return (
+    <HeroCard
+      eyebrow={translate(isDone ? 'mission.done' : 'mission.title')}
+      title={missionText ?? translate(isEmpty ? 'mission.prompt' : 'mission.open')}
+      icon={isDone ? Check : ArrowRight}
+      onPress={() => navigation.navigate('Mission')}
+    />
+  );
 }

@@ -1,1 +1,28 @@
-export const mission = {};
+export const mission = {
+  title: 'Missão de hoje',
+  prompt: 'Escolha uma missão pequena, se você quiser.',
+  open: 'Abrir a missão',
+  levelGroup: 'Tamanho da missão',
+  levels: { light: 'Leve', medium: 'Média', bigger: 'Maior' },
+  durations: {
+    light: 'Cerca de 2 minutos',
+    medium: 'Cerca de 10 minutos',
+    bigger: 'Até 30 minutos',
+  },
+  optionalNote: 'Você pode trocar quantas vezes quiser. A missão é opcional.',
+  complete: 'Marcar como feita',
+  swap: 'Trocar',
+  done: 'Missão de hoje feita',
+  doneNote: 'Há uma missão por dia. Amanhã aparece outra, também opcional.',
+  unknownText: 'O texto desta missão só aparece em uma versão mais nova do app.',
+  backToHome: 'Voltar ao início',
+  custom: {
+    open: 'Já estou fazendo algo que conta',
+    title: 'Algo que conta',
+    heading: 'O que você já faz vale como a missão de hoje.',
+    body: 'Pode ser descansar, comer, tomar banho ou dedicar tempo a um interesse. Você decide o que conta.',
+    label: 'O que você está fazendo?',
+    save: 'Salvar como feita',
+    privacy: 'O texto fica só neste celular.',
+  },
+};

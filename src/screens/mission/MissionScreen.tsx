@@ -1,7 +1,105 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
 
 import { Screen } from '../../components/layout/Screen';
+import { MissionDetails } from '../../components/mission/MissionDetails';
+import { OpenMissionButtons } from '../../components/mission/OpenMissionButtons';
+import { LoadGate } from '../../components/storage/LoadGate';
+import { SaveErrorNotice } from '../../components/storage/SaveErrorNotice';
+import { Button } from '../../components/ui/Button';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { createDailyMission, getOfferedMission } from '../../domain/mission';
+import { useAction } from '../../hooks/useAction';
+import { CUSTOM_MISSION_DRAFT_KEY, useDailyMission } from '../../hooks/useDailyMission';
+import { useDraft } from '../../hooks/useDraft';
+import { useHaptics } from '../../hooks/useHaptics';
+import { useMissionStore } from '../../hooks/useStores';
+import { useTapGuard } from '../../hooks/useTapGuard';
+import { translate } from '../../i18n/translate';
+import { getMissions } from '../../repositories/contentRepository';
+import { MISSION_LEVELS } from '../../schemas/content';
+
+const LEVEL_CHOICES = MISSION_LEVELS.map((level) => ({
+  value: level,
+  label: translate(`mission.levels.${level}`),
+}));
 
 export function MissionScreen(): ReactElement {
-  return <Screen />;
+  const navigation = useNavigation();
+  const { today, record: storedRecord, load } = useDailyMission('open');
+  const { selectLevel, swap, complete, reopen } = useMissionStore((state) => state);
+  const customDraft = useDraft(CUSTOM_MISSION_DRAFT_KEY, '');
+  const write = useAction((perform: () => Promise<void>) => perform());
+  const guardTap = useTapGuard();
+  const playImpact = useHaptics();
+  const record = storedRecord ?? createDailyMission(getMissions(), today);
+  const offeredMission = getOfferedMission(getMissions(), record);
+  const isDone = record.status === 'done';
+
+  // The return from the custom form counts as a tap, so a double tap there cannot reach Undo.
+  useEffect(() => {
+    if (isDone) return navigation.addListener('focus', () => guardTap(() => undefined));
+  }, [guardTap, isDone, navigation]);
+
+  function runOnce(perform: () => Promise<void>): void {
+    guardTap(() => write.run(perform));
+  }
+
+  async function markDone(): Promise<void> {
+    await complete(today);
+    playImpact('light');
+  }
+
+  async function undoDone(): Promise<void> {
+    await reopen(today);
+    if (record.customText) customDraft.setValue(record.customText);
+  }
+
+  const openButtons = (
+    <OpenMissionButtons
+      onComplete={() => runOnce(markDone)}
+      onSwap={() => runOnce(() => swap(today))}
+      onOpenCustom={() => guardTap(() => navigation.navigate('CustomMission'))}
+    />
+  );
+  const doneButtons = (
+    <>
+      <Button
+        label={translate('mission.backToHome')}
+        onPress={() =>
+          guardTap(() => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true }))
+        }
+      />
+      <Button
+        variant="secondary"
+        label={translate('common.undo')}
+        onPress={() => runOnce(undoDone)}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      footer={
+        load.status === 'ready' && (
+          <>
+            <SaveErrorNotice error={write.error} />
+            {isDone ? doneButtons : openButtons}
+          </>
+        )
+      }
+    >
+      <LoadGate load={load}>
+        {!isDone && (
+          <SegmentedControl
+            label={translate('mission.levelGroup')}
+            choices={LEVEL_CHOICES}
+            value={offeredMission.level}
+            onChange={(level) => write.run(() => selectLevel(today, level))}
+          />
+        )}
+        <MissionDetails record={record} offeredMission={offeredMission} />
+      </LoadGate>
+    </Screen>
+  );
 }

@@ -1,0 +1,49 @@
+import { StackActions } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+
+import { Screen } from '../../components/layout/Screen';
+import { SaveErrorNotice } from '../../components/storage/SaveErrorNotice';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { FactRow } from '../../components/ui/FactRow';
+import { TextField } from '../../components/ui/TextField';
+import { MISSION_TEXT_MAX_LENGTH } from '../../constants/limits';
+import { CUSTOM_MISSION_DRAFT_KEY } from '../../hooks/useDailyMission';
+import { useHaptics } from '../../hooks/useHaptics';
+import { useRouteDispatch } from '../../hooks/useRouteDispatch';
+import { useMissionStore } from '../../hooks/useStores';
+import { useTextForm } from '../../hooks/useTextForm';
+import { useToday } from '../../hooks/useToday';
+import { translate } from '../../i18n/translate';
+
+export function CustomMissionScreen(): ReactElement {
+  const dispatch = useRouteDispatch();
+  const today = useToday();
+  const complete = useMissionStore((state) => state.complete);
+  const playImpact = useHaptics();
+  const form = useTextForm({
+    draftKey: CUSTOM_MISSION_DRAFT_KEY,
+    maxLength: MISSION_TEXT_MAX_LENGTH,
+    async onSubmit(text) {
+      await complete(today, text);
+      playImpact('light');
+      dispatch(StackActions.pop());
+    },
+  });
+
+  return (
+    <Screen>
+      <AppText role="heading" variant="scene">
+        {translate('mission.custom.heading')}
+      </AppText>
+      <AppText color="textMuted" className="mb-2">
+        {translate('mission.custom.body')}
+      </AppText>
+      <TextField multiline label={translate('mission.custom.label')} {...form.field} />
+      <SaveErrorNotice error={form.saveError} />
+      <Button label={translate('mission.custom.save')} onPress={form.submit} className="mb-1" />
+      <FactRow icon={Lock} text={translate('mission.custom.privacy')} />
+    </Screen>
+  );
+}

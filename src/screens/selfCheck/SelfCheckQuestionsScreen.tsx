@@ -1,0 +1,111 @@
+import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import Pause from 'lucide-react-native/icons/pause';
+import { type ReactElement, useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import { Screen } from '../../components/layout/Screen';
+import { SaveErrorNotice } from '../../components/storage/SaveErrorNotice';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { ChoiceList } from '../../components/ui/ChoiceList';
+import { SectionHeading } from '../../components/ui/SectionHeading';
+import { TextLink } from '../../components/ui/TextLink';
+import { selectTopThemes } from '../../domain/selfCheck';
+import { useAction } from '../../hooks/useAction';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useBackInterceptor } from '../../hooks/useBackInterceptor';
+import { useRouteDispatch } from '../../hooks/useRouteDispatch';
+import { useSelfCheckStore } from '../../hooks/useStores';
+import { useTapGuard } from '../../hooks/useTapGuard';
+import { translate } from '../../i18n/translate';
+import { findSituation } from '../../repositories/contentRepository';
+import { getSeedSituationIds } from '../../repositories/selfCheckPoolRepository';
+import { SELF_CHECK_ANSWERS, type SelfCheckResult } from '../../schemas/selfCheck';
+
+const ANSWER_CHOICES = SELF_CHECK_ANSWERS.map((answer, value) => ({
+  value,
+  label: translate(`selfCheck.question.answers.${answer}`),
+}));
+
+export function SelfCheckQuestionsScreen({
+  route,
+}: StaticScreenProps<{ seed: string }>): ReactElement {
+  const { seed } = route.params;
+  const navigation = useNavigation();
+  const dispatch = useRouteDispatch();
+  const { attempt, setAnswer, save } = useSelfCheckStore((state) => state);
+  const guardTap = useTapGuard();
+  const situationIds = useMemo(() => getSeedSituationIds(seed), [seed]);
+  const answers = attempt?.seed === seed ? attempt.answers : [];
+  const lastIndex = situationIds.length - 1;
+  const [index, setIndex] = useState(Math.min(answers.length, lastIndex));
+  const isLast = index === lastIndex;
+  const step = translate('selfCheck.question.step', { number: index + 1, count: lastIndex + 1 });
+  const sceneText = findSituation(situationIds[index] ?? '')?.text;
+  useAnnouncement(`${step}. ${sceneText}`);
+  useBackInterceptor(index > 0, () => setIndex(index - 1));
+
+  function createResult(): SelfCheckResult {
+    return { seed, situationIds, answers, topThemes: selectTopThemes({ situationIds, answers }) };
+  }
+
+  const finish = useAction(async () => {
+    const result = createResult();
+    await save(result);
+    dispatch(StackActions.replace('SelfCheckResult', { result }));
+  });
+
+  return (
+    <Screen
+      key={index}
+      footer={
+        <>
+          {isLast && finish.error && (
+            <>
+              <SaveErrorNotice error={finish.error} />
+              <Button
+                variant="secondary"
+                label={translate('selfCheck.question.finishWithoutSaving')}
+                onPress={() =>
+                  navigation.navigate('SelfCheckResult', {
+                    result: createResult(),
+                    isUnsaved: true,
+                  })
+                }
+              />
+            </>
+          )}
+          <Button
+            label={translate(`selfCheck.question.${isLast ? 'finish' : 'next'}`)}
+            isDisabled={answers[index] === undefined}
+            onPress={() => guardTap(() => (isLast ? finish.run() : setIndex(index + 1)))}
+          />
+        </>
+      }
+    >
+      <View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-3">
+        <AppText variant="label" color="textMuted">
+          {step}
+        </AppText>
+        <TextLink
+          icon={Pause}
+          label={translate('selfCheck.question.pause')}
+          onPress={() => navigation.navigate('SelfCheck', undefined, { pop: true })}
+        />
+      </View>
+      <AppText variant="scene">{sceneText}</AppText>
+      <View className="mt-auto">
+        <SectionHeading
+          title={translate('selfCheck.question.prompt')}
+          subtitle={translate('selfCheck.question.hint')}
+        />
+      </View>
+      <ChoiceList
+        label={translate('selfCheck.question.prompt')}
+        choices={ANSWER_CHOICES}
+        value={answers[index]}
+        onChange={(answer) => setAnswer(seed, index, answer)}
+      />
+    </Screen>
+  );
+}

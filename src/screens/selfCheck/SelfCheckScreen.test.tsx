@@ -1,0 +1,237 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { advanceTime, fill, press, renderApp } from '../../../test/renderApp';
+import { getThemeId } from '../../domain/practice';
+import { findSituation } from '../../repositories/contentRepository';
+import { getSeedSituationIds } from '../../repositories/selfCheckPoolRepository';
+
+const KNOW = 'Eu saberia o que fazer';
+const UNSURE = 'Eu teria dúvida';
+const HARD = 'Seria difícil';
+const FINISH = 'Ver temas sugeridos';
+const SEED_LABEL = 'Código da autoavaliação';
+
+const seed = '3G6QWUKS';
+const situationIds = getSeedSituationIds(seed);
+const introductionRoute = { name: 'SelfCheck' };
+const questionsRoute = { name: 'SelfCheckQuestions', params: { seed } };
+const seedEntryRoute = { name: 'SelfCheckSeedEntry' };
+
+/** Asserts the scene of each of `expectedIds`, answers it, and stops before the last button. */
+async function answerAll(expectedIds, answersByTheme = {}) {
+  for (const [index, situationId] of expectedIds.entries()) {
+    if (index > 0) await press('Próxima');
+    expect(screen.getByText(findSituation(situationId).text)).toBeOnTheScreen();
+    await press(answersByTheme[getThemeId(situationId)] ?? KNOW, 'radio');
+  }
+}
+
+function listButtonNames(name) {
+  return screen.queryAllByRole('button', { name }).map(({ props }) => props.accessibilityLabel);
+}
+
+function createSelfCheck(date, topThemes) {
+  const answers = situationIds.map((id) => (topThemes.includes(getThemeId(id)) ? 2 : 0));
+  return { id: date, at: `${date}T12:00:00.000Z`, date, seed, situationIds, answers, topThemes };
+}
+
+describe('the introduction', () => {
+  it('states the number of steps before the first one', async () => {
+    await renderApp({ tab: 'Practice' });
+
+    await press(/^Por onde começar/);
+
+    expect(screen.getByText('São 11 situações, uma de cada tema.')).toBeOnTheScreen();
+  });
+
+  it('reports a failed read and still starts', async () => {
+    await renderApp({
+      route: introductionRoute,
+      setUp: ({ services }) => (services.storage.failingReadKeys = /selfChecks/),
+    });
+    expect(screen.getByText(/não conseguiu ler/)).toBeOnTheScreen();
+
+    await press('Começar');
+
+    expect(screen.getByText('Situação 1 de 11')).toBeOnTheScreen();
+  });
+
+  it('resumes a paused attempt at its first unanswered situation', async () => {
+    await renderApp({ route: introductionRoute });
+    await press('Começar');
+    await press(HARD, 'radio');
+    await press('Próxima');
+    await press('Pausar');
+
+    await press('Continuar de onde parei');
+
+    expect(screen.getByText('Situação 2 de 11')).toBeOnTheScreen();
+  });
+
+  it('discards a paused attempt on request', async () => {
+    await renderApp({ route: introductionRoute });
+    await press('Começar');
+    await press(HARD, 'radio');
+    await press('Voltar');
+
+    await press('Apagar respostas e recomeçar');
+
+    expect(screen.getByText('Situação 1 de 11')).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+  });
+});
+
+describe('a question', () => {
+  it('keeps its answer after Back', async () => {
+    await renderApp({ route: questionsRoute });
+    await press(UNSURE, 'radio');
+    await press('Próxima');
+
+    await press('Voltar');
+
+    expect(screen.getByRole('radio', { name: UNSURE })).toBeChecked();
+  });
+
+  it('needs an answer before the next one', async () => {
+    await renderApp({ route: questionsRoute });
+
+    expect(screen.getByRole('button', { name: 'Próxima' })).toBeDisabled();
+  });
+});
+
+describe('the result', () => {
+  it('shows exactly three themes with their reasons and no digit (acceptance check 4)', async () => {
+    await renderApp({ route: questionsRoute });
+    await answerAll(situationIds, { dating: HARD, work: UNSURE });
+
+    await press(FINISH);
+
+    expect(listButtonNames(/Você respondeu/)).toEqual([
+      expect.stringMatching(/^Namoro e afeto\. .*seria difícil/),
+      expect.stringMatching(/^Trabalho\. .*teria dúvida/),
+      expect.stringMatching(/^Rua\. .*saberia o que fazer.*ordem da lista/),
+    ]);
+    expect(screen.getAllByText(/\d/).map(({ props }) => props.children)).toEqual(['CVV 188']);
+  });
+
+  it('is saved once on a double tap and marks its themes in the list', async () => {
+    const { repositories } = await renderApp({ route: questionsRoute });
+    await answerAll(situationIds);
+
+    fireEvent.press(screen.getByRole('button', { name: FINISH }));
+    fireEvent.press(screen.getByRole('button', { name: FINISH }));
+    await advanceTime();
+    await advanceTime(1000);
+    await press('Ver todos os temas');
+
+    expect(await repositories.selfChecks.readAll()).toMatchObject([
+      { seed, situationIds, topThemes: ['street', 'friends', 'work'] },
+    ]);
+    expect(listButtonNames(/Sugerido$/).join()).toMatch(
+      /^Rua\.[^,]*,Amizades\.[^,]*,Trabalho\.[^,]*$/,
+    );
+  });
+
+  it('is shown unsaved after a failed write, and saved by a retry', async () => {
+    const { services, repositories } = await renderApp({ route: questionsRoute });
+    await answerAll(situationIds);
+    services.storage.isFull = true;
+    await press(FINISH);
+
+    await press('Ver sem salvar');
+    await advanceTime(1000);
+    expect(screen.getByText('Este resultado não foi salvo.')).toBeOnTheScreen();
+    services.storage.isFull = false;
+    await press('Voltar');
+    await press(FINISH);
+
+    expect(await repositories.selfChecks.readAll()).toHaveLength(1);
+  });
+
+  it('opens below a Crisis screen that was opened during the write', async () => {
+    const { services } = await renderApp({ route: questionsRoute });
+    await answerAll(situationIds);
+    const { setItem } = services.storage;
+    services.storage.setItem = (key, value) =>
+      new Promise((resolve) => setTimeout(resolve, 5000)).then(() => setItem(key, value));
+    await press(FINISH);
+    await press(/CVV 188/);
+
+    await advanceTime(5000);
+    await press('Agora não');
+
+    expect(screen.getByText('Três temas para começar')).toBeOnTheScreen();
+  });
+
+  it.each(['2027-01-10', '2027-01-12', '2021-05-01'])('of %s can be reopened', async (date) => {
+    await renderApp({
+      route: introductionRoute,
+      setUp: ({ repositories }) =>
+        repositories.selfChecks.merge([
+          createSelfCheck(date, ['family', 'money', 'noise']),
+          createSelfCheck('2020-01-01', ['street', 'friends', 'work']),
+        ]),
+    });
+
+    await press('Ver último resultado');
+
+    expect(screen.getByRole('button', { name: /^Família\. .*seria difícil/ })).toBeOnTheScreen();
+  });
+
+  it('of a restore is marked in the list on the next focus', async () => {
+    const { repositories } = await renderApp({ tab: 'Practice' });
+    await press(/^Por onde começar/);
+    await repositories.selfChecks.save(createSelfCheck('2026-12-01', ['family', 'money', 'noise']));
+
+    await press('Voltar');
+
+    expect(listButtonNames(/Sugerido$/)).toHaveLength(3);
+  });
+});
+
+describe('a seed', () => {
+  it('gives a friend the same situations in the same order (acceptance check 4)', async () => {
+    const { services, repositories } = await renderApp({ route: introductionRoute });
+    await press('Começar');
+    for (let index = 0; index < 11; index += 1) {
+      await press(UNSURE, 'radio');
+      await press(index < 10 ? 'Próxima' : FINISH);
+    }
+    await advanceTime(1000);
+    await press('Ver código para outra pessoa');
+    await press('Enviar');
+    const [selfCheck] = await repositories.selfChecks.readAll();
+
+    await renderApp({ route: introductionRoute });
+    await press(/^Tenho um código/);
+    await fill(SEED_LABEL, services.textSharing.sharedTexts[0]);
+    await press('Começar');
+    await answerAll(selfCheck.situationIds);
+
+    expect(screen.getByText('Situação 11 de 11')).toBeOnTheScreen();
+  });
+
+  it('is accepted in lower case with a hyphen', async () => {
+    await renderApp({ route: seedEntryRoute });
+
+    await fill(SEED_LABEL, '3g6q-wuks');
+    await press('Começar');
+
+    expect(screen.getByText(findSituation(situationIds[0]).text)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['3G6Q', /tem 8 caracteres/],
+    ['3G6OWUKS', /letras O, I e L/],
+    ['4G6QWUKS', /diferente ou fora de ordem/],
+    ['4RRUZH3T', /Atualize o app/],
+  ])('%s is refused with its cause', async (input, expectedMessage) => {
+    await renderApp({ route: seedEntryRoute });
+
+    await fill(SEED_LABEL, input);
+    await press('Começar');
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    expect(screen.getByLabelText(SEED_LABEL)).toHaveDisplayValue(input);
+  });
+});

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import Compass from 'lucide-react-native/icons/compass';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+
+import { Screen } from '../../components/layout/Screen';
+import { SelfCheckOverview } from '../../components/selfCheck/SelfCheckOverview';
+import { LoadGate } from '../../components/storage/LoadGate';
+import { Button } from '../../components/ui/Button';
+import { ListRow } from '../../components/ui/ListRow';
+import { Notice } from '../../components/ui/Notice';
+import { TextLink } from '../../components/ui/TextLink';
+import { createSeed } from '../../domain/selfCheckSeed';
+import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
+import { useServices } from '../../hooks/useServices';
+import { useSelfCheckStore } from '../../hooks/useStores';
+import { useTapGuard } from '../../hooks/useTapGuard';
+import { translate } from '../../i18n/translate';
+import { LATEST_POOL_VERSION } from '../../repositories/selfCheckPoolRepository';
+
+export function SelfCheckScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { random } = useServices();
+  const { latest, attempt, load, discardAttempt } = useSelfCheckStore((state) => state);
+  const latestLoad = useLoadOnFocus(load);
+  const guardTap = useTapGuard();
+
+  function openQuestions(seed = createSeed(LATEST_POOL_VERSION, random.getFraction)): void {
+    navigation.navigate('SelfCheckQuestions', { seed });
+  }
+
+  function restartAttempt(): void {
+    discardAttempt();
+    openQuestions();
+  }
+
+  return (
+    <Screen
+      footer={
+        <Button
+          label={translate(`selfCheck.introduction.${attempt ? 'resume' : 'start'}`)}
+          onPress={() => guardTap(() => openQuestions(attempt?.seed))}
+        />
+      }
+    >
+      {latestLoad.status === 'failed' && <LoadGate load={latestLoad} />}
+      {latest && (
+        <ListRow
+          icon={Compass}
+          tone="accent"
+          title={translate('selfCheck.introduction.lastResult')}
+          onPress={() => navigation.navigate('SelfCheckResult', { result: latest })}
+        />
+      )}
+      <SelfCheckOverview />
+      {attempt && (
+        <Notice isStatic message={translate('selfCheck.introduction.attemptNote')}>
+          <TextLink
+            tone="accent"
+            label={translate('selfCheck.introduction.restart')}
+            onPress={() => guardTap(restartAttempt)}
+          />
+        </Notice>
+      )}
+      <ListRow
+        icon={Users}
+        title={translate('selfCheck.introduction.enterSeed')}
+        subtitle={translate('selfCheck.introduction.enterSeedDetail')}
+        onPress={() => navigation.navigate('SelfCheckSeedEntry')}
+      />
+    </Screen>
+  );
+}
