@@ -1,0 +1,49 @@
+import { foldText } from './text';
+
+/** Function words, auxiliary verbs and chat abbreviations, folded by `foldText`. */
+const STOP_WORDS = new Set(
+  `agora ai ainda algo alguem algum alguma alguns algumas ali ao aos apenas aquela aquele aqui aquilo
+  as assim ate bem cada coisa coisas com comigo como consigo contigo da daqui das de dela delas dele
+  deles demais depois dessa desse desta deste devo disso do dos ela elas ele eles em entao entre era
+  essa essas esse esses esta estao estar estava este estou eu faco faz fazem fazendo fazer fez fica
+  ficam ficar fico ficou fiquei fiz foi for fui ha ir isso isto ja la lhe lidar mais mas me mesma
+  mesmo meu meus mim minha minhas mt mto muita muitas muito muitos na nada nao nas nem nessa nesse
+  no nos num numa oq onde os ou outra outras outro outros para pela pelas pelo pelos pode podem por
+  porque posso pq pra pras precisa preciso pro pros quais qual quando que quem quer querem queria
+  quero sao se sei seja sem sempre ser seu seus sim so sobre sou sua suas ta tambem tao tava tb te
+  tem tenho ter tinha tive to toda todas todo todos tou tudo um uma umas uns vai vao vc voce voces
+  vou`.split(/\s+/),
+);
+
+/** The first rule that matches applies. */
+const PLURAL_RULES: [suffix: RegExp, replacement: string][] = [
+  [/^(mae|pai)s$/, '$1'],
+  [/[oa]es$/, 'ao'],
+  [/(..[aeou])is$/, '$1l'],
+  [/ns$/, 'm'],
+  [/([aeiou][rz]|es)es$/, '$1'],
+  [/(..[aeo]|..i)s$/, '$1'],
+];
+
+/** The endings of gender, common verb forms and verbal nouns, after at least three letters. */
+const INFLECTED_WORD =
+  /^(.{3,}?)(?:[ai]mento|acao|[aei](?:ndo|ram|mos|r)|[ai]d[ao]|avam?|[ae]m|ei|[eio]u|[aeio])$/;
+
+/** Returns the words of `text` in lower case and without accents. */
+export function splitWords(text: string): string[] {
+  return foldText(text).match(/[a-z0-9]+/g) ?? [];
+}
+
+export function isStopWord(word: string): boolean {
+  return word.length < 2 || STOP_WORDS.has(word);
+}
+
+export function getSingular(word: string): string {
+  const rule = word.endsWith('s') && PLURAL_RULES.find(([suffix]) => suffix.test(word));
+  return rule ? word.replace(...rule) : word;
+}
+
+/** Returns the part that the inflections of `word` share: `perdi` and `perdeu` give `perd`. */
+export function getStem(word: string): string {
+  return getSingular(word).replace(INFLECTED_WORD, '$1').replace(/qu$/, 'c').replace(/gu$/, 'g');
+}

@@ -1,0 +1,59 @@
+import { getTopicTags } from '../domain/practice';
+import { type SearchDocument, SearchIndex } from '../domain/searchIndex';
+import { translate } from '../i18n/translate';
+import { type Situation, THEME_IDS, type TopicTag } from '../schemas/content';
+import { synonymSchema } from '../schemas/synonym';
+import { findSituation, getSituations, getTheme } from './contentRepository';
+
+/** The number of situations or synonyms that one task indexes. */
+const BATCH_SIZE = 4;
+
+const index = new SearchIndex();
+/** The remaining steps of the index build, each shorter than a frame. */
+const pendingTasks: (() => void)[] = [
+  () =>
+    enqueueBatches(synonymSchema.array().parse(require('../../content/synonyms.json')), (synonym) =>
+      index.addSynonym(synonym),
+    ),
+  ...THEME_IDS.map(
+    (themeId) => () =>
+      enqueueBatches(getSituations(themeId), (situation) =>
+        index.addDocument(createDocument(situation)),
+      ),
+  ),
+];
+
+function enqueueBatches<Item>(items: Item[], addItem: (item: Item) => void): void {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    pendingTasks.push(() => items.slice(start, start + BATCH_SIZE).forEach(addItem));
+  }
+}
+
+function createDocument(situation: Situation): SearchDocument {
+  const topicTitles = getTopicTags(situation).map((tag) => translate(`practice.topics.${tag}`));
+  return {
+    id: situation.id,
+    scene: situation.text,
+    responses: situation.options.map(({ text }) => text).join(' '),
+    outcomes: situation.options.map(({ outcome }) => outcome).join(' '),
+    labels: [getTheme(situation.themeId).title, ...topicTitles].join(' '),
+  };
+}
+
+/** Builds the index once, yielding to the event loop between tasks. Concurrent calls share it. */
+export async function buildSearchIndex(): Promise<void> {
+  while (pendingTasks.length > 0) {
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    pendingTasks[0]?.();
+    pendingTasks.shift();
+  }
+}
+
+/** Returns the best matches first. The result is complete once `buildSearchIndex` has resolved. */
+export function searchSituations(query: string): Situation[] {
+  return index.search(query).flatMap((situationId) => findSituation(situationId) ?? []);
+}
+
+export function getTopicSituations(tag: TopicTag): Situation[] {
+  return THEME_IDS.flatMap(getSituations).filter(({ tags }) => tags.includes(tag));
+}
