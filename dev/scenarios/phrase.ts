@@ -1,3 +1,45 @@
-import type { Scenario } from './scenario';
+import { findSituation } from '../../src/repositories/contentRepository';
+import type { SavedPhrase } from '../../src/schemas/savedPhrase';
+import { PHRASES, seedPhrases } from '../seedPhrases';
+import type { Scenario, ScenarioStep } from './scenario';
 
-export const phraseScenarios: Scenario[] = [];
+const listRoute = { name: 'Phrases' } as const;
+const situationRoute = {
+  name: 'Situation',
+  params: { themeId: 'health', situationId: 'health-002' },
+} as const;
+const openResponse = { press: findSituation('health-002')?.options[0]?.text ?? '' };
+const saveSteps = [openResponse, { press: 'Guardar em Minhas frases' }];
+
+function createPhraseScenario(name: string, phrase: SavedPhrase, steps?: ScenarioStep[]): Scenario {
+  const route = { name: 'Phrase', params: { phraseId: phrase.id } } as const;
+  return { name, route, setUp: seedPhrases(phrase), steps };
+}
+
+export const phraseScenarios: Scenario[] = [
+  { name: 'phrase-save', route: situationRoute, steps: [openResponse] },
+  { name: 'phrase-saved', route: situationRoute, steps: saveSteps },
+  {
+    name: 'phrase-save-failed',
+    route: situationRoute,
+    setUp: ({ services }) => (services.storage.isFull = true),
+    steps: saveSteps,
+  },
+  { name: 'phrase-list-empty', route: listRoute },
+  {
+    name: 'phrase-list',
+    route: listRoute,
+    setUp: seedPhrases(...Object.values(PHRASES).reverse()),
+  },
+  {
+    name: 'phrase-list-read-failed',
+    route: listRoute,
+    setUp: ({ services }) => (services.storage.failingReadKeys = /savedPhrases/),
+  },
+  createPhraseScenario('phrase-copied', PHRASES.quoted, [{ press: 'Copiar' }]),
+  createPhraseScenario('phrase-action', PHRASES.action),
+  createPhraseScenario('phrase-two-parts', PHRASES.twoParts),
+  createPhraseScenario('phrase-sensitive', PHRASES.sensitive),
+  createPhraseScenario('phrase-remove', PHRASES.rewritten, [{ press: 'Remover da lista' }]),
+  createPhraseScenario('phrase-editor', PHRASES.rewritten, [{ press: 'Reescrever' }]),
+];

@@ -1,6 +1,6 @@
 import MiniSearch from 'minisearch';
 
-import type { Synonym } from '../schemas/synonym';
+import type { Synonym } from '../schemas/search';
 import { getSingular, getStem, isStopWord, splitWords } from './portuguese';
 import { SearchVocabulary } from './searchVocabulary';
 
@@ -9,16 +9,21 @@ const QUERY_WORD_MAX_COUNT = 10;
 /** A result needs this share of the best score. */
 const SCORE_MIN_RATIO = 0.3;
 
-const FIELD_BOOSTS = { scene: 1, responses: 0.35, outcomes: 0.25, labels: 0.6 };
+const FIELD_BOOSTS = { keywords: 1.2, scene: 1, responses: 0.35, outcomes: 0.25, labels: 0.6 };
 /** The weight of a word that stands in for the typed word, whose weight is 1. */
 const WEIGHTS = { synonym: 0.8, correction: 0.7, completion: 0.7, extension: 0.3 };
 
 export type SearchDocument = Record<'id' | keyof typeof FIELD_BOOSTS, string>;
 
 /** Returns the distinct words of `query` that are searched. */
-export function getQueryWords(query: string): string[] {
+function getQueryWords(query: string): string[] {
   const words = splitWords(query).filter((word) => !isStopWord(word));
   return [...new Set(words)].slice(0, QUERY_WORD_MAX_COUNT);
+}
+
+/** Stop words and two letters of a word are not enough. An abbreviation such as `rh` is. */
+export function isSearchable(query: string): boolean {
+  return getQueryWords(query).some((word) => word.length > 2 || !/[aeiou]/.test(word));
 }
 
 /** A BM25 index of word stems. It keeps nothing of a query. */

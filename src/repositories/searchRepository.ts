@@ -2,15 +2,17 @@ import { getTopicTags } from '../domain/practice';
 import { type SearchDocument, SearchIndex } from '../domain/searchIndex';
 import { translate } from '../i18n/translate';
 import { type Situation, THEME_IDS, type TopicTag } from '../schemas/content';
-import { synonymSchema } from '../schemas/synonym';
+import { searchKeywordsSchema, synonymSchema } from '../schemas/search';
 import { findSituation, getSituations, getTheme } from './contentRepository';
 
 /** The number of situations or synonyms that one task indexes. */
 const BATCH_SIZE = 4;
 
 const index = new SearchIndex();
+let keywordsById: Record<string, string> = {};
 /** The remaining steps of the index build, each shorter than a frame. */
 const pendingTasks: (() => void)[] = [
+  () => (keywordsById = searchKeywordsSchema.parse(require('../../content/searchKeywords.json'))),
   () =>
     enqueueBatches(synonymSchema.array().parse(require('../../content/synonyms.json')), (synonym) =>
       index.addSynonym(synonym),
@@ -33,6 +35,7 @@ function createDocument(situation: Situation): SearchDocument {
   const topicTitles = getTopicTags(situation).map((tag) => translate(`practice.topics.${tag}`));
   return {
     id: situation.id,
+    keywords: keywordsById[situation.id] ?? '',
     scene: situation.text,
     responses: situation.options.map(({ text }) => text).join(' '),
     outcomes: situation.options.map(({ outcome }) => outcome).join(' '),

@@ -5,9 +5,12 @@ import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { getTopicTags, isSensitive } from '../../domain/practice';
+import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
+import { usePhraseStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import type { Situation } from '../../schemas/content';
 import { Screen } from '../layout/Screen';
+import { SavePhraseButton } from '../phrases/SavePhraseButton';
 import { SaveErrorNotice } from '../storage/SaveErrorNotice';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
@@ -37,6 +40,8 @@ export function SituationView({
   const [isBehindNotice, setIsBehindNotice] = useState(isSensitive(situation));
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   const chosenIndexes = useRef(new Set<number>());
+  // A failed read only leaves a saved response unmarked, and saving it again changes nothing.
+  useLoadOnFocus(usePhraseStore((state) => state.load));
   const skipButton = (
     <Button variant="secondary" label={translate('practice.skip')} onPress={onSkip} />
   );
@@ -110,7 +115,9 @@ export function SituationView({
           option={option}
           isOpen={optionIndex === openIndex}
           onPress={() => openResponse(optionIndex)}
-        />
+        >
+          <SavePhraseButton situationId={situation.id} optionIndex={optionIndex} />
+        </ResponseCard>
       ))}
       <AppText variant="caption" color="textMuted">
         {translate(openIndex === null ? 'practice.chooseHint' : 'practice.compareHint')}

@@ -1,1 +1,41 @@
-export const phrases = {};
+export const phrases = {
+  title: 'Minhas frases',
+  subtitle: 'As respostas que você guardou',
+  phraseTitle: 'Frase',
+  save: 'Guardar em Minhas frases',
+  saved: 'Resposta guardada.',
+  open: 'Ver Minhas frases',
+  introduction: 'Toque em uma frase para copiar, mostrar em tela cheia ou reescrever.',
+  empty: {
+    title: 'Nenhuma frase guardada',
+    body: 'Em uma situação, toque em uma resposta e depois em “Guardar em Minhas frases”. Ela aparece aqui.',
+    action: 'Escolher um tema',
+  },
+  rewritten: 'Com suas palavras',
+  sensitive: 'Assunto delicado. A frase guardada em %{date} aparece quando você abre.',
+  unknownSituation:
+    'Esta situação é de uma versão mais nova do Ao Lado. Atualize o app para ver o texto.',
+  missing: 'Esta frase não está mais na lista.',
+  part: 'Parte %{number}',
+  partsHint: 'Esta resposta tem partes para momentos diferentes.',
+  actionHint: 'Esta resposta é uma ação, sem fala. Você pode reescrever como uma frase sua.',
+  show: 'Tela cheia',
+  copyFailed: 'Não foi possível copiar. O texto continua na tela.',
+  situationHeading: 'Situação',
+  responseHeading: 'Resposta original',
+  openSituation: 'Abrir a situação',
+  rewrite: 'Reescrever com minhas palavras',
+  remove: {
+    action: 'Remover da lista',
+    question: 'Remover esta frase? A resposta continua na situação.',
+    rewrittenQuestion: 'Remover esta frase? O texto que você escreveu será apagado.',
+    confirm: 'Remover',
+    done: 'Frase removida.',
+  },
+  editor: {
+    title: 'Reescrever',
+    field: 'Sua frase',
+    hint: 'Escreva do jeito que você falaria. A situação não muda.',
+    restore: 'Voltar ao texto original',
+  },
+};

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
+import { usePhraseStore } from '../../hooks/useStores';
+import { translate } from '../../i18n/translate';
+import type { SavedPhrase } from '../../schemas/savedPhrase';
+import { Screen } from '../layout/Screen';
+import { LoadGate } from '../storage/LoadGate';
+import { Notice } from '../ui/Notice';
+
+interface PhraseGateProps {
+  phraseId: string;
+  renderPhrase(phrase: SavedPhrase): ReactElement;
+}
+
+/** Renders the phrase `phraseId`, or a screen that says why it is not available. */
+export function PhraseGate({ phraseId, renderPhrase }: PhraseGateProps): ReactElement {
+  const load = useLoadOnFocus(usePhraseStore((state) => state.load));
+  const phrase = usePhraseStore(({ phrases }) => phrases.find(({ id }) => id === phraseId));
+  if (phrase) return renderPhrase(phrase);
+  return (
+    <Screen>
+      <LoadGate load={load}>
+        <Notice isStatic message={translate('phrases.missing')} />
+      </LoadGate>
+    </Screen>
+  );
+}

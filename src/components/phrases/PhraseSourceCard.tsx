@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { isSensitive } from '../../domain/practice';
+import { translate } from '../../i18n/translate';
+import type { Situation } from '../../schemas/content';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { TextLink } from '../ui/TextLink';
+
+interface PhraseSourceCardProps {
+  situation: Situation;
+  responseText?: string;
+}
+
+/** The scene and the response that a phrase comes from. A sensitive scene stays behind its notice. */
+export function PhraseSourceCard({ situation, responseText }: PhraseSourceCardProps): ReactElement {
+  const navigation = useNavigation();
+  const isHidden = isSensitive(situation);
+  return (
+    <Card className="gap-1">
+      <AppText role="heading" variant="label" color="textMuted">
+        {translate('phrases.situationHeading')}
+      </AppText>
+      <AppText>{isHidden ? translate('practice.sensitive.hiddenText') : situation.text}</AppText>
+      {responseText && !isHidden && (
+        <>
+          <AppText role="heading" variant="label" color="textMuted" className="mt-2">
+            {translate('phrases.responseHeading')}
+          </AppText>
+          <AppText>{responseText}</AppText>
+        </>
+      )}
+      <View className="-mb-3">
+        <TextLink
+          icon={ArrowRight}
+          label={translate('phrases.openSituation')}
+          onPress={() =>
+            navigation.navigate('Situation', {
+              themeId: situation.themeId,
+              situationId: situation.id,
+            })
+          }
+        />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,40 @@
+import type { SavedPhrase } from '../schemas/savedPhrase';
+
+export interface PhraseWords {
+  /** `action` is a response without speech, whose only part is its whole text. */
+  source: 'custom' | 'quoted' | 'action';
+  /** Each part is said at a different moment, so each is copied and shown by itself. */
+  parts: string[];
+}
+
+/** Speech starts with a capital. A quotation in lower case names a label, a button or a gesture. */
+const QUOTED_SPEECH = /“[^a-zà-ú”][^”]*”/g;
+
+/** The id depends only on the response, so a repeated save or a restore adds no duplicate. */
+export function createPhraseId(situationId: string, optionIndex: number): string {
+  return `${situationId}:${optionIndex}`;
+}
+
+/** Returns the words of `responseText` without its narration, or `customText` when it is set. */
+export function getPhraseWords(responseText: string, customText: string | null): PhraseWords {
+  if (customText) return { source: 'custom', parts: [customText] };
+  const quotations = responseText.match(QUOTED_SPEECH);
+  return quotations
+    ? { source: 'quoted', parts: quotations.map((quotation) => quotation.slice(1, -1)) }
+    : { source: 'action', parts: [responseText] };
+}
+
+/** Returns `parts` as one text, with a full stop after each part that another follows. */
+export function joinPhraseParts(parts: readonly string[]): string {
+  return parts.reduce((text, part) => `${text}${/[.?!…]$/.test(text) ? '' : '.'} ${part}`);
+}
+
+export function sortNewestFirst(phrases: readonly SavedPhrase[]): SavedPhrase[] {
+  return [...phrases]
+    .reverse()
+    .sort((first, second) => Date.parse(second.at) - Date.parse(first.at));
+}
+
+export function getPhraseDraftKey(phraseId: string): string {
+  return `phrase:${phraseId}`;
+}

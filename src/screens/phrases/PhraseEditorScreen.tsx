@@ -1,0 +1,82 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+
+import { Screen } from '../../components/layout/Screen';
+import { PhraseGate } from '../../components/phrases/PhraseGate';
+import { SaveErrorNotice } from '../../components/storage/SaveErrorNotice';
+import { Button } from '../../components/ui/Button';
+import { ButtonRow } from '../../components/ui/ButtonRow';
+import { TextField } from '../../components/ui/TextField';
+import { TextLink } from '../../components/ui/TextLink';
+import { PHRASE_TEXT_MAX_LENGTH } from '../../constants/limits';
+import { getPhraseDraftKey, getPhraseWords, joinPhraseParts } from '../../domain/phrases';
+import { usePhraseStore } from '../../hooks/useStores';
+import { useTextForm } from '../../hooks/useTextForm';
+import { translate } from '../../i18n/translate';
+import { getPhraseContent } from '../../repositories/phraseContent';
+import type { SavedPhrase } from '../../schemas/savedPhrase';
+
+export function PhraseEditorScreen({
+  route,
+}: StaticScreenProps<{ phraseId: string }>): ReactElement {
+  return (
+    <PhraseGate
+      phraseId={route.params.phraseId}
+      renderPhrase={(phrase) => <PhraseForm phrase={phrase} />}
+    />
+  );
+}
+
+function PhraseForm({ phrase }: { phrase: SavedPhrase }): ReactElement {
+  const navigation = useNavigation();
+  const rewrite = usePhraseStore((state) => state.rewrite);
+  const { responseText } = getPhraseContent(phrase);
+  const originalText = responseText && joinPhraseParts(getPhraseWords(responseText, null).parts);
+  const form = useTextForm({
+    draftKey: getPhraseDraftKey(phrase.id),
+    initialValue: phrase.customText ?? originalText,
+    maxLength: PHRASE_TEXT_MAX_LENGTH,
+    async onSubmit(text) {
+      await rewrite(phrase, text === originalText ? null : text);
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
+
+  function cancelEditing(): void {
+    form.discard();
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          <SaveErrorNotice error={form.saveError} />
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              label={translate('common.cancel')}
+              onPress={cancelEditing}
+            />
+            <Button label={translate('common.save')} onPress={form.submit} />
+          </ButtonRow>
+        </>
+      }
+    >
+      <TextField
+        {...form.field}
+        multiline
+        label={translate('phrases.editor.field')}
+        hint={translate('phrases.editor.hint')}
+      />
+      {originalText && form.field.value !== originalText && (
+        <TextLink
+          icon={Undo2}
+          label={translate('phrases.editor.restore')}
+          onPress={() => form.field.onChangeText(originalText)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useDeferredValue, useState } from 'react';
+
+import { Screen } from '../../components/layout/Screen';
+import { SearchCrisisCard } from '../../components/search/SearchCrisisCard';
+import { SearchField } from '../../components/search/SearchField';
+import { SearchResults } from '../../components/search/SearchResults';
+import { TopicList } from '../../components/search/TopicList';
+import { LoadGate } from '../../components/storage/LoadGate';
+import { AppText } from '../../components/ui/AppText';
+import { detectCrisisText } from '../../domain/crisisText';
+import { isSearchable } from '../../domain/searchIndex';
+import { useAppearance } from '../../hooks/useAppearance';
+import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
+import { usePracticeStore } from '../../hooks/useStores';
+import { translate } from '../../i18n/translate';
+import { buildSearchIndex } from '../../repositories/searchRepository';
+
+/** The query exists only in this component's state: not in a draft, a route param or storage. */
+export function SearchScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { colorScheme } = useAppearance();
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const indexLoad = useLoadOnFocus(buildSearchIndex);
+  useLoadOnFocus(usePracticeStore((state) => state.load));
+  const isCrisis = detectCrisisText(query);
+
+  function openCrisis(): void {
+    navigation.navigate('Crisis', { reason: 'text', isDark: colorScheme === 'dark' });
+  }
+
+  function renderContent(): ReactElement {
+    if (isCrisis) return <SearchCrisisCard onOpenCrisis={openCrisis} />;
+    if (isSearchable(deferredQuery)) {
+      return (
+        <LoadGate load={indexLoad}>
+          <SearchResults query={deferredQuery} />
+        </LoadGate>
+      );
+    }
+    return (
+      <>
+        <AppText variant="caption" color="textMuted">
+          {translate('search.hint')}
+        </AppText>
+        <TopicList />
+      </>
+    );
+  }
+
+  return (
+    <Screen>
+      <SearchField query={query} onChange={setQuery} onSubmit={() => isCrisis && openCrisis()} />
+      {renderContent()}
+    </Screen>
+  );
+}
