@@ -10,6 +10,11 @@ export interface PhraseWords {
 /** Speech starts with a capital. A quotation in lower case names a label, a button or a gesture. */
 const QUOTED_SPEECH = /“[^a-zà-ú”][^”]*”/g;
 
+/** Removes the quotation marks, and adds the full stop that a quotation in mid-sentence lacks. */
+function convertToSentence(quotation: string): string {
+  return quotation.slice(1, -1).replace(/[^.?!…]$/, '$&.');
+}
+
 /** The id depends only on the response, so a repeated save or a restore adds no duplicate. */
 export function createPhraseId(situationId: string, optionIndex: number): string {
   return `${situationId}:${optionIndex}`;
@@ -20,13 +25,8 @@ export function getPhraseWords(responseText: string, customText: string | null):
   if (customText) return { source: 'custom', parts: [customText] };
   const quotations = responseText.match(QUOTED_SPEECH);
   return quotations
-    ? { source: 'quoted', parts: quotations.map((quotation) => quotation.slice(1, -1)) }
+    ? { source: 'quoted', parts: quotations.map(convertToSentence) }
     : { source: 'action', parts: [responseText] };
-}
-
-/** Returns `parts` as one text, with a full stop after each part that another follows. */
-export function joinPhraseParts(parts: readonly string[]): string {
-  return parts.reduce((text, part) => `${text}${/[.?!…]$/.test(text) ? '' : '.'} ${part}`);
 }
 
 export function sortNewestFirst(phrases: readonly SavedPhrase[]): SavedPhrase[] {

@@ -1,18 +1,18 @@
 import { foldText } from './text';
 
-/** Function words, auxiliary verbs and chat abbreviations, folded by `foldText`. */
+/** Function words, auxiliary verbs, relative days and chat abbreviations, without accents. */
 const STOP_WORDS = new Set(
-  `agora ai ainda algo alguem algum alguma alguns algumas ali ao aos apenas aquela aquele aqui aquilo
-  as assim ate bem cada coisa coisas com comigo como consigo contigo da daqui das de dela delas dele
-  deles demais depois dessa desse desta deste devo disso do dos ela elas ele eles em entao entre era
-  essa essas esse esses esta estao estar estava este estou eu faco faz fazem fazendo fazer fez fica
-  ficam ficar fico ficou fiquei fiz foi for fui ha ir isso isto ja la lhe lidar mais mas me mesma
-  mesmo meu meus mim minha minhas mt mto muita muitas muito muitos na nada nao nas nem nessa nesse
-  no nos num numa oq onde os ou outra outras outro outros para pela pelas pelo pelos pode podem por
-  porque posso pq pra pras precisa preciso pro pros quais qual quando que quem quer querem queria
-  quero sao se sei seja sem sempre ser seu seus sim so sobre sou sua suas ta tambem tao tava tb te
-  tem tenho ter tinha tive to toda todas todo todos tou tudo um uma umas uns vai vao vc voce voces
-  vou`.split(/\s+/),
+  `agora ai ainda algo alguem algum alguma algumas alguns ali amanha ao aos apenas aquela aquele
+  aqui aquilo as assim ate bem cada coisa coisas com comigo como consigo contigo da daqui das de
+  dela delas dele deles demais depois dessa desse desta deste devo disso do dos ela elas ele eles
+  em entao entre era essa essas esse esses esta estao estar estava este estou eu faco faz fazem
+  fazendo fazer fez fica ficam ficar fico ficou fiquei fiz foi for fui ha hj hoje ir isso isto ja
+  la lhe lidar mais mas me mesma mesmo meu meus mim minha minhas mt mto muita muitas muito muitos
+  na nada nao nas nem nessa nesse no nos num numa onde ontem oq os ou outra outras outro outros
+  para pela pelas pelo pelos pode podem por porque posso pq pra pras precisa preciso pro pros
+  quais qual quando que quem quer querem queria quero sao se sei seja sem sempre ser seu seus sim
+  so sobre sou sua suas ta tambem tao tava tb te tem tenho ter tinha tive to toda todas todo todos
+  tou tudo um uma umas uns vai vao vc voce voces vou`.split(/\s+/),
 );
 
 /** The first rule that matches applies. */

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { joinPhraseParts } from '../../domain/phrases';
 import { isSensitive } from '../../domain/practice';
 import { formatDayAndMonth } from '../../i18n/formatDate';
 import { translate } from '../../i18n/translate';
@@ -21,7 +20,7 @@ export function PhraseRow({ phrase }: { phrase: SavedPhrase }): ReactElement {
   const isHidden = situation !== undefined && isSensitive(situation);
   const caption = situation ? getTheme(situation.themeId).title : translate('phrases.phraseTitle');
   const badge = phrase.customText ? translate('phrases.rewritten') : undefined;
-  const text = words && !isHidden ? joinPhraseParts(words.parts) : undefined;
+  const text = isHidden ? undefined : words?.parts.join(' ');
   const context = isHidden
     ? translate('phrases.sensitive', { date: formatDayAndMonth(phrase.date) })
     : (situation?.text ?? translate('phrases.unknownSituation'));

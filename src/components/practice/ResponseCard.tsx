@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, useRef } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -25,12 +25,20 @@ export function ResponseCard({
   children,
 }: ResponseCardProps): ReactElement {
   const cardRef = useRef<View>(null);
+  const isRevealedRef = useRef(false);
   const scrollToView = useScrollToView();
   const windowHeight = useWindowDimensions().height;
   const heading = translate('practice.outcomeHeading');
   useAnnouncement(isOpen ? `${heading}: ${option.outcome}` : null);
 
+  useEffect(() => {
+    if (!isOpen) isRevealedRef.current = false;
+  }, [isOpen]);
+
+  /** Scrolls once for each opening, so that a later change in `children` moves nothing. */
   function revealOutcome(): void {
+    if (isRevealedRef.current) return;
+    isRevealedRef.current = true;
     cardRef.current?.measureInWindow((_x, y, _width, height) => {
       if (y < 0 || y + height > windowHeight - FOOTER_HEIGHT) scrollToView(cardRef);
     });

@@ -18,7 +18,8 @@ export const phrases = {
   missing: 'Esta frase não está mais na lista.',
   part: 'Parte %{number}',
   partsHint: 'Esta resposta tem partes para momentos diferentes.',
-  actionHint: 'Esta resposta é uma ação, sem fala. Você pode reescrever como uma frase sua.',
+  actionHint:
+    'Esta resposta descreve uma ação e não traz uma fala pronta. Você pode escrever a sua.',
   show: 'Tela cheia',
   copyFailed: 'Não foi possível copiar. O texto continua na tela.',
   situationHeading: 'Situação',

@@ -7,7 +7,7 @@ export const search = {
     one: '1 situação encontrada',
     other: '%{count} situações encontradas',
   },
-  closestResults: 'As %{count} situações mais parecidas com a sua busca',
+  closestResults: 'As %{count} situações mais parecidas',
   noMatch: {
     title: 'Nenhuma situação encontrada',
     body: 'Tente outra palavra ou escolha um dos temas abaixo.',

@@ -10,7 +10,7 @@ import { ButtonRow } from '../../components/ui/ButtonRow';
 import { TextField } from '../../components/ui/TextField';
 import { TextLink } from '../../components/ui/TextLink';
 import { PHRASE_TEXT_MAX_LENGTH } from '../../constants/limits';
-import { getPhraseDraftKey, getPhraseWords, joinPhraseParts } from '../../domain/phrases';
+import { getPhraseDraftKey, getPhraseWords } from '../../domain/phrases';
 import { usePhraseStore } from '../../hooks/useStores';
 import { useTextForm } from '../../hooks/useTextForm';
 import { translate } from '../../i18n/translate';
@@ -32,7 +32,7 @@ function PhraseForm({ phrase }: { phrase: SavedPhrase }): ReactElement {
   const navigation = useNavigation();
   const rewrite = usePhraseStore((state) => state.rewrite);
   const { responseText } = getPhraseContent(phrase);
-  const originalText = responseText && joinPhraseParts(getPhraseWords(responseText, null).parts);
+  const originalText = responseText && getPhraseWords(responseText, null).parts.join(' ');
   const form = useTextForm({
     draftKey: getPhraseDraftKey(phrase.id),
     initialValue: phrase.customText ?? originalText,

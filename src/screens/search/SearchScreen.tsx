@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useDeferredValue, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Screen } from '../../components/layout/Screen';
 import { SearchCrisisCard } from '../../components/search/SearchCrisisCard';
@@ -24,14 +25,18 @@ export function SearchScreen(): ReactElement {
   const deferredQuery = useDeferredValue(query);
   const indexLoad = useLoadOnFocus(buildSearchIndex);
   useLoadOnFocus(usePracticeStore((state) => state.load));
-  const isCrisis = detectCrisisText(query);
 
   function openCrisis(): void {
+    Keyboard.dismiss();
     navigation.navigate('Crisis', { reason: 'text', isDark: colorScheme === 'dark' });
   }
 
+  function submitQuery(): void {
+    if (detectCrisisText(query)) openCrisis();
+  }
+
   function renderContent(): ReactElement {
-    if (isCrisis) return <SearchCrisisCard onOpenCrisis={openCrisis} />;
+    if (detectCrisisText(deferredQuery)) return <SearchCrisisCard onOpenCrisis={openCrisis} />;
     if (isSearchable(deferredQuery)) {
       return (
         <LoadGate load={indexLoad}>
@@ -51,7 +56,7 @@ export function SearchScreen(): ReactElement {
 
   return (
     <Screen>
-      <SearchField query={query} onChange={setQuery} onSubmit={() => isCrisis && openCrisis()} />
+      <SearchField query={query} onChange={setQuery} onSubmit={submitQuery} />
       {renderContent()}
     </Screen>
   );

@@ -1,0 +1,41 @@
+import { getStem, isStopWord, splitWords } from './portuguese';
+
+it('splits text into words without case, accents or punctuation', () => {
+  expect(splitWords('Ônibus LOTADO, e-mail às 9h?')).toEqual([
+    'onibus',
+    'lotado',
+    'e',
+    'mail',
+    'as',
+    '9h',
+  ]);
+});
+
+it.each([
+  ['reunioes', 'reuniao'],
+  ['mensagens', 'mensagem'],
+  ['professores', 'professora'],
+  ['papeis', 'papel'],
+  ['maes', 'mae'],
+  ['meses', 'mes'],
+  ['amigas', 'amigo'],
+  ['perdi', 'perdeu'],
+  ['cheguei', 'chegando'],
+  ['cancelamento', 'cancelar'],
+])('gives %s the stem of %s', (word, inflection) => {
+  expect(getStem(word)).toBe(getStem(inflection));
+});
+
+it.each([
+  ['mae', 'mao'],
+  ['pai', 'pao'],
+  ['dente', 'dentista'],
+])('keeps %s apart from %s', (word, otherWord) => {
+  expect(getStem(word)).not.toBe(getStem(otherWord));
+});
+
+it('leaves only the subject of a sentence after its stop words', () => {
+  expect(
+    splitWords('Eu tenho q ir ao dentista amanhã').filter((word) => !isStopWord(word)),
+  ).toEqual(['dentista']);
+});

@@ -1,0 +1,169 @@
+import { screen } from '@testing-library/react-native';
+
+import { PHRASES, seedPhrases } from '../../../dev/seedPhrases';
+import { fill, press, renderApp } from '../../../test/renderApp';
+import { findSituation } from '../../repositories/contentRepository';
+
+const QUOTED_WORDS = 'Se eu levantar a mão esquerda, você para um pouco?';
+const REWRITE = 'Reescrever com minhas palavras';
+
+async function openPhrase(phrase) {
+  const app = await renderApp({ route: { name: 'Phrases' }, setUp: seedPhrases(phrase) });
+  await press(/^(Saúde e consultas|Rua|Faculdade|Família|Trabalho|Frase)\./);
+  return app;
+}
+
+describe('a phrase', () => {
+  it.each([
+    ['quoted', 'Copiar', QUOTED_WORDS],
+    ['rewritten', 'Copiar', PHRASES.rewritten.customText],
+    ['action', 'Copiar', findSituation('college-003').options[PHRASES.action.optionIndex].text],
+    ['twoParts', 'Copiar. Parte 1', 'Valeu, pai.'],
+    ['twoParts', 'Copiar. Parte 2', expect.stringMatching(/^Não consegui .* de mim\.$/)],
+  ])('of kind %s copies its words on "%s"', async (kind, buttonName, expectedText) => {
+    const { services } = await openPhrase(PHRASES[kind]);
+
+    await press(buttonName);
+
+    expect(services.textSharing.copiedTexts).toEqual([expectedText]);
+    expect(screen.getByText('Copiado.')).toBeOnTheScreen();
+  });
+
+  it('says that a copy failed', async () => {
+    const { services } = await openPhrase(PHRASES.quoted);
+    services.textSharing.isFailing = true;
+
+    await press('Copiar');
+
+    expect(screen.getByText(/Não foi possível copiar/)).toBeOnTheScreen();
+    expect(screen.queryByText('Copiado.')).toBeNull();
+  });
+
+  it('shows only its words in full screen', async () => {
+    await openPhrase(PHRASES.quoted);
+
+    await press('Tela cheia');
+
+    expect(screen.getByText(QUOTED_WORDS)).toBeOnTheScreen();
+    expect(screen.queryByText(/Combino/)).toBeNull();
+  });
+
+  it('opens its situation', async () => {
+    await openPhrase(PHRASES.quoted);
+
+    await press('Abrir a situação');
+
+    expect(screen.getByRole('button', { name: /^Proponho/ })).toBeOnTheScreen();
+  });
+
+  it('keeps a sensitive scene behind its notice', async () => {
+    await openPhrase(PHRASES.sensitive);
+
+    expect(screen.getByText('Não quero. Pare com esses comentários.')).toBeOnTheScreen();
+    expect(screen.queryByText(findSituation('work-022').text)).toBeNull();
+  });
+
+  it('keeps the rewrite of a situation from a later release', async () => {
+    await openPhrase({ ...PHRASES.unknownSituation, customText: 'Respondo amanhã.' });
+
+    expect(screen.getByText('Respondo amanhã.')).toBeOnTheScreen();
+    expect(screen.getByText(/versão mais nova/)).toBeOnTheScreen();
+  });
+});
+
+describe('removing a phrase', () => {
+  it('returns to the list after confirmation', async () => {
+    const { repositories } = await openPhrase(PHRASES.quoted);
+
+    await press('Remover da lista');
+    await press('Remover');
+
+    expect(screen.getByText('Nenhuma frase guardada')).toBeOnTheScreen();
+    expect(await repositories.savedPhrases.readAll()).toEqual([]);
+  });
+
+  it('keeps it on cancel', async () => {
+    const { repositories } = await openPhrase(PHRASES.rewritten);
+
+    await press('Remover da lista');
+    await press('Cancelar');
+
+    expect(await repositories.savedPhrases.readAll()).toEqual([PHRASES.rewritten]);
+  });
+
+  it('keeps it and says so when storage fails', async () => {
+    const { services } = await openPhrase(PHRASES.quoted);
+    services.storage.failingReadKeys = /savedPhrases/;
+
+    await press('Remover da lista');
+    await press('Remover');
+
+    expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();
+    expect(screen.getByText(QUOTED_WORDS)).toBeOnTheScreen();
+  });
+});
+
+describe('rewriting a phrase', () => {
+  async function typeRewrite(phrase, text) {
+    const app = await openPhrase(phrase);
+    await press(REWRITE);
+    await fill('Sua frase', text);
+    return app;
+  }
+
+  it('replaces its words', async () => {
+    const { repositories } = await typeRewrite(PHRASES.quoted, ' Preciso de pausas. ');
+
+    await press('Salvar');
+
+    expect(screen.getByText('Preciso de pausas.')).toBeOnTheScreen();
+    expect(await repositories.savedPhrases.readAll()).toEqual([
+      { ...PHRASES.quoted, customText: 'Preciso de pausas.' },
+    ]);
+  });
+
+  it('restores the bundled words', async () => {
+    const { repositories } = await openPhrase({ ...PHRASES.quoted, customText: 'Pausa.' });
+
+    await press(REWRITE);
+    await press('Voltar ao texto original');
+    await press('Salvar');
+
+    expect(await repositories.savedPhrases.readAll()).toEqual([PHRASES.quoted]);
+  });
+
+  it.each([
+    ['Voltar', 'Preciso de'],
+    ['Cancelar', QUOTED_WORDS],
+  ])('after %s opens again with "%s"', async (buttonName, expectedText) => {
+    await typeRewrite(PHRASES.quoted, 'Preciso de');
+
+    await press(buttonName);
+    await press(REWRITE);
+
+    expect(screen.getByLabelText('Sua frase')).toHaveDisplayValue(expectedText);
+  });
+
+  it.each([
+    ['blank', ' ', /Este campo está vazio/],
+    ['long', 'a'.repeat(201), /O limite é de 200/],
+    ['crisis', 'quero morrer', 'Ligar para 188'],
+  ])('does not save %s text', async (_kind, text, expectedMessage) => {
+    const { repositories } = await typeRewrite(PHRASES.quoted, text);
+
+    await press('Salvar');
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    expect(await repositories.savedPhrases.readAll()).toEqual([PHRASES.quoted]);
+  });
+
+  it('keeps the typed text on a full disk', async () => {
+    const { services } = await typeRewrite(PHRASES.quoted, 'Preciso de pausas.');
+    services.storage.isFull = true;
+
+    await press('Salvar');
+
+    expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Sua frase')).toHaveDisplayValue('Preciso de pausas.');
+  });
+});

@@ -1,0 +1,159 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { advanceTime, fill, press, renderApp } from '../../../test/renderApp';
+import { isSensitive } from '../../domain/practice';
+import { translate } from '../../i18n/translate';
+import { findSituation } from '../../repositories/contentRepository';
+import { getTopicSituations } from '../../repositories/searchRepository';
+import { TOPIC_TAGS } from '../../schemas/content';
+
+const FIELD = 'Buscar uma situação';
+const route = { name: 'Search' };
+const dentist = findSituation('health-002');
+
+async function search(query) {
+  await fill(FIELD, query);
+  await advanceTime(1000);
+}
+
+async function submit() {
+  fireEvent(screen.getByLabelText(FIELD), 'submitEditing');
+  await advanceTime();
+}
+
+describe('search', () => {
+  it('opens from Praticar and leads to a situation', async () => {
+    await renderApp({ tab: 'Practice' });
+
+    await press(FIELD);
+    await search('tenho dentista amanhã');
+    await press(/^Saúde e consultas\. Você está na cadeira do dentista/);
+
+    expect(screen.getByRole('button', { name: dentist.options[0].text })).toBeOnTheScreen();
+  });
+
+  it('keeps the results on return from a situation', async () => {
+    await renderApp({ route });
+    await search('dentista');
+
+    await press(/cadeira do dentista/);
+    await press('Voltar');
+
+    expect(screen.getByText(dentist.text)).toBeOnTheScreen();
+  });
+
+  it('announces the result count once typing pauses', async () => {
+    const { services } = await renderApp({ route });
+    await advanceTime(1000);
+
+    await fill(FIELD, 'resso');
+    await search('ressonância');
+
+    expect(services.accessibility.announcements).toEqual(['1 situação encontrada']);
+  });
+
+  it('shows no text of a sensitive situation', async () => {
+    await renderApp({ route });
+
+    await search('importunação');
+
+    expect(screen.getByRole('button', { name: /^Rua\. Assunto delicado/ })).toBeOnTheScreen();
+    expect(screen.queryByText(findSituation('street-028').text)).toBeNull();
+  });
+
+  it('suggests themes when nothing matches', async () => {
+    await renderApp({ route });
+
+    await search('xilofone');
+
+    expect(screen.getByText('Nenhuma situação encontrada')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Trabalho/ })).toBeOnTheScreen();
+  });
+
+  it.each(['ba', 'o que eu faço'])('keeps the hint and the topics for "%s"', async (query) => {
+    await renderApp({ route });
+
+    await search(query);
+
+    expect(screen.getByRole('heading', { name: 'Assuntos' })).toBeOnTheScreen();
+  });
+
+  it('clears the query', async () => {
+    await renderApp({ route });
+    await search('dentista');
+
+    await press('Apagar a busca');
+
+    expect(screen.getByLabelText(FIELD)).toHaveDisplayValue('');
+    expect(screen.queryByText(dentist.text)).toBeNull();
+  });
+
+  it('keeps no query in storage or as a draft', async () => {
+    const { services } = await renderApp({ tab: 'Practice' });
+    const storedValues = new Map(services.storage.values);
+    await press(FIELD);
+    await search('dentista');
+    await submit();
+
+    await press('Voltar');
+    await press(FIELD);
+
+    expect(screen.getByLabelText(FIELD)).toHaveDisplayValue('');
+    expect(services.storage.values).toEqual(storedValues);
+  });
+
+  it('works when storage cannot be read', async () => {
+    await renderApp({
+      route,
+      setUp: ({ services }) => (services.storage.failingReadKeys = /seenSituationIds/),
+    });
+
+    await search('dentista');
+
+    expect(screen.getByText(dentist.text)).toBeOnTheScreen();
+  });
+});
+
+describe('a query that states a crisis', () => {
+  it('shows the crisis line in place of results', async () => {
+    await renderApp({ route });
+
+    await search('dentista, quero morrer');
+
+    expect(screen.getByText('Para falar com o CVV, ligue 188.')).toBeOnTheScreen();
+    expect(screen.queryByText(dentist.text)).toBeNull();
+  });
+
+  it.each([
+    ['submit', submit],
+    ['its button', () => press('Ver como falar com o CVV')],
+  ])('opens Crisis on %s', async (_trigger, openCrisis) => {
+    await renderApp({ route });
+    await search('quero morrer');
+
+    await openCrisis();
+
+    expect(screen.getByRole('button', { name: 'Ligar para 188' })).toBeOnTheScreen();
+  });
+
+  it('is not a figure of speech', async () => {
+    await renderApp({ route });
+    await search('vou morrer de vergonha no dentista');
+
+    await submit();
+
+    expect(screen.getByText(dentist.text)).toBeOnTheScreen();
+  });
+});
+
+describe('a topic', () => {
+  it.each(TOPIC_TAGS)('%s opens with its explanation and its situations', async (tag) => {
+    await renderApp({ tab: 'Practice' });
+    const situation = getTopicSituations(tag).find((item) => !isSensitive(item));
+
+    await press(new RegExp(`^${translate(`practice.topics.${tag}`)}\\. Quando`));
+
+    expect(screen.getByText(translate(`search.topics.explanations.${tag}`))).toBeOnTheScreen();
+    expect(screen.getByText(situation.text)).toBeOnTheScreen();
+  });
+});
