@@ -18,6 +18,7 @@ import { createFakeFiles, type FakeFiles } from './fakeFiles';
 import { createFakeFriendsApi, type FakeFriendsApi } from './fakeFriendsApi';
 import { createFakeMedia, type FakeMedia } from './fakeMedia';
 import { createFakePhotoPicker, type FakePhotoPicker } from './fakePhotoPicker';
+import { createFakePush, type FakePush } from './fakePush';
 import { createFakeRandom } from './fakeRandom';
 import { createFakeReminders, type FakeReminders } from './fakeReminders';
 import { createFakeStorage, type FakeStorage } from './fakeStorage';
@@ -36,6 +37,7 @@ export interface FakeServices extends AppServices {
   mediaStore: FakeMedia;
   network: FakeNetwork;
   photoPicker: FakePhotoPicker;
+  push: FakePush;
   reminders: FakeReminders;
   storage: FakeStorage;
   textSharing: FakeTextSharing;
@@ -43,13 +45,14 @@ export interface FakeServices extends AppServices {
 
 /** Returns in-memory services for tests and scenarios. */
 export function createFakeServices(): FakeServices {
+  const clock = createFakeClock();
   return {
     accessibility: createFakeAccessibility(),
     audio: createFakeAudio(),
-    clock: createFakeClock(),
+    clock,
     dialer: createFakeDialer(),
     files: createFakeFiles(),
-    friendsApi: createFakeFriendsApi(),
+    friendsApi: createFakeFriendsApi({}, clock),
     haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),
     launchScreen: {
@@ -61,6 +64,7 @@ export function createFakeServices(): FakeServices {
     mediaStore: createFakeMedia(),
     network: createFakeNetwork(),
     photoPicker: createFakePhotoPicker(),
+    push: createFakePush(),
     random: createFakeRandom(),
     reminders: createFakeReminders(),
     storage: createFakeStorage(),

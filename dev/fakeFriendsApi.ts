@@ -7,6 +7,7 @@ import {
 import { CODE_ALPHABET, normalizeCode } from '../contract/codes';
 import { FRIEND_MAX_COUNT } from '../contract/limits';
 import type { Friend, Profile, Signal } from '../contract/models';
+import { type Clock, deviceClock } from '../src/services/clock';
 import {
   type FriendsApi,
   FriendsApiError,
@@ -72,7 +73,7 @@ export function createFakeSignal(overrides: Partial<Signal> = {}): Signal {
   };
 }
 
-function createHandlers(state: FakeFriendsState): Handlers {
+function createHandlers(state: FakeFriendsState, clock: Clock): Handlers {
   let codeCount = 0;
   let signalCount = 0;
 
@@ -95,7 +96,7 @@ function createHandlers(state: FakeFriendsState): Handlers {
 
   function sendSignal({ friendId }: { friendId: string }): CallableResponse<'sendPaw'> {
     getFriend(({ id }) => id === friendId);
-    return { signalId: `sent-${++signalCount}`, at: new Date().toISOString() };
+    return { signalId: `sent-${++signalCount}`, at: clock.getNow().toISOString() };
   }
 
   return {
@@ -146,7 +147,10 @@ function createHandlers(state: FakeFriendsState): Handlers {
 }
 
 /** Returns an in-memory `FriendsApi`. It has no rate limits: set `failuresByName` instead. */
-export function createFakeFriendsApi(initialState: Partial<FakeFriendsState> = {}): FakeFriendsApi {
+export function createFakeFriendsApi(
+  initialState: Partial<FakeFriendsState> = {},
+  clock: Clock = deviceClock,
+): FakeFriendsApi {
   const state: FakeFriendsState = {
     profile: null,
     friends: [],
@@ -157,7 +161,7 @@ export function createFakeFriendsApi(initialState: Partial<FakeFriendsState> = {
     ...initialState,
   };
   const calls: FakeFriendsApi['calls'] = [];
-  const handlers = createHandlers(state);
+  const handlers = createHandlers(state, clock);
 
   async function startOperation(name: OperationName, request?: unknown): Promise<void> {
     calls.push({ name, request });

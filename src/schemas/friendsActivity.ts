@@ -1,6 +1,19 @@
 import { z } from 'zod/v3';
 
-/** What this phone remembers of Friends. The value exists once the user has a server profile. */
-export const friendsActivitySchema = z.object({ seenFriendIds: z.array(z.string()) });
+/** What this phone remembers of Friends. The value exists once the introduction is accepted. */
+export const friendsActivitySchema = z.object({
+  /** The uid of the latest list, or null while the profile has yet to be created. */
+  userId: z.string().nullable(),
+  /** The server time of the newest event that the user has seen, for each current friend. */
+  seenAtByFriendId: z.record(z.string().datetime()),
+  /** True from the loss of the server profile until the user closes the notice of it. */
+  isListReset: z.boolean(),
+});
 
 export type FriendsActivity = z.infer<typeof friendsActivitySchema>;
+
+export const INITIAL_FRIENDS_ACTIVITY: FriendsActivity = {
+  userId: null,
+  seenAtByFriendId: {},
+  isListReset: false,
+};

@@ -12,6 +12,7 @@ import type { Lifecycle } from './lifecycle';
 import type { MediaStore } from './mediaStore';
 import type { Network } from './network';
 import type { PhotoPicker } from './photoPicker';
+import type { PushService } from './push';
 import type { Random } from './random';
 import type { Reminders } from './reminders';
 import type { TextSharing } from './textSharing';
@@ -31,6 +32,7 @@ export interface AppServices {
   mediaStore: MediaStore;
   network: Network;
   photoPicker: PhotoPicker;
+  push: PushService;
   random: Random;
   reminders: Reminders;
   storage: KeyValueStorage;

@@ -13,11 +13,13 @@ import { deviceLifecycle } from './lifecycle';
 import { deviceMediaStore } from './mediaStore';
 import { createDeviceNetwork } from './network';
 import { devicePhotoPicker } from './photoPicker';
+import { createRefreshPush } from './push';
 import { deviceRandom } from './random';
 import { deviceReminders } from './reminders';
 import { deviceTextSharing } from './textSharing';
 
-export function createDeviceServices(friendsApi: FriendsApi): AppServices {
+export function createDeviceServices(baseFriendsApi: FriendsApi): AppServices {
+  const { friendsApi, push } = createRefreshPush(baseFriendsApi);
   return {
     accessibility: deviceAccessibility,
     audio: deviceAudio,
@@ -32,6 +34,7 @@ export function createDeviceServices(friendsApi: FriendsApi): AppServices {
     mediaStore: deviceMediaStore,
     network: createDeviceNetwork(),
     photoPicker: devicePhotoPicker,
+    push,
     random: deviceRandom,
     reminders: deviceReminders,
     storage: deviceStorage,

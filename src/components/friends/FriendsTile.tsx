@@ -1,3 +1,32 @@
-export function FriendsTile(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+
+import { useFriendNotices } from '../../hooks/useFriendNotices';
+import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
+import { useFriendsStore } from '../../hooks/useStores';
+import { formatFriendName } from '../../i18n/formatFriend';
+import { translate } from '../../i18n/translate';
+import { HomeTile } from '../home/HomeTile';
+
+export function FriendsTile(): ReactElement {
+  const navigation = useNavigation();
+  const friends = useFriendsStore(({ list }) => list?.friends);
+  const [notice] = useFriendNotices();
+  useLoadOnFocus(useFriendsStore((state) => state.refresh));
+  return (
+    <HomeTile
+      icon={Users}
+      tone="accent"
+      title={translate('common.tabs.Friends')}
+      subtitle={
+        notice && friends
+          ? translate(`friends.tile.${notice.kind}`, {
+              name: formatFriendName(notice.friend, friends),
+            })
+          : translate('friends.tile.idle')
+      }
+      onPress={() => navigation.navigate('Tabs', { screen: 'Friends' })}
+    />
+  );
 }

@@ -1,0 +1,25 @@
+import type { Signal } from '../contract/models';
+import type { PushService } from '../src/services/push';
+import { createEmitter } from './createEmitter';
+
+export interface FakePush extends PushService {
+  registrationCount: number;
+  isEnabled: boolean;
+  /** Delivers `signal` if the app has registered and delivery is enabled. */
+  emitSignal(signal: Signal): void;
+}
+
+export function createFakePush(): FakePush {
+  const emitter = createEmitter<Signal>();
+  const push: FakePush = {
+    registrationCount: 0,
+    isEnabled: true,
+    register: () => void (push.registrationCount += 1),
+    setEnabled: (isEnabled) => void (push.isEnabled = isEnabled),
+    onSignal: emitter.subscribe,
+    emitSignal(signal) {
+      if (push.registrationCount > 0 && push.isEnabled) emitter.emit(signal);
+    },
+  };
+  return push;
+}

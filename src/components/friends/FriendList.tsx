@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+
+import { FRIEND_MAX_COUNT } from '../../../contract/limits';
+import type { Friend } from '../../../contract/models';
+import { useFriendNotices } from '../../hooks/useFriendNotices';
+import { useFriendsStore } from '../../hooks/useStores';
+import { translate } from '../../i18n/translate';
+import { AppText } from '../ui/AppText';
+import { EmptyState } from '../ui/EmptyState';
+import { Notice } from '../ui/Notice';
+import { TextLink } from '../ui/TextLink';
+import { FriendRow } from './FriendRow';
+import { FriendsFacts } from './FriendsFacts';
+import { ServerButton } from './ServerButton';
+
+export function FriendList({ friends }: { friends: Friend[] }): ReactElement {
+  const navigation = useNavigation();
+  const isListReset = useFriendsStore(({ activity }) => activity.isListReset);
+  const dismissListReset = useFriendsStore((state) => state.dismissListReset);
+  const notices = useFriendNotices();
+  const isFull = friends.length >= FRIEND_MAX_COUNT;
+
+  const buttons = (
+    <>
+      <ServerButton
+        icon={UserPlus}
+        label={translate('friends.redeem.open')}
+        onPress={() => navigation.navigate('RedeemCode')}
+      />
+      <ServerButton
+        variant="secondary"
+        icon={KeyRound}
+        label={translate('friends.code.title')}
+        onPress={() => navigation.navigate('InviteCode')}
+      />
+    </>
+  );
+
+  return (
+    <>
+      {isListReset && (
+        <Notice message={translate('friends.list.reset')}>
+          <TextLink
+            tone="accent"
+            label={translate('common.readProblem.dismiss')}
+            onPress={dismissListReset}
+          />
+        </Notice>
+      )}
+      {friends.length === 0 ? (
+        <>
+          <EmptyState
+            icon={Users}
+            title={translate('friends.list.emptyTitle')}
+            body={translate('friends.list.emptyBody')}
+          >
+            {buttons}
+          </EmptyState>
+          <FriendsFacts />
+        </>
+      ) : (
+        <>
+          <AppText color="textMuted">
+            {translate(isFull ? 'friends.list.full' : 'friends.list.count', {
+              count: friends.length,
+            })}
+          </AppText>
+          {friends.map((friend) => (
+            <FriendRow
+              key={friend.id}
+              friend={friend}
+              hasNotice={notices.some((notice) => notice.friend.id === friend.id)}
+            />
+          ))}
+          {buttons}
+        </>
+      )}
+    </>
+  );
+}

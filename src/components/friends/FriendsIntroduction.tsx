@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { useAction } from '../../hooks/useAction';
+import { useFriendsStore } from '../../hooks/useStores';
+import { translate } from '../../i18n/translate';
+import { CompanionCard } from '../companion/CompanionCard';
+import { SaveErrorNotice } from '../storage/SaveErrorNotice';
+import { AppText } from '../ui/AppText';
+import { FriendsFacts } from './FriendsFacts';
+import { ServerButton } from './ServerButton';
+
+/** Says what friends and the server will see. No callable is invoked before it is accepted. */
+export function FriendsIntroduction(): ReactElement {
+  const accept = useAction(useFriendsStore((state) => state.acceptIntroduction));
+  return (
+    <>
+      <CompanionCard>
+        <AppText role="heading" variant="heading">
+          {translate('friends.introduction.title')}
+        </AppText>
+        <AppText>{translate('friends.introduction.body')}</AppText>
+      </CompanionCard>
+      <ServerButton
+        label={translate('friends.introduction.accept')}
+        isPending={accept.isPending}
+        onPress={accept.run}
+      />
+      <SaveErrorNotice error={accept.error} />
+      <FriendsFacts />
+    </>
+  );
+}

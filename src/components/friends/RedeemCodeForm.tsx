@@ -1,0 +1,78 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import type { Friend } from '../../../contract/models';
+import { parseInviteCode } from '../../domain/friends';
+import { useAction } from '../../hooks/useAction';
+import { useDraft } from '../../hooks/useDraft';
+import { useFriendsStore } from '../../hooks/useStores';
+import { formatFriendName } from '../../i18n/formatFriend';
+import { translate } from '../../i18n/translate';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { StatusLine } from '../ui/StatusLine';
+import { TextField } from '../ui/TextField';
+import { FriendRow } from './FriendRow';
+import { FriendsErrorNotice } from './FriendsErrorNotice';
+import { ServerButton } from './ServerButton';
+
+/** A malformed code is refused here, so it does not count as a failed guess on the server. */
+export function RedeemCodeForm({ friends }: { friends: Friend[] }): ReactElement {
+  const redeemCode = useFriendsStore((state) => state.redeemCode);
+  const isOnline = useFriendsStore((state) => state.isOnline);
+  const draft = useDraft('inviteCode', '');
+  const [submittedText, setSubmittedText] = useState<string | null>(null);
+  const [addedFriendId, setAddedFriendId] = useState<string | null>(null);
+  const addedFriend = friends.find(({ id }) => id === addedFriendId);
+  const code = parseInviteCode(draft.value);
+  const isSubmitted = submittedText === draft.value;
+
+  const redeem = useAction(async () => {
+    if (!isOnline) return;
+    setSubmittedText(draft.value);
+    setAddedFriendId(null);
+    if (!code) return;
+    Keyboard.dismiss();
+    setAddedFriendId(await redeemCode(code));
+    draft.discard();
+  });
+
+  return (
+    <>
+      <AppText color="textMuted">{translate('friends.redeem.body')}</AppText>
+      <Card className="gap-3">
+        <TextField
+          label={translate('friends.redeem.label')}
+          hint={translate('friends.redeem.hint')}
+          error={isSubmitted && !code ? translate('friends.redeem.invalid') : undefined}
+          value={draft.value}
+          onChangeText={draft.setValue}
+          onSubmitEditing={() => redeem.run()}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+        {isSubmitted && (
+          <FriendsErrorNotice error={redeem.error} rateLimit="guess" onRetry={redeem.run} />
+        )}
+        <ServerButton
+          icon={UserPlus}
+          label={translate('friends.redeem.submit')}
+          isPending={redeem.isPending}
+          onPress={redeem.run}
+        />
+      </Card>
+      {addedFriend && (
+        <>
+          <StatusLine
+            message={translate('friends.redeem.added', {
+              name: formatFriendName(addedFriend, friends),
+            })}
+          />
+          <FriendRow friend={addedFriend} />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { useFriendsStore } from '../../hooks/useStores';
+import { useTapGuard } from '../../hooks/useTapGuard';
+import { translate } from '../../i18n/translate';
+import { Button } from '../ui/Button';
+
+interface ServerButtonProps extends ComponentProps<typeof Button> {
+  isPending?: boolean;
+}
+
+/** A button that needs the server: it is disabled offline and while its call is pending. */
+export function ServerButton({
+  label,
+  isPending = false,
+  isDisabled = false,
+  onPress,
+  ...buttonProps
+}: ServerButtonProps): ReactElement {
+  const isOnline = useFriendsStore((state) => state.isOnline);
+  const guardTap = useTapGuard();
+  return (
+    <Button
+      {...buttonProps}
+      label={isPending ? translate('friends.wait') : label}
+      isDisabled={isDisabled || isPending || !isOnline}
+      onPress={() => guardTap(() => onPress())}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import { type FriendNotice, listFriendNotices } from '../domain/friends';
+import { useFriendsStore, useSettingsStore } from './useStores';
+
+/** Returns the unseen events, newest first. `pushEnabled` governs signals, not new friends. */
+export function useFriendNotices(): FriendNotice[] {
+  const { list, pushedSignals, activity } = useFriendsStore((state) => state);
+  const pushEnabled = useSettingsStore(({ settings }) => settings.pushEnabled);
+  return listFriendNotices(
+    list?.friends ?? [],
+    pushEnabled ? pushedSignals : [],
+    activity.seenAtByFriendId,
+  );
+}

@@ -1,0 +1,22 @@
+import type { Friend } from '../../contract/models';
+import { getLocalDate } from '../domain/dates';
+import { formatLongDate } from '../i18n/formatDate';
+import { formatFriendName, formatSignalTime } from '../i18n/formatFriend';
+import { translate } from '../i18n/translate';
+import { useFriendsStore } from './useStores';
+import { useToday } from './useToday';
+
+/** Returns the distinct label of `friend`, and a sentence on the newest event of the friendship. */
+export function useFriendSummary(friend: Friend): { name: string; summary: string } {
+  const list = useFriendsStore((state) => state.list);
+  const today = useToday();
+  const signal = list?.signals.find(({ friendId }) => friendId === friend.id);
+  return {
+    name: formatFriendName(friend, list?.friends ?? []),
+    summary: signal
+      ? translate(`friends.summary.${signal.kind}`, { time: formatSignalTime(signal.at, today) })
+      : translate('friends.summary.friendship', {
+          date: formatLongDate(getLocalDate(new Date(friend.createdAt))),
+        }),
+  };
+}
