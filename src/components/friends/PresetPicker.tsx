@@ -42,7 +42,7 @@ export function PresetPicker({ friendId, name }: { friendId: string; name: strin
         title={translate('friends.presets.title')}
         subtitle={translate('friends.presets.notice', { name })}
       />
-      <ChoiceList
+      <ChoiceList<number>
         label={translate('friends.presets.title')}
         choices={visiblePresets.map(({ id, text }) => ({ value: id, label: text }))}
         value={selection.value}

@@ -1,0 +1,197 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createFakeFriend, createFakeProfile } from '../../../dev/fakeFriendsApi';
+import { createFullFriendList, seedFriends } from '../../../dev/seedFriends';
+import { getCallableNames, getRequests } from '../../../test/friendsCalls';
+import { advanceTime, press, renderApp } from '../../../test/renderApp';
+import { FRIENDS_API_TIMEOUT_MS, runWithDeadline } from '../../services/friendsApiDeadline';
+
+const tab = 'Friends';
+const RESET_NOTICE = /sua lista começa vazia/;
+
+async function setOnline(services, isOnline) {
+  act(() => services.network.setOnline(isOnline));
+  await advanceTime();
+}
+
+describe('the introduction', () => {
+  it('precedes every callable and the push registration', async () => {
+    const { services } = await renderApp({ tab });
+
+    expect(screen.getByText(/Seus amigos e o servidor do app veem/)).toBeOnTheScreen();
+    expect(getCallableNames(services)).toEqual([]);
+    expect(services.push.registrationCount).toBe(0);
+  });
+
+  it('creates the profile from the settings when it is accepted', async () => {
+    const { services } = await renderApp({
+      tab,
+      setUp: ({ repositories }) =>
+        repositories.settings.write({ nickname: 'Ana', pushEnabled: false }),
+    });
+
+    await press('Usar Amigos');
+
+    expect(getCallableNames(services)).toEqual(['createProfile', 'listFriends']);
+    expect(getRequests(services, 'createProfile')).toEqual([
+      { nickname: 'Ana', pushEnabled: false },
+    ]);
+    expect(services.push.registrationCount).toBe(1);
+    expect(screen.getByRole('heading', { name: 'Sua lista está vazia.' })).toBeOnTheScreen();
+    expect(screen.queryByText(RESET_NOTICE)).toBeNull();
+  });
+
+  it('calls nothing when the consent cannot be stored', async () => {
+    const { services } = await renderApp({ tab });
+    services.storage.isFull = true;
+
+    await press('Usar Amigos');
+
+    expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();
+    expect(getCallableNames(services)).toEqual([]);
+  });
+
+  it('creates the profile on a retry after createProfile failed', async () => {
+    const { services } = await renderApp({ tab });
+    services.friendsApi.state.failure = 'unreachable';
+    await press('Usar Amigos');
+    services.friendsApi.state.failure = null;
+
+    await press('Tentar de novo');
+
+    expect(screen.getByRole('heading', { name: 'Sua lista está vazia.' })).toBeOnTheScreen();
+    expect(screen.queryByText(RESET_NOTICE)).toBeNull();
+  });
+
+  it('is not shown when the stored consent cannot be read', async () => {
+    await renderApp({
+      tab,
+      setUp: ({ services }) => (services.storage.failingReadKeys = /friendsActivity/),
+    });
+
+    expect(screen.getByText(/não conseguiu ler/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Usar Amigos' })).toBeNull();
+  });
+});
+
+describe('the list', () => {
+  it('gives each of ten friends a distinct label and says that it is full', async () => {
+    await renderApp({ tab, setUp: seedFriends({ friends: createFullFriendList() }) });
+
+    for (const name of [/^Pessoa 7K3Q/, /^Pessoa 7K9Q/, /^Caio \(7K4Q\)/, /^Caio \(7K5Q\)/]) {
+      expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+    }
+    expect(screen.getByText(/Sua lista está completa/)).toBeOnTheScreen();
+  });
+
+  it('shows the timeout notice after 10 s, and the list after a retry', async () => {
+    let originalCall;
+    const { services } = await renderApp({
+      tab,
+      async setUp(context) {
+        await seedFriends({ failure: 'hang' })(context);
+        originalCall = context.services.friendsApi.call;
+        context.services.friendsApi.call = (name, request) =>
+          runWithDeadline(() => originalCall(name, request));
+      },
+    });
+
+    await advanceTime(FRIENDS_API_TIMEOUT_MS - 1);
+    expect(screen.getByRole('progressbar', { name: 'Carregando' })).toBeOnTheScreen();
+    await advanceTime(1);
+    expect(screen.getByText(/O servidor não respondeu em 10 segundos/)).toBeOnTheScreen();
+
+    services.friendsApi.state.failure = null;
+    await press('Tentar de novo');
+    expect(screen.getByRole('button', { name: /^Rafa/ })).toBeOnTheScreen();
+    expect(screen.queryByText(/não respondeu/)).toBeNull();
+  });
+
+  it('offers no retry in a build without Firebase settings', async () => {
+    await renderApp({ tab, setUp: seedFriends({ failure: 'not_configured' }) });
+
+    expect(screen.getByText(/não está disponível nesta versão/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Tentar de novo' })).toBeNull();
+  });
+});
+
+describe('offline', () => {
+  it('calls nothing, and loads the list on reconnection', async () => {
+    const { services } = await renderApp({
+      tab,
+      async setUp(context) {
+        await seedFriends()(context);
+        context.services.network.setOnline(false);
+      },
+    });
+    expect(screen.getByText(/O celular está sem internet/)).toBeOnTheScreen();
+    expect(getCallableNames(services)).toEqual([]);
+
+    await setOnline(services, true);
+
+    expect(screen.getByRole('button', { name: /^Rafa/ })).toBeOnTheScreen();
+  });
+
+  it('keeps the loaded list and disables the actions', async () => {
+    const { services } = await renderApp({ tab, setUp: seedFriends() });
+
+    await setOnline(services, false);
+
+    expect(screen.getByRole('button', { name: 'Digitar um código' })).toBeDisabled();
+    await press(/^Rafa/);
+    expect(screen.getByRole('button', { name: 'Mandar um toque de pata' })).toBeDisabled();
+  });
+});
+
+describe('a lost profile', () => {
+  it('is created again, with a notice that the list starts empty', async () => {
+    const { services } = await renderApp({
+      tab,
+      setUp: seedFriends({ profile: null, friends: [] }),
+    });
+
+    expect(screen.getByText(RESET_NOTICE)).toBeOnTheScreen();
+    expect(getCallableNames(services)).toEqual(['listFriends', 'createProfile', 'listFriends']);
+  });
+
+  it('keeps its notice across launches until the notice is closed', async () => {
+    const profile = createFakeProfile({ userId: 'other-uid' });
+    const { services } = await renderApp({ tab, setUp: seedFriends({ profile, friends: [] }) });
+    screen.unmount();
+    await renderApp({ tab, services });
+
+    await press('Fechar aviso');
+    screen.unmount();
+    await renderApp({ tab, services });
+
+    expect(screen.getByRole('heading', { name: 'Sua lista está vazia.' })).toBeOnTheScreen();
+    expect(screen.queryByText(RESET_NOTICE)).toBeNull();
+  });
+});
+
+describe('a pending server deletion', () => {
+  async function seedPendingDeletion({ services, repositories }) {
+    services.friendsApi.state.failuresByName.deleteAccount = 'unreachable';
+    services.friendsApi.state.friends = [createFakeFriend()];
+    await repositories.pendingDeletion.update(() => 'server');
+  }
+
+  it('keeps Friends closed and calls nothing', async () => {
+    const { services } = await renderApp({ tab, setUp: seedPendingDeletion });
+
+    expect(screen.getByText(/Amigos está fechado/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Usar Amigos' })).toBeNull();
+    expect(getCallableNames(services)).toEqual([]);
+  });
+
+  it('gives way to the introduction when it ends while the tab is open', async () => {
+    const { services } = await renderApp({ tab, setUp: seedPendingDeletion });
+    await setOnline(services, false);
+    services.friendsApi.state.failuresByName = {};
+
+    await setOnline(services, true);
+
+    expect(screen.queryByText(/Amigos está fechado/)).toBeNull();
+    expect(screen.getByRole('button', { name: 'Usar Amigos' })).toBeEnabled();
+  });
+});

@@ -1,0 +1,99 @@
+import { createFakeFriend, createFakeProfile } from '../../dev/fakeFriendsApi';
+import { prepareApp } from '../../dev/prepareApp';
+import { seedFriends } from '../../dev/seedFriends';
+import { delayNextResponse, getCallableNames, getRequests } from '../../test/friendsCalls';
+import { createFriendsStore } from './friendsStore';
+import { createSettingsStore } from './settingsStore';
+
+const flushPromises = () => new Promise((resolve) => setTimeout(resolve));
+
+async function createSeededStores(state = {}) {
+  const context = await prepareApp({ setUp: seedFriends(state) });
+  const settings = createSettingsStore(context);
+  const store = createFriendsStore(context, settings);
+  return { ...context, store, settings: settings.getState(), friends: store.getState() };
+}
+
+describe('the nickname', () => {
+  it('is sent once when it changes', async () => {
+    const { services, settings, friends } = await createSeededStores();
+    await friends.refresh();
+
+    await settings.update({ nickname: 'Ana' });
+    await Promise.all([friends.syncProfile(), friends.syncProfile()]);
+
+    expect(getRequests(services, 'updateProfile')).toEqual([
+      { nickname: 'Ana', pushEnabled: true },
+    ]);
+  });
+
+  it('is sent by the next refresh after updateProfile failed', async () => {
+    const { services, settings, friends } = await createSeededStores({
+      failuresByName: { updateProfile: 'timeout' },
+    });
+    await settings.update({ nickname: 'Ana' });
+    await friends.refresh();
+    await flushPromises();
+    services.friendsApi.state.failuresByName = {};
+
+    await friends.refresh();
+    await flushPromises();
+
+    expect(services.friendsApi.state.profile.nickname).toBe('Ana');
+  });
+
+  it('is not replaced by the default when the settings cannot be read', async () => {
+    const profile = createFakeProfile({ nickname: 'Ana' });
+    const { services, friends } = await createSeededStores({ profile });
+    services.storage.failingReadKeys = /settings/;
+
+    await friends.refresh();
+    await flushPromises();
+
+    expect(getCallableNames(services)).toEqual(['listFriends']);
+  });
+});
+
+it('applies an addition and a removal to an older listFriends response', async () => {
+  const friendsByCode = { B4N9TZ: createFakeFriend({ id: 'bia' }) };
+  const { services, store, friends } = await createSeededStores({ friendsByCode });
+  const releaseResponse = delayNextResponse(services, 'listFriends');
+  const refreshed = friends.refresh();
+  await flushPromises();
+
+  await friends.redeemCode('B4N9TZ');
+  await friends.removeFriend('rafa');
+  releaseResponse();
+  await refreshed;
+
+  expect(store.getState().list).toMatchObject({
+    profile: { inviteCode: 'R4T8W2' },
+    friends: [{ id: 'bia' }],
+  });
+});
+
+it('creates no profile when "delete all" finishes during a refresh', async () => {
+  const { services, repositories, friends } = await createSeededStores({ profile: null });
+  const originalCall = services.friendsApi.call;
+  services.friendsApi.call = async (name, request) => {
+    await repositories.eraseAndClose();
+    return originalCall(name, request);
+  };
+
+  await friends.refresh();
+
+  expect(getCallableNames(services)).toEqual(['listFriends']);
+  expect(services.storage.values.size).toBe(0);
+});
+
+it('keeps no seen entry of a person who has left the list', async () => {
+  const { services, repositories, friends } = await createSeededStores();
+  await friends.refresh();
+  friends.markSeen('rafa', '2027-01-11T11:12:00.000Z');
+  expect((await repositories.friendsActivity.read()).seenAtByFriendId).toHaveProperty('rafa');
+  services.friendsApi.state.friends = [];
+
+  await friends.refresh();
+
+  expect((await repositories.friendsActivity.read()).seenAtByFriendId).toEqual({});
+});

@@ -1,0 +1,26 @@
+/** Returns the requests of the callable `name` that the app has sent, oldest first. */
+export function getRequests(services, name: string) {
+  return services.friendsApi.calls.filter((call) => call.name === name).map((call) => call.request);
+}
+
+/** Returns the names of the callables that the app has invoked. */
+export function getCallableNames(services) {
+  return services.friendsApi.calls
+    .map(({ name }) => name)
+    .filter((name) => name !== 'signIn' && name !== 'deleteAccount');
+}
+
+/** Computes the next response of `name` at once, and withholds it until the result is called. */
+export function delayNextResponse(services, name: string) {
+  const { friendsApi } = services;
+  const originalCall = friendsApi.call;
+  let releaseResponse;
+  const released = new Promise((resolve) => (releaseResponse = resolve));
+  friendsApi.call = async (callName, request) => {
+    if (callName !== name) return originalCall(callName, request);
+    friendsApi.call = originalCall;
+    const [response] = await Promise.all([originalCall(callName, request), released]);
+    return response;
+  };
+  return releaseResponse;
+}
