@@ -1,6 +1,6 @@
 import type { Friend } from '../../contract/models';
 import { getLocalDate } from '../domain/dates';
-import { formatLongDate } from '../i18n/formatDate';
+import { formatNumericDate } from '../i18n/formatDate';
 import { formatFriendName, formatSignalTime } from '../i18n/formatFriend';
 import { translate } from '../i18n/translate';
 import { useFriendsStore } from './useStores';
@@ -16,7 +16,7 @@ export function useFriendSummary(friend: Friend): { name: string; summary: strin
     summary: signal
       ? translate(`friends.summary.${signal.kind}`, { time: formatSignalTime(signal.at, today) })
       : translate('friends.summary.friendship', {
-          date: formatLongDate(getLocalDate(new Date(friend.createdAt))),
+          date: formatNumericDate(getLocalDate(new Date(friend.createdAt))),
         }),
   };
 }

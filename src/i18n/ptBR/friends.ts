@@ -12,14 +12,14 @@ export const friends = {
     atPlural: '%{day} às %{time}',
   },
   introduction: {
-    title: 'Contato com amigos, sem conversa.',
+    title: 'Contato com amigos, sem chat.',
     body: 'Seus amigos e o servidor do app veem seu apelido, os toques de pata, as mensagens prontas e as missões em dupla, e nunca seu humor, seus questionários, sua prática ou suas fotos.',
     accept: 'Usar Amigos',
   },
   facts: {
     paw: 'Um toque de pata é um jeito de dizer “lembrei de você” sem palavras.',
     duo: 'A missão em dupla é a mesma para duas pessoas. É opcional e muda todo dia.',
-    privacy: 'Não há chat. O app não lê seus contatos e não mostra quando você entrou.',
+    privacy: 'O app não lê seus contatos. Ninguém vê quando você abre o app ou lê uma mensagem.',
   },
   list: {
     emptyTitle: 'Sua lista está vazia.',
@@ -31,7 +31,7 @@ export const friends = {
     },
     full: 'Sua lista está completa, com dez amigos. Para adicionar outra pessoa, remova alguém antes.',
     reset:
-      'O servidor não reconhece mais este celular. Por isso, sua lista começa vazia e você tem um código novo. Troque os códigos de novo com seus amigos. Os outros dados do app não mudaram.',
+      'O servidor não reconhece mais este celular. Por isso, sua lista começa vazia e você tem um código novo. Você pode enviar esse código aos seus amigos. Os outros dados do app não mudaram.',
     badge: 'Novidade',
   },
   summary: {
@@ -104,7 +104,7 @@ export const friends = {
     question:
       '%{name} sai da sua lista, e você sai da lista dessa pessoa, sem nenhuma mensagem. O que vocês trocaram é apagado. Seu código muda, para que ela não possa voltar com o antigo.',
     confirm: 'Remover',
-    goneBody: 'Para voltar a ter contato pelo app, é preciso trocar um código de novo.',
+    goneBody: 'Para voltar a ter contato pelo app, uma pessoa precisa digitar o código da outra.',
     back: 'Voltar para a lista',
   },
   rateLimits: {
