@@ -6,12 +6,23 @@ export interface FakeReminders extends Reminders {
   isPermissionGranted: boolean;
   permissionRequestCount: number;
   scheduled: { time: ReminderTime; text: ReminderText } | null;
+  /** `schedule` and `cancel` reject. */
+  isFailing: boolean;
+  /** Taps the notification. Without a subscriber, as before launch, the tap waits for one. */
   emitOpen(): void;
 }
 
 export function createFakeReminders(): FakeReminders {
   const opens = createEmitter();
+  let hasPendingOpen = false;
+
+  async function setScheduled(scheduled: FakeReminders['scheduled']): Promise<void> {
+    if (reminders.isFailing) throw new Error('Simulated failure of the notification scheduler');
+    reminders.scheduled = scheduled;
+  }
+
   const reminders: FakeReminders = {
+    isFailing: false,
     isPermissionGranted: true,
     permissionRequestCount: 0,
     scheduled: null,
@@ -20,10 +31,20 @@ export function createFakeReminders(): FakeReminders {
       reminders.permissionRequestCount += 1;
       return reminders.isPermissionGranted;
     },
-    schedule: async (time, text) => void (reminders.scheduled = { time, text }),
-    cancel: async () => void (reminders.scheduled = null),
-    onOpen: opens.subscribe,
-    emitOpen: opens.emit,
+    schedule: (time, text) => setScheduled({ time, text }),
+    cancel: () => setScheduled(null),
+    onOpen(handler) {
+      function handleOpen(): void {
+        hasPendingOpen = false;
+        handler();
+      }
+      if (hasPendingOpen) handleOpen();
+      return opens.subscribe(handleOpen);
+    },
+    emitOpen() {
+      hasPendingOpen = true;
+      opens.emit();
+    },
   };
   return reminders;
 }

@@ -1,3 +1,27 @@
 import type { Scenario } from './scenario';
 
-export const companionScenarios: Scenario[] = [];
+const route = { name: 'CompanionEditor' } as const;
+
+export const companionScenarios: Scenario[] = [
+  { name: 'companion-editor', route },
+  { name: 'companion-accessories', route, steps: [{ press: 'Acessório' }, { press: 'Cordão' }] },
+  {
+    name: 'companion-long-name',
+    route,
+    setUp: ({ repositories }) =>
+      repositories.companion.write({ species: 'duck', fur: 5, name: 'Bartolomeu Magalhães' }),
+    steps: [{ press: 'Acessório' }],
+  },
+  {
+    name: 'companion-save-failed',
+    route,
+    setUp: ({ services }) => (services.storage.isFull = true),
+    steps: [{ press: 'Gato' }],
+  },
+  {
+    name: 'companion-read-failed',
+    route,
+    setUp: ({ services }) => (services.storage.failingReadKeys = /companion/),
+  },
+  { name: 'companion-name', route: { name: 'CompanionName' } },
+];

@@ -1,3 +1,37 @@
+import { LONG_PERSON_NAME, seedFavoritePerson } from './favoritePerson';
 import type { Scenario } from './scenario';
 
-export const settingsScenarios: Scenario[] = [];
+const reminderRoute = { name: 'Reminder' } as const;
+
+export const settingsScenarios: Scenario[] = [
+  { name: 'settings', route: { name: 'Settings' } },
+  {
+    name: 'settings-long-names',
+    route: { name: 'Settings' },
+    async setUp(context) {
+      const nickname = 'Ana Carolina Machado';
+      await context.repositories.settings.write({ nickname, isReminderEnabled: true });
+      await seedFavoritePerson(context, { name: LONG_PERSON_NAME });
+    },
+  },
+  {
+    name: 'settings-nickname',
+    route: { name: 'Nickname' },
+    steps: [{ fill: 'Apelido', text: 'Ana' }],
+  },
+  { name: 'settings-comfort', route: { name: 'Comfort' } },
+  {
+    name: 'settings-comfort-save-failed',
+    route: { name: 'Comfort' },
+    setUp: ({ services }) => (services.storage.isFull = true),
+    steps: [{ press: 'Movimento' }],
+  },
+  { name: 'settings-reminder', route: reminderRoute, steps: [{ press: 'Lembrete da missão' }] },
+  {
+    name: 'settings-reminder-denied',
+    route: reminderRoute,
+    setUp: ({ services }) => (services.reminders.isPermissionGranted = false),
+    steps: [{ press: 'Lembrete da missão' }],
+  },
+  { name: 'settings-about', route: { name: 'About' } },
+];

@@ -1,1 +1,30 @@
-export const companionEditor = {};
+export const companionEditor = {
+  title: 'Companheiro',
+  rename: 'Mudar o nome',
+  nameLabel: 'Nome do companheiro',
+  nameBody: 'O nome aparece só neste celular. Você pode mudar quando quiser.',
+  partLabel: 'O que mudar',
+  parts: { fur: 'Cor', accessory: 'Acessório' },
+  fur: {
+    black: 'Preto',
+    chocolate: 'Chocolate',
+    caramel: 'Caramelo',
+    golden: 'Dourado',
+    cream: 'Creme',
+    white: 'Branco',
+    grey: 'Cinza',
+    ginger: 'Ruivo',
+    slate: 'Grafite',
+  },
+  accessory: {
+    tagCollar: 'Coleira com medalha',
+    bandana: 'Bandana',
+    sunflowerLanyard: 'Cordão de girassol',
+    earDefenders: 'Abafador de ruído',
+    bowTie: 'Gravata borboleta',
+    scarf: 'Cachecol',
+    bellCollar: 'Coleira com sino',
+    flowerGarland: 'Colar de flores',
+    glasses: 'Óculos',
+  },
+};

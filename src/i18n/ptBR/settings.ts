@@ -1,1 +1,42 @@
-export const settings = {};
+export const settings = {
+  title: 'Ajustes',
+  savedAtOnce: 'Cada mudança é salva na hora.',
+  unset: 'Ninguém ainda',
+  sections: { sos: 'SOS', preferences: 'Preferências', data: 'Seus dados' },
+  nickname: {
+    title: 'Apelido',
+    unset: 'Sem apelido',
+    label: 'Apelido (opcional)',
+    body: 'O apelido aparece no Início. Se você usa a aba Amigos, seus amigos também veem esse apelido.',
+  },
+  links: {
+    Cards: { title: 'Cartões', subtitle: 'Para quando você não consegue falar' },
+    Export: { title: 'Exportar dados', subtitle: 'Guardar uma cópia em arquivo' },
+    Restore: { title: 'Restaurar dados', subtitle: 'Abrir um arquivo exportado' },
+    ChangePhone: { title: 'Trocar de celular', subtitle: 'Os passos para levar seus dados' },
+    DeleteAll: { title: 'Apagar tudo', subtitle: 'Deste celular e do servidor' },
+    Comfort: { title: 'Conforto', subtitle: 'Texto, cores, movimento, som e vibração' },
+    About: { title: 'Sobre e privacidade', subtitle: 'O que o app guarda, e onde' },
+  },
+  comfort: {
+    textScale: 'Tamanho do texto',
+    textScaleHint: 'O tamanho escolhido no celular também vale no app.',
+    smallerText: 'Diminuir o texto',
+    largerText: 'Aumentar o texto',
+    colorScheme: 'Cores',
+    colorSchemeHint: '“Sistema” segue o celular. O SOS é sempre escuro.',
+    colorSchemes: { system: 'Sistema', light: 'Claro', dark: 'Escuro' },
+    senses: 'Movimento, som e vibração',
+    isMotionEnabled: {
+      title: 'Movimento',
+      subtitle: 'Animações e trocas de tela. Se o celular reduz o movimento, o app também reduz.',
+    },
+    isSoundEnabled: { title: 'Som', subtitle: 'Os sons da fazenda. Só tocam depois de um toque.' },
+    isVibrationEnabled: { title: 'Vibração', subtitle: 'Vale para todas as vibrações do app.' },
+    isBreathingVibrationEnabled: {
+      title: 'Vibrar na respiração',
+      subtitle: 'Marca a hora de inspirar e a de soltar o ar.',
+    },
+    breathingNeedsVibration: 'A respiração só vibra com a opção Vibração ligada.',
+  },
+};

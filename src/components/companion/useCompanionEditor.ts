@@ -1,0 +1,30 @@
+import { changeSpecies, listCustomTraits, type Trait } from '../../domain/companionEditing';
+import { useDraft } from '../../hooks/useDraft';
+import { useCompanionStore } from '../../hooks/useStores';
+import type { Companion, Species } from '../../schemas/companion';
+
+interface CompanionEditor {
+  companion: Companion;
+  saveTrait<Name extends Trait>(trait: Name, value: Companion[Name]): Promise<void>;
+  /** Keeps the traits that the user chose. The others take the defaults of `species`. */
+  saveSpecies(species: Species): Promise<void>;
+}
+
+export function useCompanionEditor(): CompanionEditor {
+  const { companion, update } = useCompanionStore((state) => state);
+  // A chosen value can equal a default, so the stored values alone do not identify every choice.
+  const rememberedTraits = useDraft<Trait[]>('companion.chosenTraits', []);
+  const chosenTraits = [...new Set([...rememberedTraits.value, ...listCustomTraits(companion)])];
+
+  return {
+    companion,
+    async saveTrait(trait, value) {
+      await update({ [trait]: value });
+      rememberedTraits.setValue([...chosenTraits, trait]);
+    },
+    async saveSpecies(species) {
+      await update(changeSpecies(companion, species, chosenTraits));
+      rememberedTraits.setValue(chosenTraits);
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { translate } from '../../i18n/translate';
+import { COLOR_SCHEME_PREFERENCES } from '../../schemas/settings';
+import { SaveErrorNotice } from '../storage/SaveErrorNotice';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { SectionHeading } from '../ui/SectionHeading';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { useSetting } from './useSetting';
+
+export function ColorSchemeSection(): ReactElement {
+  const { value, save, saveError } = useSetting('colorScheme');
+  const title = translate('settings.comfort.colorScheme');
+  const choices = COLOR_SCHEME_PREFERENCES.map((preference) => ({
+    value: preference,
+    label: translate(`settings.comfort.colorSchemes.${preference}`),
+  }));
+
+  return (
+    <>
+      <SectionHeading title={title} />
+      <Card className="gap-3">
+        <SegmentedControl label={title} choices={choices} value={value} onChange={save} />
+        <SaveErrorNotice error={saveError} />
+        <AppText variant="caption" color="textMuted">
+          {translate('settings.comfort.colorSchemeHint')}
+        </AppText>
+      </Card>
+    </>
+  );
+}

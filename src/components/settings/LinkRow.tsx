@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import FileDown from 'lucide-react-native/icons/file-down';
+import FileUp from 'lucide-react-native/icons/file-up';
+import IdCard from 'lucide-react-native/icons/id-card';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+
+import { translate } from '../../i18n/translate';
+import { ListRow } from '../ui/ListRow';
+import type { Tone } from '../ui/tones';
+
+const ROUTE_ICONS = {
+  About: ShieldCheck,
+  Cards: IdCard,
+  ChangePhone: Smartphone,
+  Comfort: SlidersHorizontal,
+  DeleteAll: Trash2,
+  Export: FileUp,
+  Restore: FileDown,
+};
+
+interface LinkRowProps {
+  routeName: keyof typeof ROUTE_ICONS;
+  tone?: Tone;
+}
+
+/** A row of Ajustes whose text does not depend on stored data. */
+export function LinkRow({ routeName, tone }: LinkRowProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      variant="grouped"
+      icon={ROUTE_ICONS[routeName]}
+      tone={tone}
+      title={translate(`settings.links.${routeName}.title`)}
+      subtitle={translate(`settings.links.${routeName}.subtitle`)}
+      onPress={() => navigation.navigate(routeName)}
+    />
+  );
+}

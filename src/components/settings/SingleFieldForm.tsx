@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { TextForm } from '../../hooks/useTextForm';
+import { translate } from '../../i18n/translate';
+import { Screen } from '../layout/Screen';
+import { SaveErrorNotice } from '../storage/SaveErrorNotice';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { TextField } from '../ui/TextField';
+
+interface SingleFieldFormProps {
+  form: TextForm;
+  label: string;
+  body: string;
+  picture: ReactNode;
+}
+
+/** The content of a screen that edits one name. */
+export function SingleFieldForm({
+  form,
+  label,
+  body,
+  picture,
+}: SingleFieldFormProps): ReactElement {
+  return (
+    <Screen footer={<Button label={translate('common.save')} onPress={form.submit} />}>
+      <View className="items-center py-2">{picture}</View>
+      <AppText color="textMuted">{body}</AppText>
+      <TextField {...form.field} label={label} autoCapitalize="words" autoCorrect={false} />
+      <SaveErrorNotice error={form.saveError} />
+    </Screen>
+  );
+}

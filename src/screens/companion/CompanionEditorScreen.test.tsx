@@ -1,0 +1,114 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { fill, press, renderApp } from '../../../test/renderApp';
+import { getDefaultCompanion } from '../../domain/companion';
+import { ACCESSORY_IDS, FUR_IDS } from '../../schemas/companion';
+
+const route = { name: 'CompanionEditor' };
+
+function countOptions(groupName) {
+  const group = screen.getAllByLabelText(groupName).find(({ props }) => props.role === 'radiogroup');
+  return within(group).getAllByRole('radio').length;
+}
+
+it('names nine colours and nine accessories', async () => {
+  await renderApp({ route });
+  expect(countOptions('Cor')).toBe(9);
+
+  await press('Acessório', 'radio');
+
+  expect(countOptions('Acessório')).toBe(9);
+});
+
+it('stores a colour and an accessory at once', async () => {
+  const { repositories } = await renderApp({ route });
+
+  await press('Caramelo', 'radio');
+  await press('Acessório', 'radio');
+  await press('Cordão de girassol', 'radio');
+
+  expect(screen.getByRole('radio', { name: 'Cordão de girassol' })).toBeChecked();
+  expect(await repositories.companion.read()).toEqual({
+    fur: FUR_IDS.indexOf('caramel'),
+    accessory: ACCESSORY_IDS.indexOf('sunflowerLanyard'),
+  });
+});
+
+describe('a change of species', () => {
+  it('takes the defaults of the species when the user chose nothing', async () => {
+    const { repositories } = await renderApp({ route });
+
+    await press('Gato', 'radio');
+
+    expect(await repositories.companion.read()).toEqual(getDefaultCompanion('cat'));
+  });
+
+  it('keeps a name, colour and accessory chosen in an earlier launch', async () => {
+    const traits = { name: 'Luna', fur: 7, accessory: 3 };
+    const { repositories } = await renderApp({
+      route,
+      setUp: (context) => context.repositories.companion.write(traits),
+    });
+
+    await press('Pato', 'radio');
+
+    expect(await repositories.companion.read()).toEqual({ species: 'duck', ...traits });
+  });
+
+  it("keeps a chosen colour that is another species' default", async () => {
+    await renderApp({ route });
+    await press('Cinza', 'radio');
+
+    await press('Gato', 'radio');
+    await press('Pato', 'radio');
+
+    expect(screen.getByRole('radio', { name: 'Cinza' })).toBeChecked();
+    expect(screen.getByRole('heading', { name: 'Tito' })).toBeOnTheScreen();
+  });
+});
+
+it('renames the companion', async () => {
+  const { repositories } = await renderApp({ route });
+
+  await press('Mudar o nome');
+  await fill('Nome do companheiro', ' Luna ');
+  await press('Salvar');
+
+  expect(screen.getByRole('heading', { name: 'Luna' })).toBeOnTheScreen();
+  expect(await repositories.companion.read()).toEqual({ name: 'Luna' });
+});
+
+it('refuses a blank name', async () => {
+  await renderApp({ route: { name: 'CompanionName' } });
+
+  await fill('Nome do companheiro', ' ');
+  await press('Salvar');
+
+  expect(screen.getByText(/Este campo está vazio/)).toBeOnTheScreen();
+});
+
+it('keeps the stored choice and says so when a write fails', async () => {
+  const { services } = await renderApp({ route });
+  services.storage.isFull = true;
+
+  await press('Creme', 'radio');
+
+  expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Preto' })).toBeChecked();
+});
+
+it('offers no edit until the stored companion is read', async () => {
+  const { services } = await renderApp({
+    route,
+    async setUp(context) {
+      await context.repositories.companion.write({ name: 'Luna' });
+      context.services.storage.failingReadKeys = /companion/;
+    },
+  });
+  expect(screen.queryByRole('radio')).toBeNull();
+
+  services.storage.failingReadKeys = null;
+  await press('Tentar de novo');
+
+  expect(screen.getByRole('heading', { name: 'Luna' })).toBeOnTheScreen();
+});

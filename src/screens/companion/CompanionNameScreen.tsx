@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { CompanionPortrait } from '../../components/companion/artwork/CompanionPortrait';
+import { useCompanionEditor } from '../../components/companion/useCompanionEditor';
+import { SingleFieldForm } from '../../components/settings/SingleFieldForm';
+import { COMPANION_NAME_MAX_LENGTH } from '../../constants/limits';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useTextForm } from '../../hooks/useTextForm';
+import { translate } from '../../i18n/translate';
+
+export function CompanionNameScreen(): ReactElement {
+  const { companion, saveTrait } = useCompanionEditor();
+  const closeScreen = useCloseScreen();
+  const form = useTextForm({
+    draftKey: 'companion.name',
+    initialValue: companion.name,
+    maxLength: COMPANION_NAME_MAX_LENGTH,
+    onSubmit: (name) => saveTrait('name', name).then(closeScreen),
+  });
+
+  return (
+    <SingleFieldForm
+      form={form}
+      label={translate('companionEditor.nameLabel')}
+      body={translate('companionEditor.nameBody')}
+      picture={<CompanionPortrait appearance={companion} size={96} />}
+    />
+  );
+}

@@ -1,0 +1,186 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { seedFavoritePerson } from '../../../dev/scenarios/favoritePerson';
+import { advanceTime, fill, press, renderApp } from '../../../test/renderApp';
+
+const OLD_PHOTO_URI = 'file:///old.jpg';
+const NEW_PHOTO_URI = 'file:///new.jpg';
+
+async function openEditor(setUp?) {
+  const context = await renderApp({ route: { name: 'Settings' }, setUp });
+  context.services.photoPicker.result = [NEW_PHOTO_URI];
+  await press(/^Pessoa favorita/);
+  return context;
+}
+
+async function seedPersonWithPhoto(context) {
+  const photoId = await context.services.mediaStore.save(OLD_PHOTO_URI);
+  await seedFavoritePerson(context, { photoId });
+}
+
+async function fillForm(phone = '11 9 1234-5678') {
+  await fill('Nome', 'Mari Costa');
+  await fill('Telefone com DDD', phone);
+}
+
+function listPhotoUris(services) {
+  return [...services.mediaStore.urisById.values()];
+}
+
+function queryInitials() {
+  return screen.queryAllByText('MC', { includeHiddenElements: true });
+}
+
+it('stores the name, the E.164 number and the photo id, and returns to Ajustes', async () => {
+  const { services, repositories } = await openEditor();
+
+  await fillForm();
+  await press('Escolher foto');
+  await press('Salvar');
+
+  const person = await repositories.favoritePerson.read();
+  expect(person).toMatchObject({ name: 'Mari Costa', phone: '+5511912345678' });
+  expect(await services.mediaStore.get(person.photoId)).toBe(NEW_PHOTO_URI);
+  expect(screen.getByRole('button', { name: 'Pessoa favorita. Mari Costa' })).toBeOnTheScreen();
+});
+
+it('reports a missing area code and keeps the typed name', async () => {
+  const { repositories } = await openEditor();
+
+  await fillForm('91234-5678');
+  await press('Salvar');
+
+  expect(screen.getByText(/^Falta o DDD/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Não foi possível salvar/)).toBeNull();
+  expect(screen.getByLabelText('Nome')).toHaveDisplayValue('Mari Costa');
+  expect(await repositories.favoritePerson.read()).toBeNull();
+});
+
+it('reports both blank fields at once', async () => {
+  await openEditor();
+
+  await press('Salvar');
+
+  expect(screen.getByText(/Este campo está vazio/)).toBeOnTheScreen();
+  expect(screen.getByText('Escreva o número de telefone.')).toBeOnTheScreen();
+});
+
+it('keeps the drafts after Back', async () => {
+  await openEditor();
+  await fillForm('11 9');
+  await press('Escolher foto');
+
+  await press('Voltar');
+  await press(/^Pessoa favorita/);
+
+  expect(screen.getByLabelText('Nome')).toHaveDisplayValue('Mari Costa');
+  expect(screen.getByLabelText('Telefone com DDD')).toHaveDisplayValue('11 9');
+  expect(screen.getByRole('button', { name: 'Trocar foto' })).toBeOnTheScreen();
+});
+
+it('stores one photo on a double tap', async () => {
+  const { services } = await openEditor();
+  await fillForm();
+  await press('Escolher foto');
+
+  const saveButton = screen.getByRole('button', { name: 'Salvar' });
+  const savePhoto = jest.spyOn(services.mediaStore, 'save');
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+  await advanceTime();
+
+  expect(savePhoto).toHaveBeenCalledTimes(1);
+});
+
+it('does not close Crisis when a slow save ends behind it', async () => {
+  const { services } = await openEditor();
+  services.mediaStore.save = () => new Promise((resolve) => setTimeout(resolve, 5000, 'photo'));
+  await fillForm();
+  await press('Escolher foto');
+  await press('Salvar');
+
+  await press(/Linha de apoio em crise/);
+  await advanceTime(5000);
+
+  expect(screen.getByRole('button', { name: 'Ligar para 188' })).toBeOnTheScreen();
+});
+
+describe('the photo', () => {
+  it('gives way to initials when the picker is refused', async () => {
+    const { services } = await openEditor(seedFavoritePerson);
+    services.photoPicker.result = new Error('Simulated denied permission');
+
+    await press('Escolher foto');
+
+    expect(screen.getByText(/As fotos do celular não abriram/)).toBeOnTheScreen();
+    expect(queryInitials()).not.toHaveLength(0);
+  });
+
+  it('gives way to initials when it cannot be stored, and the person is saved', async () => {
+    const { services, repositories } = await openEditor();
+    services.mediaStore.isFull = true;
+
+    await fillForm();
+    await press('Escolher foto');
+    await press('Salvar');
+
+    expect(screen.getByText(/foram salvos, mas a foto nova não/)).toBeOnTheScreen();
+    expect(queryInitials()).not.toHaveLength(0);
+    expect(await repositories.favoritePerson.read()).toMatchObject({ photoId: null });
+  });
+
+  it('gives way to initials when its file is missing', async () => {
+    await openEditor((context) => seedFavoritePerson(context, { photoId: 'missing' }));
+
+    expect(screen.getByText(/A foto não está mais neste celular/)).toBeOnTheScreen();
+    expect(queryInitials()).not.toHaveLength(0);
+  });
+
+  it('loads from its new path after the documents directory changes', async () => {
+    const { services } = await openEditor(seedPersonWithPhoto);
+    const [photoId] = services.mediaStore.urisById.keys();
+    screen.unmount();
+    services.mediaStore.urisById.set(photoId, 'file:///moved/old.jpg');
+
+    await renderApp({ services, route: { name: 'FavoritePerson' } });
+
+    const source = { uri: 'file:///moved/old.jpg' };
+    expect(screen.UNSAFE_queryAllByProps({ source })).not.toHaveLength(0);
+  });
+
+  it.each([
+    ['stays when only the name changes', () => fill('Nome', 'Mariana'), [OLD_PHOTO_URI]],
+    ['replaces the previous file', () => press('Trocar foto'), [NEW_PHOTO_URI]],
+    ['is deleted on request', () => press('Remover foto'), []],
+  ])('%s', async (_description, editForm, expectedUris) => {
+    const { services } = await openEditor(seedPersonWithPhoto);
+
+    await editForm();
+    await press('Salvar');
+
+    expect(listPhotoUris(services)).toEqual(expectedUris);
+  });
+
+  it('stays as it was when the record cannot be written', async () => {
+    const { services } = await openEditor(seedPersonWithPhoto);
+    services.storage.isFull = true;
+
+    await press('Trocar foto');
+    await press('Salvar');
+
+    expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();
+    expect(listPhotoUris(services)).toEqual([OLD_PHOTO_URI]);
+  });
+});
+
+it('removes the person and the photo after a confirmation', async () => {
+  const { services, repositories } = await openEditor(seedPersonWithPhoto);
+  await press('Remover pessoa favorita');
+  expect(await repositories.favoritePerson.read()).not.toBeNull();
+
+  await press('Remover');
+
+  expect(await repositories.favoritePerson.read()).toBeNull();
+  expect(listPhotoUris(services)).toEqual([]);
+  expect(screen.getByRole('button', { name: 'Pessoa favorita. Ninguém ainda' })).toBeOnTheScreen();
+});

@@ -1,0 +1,60 @@
+import { screen } from '@testing-library/react-native';
+
+import { press, renderApp } from '../../../test/renderApp';
+import { designTokens } from '../../constants/designTokens';
+
+const route = { name: 'Comfort' };
+
+it('applies the dark scheme to other screens at once', async () => {
+  await renderApp({ route: { name: 'Settings' } });
+  await press(/^Conforto/);
+
+  await press('Escuro', 'radio');
+  await press('Voltar');
+
+  expect(screen.getByText('Apelido')).toHaveStyle({ color: designTokens.dark.text });
+});
+
+it('raises the text size up to 200% and announces each step', async () => {
+  const { services, repositories } = await renderApp({ route });
+  expect(screen.getByRole('button', { name: 'Diminuir o texto' })).toBeDisabled();
+
+  for (let stepCount = 0; stepCount < 4; stepCount += 1) await press('Aumentar o texto');
+
+  expect(services.accessibility.announcements).toEqual(['125%', '150%', '175%', '200%']);
+  expect(screen.getByRole('button', { name: 'Aumentar o texto' })).toBeDisabled();
+  expect(screen.getByText('Som')).toHaveStyle({ fontSize: 32 });
+  expect(await repositories.settings.read()).toEqual({ textScale: 2 });
+});
+
+it.each([
+  ['Movimento', { isMotionEnabled: false }],
+  ['Som', { isSoundEnabled: false }],
+  ['Vibração', { isVibrationEnabled: false }],
+  ['Vibrar na respiração', { isBreathingVibrationEnabled: true }],
+])('stores the switch %s', async (name, expected) => {
+  const { repositories } = await renderApp({ route });
+
+  await press(name, 'switch');
+
+  expect(await repositories.settings.read()).toEqual(expected);
+});
+
+it('says that breathing vibration needs the vibration switch', async () => {
+  await renderApp({ route });
+
+  await press('Vibrar na respiração', 'switch');
+  await press('Vibração', 'switch');
+
+  expect(screen.getByText(/só vibra com a opção Vibração ligada/)).toBeOnTheScreen();
+});
+
+it('leaves a switch unchanged and says so when the write fails', async () => {
+  const { services } = await renderApp({ route });
+  services.storage.isFull = true;
+
+  await press('Som', 'switch');
+
+  expect(screen.getByRole('switch', { name: 'Som' })).toBeChecked();
+  expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();
+});

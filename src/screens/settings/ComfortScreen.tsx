@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '../../components/layout/Screen';
+import { ColorSchemeSection } from '../../components/settings/ColorSchemeSection';
+import { ComfortSwitch } from '../../components/settings/ComfortSwitch';
+import { TextScaleSection } from '../../components/settings/TextScaleSection';
+import { AppText } from '../../components/ui/AppText';
+import { Notice } from '../../components/ui/Notice';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { SectionHeading } from '../../components/ui/SectionHeading';
+import { useSettingsStore } from '../../hooks/useStores';
+import { translate } from '../../i18n/translate';
+
+export function ComfortScreen(): ReactElement {
+  const isBreathingVibrationBlocked = useSettingsStore(
+    ({ settings }) => settings.isBreathingVibrationEnabled && !settings.isVibrationEnabled,
+  );
+
+  return (
+    <Screen>
+      {/* First, so that its buttons move as little as possible when the text above them grows. */}
+      <TextScaleSection />
+      <ColorSchemeSection />
+      <SectionHeading title={translate('settings.comfort.senses')} />
+      <RowGroup>
+        <ComfortSwitch name="isMotionEnabled" />
+        <ComfortSwitch name="isSoundEnabled" />
+        <ComfortSwitch name="isVibrationEnabled" />
+        <ComfortSwitch name="isBreathingVibrationEnabled" />
+      </RowGroup>
+      {isBreathingVibrationBlocked && (
+        <Notice message={translate('settings.comfort.breathingNeedsVibration')} />
+      )}
+      <AppText variant="caption" color="textMuted" className="text-center">
+        {translate('settings.savedAtOnce')}
+      </AppText>
+    </Screen>
+  );
+}

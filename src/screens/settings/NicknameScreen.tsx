@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { NICKNAME_MAX_LENGTH } from '../../../contract/limits';
+import { PersonPicture } from '../../components/favoritePerson/PersonPicture';
+import { SingleFieldForm } from '../../components/settings/SingleFieldForm';
+import { cleanText } from '../../domain/text';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useSettingsStore } from '../../hooks/useStores';
+import { useTextForm } from '../../hooks/useTextForm';
+import { translate } from '../../i18n/translate';
+
+export function NicknameScreen(): ReactElement {
+  const { settings, update } = useSettingsStore((state) => state);
+  const closeScreen = useCloseScreen();
+  const form = useTextForm({
+    draftKey: 'settings.nickname',
+    initialValue: settings.nickname,
+    maxLength: NICKNAME_MAX_LENGTH,
+    isOptional: true,
+    onSubmit: (nickname) => update({ nickname }).then(closeScreen),
+  });
+
+  return (
+    <SingleFieldForm
+      form={form}
+      label={translate('settings.nickname.label')}
+      body={translate('settings.nickname.body')}
+      picture={<PersonPicture name={cleanText(form.field.value)} photoUri={null} size={96} />}
+    />
+  );
+}

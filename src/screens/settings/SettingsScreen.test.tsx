@@ -1,0 +1,75 @@
+import { screen } from '@testing-library/react-native';
+
+import { fill, press, renderApp } from '../../../test/renderApp';
+import { getScreenerCredit } from '../../repositories/screenerContent';
+
+const route = { name: 'Settings' };
+
+it.each([
+  /^Companheiro/,
+  /^Cartões/,
+  /^Conforto/,
+  /^Lembrete da missão/,
+  /^Exportar dados/,
+  /^Restaurar dados/,
+  /^Trocar de celular/,
+  /^Apagar tudo/,
+])('opens a screen from the row %s and returns', async (name) => {
+  await renderApp({ route });
+
+  await press(name);
+  expect(screen.queryByRole('heading', { name: 'Ajustes' })).toBeNull();
+
+  await press('Voltar');
+  expect(screen.getByRole('heading', { name: 'Ajustes' })).toBeOnTheScreen();
+});
+
+describe('the nickname', () => {
+  it.each([
+    ['Bia', 'Apelido. Bia'],
+    ['', 'Apelido. Sem apelido'],
+  ])('is replaced by %j', async (nickname, rowName) => {
+    const { repositories } = await renderApp({
+      route,
+      setUp: (context) => context.repositories.settings.write({ nickname: 'Ana' }),
+    });
+
+    await press('Apelido. Ana');
+    await fill('Apelido (opcional)', nickname);
+    await press('Salvar');
+
+    expect(screen.getByRole('button', { name: rowName })).toBeOnTheScreen();
+    expect(await repositories.settings.read()).toEqual({ nickname });
+  });
+
+  it('stays in the field when the write fails', async () => {
+    const { services } = await renderApp({ route: { name: 'Nickname' } });
+    services.storage.isFull = true;
+
+    await fill('Apelido (opcional)', 'Bia');
+    await press('Salvar');
+
+    expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Apelido (opcional)')).toHaveDisplayValue('Bia');
+  });
+});
+
+it('states the limits, the retention, the authorship and the credits', async () => {
+  await renderApp({ route });
+
+  await press(/^Sobre e privacidade/);
+
+  for (const text of [
+    'não substitui atendimento profissional',
+    'ligue 188',
+    'Um celular novo começa vazio',
+    'por até 60 dias',
+    'Estados Unidos',
+    'não foram revisados por pessoas autistas',
+    getScreenerCredit(),
+    'Fonte Inter',
+    'Ícones Lucide',
+  ]) {
+    expect(screen.getByText(text, { exact: false })).toBeOnTheScreen();
+  }
+});
