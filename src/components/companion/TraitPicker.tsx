@@ -62,7 +62,7 @@ export function TraitPicker({ trait, appearance, onChange }: TraitPickerProps): 
             {trait === 'fur' ? (
               <FurSwatch index={index} />
             ) : (
-              <CompanionPortrait appearance={{ ...appearance, accessory: index }} size={64} />
+              <CompanionPortrait appearance={{ ...appearance, accessory: index }} size={72} />
             )}
             <View className="grow justify-center">
               <AppText variant="small" className="text-center">

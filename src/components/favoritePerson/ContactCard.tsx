@@ -35,7 +35,12 @@ export function ContactCard({ person: { name, phone }, photoUri }: ContactCardPr
         <AppText role="heading" variant="title" className="text-center">
           {name}
         </AppText>
-        <AppText selectable variant="scene" color="textMuted" className="text-center">
+        <AppText
+          selectable
+          variant={isLargeText ? 'label' : 'scene'}
+          color="textMuted"
+          className="text-center"
+        >
           {number}
         </AppText>
       </View>

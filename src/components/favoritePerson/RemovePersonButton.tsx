@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useFavoritePersonStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
+import { ScrollTarget } from '../layout/ScrollTarget';
 import { SaveErrorNotice } from '../storage/SaveErrorNotice';
 import { InlineConfirmation } from '../ui/InlineConfirmation';
 import { TextLink } from '../ui/TextLink';
@@ -27,7 +28,7 @@ export function RemovePersonButton({ name, onRemoved }: RemovePersonButtonProps)
     );
   }
   return (
-    <>
+    <ScrollTarget>
       <InlineConfirmation
         message={translate('favoritePerson.editor.removeQuestion', { name })}
         confirmLabel={translate('favoritePerson.editor.removeConfirm')}
@@ -35,6 +36,6 @@ export function RemovePersonButton({ name, onRemoved }: RemovePersonButtonProps)
         onCancel={() => setIsConfirming(false)}
       />
       <SaveErrorNotice error={removal.error} />
-    </>
+    </ScrollTarget>
   );
 }

@@ -17,12 +17,14 @@ interface FavoritePersonForm extends Omit<TextForm, 'field'> {
   setPhotoUri(photoUri: string | null): void;
   isPhotoMissing: boolean;
   hasPhotoFailed: boolean;
+  hasUnsavedChanges: boolean;
 }
 
 /** Keeps the name, phone and photo as drafts. `onSaved` runs once all three are stored. */
 export function useFavoritePersonForm(onSaved: () => void): FavoritePersonForm {
   const { person, photoUri, save } = useFavoritePersonStore((state) => state);
-  const phone = useDraft('favoritePerson.phone', person ? formatPhoneNumber(person.phone) : '');
+  const storedPhoneText = person ? formatPhoneNumber(person.phone) : '';
+  const phone = useDraft('favoritePerson.phone', storedPhoneText);
   const newPhotoUri = useDraft<string | null | undefined>('favoritePerson.photo', undefined);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [hasPhotoFailed, setHasPhotoFailed] = useState(false);
@@ -69,6 +71,10 @@ export function useFavoritePersonForm(onSaved: () => void): FavoritePersonForm {
     setPhotoUri: newPhotoUri.setValue,
     isPhotoMissing: isPhotoUnchanged && Boolean(person?.photoId) && !photoUri,
     hasPhotoFailed,
+    hasUnsavedChanges:
+      !isPhotoUnchanged ||
+      phone.value !== storedPhoneText ||
+      nameField.value !== (person?.name ?? ''),
     submit,
     discard() {
       setHasSubmitted(false);

@@ -23,7 +23,11 @@ const PRESETS = [
 const UNITS = ['hour', 'minute'] as const;
 
 export function formatReminderSummary({ hour, minute }: ReminderTime): string {
-  return translate('reminder.summary', { time: formatClockTime(hour, minute) });
+  // Hours 0 and 1 take the singular article.
+  return translate('reminder.summary', {
+    count: Math.max(hour, 1),
+    time: formatClockTime(hour, minute),
+  });
 }
 
 /** Inline, because the system's time dialog would cover the crisis button. */

@@ -14,7 +14,7 @@ export const favoritePerson = {
     titleWithName: 'Escrever para %{name}',
     titleWithoutName: 'Escrever para alguém de confiança',
     text: 'Não estou bem agora e preciso de apoio. Está difícil falar. Você pode me responder por mensagem?',
-    hint: 'Nada é enviado até você confirmar no outro app.',
+    hint: 'Você confirma o envio no outro app.',
     sms: 'Enviar por SMS',
     share: 'WhatsApp ou outro app',
     smsFailed: 'O app de SMS não abriu. Use outro app ou escreva para %{number}.',
@@ -22,6 +22,7 @@ export const favoritePerson = {
   },
   editor: {
     privacy: 'Os dados ficam só neste celular. A pessoa não é avisada.',
+    unsaved: 'As mudanças ainda não foram salvas.',
     name: 'Nome',
     phone: 'Telefone com DDD',
     phoneHint: 'Exemplo: (11) 91234-5678. Para outro país, comece com + e o código do país.',

@@ -2,7 +2,7 @@ export const reminder = {
   title: 'Lembrete',
   switchTitle: 'Lembrete da missão',
   switchSubtitle: 'Uma notificação por dia, sem som.',
-  summary: 'Todo dia, por volta das %{time}',
+  summary: { one: 'Todo dia, por volta da %{time}', other: 'Todo dia, por volta das %{time}' },
   summaryUndelivered: 'Ligado, mas não vai aparecer. Toque para ver o motivo.',
   timeHint: 'O celular pode atrasar a notificação.',
   presetsLabel: 'Horários prontos',
@@ -19,7 +19,7 @@ export const reminder = {
     },
     permissionDenied: {
       message:
-        'O celular não permitiu as notificações, então o lembrete não vai aparecer. Permita nos ajustes do celular e volte para esta tela.',
+        'O celular não permitiu as notificações, então o lembrete não vai aparecer. Permita nos ajustes do celular. Depois, confira aqui se o lembrete está ligado.',
       action: 'Abrir os ajustes do celular',
     },
     scheduleFailed: {

@@ -10,12 +10,12 @@ export const settings = {
     body: 'O apelido aparece no Início. Se você usa a aba Amigos, seus amigos também veem esse apelido.',
   },
   links: {
-    Cards: { title: 'Cartões', subtitle: 'Para quando você não consegue falar' },
+    Cards: { title: 'Cartões', subtitle: 'Para mostrar em vez de falar' },
     Export: { title: 'Exportar dados', subtitle: 'Guardar uma cópia em arquivo' },
     Restore: { title: 'Restaurar dados', subtitle: 'Abrir um arquivo exportado' },
     ChangePhone: { title: 'Trocar de celular', subtitle: 'Os passos para levar seus dados' },
     DeleteAll: { title: 'Apagar tudo', subtitle: 'Deste celular e do servidor' },
-    Comfort: { title: 'Conforto', subtitle: 'Texto, cores, movimento, som e vibração' },
+    Comfort: { title: 'Conforto', subtitle: 'Texto, cores, movimento e som' },
     About: { title: 'Sobre e privacidade', subtitle: 'O que o app guarda, e onde' },
   },
   comfort: {

@@ -7,7 +7,9 @@ import { ACCESSORY_IDS, FUR_IDS } from '../../schemas/companion';
 const route = { name: 'CompanionEditor' };
 
 function countOptions(groupName) {
-  const group = screen.getAllByLabelText(groupName).find(({ props }) => props.role === 'radiogroup');
+  const group = screen
+    .getAllByLabelText(groupName)
+    .find(({ props }) => props.role === 'radiogroup');
   return within(group).getAllByRole('radio').length;
 }
 

@@ -8,6 +8,7 @@ import { SpeciesPicker } from '../../components/companion/SpeciesPicker';
 import { TraitPicker, type VisualTrait } from '../../components/companion/TraitPicker';
 import { useCompanionEditor } from '../../components/companion/useCompanionEditor';
 import { Screen } from '../../components/layout/Screen';
+import { ScrollTarget } from '../../components/layout/ScrollTarget';
 import { ScenicBanner } from '../../components/scenery/ScenicBanner';
 import { LoadGate } from '../../components/storage/LoadGate';
 import { SaveErrorNotice } from '../../components/storage/SaveErrorNotice';
@@ -37,7 +38,7 @@ export function CompanionEditorScreen(): ReactElement {
       <ScenicBanner>
         <InteractiveCompanion height={Math.round(height * FIGURE_HEIGHT_RATIO)} />
       </ScenicBanner>
-      <Screen footer={save.error && <SaveErrorNotice error={save.error} />}>
+      <Screen>
         <LoadGate load={load}>
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">
             <AppText role="heading" variant="title" className="shrink">
@@ -67,6 +68,11 @@ export function CompanionEditorScreen(): ReactElement {
             appearance={companion}
             onChange={(index) => save.run(() => saveTrait(trait, index))}
           />
+          {save.error && (
+            <ScrollTarget>
+              <SaveErrorNotice error={save.error} />
+            </ScrollTarget>
+          )}
           <AppText variant="caption" color="textMuted" className="text-center">
             {translate('settings.savedAtOnce')}
           </AppText>

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { seedFavoritePerson } from '../../../dev/scenarios/favoritePerson';
 import { advanceTime, fill, press, renderApp } from '../../../test/renderApp';
@@ -65,7 +66,7 @@ it('reports both blank fields at once', async () => {
   expect(screen.getByText('Escreva o número de telefone.')).toBeOnTheScreen();
 });
 
-it('keeps the drafts after Back', async () => {
+it('keeps the drafts after Back and says that they are unsaved', async () => {
   await openEditor();
   await fillForm('11 9');
   await press('Escolher foto');
@@ -76,6 +77,7 @@ it('keeps the drafts after Back', async () => {
   expect(screen.getByLabelText('Nome')).toHaveDisplayValue('Mari Costa');
   expect(screen.getByLabelText('Telefone com DDD')).toHaveDisplayValue('11 9');
   expect(screen.getByRole('button', { name: 'Trocar foto' })).toBeOnTheScreen();
+  expect(screen.getByText('As mudanças ainda não foram salvas.')).toBeOnTheScreen();
 });
 
 it('stores one photo on a double tap', async () => {
@@ -144,8 +146,7 @@ describe('the photo', () => {
 
     await renderApp({ services, route: { name: 'FavoritePerson' } });
 
-    const source = { uri: 'file:///moved/old.jpg' };
-    expect(screen.UNSAFE_queryAllByProps({ source })).not.toHaveLength(0);
+    expect(screen.UNSAFE_getByType(Image).props.source).toEqual({ uri: 'file:///moved/old.jpg' });
   });
 
   it.each([

@@ -33,6 +33,11 @@ export function FavoritePersonEditorScreen(_props: StaticScreenProps<EditorParam
     <>
       <SaveErrorNotice error={form.saveError} />
       {form.hasPhotoFailed && <Notice message={translate('favoritePerson.editor.photoFailed')} />}
+      {form.hasUnsavedChanges && (
+        <AppText variant="caption" color="textMuted" className="text-center">
+          {translate('favoritePerson.editor.unsaved')}
+        </AppText>
+      )}
       <Button label={translate('common.save')} onPress={form.submit} />
     </>
   );
