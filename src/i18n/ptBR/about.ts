@@ -1,3 +1,4 @@
+// cspell:words Andersson Authentication Firebase Font GAD Google ISC Open PHQ Rasmus SIL
 export const about = {
   title: 'Sobre o app',
   version: 'Versão %{version}',
