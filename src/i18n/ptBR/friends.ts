@@ -19,7 +19,7 @@ export const friends = {
   facts: {
     paw: 'Um toque de pata é um jeito de dizer “lembrei de você” sem palavras.',
     duo: 'A missão em dupla é a mesma para duas pessoas. É opcional e muda todo dia.',
-    privacy: 'O app não lê seus contatos. Ninguém vê quando você abre o app ou lê uma mensagem.',
+    privacy: 'O app não lê seus contatos. Seus amigos não veem quando você abre o app.',
   },
   list: {
     emptyTitle: 'Sua lista está vazia.',
