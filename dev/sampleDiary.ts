@@ -1,6 +1,8 @@
 import { addDays } from '../src/domain/dates';
+import { scoreScreener } from '../src/domain/screeners';
 import type { DatedRecord } from '../src/schemas/datedRecord';
 import { type MoodEntry, SCALE_VALUES, type ScaleValue } from '../src/schemas/moodEntry';
+import type { Screener, ScreenerType } from '../src/schemas/screener';
 import { FAKE_START_TIME } from './fakeClock';
 import type { AppContext } from './prepareApp';
 
@@ -19,6 +21,20 @@ export function createMoodEntry(
   time = '08:15',
 ): MoodEntry {
   return { ...createRecord('mood', daysAgo, time), mood, energy };
+}
+
+/** `answerDigits` has one digit for each item, as in "110000001". */
+export function createResult(daysAgo: number, type: ScreenerType, answerDigits: string): Screener {
+  const answers = Array.from(answerDigits, Number);
+  return { ...createRecord(type, daysAgo, '09:00'), ...scoreScreener(type, answers) };
+}
+
+/** Returns a result of each type for each day. Every PHQ-9 is flagged, by item 9 or by its total. */
+export function createDailyResults(dayCount: number): Screener[] {
+  return Array.from({ length: dayCount }, (_, daysAgo) => [
+    createResult(daysAgo, 'PHQ9', daysAgo % 3 === 0 ? '333333220' : '222221122'),
+    createResult(daysAgo, 'GAD7', '2211101'),
+  ]).flat();
 }
 
 function roundToScale(value: number): ScaleValue {

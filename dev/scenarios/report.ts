@@ -1,3 +1,45 @@
+import type { Screener } from '../../src/schemas/screener';
+import type { AppContext } from '../prepareApp';
+import { createDailyResults, createMoodEntries, createResult } from '../sampleDiary';
 import type { Scenario } from './scenario';
 
-export const reportScenarios: Scenario[] = [];
+const route = { name: 'Report' } as const;
+const results = [createResult(3, 'PHQ9', '111010100'), createResult(3, 'GAD7', '2211101')];
+const flaggedResults = [...results, createResult(17, 'PHQ9', '110000001')];
+
+async function seedReport({ repositories }: AppContext, screeners: Screener[]): Promise<void> {
+  await repositories.settings.write({ nickname: 'Maria Aparecida Lima' });
+  await repositories.moodEntries.merge(createMoodEntries(90));
+  await repositories.screeners.merge(screeners);
+}
+
+export const reportScenarios: Scenario[] = [
+  { name: 'report', route, setUp: (context) => seedReport(context, results) },
+  { name: 'report-empty', route },
+  {
+    name: 'report-flagged',
+    route,
+    setUp: (context) => seedReport(context, flaggedResults),
+    steps: [{ press: 'Seu apelido' }],
+  },
+  {
+    name: 'report-many-results',
+    route,
+    setUp: (context) => seedReport(context, createDailyResults(30)),
+    steps: [{ press: 'Pergunta 9' }],
+  },
+  {
+    name: 'report-read-failed',
+    route,
+    setUp: ({ services }) => (services.storage.failingReadKeys = /screeners/),
+  },
+  {
+    name: 'report-share-failed',
+    route,
+    setUp(context) {
+      context.services.files.isFailing = true;
+      return seedReport(context, results);
+    },
+    steps: [{ press: 'Criar PDF' }],
+  },
+];

@@ -8,5 +8,8 @@ export const diaryRoutes = {
     () => MoodEntriesScreen,
     () => ({ title: translate('diary.listTitle') }),
   ),
-  Report: defineRoute(() => ReportScreen),
+  Report: defineRoute(
+    () => ReportScreen,
+    () => ({ title: translate('report.screenTitle') }),
+  ),
 };

@@ -1,7 +1,92 @@
-import type { ReactElement } from 'react';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import FileText from 'lucide-react-native/icons/file-text';
+import Lock from 'lucide-react-native/icons/lock';
+import { type ReactElement, useCallback } from 'react';
 
+import { PeriodPicker } from '../../components/diary/PeriodPicker';
 import { Screen } from '../../components/layout/Screen';
+import { ReportContents } from '../../components/report/ReportContents';
+import { LoadGate } from '../../components/storage/LoadGate';
+import { ReadProblemNotice } from '../../components/storage/ReadProblemNotice';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { FactRow } from '../../components/ui/FactRow';
+import { Notice } from '../../components/ui/Notice';
+import { SectionHeading } from '../../components/ui/SectionHeading';
+import { getReadRange, type Period } from '../../domain/moodHistory';
+import { DEFAULT_REPORT_OPTIONS, hasReportContent, layOutResults } from '../../domain/report';
+import { useAction } from '../../hooks/useAction';
+import { useDraft } from '../../hooks/useDraft';
+import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
+import { useCheckInStore, useSettingsStore } from '../../hooks/useStores';
+import { useTapGuard } from '../../hooks/useTapGuard';
+import { useToday } from '../../hooks/useToday';
+import { formatNumericDate } from '../../i18n/formatDate';
+import { translate } from '../../i18n/translate';
+
+const REPORT_PERIODS: readonly Period[] = [7, 30, 90, 365];
 
 export function ReportScreen(): ReactElement {
-  return <Screen />;
+  const today = useToday();
+  const nickname = useSettingsStore(({ settings }) => settings.nickname);
+  const { reportData, loadReport, shareReport } = useCheckInStore((state) => state);
+  const { value: period, setValue: setPeriod } = useDraft<Period>('reportPeriod', 30);
+  const { value: options, setValue: setOptions } = useDraft(
+    'reportOptions',
+    DEFAULT_REPORT_OPTIONS,
+  );
+  const load = useLoadOnFocus(
+    useCallback(() => loadReport(period, today), [loadReport, period, today]),
+  );
+  const share = useAction(shareReport);
+  const guardTap = useTapGuard();
+
+  const data = load.status === 'ready' ? reportData : null;
+  const hasContent = data !== null && hasReportContent(data, options);
+  // The data of the previous period stays on screen until the selected one has loaded.
+  const { firstDate } = getReadRange(period, today);
+  const isCurrent = data?.firstDate === firstDate;
+
+  function sharePdf(): void {
+    if (isCurrent) guardTap(() => void share.run(data, options, nickname));
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          {share.error && <Notice tone="crisis" message={translate('report.shareFailed')} />}
+          {data && !hasContent && <Notice message={translate('report.nothingToShare')} />}
+          <Button
+            icon={FileText}
+            label={translate(share.isPending ? 'report.sharing' : 'report.share')}
+            isDisabled={!hasContent || share.isPending}
+            onPress={sharePdf}
+          />
+        </>
+      }
+    >
+      <AppText color="textMuted">{translate('report.introduction')}</AppText>
+      <SectionHeading
+        title={translate('diary.period')}
+        subtitle={translate('diary.dateRange', {
+          firstDate: formatNumericDate(firstDate),
+          lastDate: formatNumericDate(data?.lastDate ?? today),
+        })}
+      />
+      <PeriodPicker periods={REPORT_PERIODS} value={period} onChange={setPeriod} />
+      <SectionHeading title={translate('report.contentsHeading')} />
+      <LoadGate load={load}>
+        <ReadProblemNotice onRetry={load.retry} />
+        {data && (
+          <ReportContents data={data} nickname={nickname} options={options} onChange={setOptions} />
+        )}
+        {data && layOutResults(data, options).omitted.length > 0 && (
+          <Notice isStatic tone="primary" message={translate('report.overflow')} />
+        )}
+      </LoadGate>
+      <FactRow icon={Lock} text={translate('report.privacy')} />
+      <FactRow icon={EyeOff} text={translate('report.noPractice')} />
+    </Screen>
+  );
 }
