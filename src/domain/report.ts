@@ -3,7 +3,7 @@ import { type MoodHistory, sortNewestFirst } from './moodHistory';
 import { findCrisisReason } from './screeners';
 
 /** Table rows that fit each A4 page at the print width of WebKit, which is the narrowest. */
-const ROW_COUNTS = { firstPageWithChart: 8, firstPage: 21, secondPage: 28 };
+const ROW_COUNTS = { firstPageWithChart: 8, firstPage: 21, secondPage: 25 };
 
 /** Everything that a report can hold. Practice data is not part of it. */
 export interface ReportData extends MoodHistory {

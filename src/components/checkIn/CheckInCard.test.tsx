@@ -179,7 +179,7 @@ describe('the support offer', () => {
   });
 
   it.each([
-    ['Respirar', /Inspire/],
+    ['Respirar', 'Inspire'],
     ['Falar com o CVV', 'Você pode falar com alguém agora.'],
   ])('opens its screen from "%s"', async (label, expectedText) => {
     await renderApp();

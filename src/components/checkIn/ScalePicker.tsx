@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getScaleLabel, getValueLabel, type ScaleName } from '../../domain/checkIn';
+import { useAppearance } from '../../hooks/useAppearance';
 import { SCALE_VALUES, type ScaleValue } from '../../schemas/moodEntry';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
@@ -16,9 +17,11 @@ interface ScalePickerProps {
 
 /** Five faces or batteries, with the selected value and the two ends in words. */
 export function ScalePicker({ scale, value, onChange }: ScalePickerProps): ReactElement {
+  // Large text would wrap above the row and move it under the finger, so the value goes below.
+  const { isLargeText } = useAppearance();
   return (
     <View>
-      <AppText variant="label">{getScaleLabel(scale, value)}</AppText>
+      <AppText variant="label">{getScaleLabel(scale, isLargeText ? undefined : value)}</AppText>
       <View
         role="radiogroup"
         aria-label={getScaleLabel(scale)}
@@ -49,6 +52,11 @@ export function ScalePicker({ scale, value, onChange }: ScalePickerProps): React
           {getValueLabel(scale, 5)}
         </AppText>
       </View>
+      {isLargeText && value && (
+        <AppText variant="label" color="primary">
+          {getScaleLabel(scale, value)}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -89,7 +89,7 @@ describe('buildReportHtml', () => {
     });
 
     expect(listRows(html).map(([name]) => name)).toEqual(['GAD-7']);
-    expect(html).not.toMatch(/<svg|Humor|item 9|Ana/i);
+    expect(html).not.toMatch(/<svg|Humor|item 9|\bAna\b/i);
   });
 
   it('escapes the nickname', () => {

@@ -14,7 +14,7 @@ export const checkIn = {
   corrected: 'Registro das %{time} alterado',
   undone: 'Registro desfeito',
   removalFailed: 'Não foi possível apagar. O registro continua guardado.',
-  support: 'Se quiser, você pode respirar com o app ou falar com alguém.',
+  support: 'Você pode respirar ou falar com alguém.',
   breathe: 'Respirar',
   crisisLine: 'Falar com o CVV',
 };

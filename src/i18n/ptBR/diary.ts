@@ -25,7 +25,7 @@ export const diary = {
   screenersTitle: 'Questionários',
   screenersSubtitle: 'PHQ-9 e GAD-7. São opcionais.',
   reportTitle: 'Resumo para consulta',
-  reportSubtitle: 'Um PDF para levar a um profissional.',
+  reportSubtitle: 'Um PDF para um profissional.',
   localOnly: 'Seus registros existem só neste celular.',
   changePhone: 'Vou trocar de celular',
 };

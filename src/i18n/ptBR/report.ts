@@ -1,7 +1,7 @@
 export const report = {
   screenTitle: 'Resumo',
   title: 'Resumo para consulta',
-  introduction: 'Um PDF de uma ou duas páginas. Você escolhe o que entra e quem recebe.',
+  introduction: 'Um PDF de uma ou duas páginas para levar a uma consulta. Você escolhe o que entra.',
   contentsHeading: 'O que entra',
   sections: { mood: 'Humor e energia', PHQ9: 'PHQ-9', GAD7: 'GAD-7' },
   noEntries: 'Nenhum registro neste período.',
@@ -33,7 +33,7 @@ export const report = {
   pdf: {
     name: 'Nome',
     origin: 'Registros feitos pela própria pessoa no app Ao Lado.',
-    moodCount: '%{entryCount} em %{dayCount}, em escalas de 1 a 5.',
+    moodCount: '%{entryCount} em %{dayCount}.',
     dayCount: { one: '1 dia', other: '%{count} dias' },
     blankMeaning: {
       day: 'Dias sem registro ficam em branco.',
@@ -42,7 +42,7 @@ export const report = {
     scaleSummary: 'média %{average} (mínimo %{min}, máximo %{max})',
     screenersHeading: 'Questionários de rastreio',
     screeningNote:
-      'Estes resultados são de rastreio, não são um diagnóstico. Precisam da avaliação de um profissional de saúde.',
+      'São resultados de rastreio, não são um diagnóstico. Precisam de avaliação profissional.',
     subjects: {
       PHQ9: 'O PHQ-9 pergunta sobre sintomas de depressão nas últimas 2 semanas.',
       GAD7: 'O GAD-7 pergunta sobre sintomas de ansiedade nas últimas 2 semanas.',
