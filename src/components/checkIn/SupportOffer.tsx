@@ -10,12 +10,10 @@ import { TextLink } from '../ui/TextLink';
 /** The line that the lowest mood adds. It opens nothing by itself. */
 export function SupportOffer(): ReactElement {
   const navigation = useNavigation();
-  const message = translate('checkIn.support');
-  useAnnouncement(message);
+  useAnnouncement(translate('checkIn.supportAnnouncement'));
   return (
-    <View className="-mb-3 border-t border-border pt-3">
-      <AppText variant="caption">{message}</AppText>
-      <View className="flex-row flex-wrap gap-x-6">
+    <View className="-mb-3 flex-row flex-wrap items-center gap-x-5 border-t border-border">
+      <AppText variant="caption">{translate('checkIn.support')}</AppText>
         <TextLink
           label={translate('checkIn.breathe')}
           onPress={() => navigation.navigate('Breathing')}
@@ -24,7 +22,6 @@ export function SupportOffer(): ReactElement {
           label={translate('checkIn.crisisLine')}
           onPress={() => navigation.navigate('Crisis', {})}
         />
-      </View>
     </View>
   );
 }

@@ -14,7 +14,8 @@ export const checkIn = {
   corrected: 'Registro das %{time} alterado',
   undone: 'Registro desfeito',
   removalFailed: 'Não foi possível apagar. O registro continua guardado.',
-  support: 'Você pode respirar ou falar com alguém.',
+  support: 'Se quiser:',
+  supportAnnouncement: 'Se quiser, você pode respirar ou falar com o CVV. Os botões estão abaixo.',
   breathe: 'Respirar',
   crisisLine: 'Falar com o CVV',
 };
