@@ -8,7 +8,9 @@ async function selectValues(...names) {
 }
 
 function listCheckedLabels() {
-  return screen.queryAllByRole('radio', { checked: true }).map(({ props }) => props.accessibilityLabel);
+  return screen
+    .queryAllByRole('radio', { checked: true })
+    .map(({ props }) => props.accessibilityLabel);
 }
 
 describe('a check-in', () => {

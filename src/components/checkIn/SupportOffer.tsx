@@ -14,14 +14,14 @@ export function SupportOffer(): ReactElement {
   return (
     <View className="-mb-3 flex-row flex-wrap items-center gap-x-5 border-t border-border">
       <AppText variant="caption">{translate('checkIn.support')}</AppText>
-        <TextLink
-          label={translate('checkIn.breathe')}
-          onPress={() => navigation.navigate('Breathing')}
-        />
-        <TextLink
-          label={translate('checkIn.crisisLine')}
-          onPress={() => navigation.navigate('Crisis', {})}
-        />
+      <TextLink
+        label={translate('checkIn.breathe')}
+        onPress={() => navigation.navigate('Breathing')}
+      />
+      <TextLink
+        label={translate('checkIn.crisisLine')}
+        onPress={() => navigation.navigate('Crisis', {})}
+      />
     </View>
   );
 }

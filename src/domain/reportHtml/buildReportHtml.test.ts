@@ -64,7 +64,9 @@ describe('buildReportHtml', () => {
       createResult(daysAgo, 'PHQ9', '100000000'),
     );
 
-    const html = buildHtml({ screeners: [...newerResults, createResult(300, 'PHQ9', '000000003')] });
+    const html = buildHtml({
+      screeners: [...newerResults, createResult(300, 'PHQ9', '000000003')],
+    });
 
     expect(listRows(html).at(-1).at(-1)).toBe('Item 9: Quase todos os dias');
     expect(html).toContain(`PHQ-9: ${61 - listRows(html).length} resultados não couberam`);

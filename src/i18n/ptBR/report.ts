@@ -1,7 +1,8 @@
 export const report = {
   screenTitle: 'Resumo',
   title: 'Resumo para consulta',
-  introduction: 'Um PDF de uma ou duas páginas para levar a uma consulta. Você escolhe o que entra.',
+  introduction:
+    'Um PDF de uma ou duas páginas para levar a uma consulta. Você escolhe o que entra.',
   contentsHeading: 'O que entra',
   sections: { mood: 'Humor e energia', PHQ9: 'PHQ-9', GAD7: 'GAD-7' },
   noEntries: 'Nenhum registro neste período.',
