@@ -1,5 +1,5 @@
 import type { InitialState } from '@react-navigation/native';
-import { type ReactElement, useEffect, useReducer, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppearanceProvider } from './components/layout/AppearanceProvider';
@@ -7,6 +7,7 @@ import { ErrorBoundary } from './components/layout/ErrorBoundary';
 import { ServicesContext } from './hooks/useServices';
 import { StoresContext } from './hooks/useStores';
 import { RootNavigator } from './navigation/RootNavigator';
+import type { EraseOutcome } from './schemas/pendingDeletion';
 import { FatalErrorScreen } from './screens/crisis/FatalErrorScreen';
 import type { AppServices } from './services/appServices';
 import { createStores } from './stores/createStores';
@@ -17,16 +18,29 @@ export interface AppProps {
   initialState?: InitialState;
 }
 
+interface SessionProps extends AppProps {
+  eraseOutcome: EraseOutcome | null;
+  onRestart(eraseOutcome: EraseOutcome): void;
+}
+
+/** Reports a failed erase. The navigator drops the one of Welcome and Tabs that it does not have. */
+const ERASE_FAILED_STATE: InitialState = {
+  routes: [{ name: 'Welcome' }, { name: 'Tabs' }, { name: 'DeleteAll' }],
+};
+
 export function App({ services, initialState }: AppProps): ReactElement {
-  const [restartCount, restartApp] = useReducer((count: number) => count + 1, 0);
+  const [eraseOutcomes, setEraseOutcomes] = useState<EraseOutcome[]>([]);
+  const eraseOutcome = eraseOutcomes.at(-1) ?? null;
+  const restartState = eraseOutcome?.isPhoneErased ? undefined : ERASE_FAILED_STATE;
   return (
     <ServicesContext value={services}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <Session
-          key={restartCount}
+          key={eraseOutcomes.length}
           services={services}
-          initialState={restartCount === 0 ? initialState : undefined}
-          onRestart={restartApp}
+          initialState={eraseOutcome ? restartState : initialState}
+ eraseOutcome={eraseOutcome}
+          onRestart={(outcome) => setEraseOutcomes((outcomes) => [...outcomes, outcome])}
         />
       </SafeAreaProvider>
     </ServicesContext>
@@ -37,9 +51,10 @@ export function App({ services, initialState }: AppProps): ReactElement {
 function Session({
   services,
   initialState,
+  eraseOutcome,
   onRestart,
-}: AppProps & { onRestart(): void }): ReactElement {
-  const [stores] = useState(() => createStores(services, onRestart));
+}: SessionProps): ReactElement {
+  const [stores] = useState(() => createStores(services, onRestart, eraseOutcome));
 
   useEffect(() => {
     void stores.session.getState().start().finally(services.launchScreen.hide);

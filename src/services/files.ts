@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 const SHARED_DIRECTORY_NAME = 'shared';
 
@@ -18,6 +19,7 @@ const A4_SIZE_POINTS = { width: 595, height: 842 };
 
 export interface PickedFile {
   sizeBytes: number;
+  /** Works once, because it deletes the picker's copy. */
   readText(): Promise<string>;
 }
 
@@ -38,6 +40,28 @@ function prepareSharedFile(fileName: string): File {
   return file;
 }
 
+/**
+ * Returns the directories in which the iOS document picker leaves its own copy of a picked file,
+ * tmp/<bundle id>-Inbox. expo-document-picker copies that file to the cache and does not delete it.
+ */
+function listInboxDirectories(): (Directory | File)[] {
+  if (Platform.OS !== 'ios') return [];
+  const temporaryDirectory = new Directory(Paths.document.parentDirectory, 'tmp');
+  if (!temporaryDirectory.exists) return [];
+  return temporaryDirectory.list().filter(({ name }) => name.endsWith('-Inbox'));
+}
+
+async function deleteEntry(entry: Directory | File): Promise<void> {
+  if (entry.exists) entry.delete();
+}
+
+async function deleteInboxDirectories(): Promise<void> {
+  await Promise.all(listInboxDirectories().map(deleteEntry));
+}
+
+/** The purge at the next launch repeats a failed deletion. */
+function ignoreDeletionError(): void {}
+
 export const deviceFiles: Files = {
   async shareJson(fileName, json) {
     const file = prepareSharedFile(fileName);
@@ -52,15 +76,18 @@ export const deviceFiles: Files = {
   },
   async pickFile() {
     // Messaging and drive apps often change the MIME type, so every type is offered.
-    const asset = (await getDocumentAsync({ type: '*/*' })).assets?.[0];
+    const { assets } = await getDocumentAsync({ type: '*/*' }).finally(() =>
+      deleteInboxDirectories().catch(ignoreDeletionError),
+    );
+    const asset = assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
-    return { sizeBytes: file.size, readText: () => file.text() };
+    return { sizeBytes: file.size, readText: () => file.text().finally(() => deleteEntry(file).catch(ignoreDeletionError)) };
   },
   async purgeCachedCopies() {
-    for (const directoryName of COPY_DIRECTORY_NAMES) {
-      const directory = new Directory(Paths.cache, directoryName);
-      if (directory.exists) directory.delete();
-    }
+    await Promise.all([
+      ...COPY_DIRECTORY_NAMES.map((name) => deleteEntry(new Directory(Paths.cache, name))),
+      deleteInboxDirectories(),
+    ]);
   },
 };

@@ -1,6 +1,8 @@
 import type { StoreApi } from 'zustand';
 
 import { createRepositories } from '../repositories/createRepositories';
+import { createDeletionRepository } from '../repositories/deletionRepository';
+import type { EraseOutcome } from '../schemas/pendingDeletion';
 import type { AppServices } from '../services/appServices';
 import { createCardStore, type CardState } from './cardStore';
 import { createCheckInStore, type CheckInState } from './checkInStore';
@@ -43,13 +45,14 @@ export interface StoreStates {
 export type Stores = { [Name in keyof StoreStates]: StoreApi<StoreStates[Name]> };
 
 /** `restartApp` replaces these stores with new ones, so that no erased data stays in memory. */
-export function createStores(services: AppServices, restartApp: () => void): Stores {
+export function createStores(services: AppServices, restartApp: (eraseOutcome: EraseOutcome) => void, eraseOutcome: EraseOutcome | null = null): Stores {
   const readProblem = createReadProblemStore();
-  const repositories = createRepositories(services.storage, readProblem.getState().report);
+  const deletion = createDeletionRepository(services.storage);
+  const repositories = createRepositories(deletion.guardedStorage, readProblem.getState().report);
   const context = { services, repositories };
   const settings = createSettingsStore(context);
   const companion = createCompanionStore(context);
-  const userData = createUserDataStore(context, restartApp);
+  const userData = createUserDataStore(context, { deletion, eraseOutcome, restartApp });
 
   return {
     card: createCardStore(context),

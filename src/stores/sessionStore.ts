@@ -35,6 +35,7 @@ export function createSessionStore(
 
   /** A failure is silent: the next launch, or the first use of Friends, signs in again. */
   async function signInSilently(): Promise<void> {
+    if (userData.getState().isServerDeletionPending) return;
     try {
       if (!(await repositories.pendingDeletion.exists())) await services.friendsApi.signIn();
     } catch {

@@ -1,3 +1,4 @@
+import { translate } from '../../i18n/translate';
 import { ChangePhoneScreen } from '../../screens/userData/ChangePhoneScreen';
 import { DeleteAllScreen } from '../../screens/userData/DeleteAllScreen';
 import { ExportScreen } from '../../screens/userData/ExportScreen';
@@ -5,8 +6,8 @@ import { RestoreScreen } from '../../screens/userData/RestoreScreen';
 import { defineRoute } from '../defineRoute';
 
 export const userDataRoutes = {
-  ChangePhone: defineRoute(() => ChangePhoneScreen),
-  DeleteAll: defineRoute(() => DeleteAllScreen),
-  Export: defineRoute(() => ExportScreen),
-  Restore: defineRoute(() => RestoreScreen),
+  ChangePhone: defineRoute(() => ChangePhoneScreen, () => ({ title: translate('userData.changePhone.title') })),
+  DeleteAll: defineRoute(() => DeleteAllScreen, () => ({ title: translate('userData.deleteAll.title') })),
+  Export: defineRoute(() => ExportScreen, () => ({ title: translate('userData.export.title') })),
+  Restore: defineRoute(() => RestoreScreen, () => ({ title: translate('userData.restore.title') })),
 };

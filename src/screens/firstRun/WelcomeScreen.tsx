@@ -10,6 +10,7 @@ import { Button } from '../../components/ui/Button';
 import { FactRow } from '../../components/ui/FactRow';
 import { Notice } from '../../components/ui/Notice';
 import { TextLink } from '../../components/ui/TextLink';
+import { DeletionNotice } from '../../components/userData/DeletionNotice';
 import { translate } from '../../i18n/translate';
 
 export function WelcomeScreen(): ReactElement {
@@ -26,6 +27,7 @@ export function WelcomeScreen(): ReactElement {
         />
       }
     >
+      <DeletionNotice />
       <Notice isStatic message={translate('firstRun.welcome.notice')} />
       <View className="gap-2 px-4">
         <FactRow icon={LifeBuoy} tone="crisis" text={translate('firstRun.welcome.crisisButton')} />

@@ -1,7 +1,68 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import Cloud from 'lucide-react-native/icons/cloud';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import FileText from 'lucide-react-native/icons/file-text';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import ImageIcon from 'lucide-react-native/icons/image';
+import PawPrint from 'lucide-react-native/icons/paw-print';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useState } from 'react';
 
 import { Screen } from '../../components/layout/Screen';
+import { Button } from '../../components/ui/Button';
+import { ButtonRow } from '../../components/ui/ButtonRow';
+import { FactRow } from '../../components/ui/FactRow';
+import { InlineConfirmation } from '../../components/ui/InlineConfirmation';
+import { Notice } from '../../components/ui/Notice';
+import { DataIntro } from '../../components/userData/DataIntro';
+import { FactCard } from '../../components/userData/FactCard';
+import { useAction } from '../../hooks/useAction';
+import { useUserDataStore } from '../../hooks/useStores';
+import { translate } from '../../i18n/translate';
+
+function DeleteAllActions(): ReactElement {
+  const navigation = useNavigation();
+  const deletion = useAction(useUserDataStore((state) => state.deleteAll));
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  if (deletion.isPending) {
+    return <Notice tone="primary" message={translate('userData.deleteAll.pending')} />;
+  }
+  if (isConfirming) {
+    return (
+      <InlineConfirmation
+        message={translate('userData.deleteAll.confirmation')}
+        confirmLabel={translate('userData.deleteAll.confirm')}
+        onConfirm={deletion.run}
+        onCancel={() => setIsConfirming(false)}
+      />
+    );
+  }
+  return (
+    <ButtonRow>
+      <Button variant="secondary" label={translate('userData.deleteAll.exportFirst')} onPress={() => navigation.navigate('Export')} />
+      <Button variant="destructive" label={translate('userData.deleteAll.title')} onPress={() => setIsConfirming(true)} />
+    </ButtonRow>
+  );
+}
 
 export function DeleteAllScreen(): ReactElement {
-  return <Screen />;
+  const hasFailed = useUserDataStore((state) => state.eraseOutcome?.isPhoneErased === false);
+  return (
+    <Screen footer={<DeleteAllActions />}>
+      {hasFailed && <Notice tone="crisis" message={translate('userData.deleteAll.failed')} />}
+      <DataIntro icon={Trash} tone="crisis" heading={translate('userData.deleteAll.heading')} body={translate('userData.deleteAll.body')} />
+      <FactCard title={translate('userData.deleteAll.erased')}>
+        <FactRow icon={HeartPulse} tone="crisis" text={translate('userData.deleteAll.records')} />
+        <FactRow icon={PawPrint} tone="crisis" text={translate('userData.deleteAll.preferences')} />
+        <FactRow icon={ImageIcon} tone="crisis" text={translate('userData.deleteAll.photos')} />
+        <FactRow icon={Cloud} tone="crisis" text={translate('userData.deleteAll.server')} />
+      </FactCard>
+      <FactCard title={translate('userData.deleteAll.kept')}>
+        <FactRow icon={FileText} text={translate('userData.deleteAll.exportedFiles')} />
+        <FactRow icon={ImageIcon} text={translate('userData.deleteAll.originalPhotos')} />
+      </FactCard>
+      <Notice isStatic icon={CloudOff} message={translate('userData.deleteAll.offline')} />
+    </Screen>
+  );
 }
