@@ -34,7 +34,9 @@ export function generateHistory(
 ): UserData {
   const random = createFakeRandom(seed);
   const situations = THEME_IDS.flatMap(getSituations);
-  const dates = Array.from({ length: dayCount }, (_, index) => addDays(lastDate, index + 1 - dayCount));
+  const dates = Array.from({ length: dayCount }, (_, index) =>
+    addDays(lastDate, index + 1 - dayCount),
+  );
 
   const pickIndex = (count: number): number => Math.floor(random.getFraction() * count);
 

@@ -39,7 +39,7 @@ export function App({ services, initialState }: AppProps): ReactElement {
           key={eraseOutcomes.length}
           services={services}
           initialState={eraseOutcome ? restartState : initialState}
- eraseOutcome={eraseOutcome}
+          eraseOutcome={eraseOutcome}
           onRestart={(outcome) => setEraseOutcomes((outcomes) => [...outcomes, outcome])}
         />
       </SafeAreaProvider>
@@ -48,12 +48,7 @@ export function App({ services, initialState }: AppProps): ReactElement {
 }
 
 /** Owns the stores. "Delete all" replaces the session, and with it everything in memory. */
-function Session({
-  services,
-  initialState,
-  eraseOutcome,
-  onRestart,
-}: SessionProps): ReactElement {
+function Session({ services, initialState, eraseOutcome, onRestart }: SessionProps): ReactElement {
   const [stores] = useState(() => createStores(services, onRestart, eraseOutcome));
 
   useEffect(() => {

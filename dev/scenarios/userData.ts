@@ -38,7 +38,8 @@ const restoreScenarios: Scenario[] = [
   { name: 'data-restore' },
   {
     name: 'data-restore-refused',
-    setUp: ({ services }) => (services.files.pickedFile = createPickedFile('{"format":"ao-lado-export"')),
+    setUp: ({ services }) =>
+      (services.files.pickedFile = createPickedFile('{"format":"ao-lado-export"')),
     steps: PICK_STEPS,
   },
   { name: 'data-restore-review', setUp: offerHistory, steps: PICK_STEPS },
@@ -52,7 +53,10 @@ const restoreScenarios: Scenario[] = [
         ...history,
         settings: { nickname: 'Maria Eduarda Araújo', isReminderEnabled: true },
         companion: { ...history.companion, name: 'Senhor Pão de Queijo' },
-        favoritePerson: { name: 'Maria Aparecida da Conceição Albuquerque', phone: '+5511987654321' },
+        favoritePerson: {
+          name: 'Maria Aparecida da Conceição Albuquerque',
+          phone: '+5511987654321',
+        },
         savedPhrases: [],
         communicationCards: [],
       };

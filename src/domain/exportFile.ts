@@ -66,7 +66,9 @@ export function parseExportFile(fileText: string): ParseResult {
 
   const header = headerSchema.safeParse(json).data;
   if (!header) return { refusalCause: 'foreign' };
-  if (typeof header.version === 'number' && header.version > EXPORT_VERSION) { return { refusalCause: 'newer_format' }; }
+  if (typeof header.version === 'number' && header.version > EXPORT_VERSION) {
+    return { refusalCause: 'newer_format' };
+  }
   if (text.includes(REPLACEMENT_CHARACTER)) return { refusalCause: 'wrong_encoding' };
 
   const file = exportFileSchema.safeParse(json).data;

@@ -18,7 +18,8 @@ export function canReplaceCompanion(
 ): boolean {
   const { species, name, fur, accessory } = completeCompanion(stored);
   const defaults = getDefaultCompanion(species);
-  const isEdited = name !== defaults.name || fur !== defaults.fur || accessory !== defaults.accessory;
+  const isEdited =
+    name !== defaults.name || fur !== defaults.fur || accessory !== defaults.accessory;
   return !isEdited && (species === getDefaultCompanion().species || species === incoming.species);
 }
 

@@ -82,7 +82,10 @@ export const deviceFiles: Files = {
     const asset = assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
-    return { sizeBytes: file.size, readText: () => file.text().finally(() => deleteEntry(file).catch(ignoreDeletionError)) };
+    return {
+      sizeBytes: file.size,
+      readText: () => file.text().finally(() => deleteEntry(file).catch(ignoreDeletionError)),
+    };
   },
   async purgeCachedCopies() {
     await Promise.all([

@@ -45,7 +45,11 @@ export interface StoreStates {
 export type Stores = { [Name in keyof StoreStates]: StoreApi<StoreStates[Name]> };
 
 /** `restartApp` replaces these stores with new ones, so that no erased data stays in memory. */
-export function createStores(services: AppServices, restartApp: (eraseOutcome: EraseOutcome) => void, eraseOutcome: EraseOutcome | null = null): Stores {
+export function createStores(
+  services: AppServices,
+  restartApp: (eraseOutcome: EraseOutcome) => void,
+  eraseOutcome: EraseOutcome | null = null,
+): Stores {
   const readProblem = createReadProblemStore();
   const deletion = createDeletionRepository(services.storage);
   const repositories = createRepositories(deletion.guardedStorage, readProblem.getState().report);

@@ -13,7 +13,12 @@ interface ChangePhoneStepProps extends PropsWithChildren {
 }
 
 /** One numbered step. `children` is the link to the screen that performs it. */
-export function ChangePhoneStep({ step, name, phone, children }: ChangePhoneStepProps): ReactElement {
+export function ChangePhoneStep({
+  step,
+  name,
+  phone,
+  children,
+}: ChangePhoneStepProps): ReactElement {
   const { isLargeText } = useAppearance();
   const title = translate(`userData.changePhone.steps.${name}.title`);
   const numberedTitle = translate('userData.changePhone.step', { step, title });

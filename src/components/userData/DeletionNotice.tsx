@@ -23,5 +23,11 @@ export function DeletionNotice(): ReactElement | null {
   if (!isServerDeletionFinished) return null;
 
   const status = eraseOutcome?.isPhoneErased ? 'allErased' : 'serverErased';
-  return <Notice tone="primary" icon={CircleCheck} message={translate(`userData.deletionStatus.${status}`)} />;
+  return (
+    <Notice
+      tone="primary"
+      icon={CircleCheck}
+      message={translate(`userData.deletionStatus.${status}`)}
+    />
+  );
 }

@@ -1,12 +1,15 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
+import { useAppearance } from '../../hooks/useAppearance';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 
 /** A titled card of `FactRow`s. */
 export function FactCard({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
+  // Large text hides the icons, so space separates the rows.
+  const { isLargeText } = useAppearance();
   return (
-    <Card className="gap-2.5">
+    <Card className={isLargeText ? 'gap-6' : 'gap-2.5'}>
       <AppText role="heading" variant="strong">
         {title}
       </AppText>

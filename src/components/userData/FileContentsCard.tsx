@@ -29,7 +29,11 @@ function listContents(data: UserData): [label: string, value: string][] {
   return contents.filter((content): content is [string, string] => Boolean(content[1]));
 }
 
-export function FileContentsCard({ file: { data, exportedAt } }: { file: ExportFile }): ReactElement {
+export function FileContentsCard({
+  file: { data, exportedAt },
+}: {
+  file: ExportFile;
+}): ReactElement {
   const { isLargeText } = useAppearance();
   const title = translate('userData.restore.found');
   const date = formatLongDate(getLocalDate(new Date(exportedAt)));
@@ -38,7 +42,9 @@ export function FileContentsCard({ file: { data, exportedAt } }: { file: ExportF
   return (
     <RowGroup>
       <View className="flex-row items-center gap-3 p-4">
-        {!isLargeText && <CompanionPortrait appearance={completeCompanion(data.companion)} size={56} />}
+        {!isLargeText && (
+          <CompanionPortrait appearance={completeCompanion(data.companion)} size={56} />
+        )}
         <View className="flex-1">
           <AppText role="heading" variant="heading">
             {title}

@@ -34,7 +34,12 @@ function RestoreErrorNotice({ error }: { error: Error | null }): ReactElement {
 }
 
 /** Shows what a valid file holds and what restoring it changes, then restores it on request. */
-export function RestoreReview({ preview, isFirstRun, onCancel, onRestored }: RestoreReviewProps): ReactElement {
+export function RestoreReview({
+  preview,
+  isFirstRun,
+  onCancel,
+  onRestored,
+}: RestoreReviewProps): ReactElement {
   const { file, isCompanionReplaceable, isReminderBlocked } = preview;
   const { name } = file.data.companion;
   const restoreData = useUserDataStore((state) => state.restoreData);
@@ -70,7 +75,10 @@ export function RestoreReview({ preview, isFirstRun, onCancel, onRestored }: Res
             {name && (
               <FactRow
                 icon={PawPrint}
-                text={translate(`userData.restore.${isCompanionReplaceable ? 'replacesCompanion' : 'keepsCompanion'}`, { name })}
+                text={translate(
+                  `userData.restore.${isCompanionReplaceable ? 'replacesCompanion' : 'keepsCompanion'}`,
+                  { name },
+                )}
               />
             )}
           </>

@@ -19,12 +19,18 @@ import { DataIntro } from './DataIntro';
 import { FactCard } from './FactCard';
 
 function formatRefusal(refusalCause: RefusalCause): string {
-  const cause = translate(`userData.restore.refusal.${refusalCause}`, { maxSizeMb: EXPORT_MAX_SIZE_MB });
+  const cause = translate(`userData.restore.refusal.${refusalCause}`, {
+    maxSizeMb: EXPORT_MAX_SIZE_MB,
+  });
   return translate('userData.restore.refused', { cause });
 }
 
 /** Asks for a file, and says why one is refused. */
-export function RestoreStart({ onPicked }: { onPicked(preview: RestorePreview): void }): ReactElement {
+export function RestoreStart({
+  onPicked,
+}: {
+  onPicked(preview: RestorePreview): void;
+}): ReactElement {
   const pickExportFile = useUserDataStore((state) => state.pickExportFile);
   const [refusalCause, setRefusalCause] = useState<RefusalCause | null>(null);
   const pick = useAction(async () => {
@@ -39,7 +45,9 @@ export function RestoreStart({ onPicked }: { onPicked(preview: RestorePreview): 
       footer={
         <>
           {refusalCause && <Notice tone="crisis" message={formatRefusal(refusalCause)} />}
-          {pick.error && <Notice tone="crisis" message={translate('common.readProblem.read_failed')} />}
+          {pick.error && (
+            <Notice tone="crisis" message={translate('common.readProblem.read_failed')} />
+          )}
           <Button
             label={translate(`userData.restore.${pick.isPending ? 'reading' : 'pick'}`)}
             isDisabled={pick.isPending}
@@ -48,7 +56,11 @@ export function RestoreStart({ onPicked }: { onPicked(preview: RestorePreview): 
         </>
       }
     >
-      <DataIntro icon={Download} heading={translate('userData.restore.heading')} body={translate('userData.restore.body')} />
+      <DataIntro
+        icon={Download}
+        heading={translate('userData.restore.heading')}
+        body={translate('userData.restore.body')}
+      />
       <FactCard title={translate('userData.restore.beforeStart')}>
         <FactRow icon={Smartphone} text={translate('userData.restore.source')} />
         <FactRow icon={FileText} text={translate('userData.restore.fileName')} />

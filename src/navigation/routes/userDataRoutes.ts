@@ -6,8 +6,20 @@ import { RestoreScreen } from '../../screens/userData/RestoreScreen';
 import { defineRoute } from '../defineRoute';
 
 export const userDataRoutes = {
-  ChangePhone: defineRoute(() => ChangePhoneScreen, () => ({ title: translate('userData.changePhone.title') })),
-  DeleteAll: defineRoute(() => DeleteAllScreen, () => ({ title: translate('userData.deleteAll.title') })),
-  Export: defineRoute(() => ExportScreen, () => ({ title: translate('userData.export.title') })),
-  Restore: defineRoute(() => RestoreScreen, () => ({ title: translate('userData.restore.title') })),
+  ChangePhone: defineRoute(
+    () => ChangePhoneScreen,
+    () => ({ title: translate('userData.changePhone.title') }),
+  ),
+  DeleteAll: defineRoute(
+    () => DeleteAllScreen,
+    () => ({ title: translate('userData.deleteAll.title') }),
+  ),
+  Export: defineRoute(
+    () => ExportScreen,
+    () => ({ title: translate('userData.export.title') }),
+  ),
+  Restore: defineRoute(
+    () => RestoreScreen,
+    () => ({ title: translate('userData.restore.title') }),
+  ),
 };

@@ -12,15 +12,28 @@ export function ChangePhoneScreen(): ReactElement {
   const navigation = useNavigation();
   return (
     <Screen>
-      <DataIntro icon={Smartphone} heading={translate('userData.changePhone.heading')} body={translate('userData.changePhone.body')} />
+      <DataIntro
+        icon={Smartphone}
+        heading={translate('userData.changePhone.heading')}
+        body={translate('userData.changePhone.body')}
+      />
       <ChangePhoneStep step={1} name="export" phone="oldPhone">
-        <TextLink label={translate('userData.export.title')} onPress={() => navigation.navigate('Export')} />
+        <TextLink
+          label={translate('userData.export.title')}
+          onPress={() => navigation.navigate('Export')}
+        />
       </ChangePhoneStep>
       <ChangePhoneStep step={2} name="restore" phone="newPhone">
-        <TextLink label={translate('userData.restore.title')} onPress={() => navigation.navigate('Restore')} />
+        <TextLink
+          label={translate('userData.restore.title')}
+          onPress={() => navigation.navigate('Restore')}
+        />
       </ChangePhoneStep>
       <ChangePhoneStep step={3} name="deleteAll" phone="oldPhone">
-        <TextLink label={translate('userData.deleteAll.title')} onPress={() => navigation.navigate('DeleteAll')} />
+        <TextLink
+          label={translate('userData.deleteAll.title')}
+          onPress={() => navigation.navigate('DeleteAll')}
+        />
       </ChangePhoneStep>
       <ChangePhoneStep step={4} name="friends" phone="newPhone" />
     </Screen>

@@ -40,8 +40,16 @@ function DeleteAllActions(): ReactElement {
   }
   return (
     <ButtonRow>
-      <Button variant="secondary" label={translate('userData.deleteAll.exportFirst')} onPress={() => navigation.navigate('Export')} />
-      <Button variant="destructive" label={translate('userData.deleteAll.title')} onPress={() => setIsConfirming(true)} />
+      <Button
+        variant="secondary"
+        label={translate('userData.deleteAll.exportFirst')}
+        onPress={() => navigation.navigate('Export')}
+      />
+      <Button
+        variant="destructive"
+        label={translate('userData.deleteAll.title')}
+        onPress={() => setIsConfirming(true)}
+      />
     </ButtonRow>
   );
 }
@@ -51,7 +59,12 @@ export function DeleteAllScreen(): ReactElement {
   return (
     <Screen footer={<DeleteAllActions />}>
       {hasFailed && <Notice tone="crisis" message={translate('userData.deleteAll.failed')} />}
-      <DataIntro icon={Trash} tone="crisis" heading={translate('userData.deleteAll.heading')} body={translate('userData.deleteAll.body')} />
+      <DataIntro
+        icon={Trash}
+        tone="crisis"
+        heading={translate('userData.deleteAll.heading')}
+        body={translate('userData.deleteAll.body')}
+      />
       <FactCard title={translate('userData.deleteAll.erased')}>
         <FactRow icon={HeartPulse} tone="crisis" text={translate('userData.deleteAll.records')} />
         <FactRow icon={PawPrint} tone="crisis" text={translate('userData.deleteAll.preferences')} />

@@ -37,7 +37,9 @@ export function ExportScreen(): ReactElement {
     <Screen
       footer={
         <>
-          {share.error && <Notice tone="crisis" message={translate(`userData.export.${errorKey}`)} />}
+          {share.error && (
+            <Notice tone="crisis" message={translate(`userData.export.${errorKey}`)} />
+          )}
           {problem && <Notice message={translate(`userData.export.problem.${problem}`)} />}
           {result && 'fileName' in result && (
             <Notice tone="primary" message={translate('userData.export.shared', result)} />
@@ -50,7 +52,11 @@ export function ExportScreen(): ReactElement {
         </>
       }
     >
-      <DataIntro icon={Upload} heading={translate('userData.export.heading')} body={translate('userData.export.body')} />
+      <DataIntro
+        icon={Upload}
+        heading={translate('userData.export.heading')}
+        body={translate('userData.export.body')}
+      />
       <Notice isStatic icon={LockOpen} message={translate('userData.export.healthData')} />
       <FactCard title={translate('userData.export.included')}>
         <FactRow icon={HeartPulse} text={translate('userData.export.health')} />

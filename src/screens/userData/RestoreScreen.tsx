@@ -32,7 +32,11 @@ function RestoreResult({ isFirstRun }: { isFirstRun: boolean }): ReactElement {
   }
 
   return (
-    <Screen footer={<Button label={translate('userData.restore.goHome')} onPress={() => guardTap(openHome)} />}>
+    <Screen
+      footer={
+        <Button label={translate('userData.restore.goHome')} onPress={() => guardTap(openHome)} />
+      }
+    >
       <CompanionCard>
         <AppText role="heading" variant="heading">
           {heading}

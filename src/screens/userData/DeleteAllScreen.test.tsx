@@ -1,0 +1,207 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createFakeFriend, createFakeProfile } from '../../../dev/fakeFriendsApi';
+import { seedHistory } from '../../../dev/generateHistory';
+import { advanceTime, press, renderApp } from '../../../test/renderApp';
+import { DELETION_RETRY_INTERVAL_MS } from '../../hooks/usePendingDeletion';
+
+const ALL_ERASED = 'Seus dados foram apagados deste celular e do servidor.';
+const SERVER_PENDING = /Falta apagar os dados do servidor/;
+
+async function renderUsedApp() {
+  const app = await renderApp({
+    route: { name: 'DeleteAll' },
+    async setUp({ services, repositories }) {
+      await seedHistory(repositories, 40);
+      await repositories.settings.write({ isReminderEnabled: true });
+      await repositories.galleryPhotos.save({
+        id: await services.mediaStore.save('file:///a.jpg'),
+      });
+      Object.assign(services.friendsApi.state, {
+        profile: createFakeProfile(),
+        friends: [createFakeFriend()],
+      });
+    },
+  });
+  await app.services.files.shareJson('ao-lado.json', '{}');
+  await app.services.reminders.schedule({ hour: 9, minute: 0 }, {});
+  app.services.friendsApi.calls.length = 0;
+  return app;
+}
+
+async function deleteAll() {
+  await press('Apagar tudo');
+  await press('Sim, apagar tudo');
+  await advanceTime();
+}
+
+async function setOnline({ network }, isOnline) {
+  act(() => network.setOnline(isOnline));
+  await advanceTime();
+}
+
+async function finishFirstRun() {
+  await press('Começar');
+  await press('Continuar');
+  await press('Ir para o Início');
+}
+
+function expectErasedPhone(services, expectedKeys = []) {
+  expect(screen.getByRole('button', { name: 'Começar' })).toBeOnTheScreen();
+  expect([...services.storage.values.keys()]).toEqual(expectedKeys);
+  expect(services.mediaStore.urisById.size).toBe(0);
+  expect(services.files.cachedFiles).toEqual([]);
+  expect(services.reminders.scheduled).toBeNull();
+}
+
+describe('online (acceptance check 12)', () => {
+  it('returns to first run and leaves no profile on the server', async () => {
+    const { services } = await renderUsedApp();
+
+    await deleteAll();
+
+    expectErasedPhone(services);
+    expect(services.friendsApi.state).toMatchObject({ profile: null, friends: [] });
+    expect(screen.getByText(ALL_ERASED)).toBeOnTheScreen();
+  });
+
+  it('keeps nothing of the earlier user in memory', async () => {
+    await renderUsedApp();
+    await deleteAll();
+
+    await finishFirstRun();
+
+    expect(screen.getByText('Bento está aqui com você.')).toBeOnTheScreen();
+    expect(screen.queryByText(/Ana|Paçoca/)).toBeNull();
+  });
+
+  it('repeats a server call that failed', async () => {
+    const { services } = await renderUsedApp();
+    services.friendsApi.state.failure = 'unreachable';
+    await deleteAll();
+    expect(screen.getByText(SERVER_PENDING)).toBeOnTheScreen();
+
+    services.friendsApi.state.failure = null;
+    await advanceTime(DELETION_RETRY_INTERVAL_MS);
+
+    expect(screen.getByText(ALL_ERASED)).toBeOnTheScreen();
+  });
+});
+
+describe('offline (acceptance check 12)', () => {
+  async function deleteOffline() {
+    const app = await renderUsedApp();
+    await setOnline(app.services, false);
+    await deleteAll();
+    return app;
+  }
+
+  it('erases the phone at once and says that the server part is pending', async () => {
+    const { services } = await deleteOffline();
+
+    expectErasedPhone(services, ['aolado:pendingDeletion']);
+    expect(screen.getByText(SERVER_PENDING)).toBeOnTheScreen();
+    expect(services.friendsApi.state.profile).not.toBeNull();
+  });
+
+  it('finishes on reconnection', async () => {
+    const { services } = await deleteOffline();
+
+    await setOnline(services, true);
+
+    expectErasedPhone(services);
+    expect(services.friendsApi.state.profile).toBeNull();
+  });
+
+  it('creates no identity until then', async () => {
+    const { services } = await deleteOffline();
+    services.friendsApi.state.failuresByName.deleteAccount = 'timeout';
+    await setOnline(services, true);
+
+    await finishFirstRun();
+    await press(/Amigos/, 'tab');
+
+    expect(services.friendsApi.calls).toEqual([{ name: 'deleteAccount' }]);
+  });
+
+  it('finishes at a later launch and keeps the data made since', async () => {
+    const { services, repositories } = await deleteOffline();
+    await finishFirstRun();
+    screen.unmount();
+    services.network.setOnline(true);
+
+    await renderApp({ services });
+    await advanceTime();
+
+    expect(services.friendsApi.state.profile).toBeNull();
+    expect(await repositories.pendingDeletion.exists()).toBe(false);
+    expect(await repositories.companion.read()).toMatchObject({ name: 'Bento' });
+  });
+});
+
+describe('the confirmation', () => {
+  it('erases nothing on cancel', async () => {
+    const { repositories } = await renderUsedApp();
+
+    await press('Apagar tudo');
+    await press('Cancelar');
+
+    expect(await repositories.moodEntries.readAll()).toHaveLength(120);
+  });
+
+  it('ignores the second tap of a double tap', async () => {
+    const { repositories } = await renderUsedApp();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Apagar tudo' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Sim, apagar tudo' }));
+    await advanceTime();
+
+    expect(await repositories.moodEntries.readAll()).toHaveLength(120);
+  });
+});
+
+describe('a failing phone', () => {
+  it('erases the phone and the server on a full disk', async () => {
+    const { services } = await renderUsedApp();
+    services.storage.isFull = true;
+
+    await deleteAll();
+
+    expectErasedPhone(services);
+    expect(services.friendsApi.state.profile).toBeNull();
+  });
+
+  it('says so when the pending server part could not be stored', async () => {
+    const { services } = await renderUsedApp();
+    services.storage.isFull = true;
+    await setOnline(services, false);
+
+    await deleteAll();
+
+    expect(screen.getByText(/não conseguiu guardar esse pedido/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['mediaStore', 'removeAll'],
+    ['storage', 'getAllKeys'],
+  ])(
+    'reports a failure of %s.%s, and finishes on a second attempt',
+    async (serviceName, method) => {
+      const { services } = await renderUsedApp();
+      const spy = jest
+        .spyOn(services[serviceName], method)
+        .mockRejectedValue(new Error('Simulated'));
+
+      await deleteAll();
+
+      expect(screen.getByText(/não conseguiu apagar tudo/)).toBeOnTheScreen();
+      expect(services.accessibility.announcements.join()).not.toMatch(
+        /foram apagados deste celular/,
+      );
+
+      spy.mockRestore();
+      await deleteAll();
+      expectErasedPhone(services);
+    },
+  );
+});
