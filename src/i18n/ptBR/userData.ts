@@ -1,3 +1,4 @@
+// cspell:ignore json UTF
 export const userData = {
   sections: {
     moodEntries: 'Humor e energia',
