@@ -68,14 +68,15 @@ export function CompanionEditorScreen(): ReactElement {
             appearance={companion}
             onChange={(index) => save.run(() => saveTrait(trait, index))}
           />
-          {save.error && (
+          {save.error ? (
             <ScrollTarget>
               <SaveErrorNotice error={save.error} />
             </ScrollTarget>
+          ) : (
+            <AppText variant="caption" color="textMuted" className="text-center">
+              {translate('settings.savedAtOnce')}
+            </AppText>
           )}
-          <AppText variant="caption" color="textMuted" className="text-center">
-            {translate('settings.savedAtOnce')}
-          </AppText>
         </LoadGate>
       </Screen>
     </>
