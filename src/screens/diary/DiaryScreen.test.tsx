@@ -145,6 +145,7 @@ describe('Diário', () => {
   it.each([
     [/^Questionários/, /GAD-7/],
     [/^Resumo para consulta/, 'O que entra'],
+    ['Vou trocar de celular', /celular/],
   ])('opens a screen from %s', async (name, expectedText) => {
     await renderApp({ tab: 'Diary' });
 
