@@ -26,7 +26,7 @@ export const cardScenarios: Scenario[] = [
     route: LIST_ROUTE,
     setUp: ({ services }) => (services.storage.failingReadKeys = /communicationCards/),
   },
-  { name: 'card-display', route: LIST_ROUTE, steps: [{ press: 'Não toque em mim' }] },
+  { name: 'card-display', route: LIST_ROUTE, steps: [{ press: 'Não me toque' }] },
   createDisplayScenario('card-display-longest', LONG_TEXT),
   createDisplayScenario('card-display-long-word', 'Procuro o otorrinolaringologista.'),
   { name: 'card-editor-blank', route: NEW_CARD_ROUTE, steps: [{ press: 'Salvar' }] },

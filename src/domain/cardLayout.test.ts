@@ -2,16 +2,16 @@ import { cards } from '../i18n/ptBR/cards';
 import {
   CARD_MAX_FONT_SIZE,
   CARD_MIN_FONT_SIZE,
+  CARD_READABLE_FONT_SIZE,
   estimateTextWidth,
   getCardFontSize,
   splitSentences,
 } from './cardLayout';
 
 const SMALL_AREA = { width: 280, height: 456 };
-const READABLE_SIZE = 28;
 
 function fitText(text) {
-  return getCardFontSize(splitSentences(text), SMALL_AREA, READABLE_SIZE);
+  return getCardFontSize(splitSentences(text), SMALL_AREA);
 }
 
 describe('splitSentences', () => {
@@ -40,7 +40,7 @@ describe('getCardFontSize on a screen 320 wide', () => {
   });
 
   it('keeps the readable size for text that must scroll', () => {
-    expect(fitText('Eu vou. '.repeat(25))).toBe(READABLE_SIZE);
+    expect(fitText('Eu vou. '.repeat(25))).toBe(CARD_READABLE_FONT_SIZE);
   });
 
   it('keeps the minimum size for a word that fits no line', () => {

@@ -2,6 +2,7 @@ import { cleanText } from './text';
 
 export const CARD_LINE_HEIGHT_RATIO = 1.2;
 export const CARD_MAX_FONT_SIZE = 88;
+export const CARD_READABLE_FONT_SIZE = 24;
 /** Only a word that is wider than the screen at this size is broken. */
 export const CARD_MIN_FONT_SIZE = 14;
 
@@ -25,7 +26,7 @@ interface CardArea {
 /** Returns the sentences of `text`. A capitalised abbreviation, as in "Dra. Ana", ends none. */
 export function splitSentences(text: string): string[] {
   return cleanText(text)
-    .replace(/( \p{Ll}+[.?!]) (?=\p{Lu})/gu, '$1\n')
+    .replace(/( [\p{Ll}\d]+[.?!]) (?=\p{Lu})/gu, '$1\n')
     .split('\n');
 }
 
@@ -55,13 +56,9 @@ function countLines(wordWidths: readonly number[], lineWidth: number): number {
 
 /**
  * Returns the largest font size at which `sentences`, each starting a line, fit `area` with no word
- * broken. Height never takes the size below `readableSize`: the text scrolls instead.
+ * broken. Text that is still too tall at `CARD_READABLE_FONT_SIZE` scrolls.
  */
-export function getCardFontSize(
-  sentences: readonly string[],
-  area: CardArea,
-  readableSize: number,
-): number {
+export function getCardFontSize(sentences: readonly string[], area: CardArea): number {
   const sentenceWidths = sentences.map((sentence) => sentence.split(' ').map(estimateTextWidth));
   const widestWordSize = Math.floor(area.width / Math.max(...sentenceWidths.flat()));
 
@@ -74,6 +71,7 @@ export function getCardFontSize(
   }
 
   let fontSize = Math.min(CARD_MAX_FONT_SIZE, widestWordSize);
-  while (fontSize > readableSize && estimateHeight(fontSize) > area.height) fontSize -= 1;
+  while (fontSize > CARD_READABLE_FONT_SIZE && estimateHeight(fontSize) > area.height)
+    fontSize -= 1;
   return Math.max(fontSize, CARD_MIN_FONT_SIZE);
 }

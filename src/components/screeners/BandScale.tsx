@@ -10,15 +10,15 @@ const RANGE_MAX_TEXT_SCALE = 1.1;
 /** Draws the totals of each band and marks that of `screener`. The text beside it says the same. */
 export function BandScale({ screener }: { screener: Screener }): ReactElement {
   return (
-    <View aria-hidden className="flex-row gap-1 py-1">
+    <View aria-hidden className="flex-row gap-1 pb-1 pt-2">
       {BAND_RANGES[screener.type].map(({ band, min, max }) => (
-        <View
-          key={band}
-          className={`flex-1 items-center rounded-full py-1.5 ${band === screener.band ? 'bg-primary' : 'bg-input'}`}
-        >
+        <View key={band} className="flex-1 items-center gap-1">
+          <View
+            className={`h-2.5 w-full rounded-full ${band === screener.band ? 'bg-primary' : 'bg-border'}`}
+          />
           <AppText
             variant="small"
-            color={band === screener.band ? 'onPrimary' : 'textMuted'}
+            color={band === screener.band ? 'primary' : 'textMuted'}
             maxScale={RANGE_MAX_TEXT_SCALE}
           >
             {`${min}–${max}`}

@@ -22,7 +22,7 @@ export function ScoreCard({ screener }: { screener: Screener }): ReactElement {
         <AppText variant="label" color="textMuted">
           {caption}
         </AppText>
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant={isLargeText ? 'heading' : 'title'}>
           {total}
         </AppText>
         {/* One element, so that a screen reader never speaks a flagged band alone. */}

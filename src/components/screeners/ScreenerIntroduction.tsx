@@ -12,10 +12,8 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FactRow } from '../ui/FactRow';
-import { IconTile } from '../ui/IconTile';
 import { Notice } from '../ui/Notice';
 import { TextLink } from '../ui/TextLink';
-import { SCREENER_ICONS } from './screenerIcons';
 
 interface ScreenerIntroductionProps {
   type: ScreenerType;
@@ -38,10 +36,10 @@ export function ScreenerIntroduction({
   );
   return (
     <Screen footer={<Button label={startLabel} onPress={onStart} />}>
-      <IconTile icon={SCREENER_ICONS[type]} />
       <AppText role="heading" variant="title">
         {translate(`screeners.subject.${type}`)}
       </AppText>
+      <AppText color="textMuted">{translate('screeners.introduction.lead')}</AppText>
       {answerCount > 0 && !hasResult && (
         <Notice
           isStatic

@@ -1,3 +1,4 @@
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -13,10 +14,11 @@ import { Screen } from '../layout/Screen';
 import { SaveErrorNotice } from '../storage/SaveErrorNotice';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
 import { ChoiceList } from '../ui/ChoiceList';
 import { joinLabels } from '../ui/joinLabels';
-import { CrisisLineNotice } from './CrisisLineNotice';
+import { Notice } from '../ui/Notice';
 import { Disclosure } from './Disclosure';
 
 const EXPLANATIONS: Record<ScreenerType, Record<number, string>> = screeners.explanations;
@@ -29,6 +31,7 @@ interface ScreenerItemViewProps {
   saveError: Error | undefined;
   onSelect(answer: number): void;
   onNext(): void;
+  onStop(): void;
 }
 
 /** Give it a `key` for each item: it ignores the second tap of the double tap that opened it. */
@@ -39,6 +42,7 @@ export function ScreenerItemView({
   saveError,
   onSelect,
   onNext,
+  onStop,
 }: ScreenerItemViewProps): ReactElement {
   const { stem, items, options } = getScreenerContent(type);
   const { isLargeText } = useAppearance();
@@ -53,13 +57,20 @@ export function ScreenerItemView({
       footer={
         <>
           <SaveErrorNotice error={saveError ?? null} />
-          <Button
-            label={translate(
-              number < items.length ? 'screeners.item.next' : 'screeners.item.finish',
-            )}
-            isDisabled={answer === undefined}
-            onPress={() => guardTap(onNext)}
-          />
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              label={translate('screeners.item.stop')}
+              onPress={() => guardTap(onStop)}
+            />
+            <Button
+              label={translate(
+                number < items.length ? 'screeners.item.next' : 'screeners.item.finish',
+              )}
+              isDisabled={answer === undefined}
+              onPress={() => guardTap(onNext)}
+            />
+          </ButtonRow>
         </>
       }
     >
@@ -71,7 +82,7 @@ export function ScreenerItemView({
           <AppText variant="caption" color="textMuted">
             {stem}
           </AppText>
-          <AppText role="heading" variant={isLargeText ? 'label' : 'scene'}>
+          <AppText role="heading" variant={isLargeText ? 'label' : 'heading'}>
             {items[itemIndex]}
           </AppText>
         </View>
@@ -85,7 +96,12 @@ export function ScreenerItemView({
         )}
       </Card>
       {isSelfHarmItem(type, itemIndex) && (
-        <CrisisLineNotice message={translate('screeners.item.selfHarmNote')} />
+        <Notice
+          isStatic
+          tone="crisis"
+          icon={LifeBuoy}
+          message={translate('screeners.item.selfHarmNote')}
+        />
       )}
       <ChoiceList
         label={translate('screeners.item.options')}

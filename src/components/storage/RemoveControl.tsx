@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useState } from 'react';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { type ReactElement, useRef, useState } from 'react';
+import { View } from 'react-native';
 
 import { useAction } from '../../hooks/useAction';
+import { useScrollToView } from '../../hooks/useScrollToView';
 import { InlineConfirmation } from '../ui/InlineConfirmation';
 import { Notice } from '../ui/Notice';
 import { TextLink } from '../ui/TextLink';
@@ -28,6 +30,8 @@ export function RemoveControl({
 }: RemoveControlProps): ReactElement {
   const navigation = useNavigation();
   const [isConfirming, setIsConfirming] = useState(false);
+  const confirmationRef = useRef<View>(null);
+  const scrollToView = useScrollToView();
   const removal = useAction(async () => {
     await onRemove();
     if (navigation.isFocused()) onRemoved();
@@ -39,7 +43,12 @@ export function RemoveControl({
     );
   }
   return (
-    <>
+    <View
+      ref={confirmationRef}
+      collapsable={false}
+      onLayout={() => scrollToView(confirmationRef)}
+      className="gap-3"
+    >
       {removal.error && <Notice tone="crisis" message={failureMessage} />}
       <InlineConfirmation
         message={question}
@@ -47,6 +56,6 @@ export function RemoveControl({
         onConfirm={removal.run}
         onCancel={() => setIsConfirming(false)}
       />
-    </>
+    </View>
   );
 }

@@ -3,31 +3,31 @@ export const cards = {
   hint: 'Toque em um cartão e mostre a tela.',
   builtIn: {
     noTouch: {
-      label: 'Não toque em mim',
+      label: 'Não me toque',
       text: 'Não consigo falar agora. Por favor, não toque em mim.',
     },
     time: {
-      label: 'Preciso de tempo',
+      label: 'Espere',
       text: 'Não consigo falar agora. Preciso de alguns minutos. Por favor, espere.',
     },
     quiet: {
-      label: 'Preciso de silêncio',
+      label: 'Silêncio',
       text: 'Preciso de um lugar sem barulho. Pode me mostrar onde tem um?',
     },
     leave: {
-      label: 'Preciso sair',
+      label: 'Sair daqui',
       text: 'Preciso sair daqui. Por favor, me mostre a saída.',
     },
     write: {
-      label: 'Escreva para mim',
+      label: 'Escreva',
       text: 'Não consigo falar agora. Por favor, escreva. Eu respondo por escrito.',
     },
     yesOrNo: {
-      label: 'Só sim ou não',
+      label: 'Sim ou não',
       text: 'Faça perguntas de sim ou não. Eu respondo com a cabeça.',
     },
     help: {
-      label: 'Preciso de ajuda',
+      label: 'Ajuda',
       text: 'Preciso de ajuda. Por favor, fique por perto e fale baixo.',
     },
     autistic: {

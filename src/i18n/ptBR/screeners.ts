@@ -1,11 +1,12 @@
 export const screeners = {
   title: 'Questionários',
-  heading: 'Como foram as últimas 2 semanas?',
+  heading: 'Sobre as últimas 2 semanas',
   body: 'Estes dois questionários são usados em serviços de saúde. São opcionais e servem para triagem, não para diagnóstico.',
   name: { PHQ9: 'PHQ-9', GAD7: 'GAD-7' },
   subject: { PHQ9: 'Sintomas de depressão', GAD7: 'Sintomas de ansiedade' },
   summary: '%{name} · %{itemCount} perguntas',
   introduction: {
+    lead: 'Responder é opcional. Você pode parar em qualquer pergunta.',
     length:
       'São %{itemCount} perguntas sobre as últimas 2 semanas, uma por tela, sem limite de tempo.',
     screening: 'É uma triagem, não um diagnóstico. Só um profissional pode fazer um diagnóstico.',
@@ -13,7 +14,7 @@ export const screeners = {
       'As respostas ficam neste celular. Ninguém lê o que você responde, e ninguém é avisado.',
     crisis: {
       PHQ9: 'Algumas respostas abrem a tela do CVV, a linha de apoio em crise. O app não liga sozinho.',
-      GAD7: 'Algumas respostas do outro questionário, o PHQ-9, abrem a tela do CVV. As deste não abrem.',
+      GAD7: 'No PHQ-9, algumas respostas abrem a tela do CVV. Neste questionário, ela só abre se você tocar em CVV 188.',
     },
     start: 'Começar',
     restart: 'Apagar respostas e recomeçar',
@@ -25,7 +26,8 @@ export const screeners = {
     options: 'Frequência nas últimas 2 semanas',
     explain: 'O que isso quer dizer',
     explanationNote: 'Explicação do Ao Lado. Não faz parte do questionário.',
-    selfHarmNote: 'Se você pensou nisso, mesmo que uma vez só, pode falar com o CVV.',
+    selfHarmNote: 'Se você pensou nisso, mesmo que uma vez só, pode falar com o CVV, no 188.',
+    stop: 'Parar',
     next: 'Próxima',
     finish: 'Ver resultado',
   },

@@ -6,9 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../../components/layout/Screen';
 import { AppText } from '../../components/ui/AppText';
 import { COLUMN_MAX_WIDTH } from '../../constants/designTokens';
-import { TEXT_STYLES } from '../../constants/typography';
 import { CARD_LINE_HEIGHT_RATIO, getCardFontSize, splitSentences } from '../../domain/cardLayout';
-import { useAppearance, useColors } from '../../hooks/useAppearance';
+import { useColors } from '../../hooks/useAppearance';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 
 /** The gutters of `Screen`. */
@@ -20,19 +19,14 @@ const VERTICAL_MARGIN = 92;
 export function CardDisplayScreen({ route }: StaticScreenProps<{ text: string }>): ReactElement {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const { textScale } = useAppearance();
   const colors = useColors();
   useKeepAwake();
 
   const sentences = splitSentences(route.params.text);
-  const fontSize = getCardFontSize(
-    sentences,
-    {
-      width: Math.min(width, COLUMN_MAX_WIDTH) - HORIZONTAL_MARGIN,
-      height: height - insets.top - insets.bottom - VERTICAL_MARGIN,
-    },
-    Math.max(TEXT_STYLES.title.fontSize, TEXT_STYLES.body.fontSize * textScale),
-  );
+  const fontSize = getCardFontSize(sentences, {
+    width: Math.min(width, COLUMN_MAX_WIDTH) - HORIZONTAL_MARGIN,
+    height: height - insets.top - insets.bottom - VERTICAL_MARGIN,
+  });
   const [firstSentence, ...otherSentences] = sentences;
 
   return (

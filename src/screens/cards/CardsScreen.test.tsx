@@ -50,7 +50,7 @@ describe('a built-in card', () => {
       },
     });
 
-    await press('Não toque em mim');
+    await press('Não me toque');
 
     expect(screen.getByText(cards.builtIn.noTouch.text)).toBeOnTheScreen();
   });
@@ -60,7 +60,7 @@ describe('the display', () => {
   it('keeps the screen awake only while it is open', async () => {
     const { services } = await renderApp({ route });
 
-    await press('Preciso sair');
+    await press('Sair daqui');
     expect(services.keepAwake.activeTags.size).toBe(1);
     await press('Voltar');
     expect(services.keepAwake.activeTags.size).toBe(0);
@@ -164,7 +164,7 @@ describe('an own card', () => {
 
   it('appears on the next focus after a restore', async () => {
     const { repositories } = await renderApp({ route });
-    await press('Preciso sair');
+    await press('Sair daqui');
     await repositories.communicationCards.merge([ownCard]);
 
     await press('Voltar');

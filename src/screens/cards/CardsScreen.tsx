@@ -23,7 +23,9 @@ export function CardsScreen(): ReactElement {
 
   return (
     <Screen>
-      <AppText color="textMuted">{translate('cards.hint')}</AppText>
+      <AppText variant="caption" color="textMuted">
+        {translate('cards.hint')}
+      </AppText>
       <BuiltInCardGrid />
       <SectionHeading
         title={translate('cards.own.heading')}

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, press, renderApp } from '../../../test/renderApp';
+import { DOUBLE_TAP_MS } from '../../hooks/useTapGuard';
 import { getScreenerContent, getScreenerCredit } from '../../repositories/screenerContent';
 
 const LABELS = getScreenerContent('PHQ9').options.map(({ label }) => label);
@@ -15,12 +16,18 @@ async function openScreener(type) {
   return app;
 }
 
+/** Faster than `press`, for the many taps that only arrange a test. */
+async function pressByLabel(label) {
+  fireEvent.press(screen.getByLabelText(label));
+  await advanceTime(DOUBLE_TAP_MS);
+}
+
 /** Selects `answers` and stays on the item of the last one. */
 async function answerItems(type, answers) {
   const app = await openScreener(type);
   for (const [itemIndex, answer] of answers.entries()) {
-    await press(itemIndex === 0 ? 'Começar' : 'Próxima');
-    await press(LABELS[answer], 'radio');
+    await pressByLabel(itemIndex === 0 ? 'Começar' : 'Próxima');
+    await pressByLabel(LABELS[answer]);
   }
   return app;
 }
@@ -44,7 +51,7 @@ describe('the introduction', () => {
 
   it('resumes an unfinished attempt at its first unanswered item', async () => {
     await answerItems('GAD7', [1, 2]);
-    for (let count = 0; count < 3; count += 1) await press('Voltar');
+    await press('Parar');
 
     await press(SUBJECTS.GAD7);
     await press('Continuar');

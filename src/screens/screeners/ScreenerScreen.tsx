@@ -27,6 +27,10 @@ export function ScreenerScreen({ route }: StaticScreenProps<{ type: ScreenerType
   useBackInterceptor(!isIntroduction, () => setStepIndex(stepIndex - 1));
   useEffect(() => () => closeAttempt(type), [closeAttempt, type]);
 
+  function closeScreen(): void {
+    navigation.navigate('Screeners', undefined, { pop: true });
+  }
+
   function showResult(): void {
     submit(type);
     setStepIndex(itemCount);
@@ -60,7 +64,7 @@ export function ScreenerScreen({ route }: StaticScreenProps<{ type: ScreenerType
         saveError={saveError}
         onRetry={() => submit(type)}
         onCorrect={() => setStepIndex(itemCount - 1)}
-        onClose={() => navigation.navigate('Screeners', undefined, { pop: true })}
+        onClose={closeScreen}
       />
     );
   }
@@ -73,6 +77,7 @@ export function ScreenerScreen({ route }: StaticScreenProps<{ type: ScreenerType
       answer={answers[stepIndex]}
       saveError={saveError}
       onSelect={selectAnswer}
+      onStop={closeScreen}
       onNext={stepIndex === itemCount - 1 ? showResult : () => setStepIndex(stepIndex + 1)}
     />
   );
