@@ -9,18 +9,21 @@ export interface BreathingState {
   /** Counts down from the phase's length to 1. */
   remainingSeconds: number;
   remainingMs: number;
+  /** 0 is fully exhaled and 1 is fully inhaled. */
+  fullness: number;
   completedCycleCount: number;
 }
 
-/** A negative `elapsedMs`, from a clock that moved back, keeps the rhythm and completes no cycle. */
+/** `elapsedMs` is the non-negative time since the start of the first inhale. */
 export function getBreathingState(elapsedMs: number): BreathingState {
-  const cycleMs = ((elapsedMs % CYCLE_MS) + CYCLE_MS) % CYCLE_MS;
+  const cycleMs = elapsedMs % CYCLE_MS;
   const phase = cycleMs < INHALE_MS ? 'inhale' : 'exhale';
   const remainingMs = (phase === 'inhale' ? INHALE_MS : CYCLE_MS) - cycleMs;
   return {
     phase,
     remainingMs,
     remainingSeconds: Math.ceil(remainingMs / 1000),
-    completedCycleCount: Math.max(0, Math.floor(elapsedMs / CYCLE_MS)),
+    fullness: phase === 'inhale' ? cycleMs / INHALE_MS : remainingMs / EXHALE_MS,
+    completedCycleCount: Math.floor(elapsedMs / CYCLE_MS),
   };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { type BreathingState, getBreathingState } from '../domain/breathing';
 import { useIsActive } from './useIsActive';
@@ -11,20 +11,24 @@ import { useServices } from './useServices';
 export function useBreathing(): BreathingState {
   const { clock } = useServices();
   const isActive = useIsActive();
-  const [startMs] = useState(() => clock.getNow().getTime());
+  const lastTick = useRef({ nowMs: clock.getNow().getTime(), elapsedMs: 0 });
   const [state, setState] = useState(() => getBreathingState(0));
 
   useEffect(() => {
     if (!isActive) return;
     let timeoutId: ReturnType<typeof setTimeout>;
     function updateState(): void {
-      const nextState = getBreathingState(clock.getNow().getTime() - startMs);
+      const nowMs = clock.getNow().getTime();
+      // A clock that moves back must not delay the end of the first cycle.
+      const elapsedMs = lastTick.current.elapsedMs + Math.max(0, nowMs - lastTick.current.nowMs);
+      lastTick.current = { nowMs, elapsedMs };
+      const nextState = getBreathingState(elapsedMs);
       setState(nextState);
       timeoutId = setTimeout(updateState, nextState.remainingMs % 1000 || 1000);
     }
     updateState();
     return () => clearTimeout(timeoutId);
-  }, [clock, isActive, startMs]);
+  }, [clock, isActive]);
 
   return state;
 }

@@ -1,6 +1,13 @@
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { type AudioMode, type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
 import type { Unsubscribe } from './subscription';
+
+const AUDIO_MODE: Partial<AudioMode> = {
+  // A silenced phone stays silent. The native default is false on iOS and true on Android.
+  playsInSilentMode: false,
+  interruptionMode: 'mixWithOthers',
+  shouldPlayInBackground: false,
+};
 
 export interface Audio {
   /** Starts the bundled sound `assetId`. The returned function stops it for good. */
@@ -8,14 +15,32 @@ export interface Audio {
 }
 
 export const deviceAudio: Audio = {
-  play(assetId, options) {
-    void setAudioModeAsync({ interruptionMode: 'mixWithOthers', shouldPlayInBackground: false });
-    const player = createAudioPlayer(assetId);
-    player.loop = options?.isLooping ?? false;
-    player.play();
-    return () => {
-      player.pause();
-      player.release();
-    };
+  play(assetId, { isLooping } = { isLooping: false }) {
+    let isStopped = false;
+    let player: AudioPlayer | undefined;
+
+    // A player that is only paused can resume when the app returns to the foreground.
+    function stopPlayback(): void {
+      if (isStopped) return;
+      isStopped = true;
+      player?.pause();
+      player?.remove();
+      player?.release();
+    }
+
+    async function startPlayback(): Promise<void> {
+      await setAudioModeAsync(AUDIO_MODE);
+      if (isStopped) return;
+      player = createAudioPlayer(assetId);
+      player.loop = isLooping;
+      player.addListener('playbackStatusUpdate', ({ didJustFinish }) => {
+        if (didJustFinish && !isLooping) stopPlayback();
+      });
+      player.play();
+    }
+
+    // Without `AUDIO_MODE` a sound could ignore silent mode, so any failure plays nothing.
+    startPlayback().catch(stopPlayback);
+    return stopPlayback;
   },
 };

@@ -27,13 +27,22 @@ function getPhotoFile(id: string): File {
 /** Downscales the image and re-encodes it, which drops EXIF data such as the location. */
 async function encodePhoto(uri: string): Promise<File> {
   const context = ImageManipulator.manipulate(uri);
-  const { width, height } = await context.renderAsync();
-  if (Math.max(width, height) > PHOTO_MAX_SIZE) {
-    context.resize(width > height ? { width: PHOTO_MAX_SIZE } : { height: PHOTO_MAX_SIZE });
+  // Each of these holds a native bitmap, so a batch of photos cannot wait for garbage collection.
+  const nativeObjects: { release(): void }[] = [context];
+  try {
+    let image = await context.renderAsync();
+    nativeObjects.push(image);
+    const { width, height } = image;
+    if (Math.max(width, height) > PHOTO_MAX_SIZE) {
+      context.resize(width > height ? { width: PHOTO_MAX_SIZE } : { height: PHOTO_MAX_SIZE });
+      image = await context.renderAsync();
+      nativeObjects.push(image);
+    }
+    const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    return new File(result.uri);
+  } finally {
+    nativeObjects.forEach((nativeObject) => nativeObject.release());
   }
-  const image = await context.renderAsync();
-  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  return new File(result.uri);
 }
 
 export const deviceMediaStore: MediaStore = {

@@ -1,9 +1,65 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { GALLERY_PHOTO_MAX_COUNT } from '../constants/limits';
+import type { GalleryPhoto } from '../schemas/galleryPhoto';
 import type { StoreContext } from './storeContext';
 
-export type GalleryState = object;
+export interface ResolvedPhoto extends GalleryPhoto {
+  /** Valid for this launch only. Null when the file is missing or cannot be decoded. */
+  uri: string | null;
+}
 
-export function createGalleryStore(_context: StoreContext): StoreApi<GalleryState> {
-  return createStore(() => ({}));
+export interface GalleryState {
+  photos: ResolvedPhoto[];
+  load(): Promise<void>;
+  /** Stores a copy of the image at `sourceUri`. Rejects at `GALLERY_PHOTO_MAX_COUNT` photos. */
+  addPhoto(sourceUri: string): Promise<void>;
+  removePhoto(id: string): Promise<void>;
+  /** Shows the photo as missing until the next load. */
+  markUnreadable(id: string): void;
+}
+
+export function createGalleryStore({
+  services: { mediaStore },
+  repositories: { galleryPhotos },
+}: StoreContext): StoreApi<GalleryState> {
+  async function resolvePhoto({ id }: GalleryPhoto): Promise<ResolvedPhoto> {
+    return { id, uri: await mediaStore.get(id).catch(() => null) };
+  }
+
+  return createStore((set, get) => ({
+    photos: [],
+    async load() {
+      set({ photos: await Promise.all((await galleryPhotos.readAll()).map(resolvePhoto)) });
+    },
+    async addPhoto(sourceUri) {
+      if (get().photos.length >= GALLERY_PHOTO_MAX_COUNT) {
+        throw new RangeError(`The gallery already has ${GALLERY_PHOTO_MAX_COUNT} photos`);
+      }
+      const id = await mediaStore.save(sourceUri);
+      try {
+        await galleryPhotos.save({ id });
+      } catch (error) {
+        await mediaStore.remove(id);
+        throw error;
+      }
+      const photo = await resolvePhoto({ id });
+      // A concurrent load may have read the new record already.
+      set(({ photos }) => ({ photos: [...photos.filter((other) => other.id !== id), photo] }));
+    },
+    async removePhoto(id) {
+      // The file goes first, so that no photo stays on the phone without a record that shows it.
+      await mediaStore.remove(id);
+      await galleryPhotos.remove({ id }).catch((error: unknown) => {
+        get().markUnreadable(id);
+        throw error;
+      });
+      set(({ photos }) => ({ photos: photos.filter((photo) => photo.id !== id) }));
+    },
+    markUnreadable(id) {
+      set(({ photos }) => ({
+        photos: photos.map((photo) => (photo.id === id ? { id, uri: null } : photo)),
+      }));
+    },
+  }));
 }

@@ -13,7 +13,8 @@ import { BreathingOrb } from './BreathingOrb';
 
 const ORB_MAX_SIZE = 320;
 const ORB_MIN_SIZE = 240;
-const PORTRAIT_MIN_WINDOW_HEIGHT = 780;
+const ORB_WINDOW_HEIGHT_RATIO = 0.38;
+const PORTRAIT_SIZE_RATIO = 0.25;
 
 /** The orb and the companion. It marks each phase by speech and, if chosen, by vibration. */
 export function BreathingGuide({ state }: { state: BreathingState }): ReactElement {
@@ -32,13 +33,15 @@ export function BreathingGuide({ state }: { state: BreathingState }): ReactEleme
   });
   useEffect(() => markPhase(state.phase), [state.phase]);
 
-  const orbSize = Math.max(ORB_MIN_SIZE, Math.min(ORB_MAX_SIZE, height * 0.35));
+  const orbSize = Math.max(ORB_MIN_SIZE, Math.min(ORB_MAX_SIZE, height * ORB_WINDOW_HEIGHT_RATIO));
   return (
-    <View className="grow items-center justify-center gap-4">
-      <BreathingOrb state={state} size={orbSize} />
-      {height >= PORTRAIT_MIN_WINDOW_HEIGHT && (
-        <CompanionPortrait appearance={companion} size={88} />
-      )}
+    <View className="grow items-center justify-center py-1">
+      <View>
+        <BreathingOrb state={state} size={orbSize} />
+        <View className="absolute -right-3 bottom-0 rounded-full border-4 border-background">
+          <CompanionPortrait appearance={companion} size={orbSize * PORTRAIT_SIZE_RATIO} />
+        </View>
+      </View>
     </View>
   );
 }

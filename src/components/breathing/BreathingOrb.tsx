@@ -16,6 +16,8 @@ import { AppText } from '../ui/AppText';
 
 const EMPTY_SCALE = 0.72;
 const STILL_SCALE = 0.9;
+/** A larger difference from the clock means that the screen was hidden for a while. */
+const FULLNESS_MAX_DRIFT = 0.15;
 
 interface BreathingOrbProps {
   state: BreathingState;
@@ -25,12 +27,13 @@ interface BreathingOrbProps {
 export function BreathingOrb({ state, size }: BreathingOrbProps): ReactElement {
   const colors = useColors();
   const { isMotionReduced } = useAppearance();
-  // 0 is fully exhaled and 1 is fully inhaled.
   const fullness = useSharedValue(0);
 
   // Each second retargets a linear animation, which keeps the orb in step with the clock.
   useEffect(() => {
     if (isMotionReduced) return;
+    if (Math.abs(fullness.get() - state.fullness) > FULLNESS_MAX_DRIFT)
+      fullness.set(state.fullness);
     fullness.set(
       withTiming(state.phase === 'inhale' ? 1 : 0, {
         duration: state.remainingMs,
@@ -44,7 +47,7 @@ export function BreathingOrb({ state, size }: BreathingOrbProps): ReactElement {
     const easedFullness = (1 - Math.cos(Math.PI * fullness.get())) / 2;
     const scale = isMotionReduced ? STILL_SCALE : EMPTY_SCALE + (1 - EMPTY_SCALE) * easedFullness;
     return { transform: [{ scale }] };
-  });
+  }, [fullness, isMotionReduced]);
 
   return (
     <View className="items-center justify-center" style={{ width: size, height: size }}>

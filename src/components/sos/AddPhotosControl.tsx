@@ -1,0 +1,72 @@
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import { type ReactElement, useState } from 'react';
+
+import { GALLERY_PHOTO_MAX_COUNT } from '../../constants/limits';
+import { useAction } from '../../hooks/useAction';
+import { useServices } from '../../hooks/useServices';
+import { useGalleryStore } from '../../hooks/useStores';
+import { translate } from '../../i18n/translate';
+import { StorageError } from '../../repositories/storageError';
+import { SaveErrorNotice } from '../storage/SaveErrorNotice';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { StatusLine } from '../ui/StatusLine';
+
+interface ImportResult {
+  addedCount: number;
+  errors: unknown[];
+}
+
+/** Picks photos and stores them one by one, so that one failure does not lose the others. */
+export function AddPhotosControl(): ReactElement {
+  const { photoPicker } = useServices();
+  const addPhoto = useGalleryStore((state) => state.addPhoto);
+  const freeCount = useGalleryStore(({ photos }) => GALLERY_PHOTO_MAX_COUNT - photos.length);
+  const [isSaving, setIsSaving] = useState(false);
+  const [result, setResult] = useState<ImportResult | null>(null);
+
+  const photoImport = useAction(async () => {
+    setResult(null);
+    // Some Android pickers ignore the selection limit.
+    const uris = (await photoPicker.pickPhotos(freeCount)).slice(0, freeCount);
+    const errors: unknown[] = [];
+    setIsSaving(true);
+    for (const uri of uris) await addPhoto(uri).catch((error: unknown) => errors.push(error));
+    setIsSaving(false);
+    setResult({ addedCount: uris.length - errors.length, errors });
+  });
+
+  const { addedCount = 0, errors = [] } = result ?? {};
+  const storageError = errors.find((error) => error instanceof StorageError);
+  return (
+    <>
+      {freeCount > 0 ? (
+        <Button
+          variant="secondary"
+          icon={ImagePlus}
+          label={translate(isSaving ? 'sos.gallery.adding' : 'sos.gallery.add')}
+          isDisabled={isSaving}
+          onPress={photoImport.run}
+        />
+      ) : (
+        <Notice
+          isStatic
+          message={translate('sos.gallery.full', { maxCount: GALLERY_PHOTO_MAX_COUNT })}
+        />
+      )}
+      {addedCount > 0 && (
+        <StatusLine message={translate('sos.gallery.added', { count: addedCount })} />
+      )}
+      {storageError && <SaveErrorNotice error={storageError} />}
+      {errors.length > 0 && !storageError && (
+        <Notice
+          tone="crisis"
+          message={translate('sos.gallery.notSaved', { count: errors.length })}
+        />
+      )}
+      {photoImport.error && (
+        <Notice tone="crisis" message={translate('sos.gallery.pickerFailed')} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,8 @@
+import { Image, type ImageProps } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+/** A decorative image that covers its parent. */
+export function Artwork(props: ImageProps): ReactElement {
+  return <Image alt="" style={StyleSheet.absoluteFill} {...props} />;
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import { useAppearance } from '../../hooks/useAppearance';
+import { useBreathing } from '../../hooks/useBreathing';
+import { translate } from '../../i18n/translate';
+import { BreathingGuide } from '../breathing/BreathingGuide';
+import { Screen } from '../layout/Screen';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { CardsRow } from './CardsRow';
+
+interface BreathingStepProps {
+  /** Disables the skip button until one cycle is complete. */
+  isCycleRequired: boolean;
+  onSkip(): void;
+}
+
+export function BreathingStep({ isCycleRequired, onSkip }: BreathingStepProps): ReactElement {
+  const state = useBreathing();
+  const { isLargeText } = useAppearance();
+  const canSkip = !isCycleRequired || state.completedCycleCount > 0;
+  const instruction = <AppText color="textMuted">{translate('sos.breathing.instruction')}</AppText>;
+
+  // Large text above the orb would push the orb and the cards out of view.
+  return (
+    <Screen>
+      {!isLargeText && instruction}
+      <BreathingGuide state={state} />
+      {isLargeText && <CardsRow />}
+      {isLargeText && instruction}
+      <AppText
+        variant="caption"
+        color="textMuted"
+        className={isLargeText ? 'text-left' : 'text-center'}
+      >
+        {translate(canSkip ? 'sos.breathing.skipUnlocked' : 'sos.breathing.skipLocked')}
+      </AppText>
+      <Button
+        label={translate('sos.breathing.skip')}
+        variant="secondary"
+        isDisabled={!canSkip}
+        onPress={onSkip}
+      />
+      {!isLargeText && <CardsRow />}
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import type { ReactElement } from 'react';
+
+import { useGalleryStore } from '../../hooks/useStores';
+import { Icon } from '../ui/Icon';
+import { Artwork } from './Artwork';
+import type { GalleryItem } from './galleryItems';
+
+interface GalleryImageProps {
+  item: GalleryItem;
+  isThumbnail?: boolean;
+}
+
+/** Fills its parent with the picture of `item`, or shows an icon when its file is missing. */
+export function GalleryImage({ item, isThumbnail = false }: GalleryImageProps): ReactElement {
+  const markUnreadable = useGalleryStore((state) => state.markUnreadable);
+  if (item.source === null) {
+    return <Icon icon={ImageOff} color="textMuted" size={isThumbnail ? 22 : 48} />;
+  }
+  if (!item.isPhoto) return <Artwork source={item.source} />;
+  return (
+    <Artwork
+      source={item.source}
+      contentFit={isThumbnail ? 'cover' : 'contain'}
+      // A cached copy would outlive the removal of the photo.
+      cachePolicy="none"
+      enforceEarlyResizing={isThumbnail}
+      onError={() => markUnreadable(item.id)}
+    />
+  );
+}

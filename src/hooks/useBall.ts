@@ -1,0 +1,92 @@
+import { useCallback, useEffect, useState } from 'react';
+import {
+  Easing,
+  ReduceMotion,
+  type SharedValue,
+  useAnimatedReaction,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import {
+  type BallFlight,
+  type BallPose,
+  createBallFlight,
+  getBallPose,
+  INITIAL_BALL_POSE,
+} from '../domain/ball';
+import { useAppearance } from './useAppearance';
+import { useHaptics } from './useHaptics';
+import { useIsActive } from './useIsActive';
+
+/** Above this height the ball is over the companion's head. */
+const HIGH_MIN_HEIGHT = 110;
+
+interface Ball {
+  pose: Readonly<SharedValue<BallPose>>;
+  isHigh: boolean;
+  /** Bounces the ball. Under reduced motion it alternates between the apex and the lawn. */
+  hitBall(apexHeight: number): void;
+}
+
+/** Runs the ball on the UI thread. React renders only when `isHigh` changes. */
+export function useBall(): Ball {
+  const { isMotionReduced } = useAppearance();
+  const isActive = useIsActive();
+  const playImpact = useHaptics();
+  const [isHigh, setIsHigh] = useState(false);
+  const stillPose = useSharedValue(INITIAL_BALL_POSE);
+  const flight = useSharedValue<BallFlight | null>(null);
+  const elapsedSeconds = useSharedValue(0);
+
+  const pose = useDerivedValue(() => {
+    const currentFlight = flight.get();
+    return currentFlight ? getBallPose(currentFlight, elapsedSeconds.get()) : stillPose.get();
+  }, [elapsedSeconds, flight, stillPose]);
+
+  useAnimatedReaction(
+    () => pose.get(),
+    (current, previous) => {
+      if (!previous) return;
+      if (current.landingCount > previous.landingCount) scheduleOnRN(playImpact, 'light');
+      const isNowHigh = current.height > HIGH_MIN_HEIGHT;
+      const wasHigh = previous.height > HIGH_MIN_HEIGHT;
+      if (isNowHigh !== wasHigh) scheduleOnRN(setIsHigh, isNowHigh);
+    },
+    [playImpact, pose],
+  );
+
+  const holdBall = useCallback(
+    (height: number) => {
+      stillPose.set({ ...INITIAL_BALL_POSE, x: pose.get().x, height });
+      flight.set(null);
+      elapsedSeconds.set(0);
+    },
+    [elapsedSeconds, flight, pose, stillPose],
+  );
+
+  // A flight must not keep vibrating behind another screen, or outlast the motion setting.
+  useEffect(() => holdBall(0), [holdBall, isActive, isMotionReduced]);
+
+  function hitBall(apexHeight: number): void {
+    if (isMotionReduced) {
+      holdBall(isHigh ? 0 : apexHeight);
+      if (isHigh) playImpact('light');
+      return;
+    }
+    const nextFlight = createBallFlight(pose.get(), apexHeight);
+    elapsedSeconds.set(0);
+    flight.set(nextFlight);
+    elapsedSeconds.set(
+      withTiming(nextFlight.durationSeconds, {
+        duration: nextFlight.durationSeconds * 1000,
+        easing: Easing.linear,
+        reduceMotion: ReduceMotion.Never,
+      }),
+    );
+  }
+
+  return { pose, isHigh, hitBall };
+}

@@ -1,0 +1,38 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { FARM_ANIMALS, FARM_BIRDSONG_SOUND, type FarmAnimalId } from '../constants/farm';
+import type { Unsubscribe } from '../services/subscription';
+import { useIsActive } from './useIsActive';
+import { useServices } from './useServices';
+import { useSettingsStore } from './useStores';
+
+interface FarmSounds {
+  isSoundEnabled: boolean;
+  isBirdsongOn: boolean;
+  setIsBirdsongOn(isOn: boolean): void;
+  /** Replaces the previous call, so that fast taps never add up in volume. */
+  playCall(animalId: FarmAnimalId): void;
+}
+
+/** Every sound stops when the screen is hidden or sound is disabled, and only a tap starts one. */
+export function useFarmSounds(): FarmSounds {
+  const { audio } = useServices();
+  const isSoundEnabled = useSettingsStore(({ settings }) => settings.isSoundEnabled);
+  const canPlay = useIsActive() && isSoundEnabled;
+  const [isBirdsongOn, setIsBirdsongOn] = useState(false);
+  const stopCall = useRef<Unsubscribe>(null);
+  if (isBirdsongOn && !canPlay) setIsBirdsongOn(false);
+
+  useEffect(() => {
+    if (isBirdsongOn) return audio.play(FARM_BIRDSONG_SOUND, { isLooping: true });
+  }, [audio, isBirdsongOn]);
+
+  useEffect(() => () => stopCall.current?.(), [canPlay]);
+
+  function playCall(animalId: FarmAnimalId): void {
+    stopCall.current?.();
+    if (canPlay) stopCall.current = audio.play(FARM_ANIMALS[animalId].sound);
+  }
+
+  return { isSoundEnabled, isBirdsongOn, setIsBirdsongOn, playCall };
+}
