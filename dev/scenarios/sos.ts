@@ -21,8 +21,19 @@ async function seedPhotos({ services, repositories }: AppContext, count: number)
 
 export const sosScenarios: Scenario[] = [
   { name: 'sos-breathing', tab: 'Sos', steps: [{ waitMs: 2500 }] },
-  { name: 'sos-breathing-skippable', tab: 'Sos', steps: [{ waitMs: 14_000 }] },
+  { name: 'sos-breathing-skippable', tab: 'Sos', steps: [{ waitMs: 18_000 }] },
   { name: 'sos-options', tab: 'Sos', steps: OPEN_OPTIONS },
+  {
+    name: 'sos-options-long-name',
+    tab: 'Sos',
+    setUp: ({ repositories }) =>
+      repositories.favoritePerson.update(() => ({
+        name: 'Maria Aparecida do Nascimento Figueiredo',
+        phone: '+5511912345678',
+        photoId: null,
+      })),
+    steps: OPEN_OPTIONS,
+  },
   { name: 'sos-farm', route: { name: 'Farm' } },
   {
     name: 'sos-farm-playing',

@@ -1,10 +1,10 @@
 /** Lengths are in scene units, times in seconds, and heights are measured up from the lawn. */
-export const BALL_RADIUS = 30;
+export const BALL_RADIUS = 27;
 export const BALL_MAX_HEIGHT = 340;
 
 /** The x coordinates between which the ball travels, to the right of the companion. */
-const LEFT_X = 205;
-const RIGHT_X = 300;
+const LEFT_X = 212;
+const RIGHT_X = 304;
 const GRAVITY = 1500;
 const RESTITUTION = 0.66;
 const CONTACT_SECONDS = 0.09;

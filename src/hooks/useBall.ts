@@ -22,7 +22,7 @@ import { useHaptics } from './useHaptics';
 import { useIsActive } from './useIsActive';
 
 /** Above this height the ball is over the companion's head. */
-const HIGH_MIN_HEIGHT = 110;
+const HIGH_MIN_HEIGHT = 130;
 
 interface Ball {
   pose: Readonly<SharedValue<BallPose>>;

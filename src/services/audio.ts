@@ -31,7 +31,8 @@ export const deviceAudio: Audio = {
     async function startPlayback(): Promise<void> {
       await setAudioModeAsync(AUDIO_MODE);
       if (isStopped) return;
-      player = createAudioPlayer(assetId);
+      // By default iOS deactivates the session 100 ms after a pause, which can cut the next sound.
+      player = createAudioPlayer(assetId, { keepAudioSessionActive: true });
       player.loop = isLooping;
       player.addListener('playbackStatusUpdate', ({ didJustFinish }) => {
         if (didJustFinish && !isLooping) stopPlayback();

@@ -51,6 +51,10 @@ export function BreathingOrb({ state, size }: BreathingOrbProps): ReactElement {
 
   return (
     <View className="items-center justify-center" style={{ width: size, height: size }}>
+      <View
+        className="absolute inset-[15%] rounded-full bg-primaryTint"
+        style={{ boxShadow: `0 0 ${size * 0.25}px ${size * 0.12}px ${colors.primaryTint}` }}
+      />
       <View className="absolute inset-0 rounded-full border-[1.5px] border-primary opacity-40" />
       <Animated.View testID="breathing-orb" style={[StyleSheet.absoluteFill, orbStyle]}>
         <View className="absolute inset-[2%] rounded-full bg-primary opacity-[0.07]" />

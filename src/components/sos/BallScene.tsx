@@ -18,10 +18,10 @@ import { Artwork } from './Artwork';
 import { BallFigure } from './BallFigure';
 
 // In scene units.
-const SCENE_MIN_HEIGHT = 400;
+const SCENE_MIN_HEIGHT = 470;
 const LAWN_HEIGHT = BALL_SCENE_SIZE.height - BALL_GROUND_Y;
 const APEX_MARGIN = 20;
-const COMPANION_FRAME = { x: 8, bottom: LAWN_HEIGHT - 20, height: 176 };
+const COMPANION_FRAME = { x: 10, bottom: LAWN_HEIGHT - 6, height: 184 };
 
 /** The whole scene is the button, so that nobody has to hit a moving target. */
 export function BallScene(): ReactElement {

@@ -68,7 +68,12 @@ export function Gallery(): ReactElement {
           <RemovePhotoControl key={item.id} photoId={item.id} onRemoved={handleRemoved} />
         )}
       </View>
-      <ThumbnailGrid items={illustrationItems} selectedId={item.id} onSelect={selectThumbnail} />
+      <ThumbnailGrid
+        label={translate('sos.gallery.illustrations')}
+        items={illustrationItems}
+        selectedId={item.id}
+        onSelect={selectThumbnail}
+      />
       <SectionHeading
         title={translate('sos.gallery.ownPhotos')}
         subtitle={translate('sos.gallery.ownPhotosHint', { maxCount: GALLERY_PHOTO_MAX_COUNT })}
@@ -78,7 +83,12 @@ export function Gallery(): ReactElement {
         {/* A removal resets the result of the last import, which it outdates. */}
         <AddPhotosControl key={removalCount} />
         {photoItems.length > 0 && (
-          <ThumbnailGrid items={photoItems} selectedId={item.id} onSelect={selectThumbnail} />
+          <ThumbnailGrid
+            label={translate('sos.gallery.ownPhotos')}
+            items={photoItems}
+            selectedId={item.id}
+            onSelect={selectThumbnail}
+          />
         )}
       </LoadGate>
     </>

@@ -24,8 +24,8 @@ export function OptionTile({ title, subtitle, picture, onPress }: OptionTileProp
     >
       <View
         aria-hidden
-        className="w-full items-center justify-center bg-primaryTint"
-        style={{ aspectRatio: isLargeText ? 2 : 170 / 132 }}
+        className="w-full items-center justify-center bg-input"
+        style={{ aspectRatio: isLargeText ? 1.6 : 1.42 }}
       >
         {picture}
       </View>

@@ -28,6 +28,7 @@ export function OptionsStep({ onBreathe }: { onBreathe(): void }): ReactElement 
   return (
     <Screen>
       <AppText color="textMuted">{instruction}</AppText>
+      {isLargeText && <CardsRow />}
       <View className="grow gap-3">
         <View className={rowClass}>
           <OptionTile {...favoritePersonTile} />
@@ -59,7 +60,7 @@ export function OptionsStep({ onBreathe }: { onBreathe(): void }): ReactElement 
         label={translate('sos.options.breatheAgain')}
         onPress={onBreathe}
       />
-      <CardsRow />
+      {!isLargeText && <CardsRow />}
     </Screen>
   );
 }

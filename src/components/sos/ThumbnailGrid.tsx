@@ -6,20 +6,26 @@ import { GalleryImage } from './GalleryImage';
 import type { GalleryItem } from './galleryItems';
 
 interface ThumbnailGridProps {
+  label: string;
   items: readonly GalleryItem[];
   selectedId: string;
   onSelect(item: GalleryItem): void;
 }
 
-export function ThumbnailGrid({ items, selectedId, onSelect }: ThumbnailGridProps): ReactElement {
+export function ThumbnailGrid({
+  label,
+  items,
+  selectedId,
+  onSelect,
+}: ThumbnailGridProps): ReactElement {
   return (
-    <View className="-m-1 flex-row flex-wrap">
+    <View role="radiogroup" aria-label={label} className="-m-1 flex-row flex-wrap">
       {items.map((item) => (
         <Touchable
           key={item.id}
           label={item.name}
-          aria-current={item.id === selectedId}
-          accessibilityState={{ selected: item.id === selectedId }}
+          role="radio"
+          aria-checked={item.id === selectedId}
           onPress={() => onSelect(item)}
           className={`aspect-square w-[19.99%] rounded-button border-2 p-0.5 ${item.id === selectedId ? 'border-primary' : 'border-transparent'}`}
         >

@@ -6,7 +6,7 @@ export const sos = {
     skip: 'Ver outras opções',
   },
   options: {
-    instruction: 'Passo 2 de 2. Escolha uma opção. Você pode ficar o tempo que quiser.',
+    instruction: 'Passo 2 de 2. Escolha uma opção.',
     breatheAgain: 'Respirar de novo',
     hasSound: 'Tem som',
     soundOff: 'Som desligado',
@@ -16,14 +16,14 @@ export const sos = {
   farm: {
     title: 'Fazenda',
     instruction: 'Toque em um animal.',
-    silentMode: 'Com o celular no silencioso, a fazenda fica sem som.',
+    silentMode: 'Com o celular no silencioso, não há som.',
     birdsong: 'Canto de pássaros',
     soundOff: 'O som do app está desligado.',
     enableSound: 'Ligar o som',
     animals: {
       horse: { name: 'Cavalo', call: 'O cavalo relincha.' },
       cow: { name: 'Vaca', call: 'A vaca muge.' },
-      sheep: { name: 'Ovelha', call: 'A ovelha faz “béé”.' },
+      sheep: { name: 'Ovelha', call: 'A ovelha bale.' },
       pig: { name: 'Porco', call: 'O porco ronca.' },
       hen: { name: 'Galinha', call: 'A galinha cacareja.' },
       duck: { name: 'Pato', call: 'O pato grasna.' },
@@ -45,6 +45,7 @@ export const sos = {
     position: '%{position} de %{total}',
     photoName: 'Sua foto %{position}',
     photoMissing: 'Esta foto não abriu. O arquivo não está mais no app ou está danificado.',
+    illustrations: 'Desenhos',
     ownPhotos: 'Suas fotos',
     ownPhotosHint: 'Até %{maxCount} fotos. Elas ficam só neste aparelho.',
     add: 'Adicionar fotos',

@@ -1,0 +1,168 @@
+import { act, screen } from '@testing-library/react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
+
+import { advanceTime, press, renderApp } from '../../../test/renderApp';
+
+// Jest gives every asset the same id.
+jest.mock('../../../assets/sounds/birdsong.wav', () => 'birdsong');
+jest.mock('../../../assets/sounds/cow.wav', () => 'cow');
+jest.mock('../../../assets/sounds/duck.wav', () => 'duck');
+jest.mock('../../../assets/sounds/hen.wav', () => 'hen');
+jest.mock('../../../assets/sounds/horse.wav', () => 'horse');
+jest.mock('../../../assets/sounds/pig.wav', () => 'pig');
+jest.mock('../../../assets/sounds/sheep.wav', () => 'sheep');
+
+const BIRDSONG = 'Canto de pássaros';
+const HIDDEN = { includeHiddenElements: true };
+
+function renderFarm(settings = {}) {
+  return renderApp({
+    route: { name: 'Farm' },
+    setUp: ({ repositories }) => repositories.settings.write(settings),
+  });
+}
+
+function getPlayingIds({ audio }) {
+  return audio.playbacks.filter(({ isStopped }) => !isStopped).map(({ assetId }) => assetId);
+}
+
+async function renderFarmWithSounds() {
+  const { services } = await renderFarm();
+  await press(BIRDSONG, 'switch');
+  await press('Vaca');
+  expect(getPlayingIds(services)).toEqual(['birdsong', 'cow']);
+  return services;
+}
+
+function getCowScale() {
+  return getAnimatedStyle(screen.getByTestId('farm-cow', HIDDEN)).transform[1].scale;
+}
+
+describe('the farm', () => {
+  it('plays nothing before a tap', async () => {
+    const { services } = await renderFarm();
+
+    await advanceTime(10_000);
+
+    expect(services.audio.playbacks).toEqual([]);
+  });
+
+  it.each([
+    ['Cavalo', 'horse', 'O cavalo relincha.'],
+    ['Vaca', 'cow', 'A vaca muge.'],
+    ['Ovelha', 'sheep', 'A ovelha bale.'],
+    ['Porco', 'pig', 'O porco ronca.'],
+    ['Galinha', 'hen', 'A galinha cacareja.'],
+    ['Pato', 'duck', 'O pato grasna.'],
+  ])('plays and captions the call of %s', async (name, assetId, caption) => {
+    const { services } = await renderFarm();
+
+    await press(name);
+
+    expect(services.audio.playbacks).toEqual([{ assetId, isLooping: false, isStopped: false }]);
+    expect(screen.getByText(caption)).toBeOnTheScreen();
+  });
+
+  it('plays one call at a time', async () => {
+    const services = await renderFarmWithSounds();
+
+    await press('Pato');
+
+    expect(getPlayingIds(services)).toEqual(['birdsong', 'duck']);
+  });
+
+  it('loops the birdsong until its switch is turned off', async () => {
+    const { services } = await renderFarm();
+
+    await press(BIRDSONG, 'switch');
+    await press(BIRDSONG, 'switch');
+
+    expect(services.audio.playbacks).toEqual([
+      { assetId: 'birdsong', isLooping: true, isStopped: true },
+    ]);
+  });
+
+  it('moves a tapped animal, which then rests', async () => {
+    await renderFarm();
+
+    await press('Vaca');
+    expect(getCowScale()).toBeGreaterThan(1.05);
+    await advanceTime(1000);
+
+    expect(getCowScale()).toBeCloseTo(1);
+  });
+
+  it('mirrors a tapped animal without animation under reduced motion', async () => {
+    await renderFarm({ isMotionEnabled: false });
+
+    await press('Vaca');
+
+    expect(getCowScale()).toBe(1);
+    expect(screen.getByTestId('farm-cow-direction', HIDDEN)).toHaveStyle({
+      transform: [{ scaleX: -1 }],
+    });
+  });
+});
+
+describe('silence', () => {
+  it('follows Back', async () => {
+    const services = await renderFarmWithSounds();
+
+    await press('Voltar');
+
+    expect(getPlayingIds(services)).toEqual([]);
+  });
+
+  it('follows blur and lasts after the return', async () => {
+    const services = await renderFarmWithSounds();
+
+    await press(/CVV 188/);
+    expect(getPlayingIds(services)).toEqual([]);
+    await press('Voltar');
+
+    expect(getPlayingIds(services)).toEqual([]);
+    expect(screen.getByRole('switch', { name: BIRDSONG })).not.toBeChecked();
+  });
+
+  it('follows the background and lasts after the return', async () => {
+    const services = await renderFarmWithSounds();
+
+    act(() => services.lifecycle.setForeground(false));
+    expect(getPlayingIds(services)).toEqual([]);
+    act(() => services.lifecycle.setForeground(true));
+    await advanceTime(5000);
+
+    expect(getPlayingIds(services)).toEqual([]);
+    expect(screen.getByRole('switch', { name: BIRDSONG })).not.toBeChecked();
+  });
+});
+
+describe('with the sound switch off', () => {
+  it('says so, and answers a tap in words', async () => {
+    const { services } = await renderFarm({ isSoundEnabled: false });
+
+    await press('Vaca');
+
+    expect(screen.getByText('O som do app está desligado.')).toBeOnTheScreen();
+    expect(services.audio.playbacks).toEqual([]);
+    expect(services.accessibility.announcements).toContain('A vaca muge.');
+  });
+
+  it('enables sound on request, and still waits for a tap', async () => {
+    const { services, repositories } = await renderFarm({ isSoundEnabled: false });
+
+    await press('Ligar o som');
+
+    expect(await repositories.settings.read()).toMatchObject({ isSoundEnabled: true });
+    expect(services.audio.playbacks).toEqual([]);
+  });
+
+  it('says when the setting could not be saved', async () => {
+    const { services } = await renderFarm({ isSoundEnabled: false });
+    services.storage.isFull = true;
+
+    await press('Ligar o som');
+
+    expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();
+  });
+});

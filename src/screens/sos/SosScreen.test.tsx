@@ -1,0 +1,168 @@
+import { screen } from '@testing-library/react-native';
+
+import { advanceTime, press, renderApp } from '../../../test/renderApp';
+import { FARM_ANIMALS } from '../../constants/farm';
+import { sosRoutes } from '../../navigation/routes/sosRoutes';
+
+const SKIP = 'Ver outras opções';
+const CARDS = /^Não consigo falar agora\. Mostre/;
+
+async function openOptions() {
+  await advanceTime(10_000);
+  await press(SKIP);
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('the breathing step', () => {
+  it('says beforehand when it can be skipped', async () => {
+    await renderApp({ tab: 'Sos' });
+
+    expect(screen.getByText('Você pode seguir depois de 10 segundos.')).toBeOnTheScreen();
+  });
+
+  it('cannot be skipped before one cycle', async () => {
+    const { user } = await renderApp({ tab: 'Sos' });
+
+    await advanceTime(9500);
+    await user.press(screen.getByRole('button', { name: SKIP }));
+
+    expect(screen.getByRole('button', { name: SKIP })).toBeDisabled();
+    expect(screen.queryByText(/Passo 2 de 2/)).toBeNull();
+  });
+
+  it('can be skipped after one cycle, and does not advance by itself', async () => {
+    await renderApp({ tab: 'Sos' });
+
+    await advanceTime(10_000);
+    expect(screen.getByRole('button', { name: SKIP })).toBeEnabled();
+    await advanceTime(30_000);
+
+    expect(screen.getByText(/Passo 1 de 2/)).toBeOnTheScreen();
+  });
+
+  it('can be skipped on time when the clock moves back', async () => {
+    const { services } = await renderApp({ tab: 'Sos' });
+
+    services.clock.setNow('2027-01-11T08:00:00-03:00');
+    await advanceTime(11_000);
+
+    expect(screen.getByRole('button', { name: SKIP })).toBeEnabled();
+  });
+
+  it('opens the cards at once', async () => {
+    await renderApp({ tab: 'Sos' });
+
+    await press(CARDS);
+
+    expect(screen.queryByText(/Passo 1 de 2/)).toBeNull();
+    expect(screen.getByRole('button', { name: 'Voltar' })).toBeOnTheScreen();
+  });
+
+  it('keeps its time while Crisis is open', async () => {
+    await renderApp({ tab: 'Sos' });
+
+    await press(/CVV 188/);
+    await advanceTime(10_000);
+    await press('Voltar');
+
+    expect(screen.getByRole('button', { name: SKIP })).toBeEnabled();
+  });
+});
+
+describe('the options step', () => {
+  it.each([/^Fazenda/, /^Bola/, /^Animais fofos/, /^Pessoa favorita/, CARDS, /CVV 188/])(
+    'remains after a return from %s',
+    async (name) => {
+      await renderApp({ tab: 'Sos' });
+      await openOptions();
+
+      await press(name);
+      await press('Voltar');
+
+      expect(screen.getByText(/Passo 2 de 2/)).toBeOnTheScreen();
+    },
+  );
+
+  it('restarts at the first second of breathing after another tab', async () => {
+    await renderApp({ tab: 'Sos' });
+    await openOptions();
+
+    await press('Praticar', 'tab');
+    await advanceTime(5000);
+    await press('SOS', 'tab');
+
+    expect(screen.getByText('Inspire')).toBeOnTheScreen();
+    expect(screen.getByText('4')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: SKIP })).toBeDisabled();
+  });
+
+  it('offers breathing again, which can be skipped at once', async () => {
+    await renderApp({ tab: 'Sos' });
+    await openOptions();
+
+    await press('Respirar de novo');
+
+    expect(screen.getByText('Inspire')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: SKIP })).toBeEnabled();
+  });
+
+  it('ignores the second tap of a double tap on the skip button', async () => {
+    const { user } = await renderApp({ tab: 'Sos' });
+    await advanceTime(10_000);
+
+    await user.press(screen.getByRole('button', { name: SKIP }));
+    await user.press(screen.getByRole('button', { name: 'Respirar de novo' }));
+
+    expect(screen.getByText(/Passo 2 de 2/)).toBeOnTheScreen();
+  });
+
+  it('says on the farm tile that sound is off', async () => {
+    await renderApp({
+      tab: 'Sos',
+      setUp: ({ repositories }) => repositories.settings.write({ isSoundEnabled: false }),
+    });
+    await openOptions();
+
+    expect(screen.getByRole('button', { name: 'Fazenda. Som desligado' })).toBeOnTheScreen();
+  });
+});
+
+it('makes every SOS route dark', () => {
+  const headers = Object.values(sosRoutes).map((route) => route.getHeader(undefined));
+
+  expect(headers).toMatchObject([{ isDark: true }, { isDark: true }, { isDark: true }]);
+});
+
+it('runs breathing, farm, ball and animals with every network call failing (acceptance check 11)', async () => {
+  const rejectCall = () => Promise.reject(new TypeError('Network request failed'));
+  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(rejectCall);
+  const { services } = await renderApp({
+    setUp({ services: { network, friendsApi } }) {
+      network.setOnline(false);
+      for (const [name, member] of Object.entries(friendsApi)) {
+        if (typeof member === 'function') friendsApi[name] = rejectCall;
+      }
+    },
+  });
+
+  await press('SOS', 'tab');
+  expect(screen.getByText('Inspire')).toBeOnTheScreen();
+  await openOptions();
+
+  await press(/^Fazenda/);
+  await press('Vaca');
+  expect(services.audio.playbacks).toMatchObject([{ assetId: FARM_ANIMALS.cow.sound }]);
+  await press('Voltar');
+
+  await press(/^Bola/);
+  await press('Quicar a bola');
+  await advanceTime(1500);
+  expect(services.haptics.impacts).toContain('light');
+  await press('Voltar');
+
+  await press(/^Animais fofos/);
+  await press('Próxima');
+  expect(screen.getByRole('img', { name: /bicho-preguiça/ })).toBeOnTheScreen();
+  expect(fetchSpy).not.toHaveBeenCalled();
+});
