@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { BreathingPhase, BreathingState } from '../../domain/breathing';
+import { useAppearance } from '../../hooks/useAppearance';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useIsActive } from '../../hooks/useIsActive';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
@@ -13,6 +14,7 @@ import { BreathingOrb } from './BreathingOrb';
 
 const ORB_MAX_SIZE = 320;
 const ORB_MIN_SIZE = 240;
+const LARGE_TEXT_ORB_MIN_SIZE = 280;
 const ORB_WINDOW_HEIGHT_RATIO = 0.38;
 const PORTRAIT_SIZE_RATIO = 0.25;
 
@@ -20,6 +22,7 @@ const PORTRAIT_SIZE_RATIO = 0.25;
 export function BreathingGuide({ state }: { state: BreathingState }): ReactElement {
   const { accessibility } = useServices();
   const { height } = useWindowDimensions();
+  const { isLargeText } = useAppearance();
   const companion = useCompanionStore((store) => store.companion);
   const isVibrating = useSettingsStore(({ settings }) => settings.isBreathingVibrationEnabled);
   const playImpact = useHaptics();
@@ -33,7 +36,8 @@ export function BreathingGuide({ state }: { state: BreathingState }): ReactEleme
   });
   useEffect(() => markPhase(state.phase), [state.phase]);
 
-  const orbSize = Math.max(ORB_MIN_SIZE, Math.min(ORB_MAX_SIZE, height * ORB_WINDOW_HEIGHT_RATIO));
+  const minSize = isLargeText ? LARGE_TEXT_ORB_MIN_SIZE : ORB_MIN_SIZE;
+  const orbSize = Math.max(minSize, Math.min(ORB_MAX_SIZE, height * ORB_WINDOW_HEIGHT_RATIO));
   return (
     <View className="grow items-center justify-center py-1">
       <View>

@@ -38,8 +38,22 @@ export function AddPhotosControl(): ReactElement {
 
   const { addedCount = 0, errors = [] } = result ?? {};
   const storageError = errors.find((error) => error instanceof StorageError);
+  // The result precedes the button, which can be at the bottom edge of the screen.
   return (
     <>
+      {addedCount > 0 && (
+        <StatusLine message={translate('sos.gallery.added', { count: addedCount })} />
+      )}
+      {storageError && <SaveErrorNotice error={storageError} />}
+      {errors.length > 0 && !storageError && (
+        <Notice
+          tone="crisis"
+          message={translate('sos.gallery.notSaved', { count: errors.length })}
+        />
+      )}
+      {photoImport.error && (
+        <Notice tone="crisis" message={translate('sos.gallery.pickerFailed')} />
+      )}
       {freeCount > 0 ? (
         <Button
           variant="secondary"
@@ -53,19 +67,6 @@ export function AddPhotosControl(): ReactElement {
           isStatic
           message={translate('sos.gallery.full', { maxCount: GALLERY_PHOTO_MAX_COUNT })}
         />
-      )}
-      {addedCount > 0 && (
-        <StatusLine message={translate('sos.gallery.added', { count: addedCount })} />
-      )}
-      {storageError && <SaveErrorNotice error={storageError} />}
-      {errors.length > 0 && !storageError && (
-        <Notice
-          tone="crisis"
-          message={translate('sos.gallery.notSaved', { count: errors.length })}
-        />
-      )}
-      {photoImport.error && (
-        <Notice tone="crisis" message={translate('sos.gallery.pickerFailed')} />
       )}
     </>
   );

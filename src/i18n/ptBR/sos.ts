@@ -2,7 +2,7 @@ export const sos = {
   breathing: {
     instruction: 'Passo 1 de 2. Inspire por 4 segundos e solte o ar por 6 segundos.',
     skipLocked: 'Você pode seguir depois de 10 segundos.',
-    skipUnlocked: 'Você pode continuar aqui ou seguir.',
+    skipUnlocked: 'Você pode continuar respirando ou seguir.',
     skip: 'Ver outras opções',
   },
   options: {
