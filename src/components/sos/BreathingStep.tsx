@@ -20,28 +20,26 @@ export function BreathingStep({ isCycleRequired, onSkip }: BreathingStepProps): 
   const { isLargeText } = useAppearance();
   const canSkip = !isCycleRequired || state.completedCycleCount > 0;
   const instruction = <AppText color="textMuted">{translate('sos.breathing.instruction')}</AppText>;
+  const skipHint = (
+    <AppText variant="caption" color="textMuted" className="text-center">
+      {translate(canSkip ? 'sos.breathing.skipUnlocked' : 'sos.breathing.skipLocked')}
+    </AppText>
+  );
 
-  // Large text above the orb would push the orb and the cards out of view.
+  // Large text would push the orb and the cards out of view, and its hint would move the button.
   return (
     <Screen>
       {!isLargeText && instruction}
       <BreathingGuide state={state} />
-      {isLargeText && <CardsRow />}
-      {isLargeText && instruction}
-      <AppText
-        variant="caption"
-        color="textMuted"
-        className={isLargeText ? 'text-left' : 'text-center'}
-      >
-        {translate(canSkip ? 'sos.breathing.skipUnlocked' : 'sos.breathing.skipLocked')}
-      </AppText>
+      {isLargeText ? <CardsRow /> : skipHint}
       <Button
         label={translate('sos.breathing.skip')}
         variant="secondary"
         isDisabled={!canSkip}
         onPress={onSkip}
       />
-      {!isLargeText && <CardsRow />}
+      {isLargeText ? skipHint : <CardsRow />}
+      {isLargeText && instruction}
     </Screen>
   );
 }
