@@ -19,7 +19,7 @@ export function OwnCardRow({ card }: { card: CommunicationCard }): ReactElement 
       <Touchable
         label={text}
         onPress={() => navigation.navigate('CardDisplay', { text })}
-        className={`justify-center p-4 ${isLargeText ? 'flex-none' : 'flex-1'}`}
+        className={`justify-center p-4 ${isLargeText ? 'grow-0' : 'flex-1'}`}
       >
         <AppText variant={isLargeText ? 'label' : 'strong'}>{text}</AppText>
       </Touchable>

@@ -31,7 +31,7 @@ export function MoodEntryRow({ entry, onRemove }: MoodEntryRowProps): ReactEleme
         accessible
         role="group"
         aria-label={joinLabels(moment, moodLabel, energyLabel)}
-        className={`flex-row items-center gap-3 ${isLargeText ? 'flex-none' : 'flex-1'}`}
+        className={`flex-row items-center gap-3 ${isLargeText ? 'grow-0' : 'flex-1'}`}
       >
         {!isLargeText && (
           <View className="items-center gap-1.5">

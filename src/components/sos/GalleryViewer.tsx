@@ -23,7 +23,7 @@ export function GalleryViewer({
   onStep,
 }: GalleryViewerProps): ReactElement {
   const { isLargeText } = useAppearance();
-  const buttonClass = isLargeText ? 'flex-none' : 'flex-1';
+  const buttonClass = isLargeText ? 'grow-0' : 'flex-1';
   return (
     <>
       <Card variant="flush">

@@ -20,7 +20,7 @@ export function OptionTile({ title, subtitle, picture, onPress }: OptionTileProp
     <TouchableCard
       label={joinLabels(title, subtitle)}
       onPress={onPress}
-      className={`overflow-hidden ${isLargeText ? 'flex-none' : 'flex-1'}`}
+      className={`overflow-hidden ${isLargeText ? 'grow-0' : 'flex-1'}`}
     >
       <View
         aria-hidden

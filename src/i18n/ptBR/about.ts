@@ -1,4 +1,3 @@
-// cspell:words Andersson Authentication Firebase Font GAD Google ISC Open PHQ Rasmus SIL
 export const about = {
   title: 'Sobre o app',
   version: 'Versão %{version}',
