@@ -38,7 +38,10 @@ export const selfCheckScenarios: Scenario[] = [
   {
     name: 'self-check-read-failed',
     route: introductionRoute,
-    setUp: ({ services }) => (services.storage.failingReadKeys = /selfChecks/),
+    async setUp(context) {
+      await seedResult(context);
+      context.services.storage.failingReadKeys = /selfChecks/;
+    },
   },
   { name: 'self-check-question', route: questionsRoute, steps: [answerStep] },
   {

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import type { DailyMission } from '../schemas/dailyMission';
 import type { LocalDate } from '../schemas/datedRecord';
-import { type LoadState, useLoadOnFocus } from './useLoadOnFocus';
+import { useLoadOnFocus, type LoadStatus } from './useLoadOnFocus';
 import { useMissionStore } from './useStores';
 import { useToday } from './useToday';
 
@@ -10,9 +10,9 @@ export const CUSTOM_MISSION_DRAFT_KEY = 'mission.customText';
 
 interface DailyMissionState {
   today: LocalDate;
-  /** Null until `load` is ready, and when today has no record. */
+  /** Null until `loadStatus` is `ready`, and when today has no record. */
   record: DailyMission | null;
-  load: LoadState;
+  loadStatus: LoadStatus;
 }
 
 /** Runs the store action `actionName` for today, on focus and when the date changes. */
@@ -20,8 +20,7 @@ export function useDailyMission(actionName: 'load' | 'open'): DailyMissionState 
   const today = useToday();
   const loadDate = useMissionStore((state) => state[actionName]);
   const record = useMissionStore(({ recordsByDate }) => recordsByDate[today]);
-  const load = useLoadOnFocus(useCallback(() => loadDate(today), [loadDate, today]));
-  if (load.status === 'failed') return { today, record: null, load };
-  const status = record === undefined ? 'loading' : 'ready';
-  return { today, record: record ?? null, load: { ...load, status } };
+  const loadStatus = useLoadOnFocus(useCallback(() => loadDate(today), [loadDate, today]));
+  if (loadStatus === 'failed') return { today, record: null, loadStatus };
+  return { today, record: record ?? null, loadStatus: record === undefined ? 'loading' : 'ready' };
 }

@@ -1,20 +1,18 @@
 import { useEffect, useState } from 'react';
 
 import { useIsScreenFocused } from './useIsActive';
+import { useReadProblemStore } from './useStores';
 
-export interface LoadState {
-  status: 'loading' | 'ready' | 'failed';
-  retry(): void;
-}
+export type LoadStatus = 'loading' | 'ready' | 'failed';
 
 /**
- * Runs `load` when the screen gains focus and when `load` changes. The status stays `ready` during
- * later loads, so that content does not flicker.
+ * Runs `load` when the screen gains focus, when `load` changes and when the user retries a failed
+ * read. The status stays `ready` during later loads, so that content does not flicker.
  */
-export function useLoadOnFocus(load: () => Promise<unknown>): LoadState {
+export function useLoadOnFocus(load: () => Promise<unknown>): LoadStatus {
   const isFocused = useIsScreenFocused();
-  const [status, setStatus] = useState<LoadState['status']>('loading');
-  const [retryCount, setRetryCount] = useState(0);
+  const [status, setStatus] = useState<LoadStatus>('loading');
+  const retryCount = useReadProblemStore((state) => state.retryCount);
 
   useEffect(() => {
     if (!isFocused) return;
@@ -28,5 +26,5 @@ export function useLoadOnFocus(load: () => Promise<unknown>): LoadState {
     };
   }, [isFocused, load, retryCount]);
 
-  return { status, retry: () => setRetryCount((count) => count + 1) };
+  return status;
 }

@@ -4,18 +4,21 @@ import { useServices } from './useServices';
 
 export const DOUBLE_TAP_MS = 500;
 
+/** The event after which taps are ignored. `mount` is for a view that the previous tap opened. */
+type GuardStart = 'tap' | 'mount' | 'mountOrTap';
+
 /**
- * Returns a function that runs its action unless another ran in the last `DOUBLE_TAP_MS`. Use it
- * where a tap replaces the content under the finger. `isGuardedOnMount` counts the mount as a tap.
+ * Returns a function that runs its action unless `guardStart` occurred in the last `DOUBLE_TAP_MS`.
+ * Use it where a tap replaces the content under the finger.
  */
-export function useTapGuard({ isGuardedOnMount = false } = {}): (action: () => void) => void {
+export function useTapGuard(guardStart: GuardStart = 'tap'): (action: () => void) => void {
   const { clock } = useServices();
-  const lastTapMs = useRef(isGuardedOnMount ? clock.getNow().getTime() : -Infinity);
+  const startMs = useRef(guardStart === 'tap' ? -Infinity : clock.getNow().getTime());
 
   return (action) => {
     const nowMs = clock.getNow().getTime();
-    if (Math.abs(nowMs - lastTapMs.current) < DOUBLE_TAP_MS) return;
-    lastTapMs.current = nowMs;
+    if (Math.abs(nowMs - startMs.current) < DOUBLE_TAP_MS) return;
+    if (guardStart !== 'mount') startMs.current = nowMs;
     action();
   };
 }

@@ -44,7 +44,22 @@ describe('a log', () => {
     expect(entries.map(({ date }) => date)).toEqual(['2026-12-31', '2027-01-01']);
   });
 
-  it('leaves no trace of a removed record', async () => {
+  it('reads only the newest month for readLatestMonth', async () => {
+    const { storage, moodEntries } = setUpRepositories();
+    await moodEntries.merge([createEntry('newest'), createEntry('older', '2026-12-31')]);
+    storage.failingReadKeys = /2026-12/;
+
+    expect(await moodEntries.readLatestMonth()).toEqual([createEntry('newest')]);
+  });
+
+  it('skips a damaged newest month for readLatestMonth', async () => {
+    const { moodEntries } = setUpRepositories({ 'aolado:moodEntries:2027-02': '{' });
+    await moodEntries.save(createEntry('a'));
+
+    expect(await moodEntries.readLatestMonth()).toEqual([createEntry('a')]);
+  });
+
+  it('keeps no data of a removed record', async () => {
     const { storage, moodEntries } = setUpRepositories();
     await moodEntries.save(createEntry('a'));
 

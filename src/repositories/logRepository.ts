@@ -7,6 +7,8 @@ import { createListRepository, type ListOptions, type ListRepository } from './l
 export interface LogRepository<Item> extends ListRepository<Item> {
   /** Returns the records from `firstDate` to `lastDate`, inclusive. Reads only those months. */
   readRange(firstDate: LocalDate, lastDate: LocalDate): Promise<Item[]>;
+  /** Returns the records of the newest month that has a valid one. Reads no older month. */
+  readLatestMonth(): Promise<Item[]>;
 }
 
 export function createLogRepository<Item extends { date: LocalDate }>(
@@ -20,14 +22,22 @@ export function createLogRepository<Item extends { date: LocalDate }>(
     return createListRepository(database, keyPrefix + month, options);
   }
 
+  async function listStoredMonths(): Promise<string[]> {
+    return (await database.listKeys(keyPrefix)).map((key) => key.slice(keyPrefix.length));
+  }
+
   async function readMonths(months: string[]): Promise<Item[]> {
     return (await Promise.all(months.map((month) => getShard(month).readAll()))).flat();
   }
 
   return {
-    async readAll() {
-      const keys = await database.listKeys(keyPrefix);
-      return readMonths(keys.map((key) => key.slice(keyPrefix.length)));
+    readAll: async () => readMonths(await listStoredMonths()),
+    async readLatestMonth() {
+      for (const month of (await listStoredMonths()).reverse()) {
+        const items = await getShard(month).readAll();
+        if (items.length > 0) return items;
+      }
+      return [];
     },
     async readRange(firstDate, lastDate) {
       const items = await readMonths(listMonths(firstDate, lastDate));

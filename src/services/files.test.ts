@@ -41,6 +41,14 @@ it('shares a printed PDF under its file name', async () => {
   expect(getSharedFile()).toMatchObject({ name: 'resumo.pdf', exists: true });
 });
 
+it("prints without the phone's font scale", async () => {
+  printToFileAsync.mockResolvedValue({ uri: createFile(Paths.cache, 'Print', '1.pdf').uri });
+
+  await deviceFiles.sharePdf('resumo.pdf', '<p>ação</p>');
+
+  expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ textZoom: 100 }));
+});
+
 it('returns null when the picker is cancelled', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 

@@ -15,7 +15,8 @@ const COPY_DIRECTORY_NAMES = [
   'Print',
 ];
 
-const A4_SIZE_POINTS = { width: 595, height: 842 };
+/** A4 in points. Without `textZoom`, Android applies the phone's font scale to the page. */
+const PRINT_OPTIONS = { width: 595, height: 842, textZoom: 100 };
 
 export interface PickedFile {
   sizeBytes: number;
@@ -70,7 +71,7 @@ export const deviceFiles: Files = {
   },
   async sharePdf(fileName, html) {
     const file = prepareSharedFile(fileName);
-    const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS });
+    const { uri } = await printToFileAsync({ html, ...PRINT_OPTIONS });
     await new File(uri).move(file);
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },

@@ -1,14 +1,9 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { addDays, getLocalDate } from '../domain/dates';
 import { findLatestSelfCheck } from '../domain/selfCheck';
 import type { SelfCheck, SelfCheckResult } from '../schemas/selfCheck';
 import { createDatedRecord } from './createDatedRecord';
 import type { StoreContext } from './storeContext';
-
-const RECENT_DAY_COUNT = 365;
-/** Covers a result from a later date, after the clock has moved back. */
-const FUTURE_DAY_COUNT = 31;
 
 export interface SelfCheckState {
   latest: SelfCheck | null;
@@ -26,22 +21,11 @@ export function createSelfCheckStore({
   services,
   repositories,
 }: StoreContext): StoreApi<SelfCheckState> {
-  /** Reads older months only when the last year has no result. */
-  async function readLatest(): Promise<SelfCheck | null> {
-    const today = getLocalDate(services.clock.getNow());
-    const recent = await repositories.selfChecks.readRange(
-      addDays(today, -RECENT_DAY_COUNT),
-      addDays(today, FUTURE_DAY_COUNT),
-    );
-    return findLatestSelfCheck(
-      recent.length > 0 ? recent : await repositories.selfChecks.readAll(),
-    );
-  }
-
   return createStore((set, get) => ({
     latest: null,
     attempt: null,
-    load: async () => set({ latest: await readLatest() }),
+    load: async () =>
+      set({ latest: findLatestSelfCheck(await repositories.selfChecks.readLatestMonth()) }),
     setAnswer(seed, index, answer) {
       const { attempt } = get();
       const answers = attempt?.seed === seed ? [...attempt.answers] : [];

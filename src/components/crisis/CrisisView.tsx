@@ -8,6 +8,7 @@ import { CRISIS_CHAT_URL, CRISIS_LINE_NUMBER, EMERGENCY_NUMBER } from '../../con
 import { useAction } from '../../hooks/useAction';
 import { useAppearance } from '../../hooks/useAppearance';
 import { useServices } from '../../hooks/useServices';
+import { useTapGuard } from '../../hooks/useTapGuard';
 import { translate } from '../../i18n/translate';
 import { Screen } from '../layout/Screen';
 import { AppText } from '../ui/AppText';
@@ -40,6 +41,13 @@ export function CrisisView({
   const emergencyCall = useAction(() => dialer.openCall(EMERGENCY_NUMBER));
   const chat = useAction(() => dialer.openWebPage(CRISIS_CHAT_URL));
 
+  const guardTap = useTapGuard('mount');
+
+  /** With a `reason`, a tap on another screen opened this one, and its second tap is ignored. */
+  function createPressHandler(action: () => void): () => void {
+    return () => (reason ? guardTap(action) : action());
+  }
+
   const explanation = (
     <>
       {reason && <Notice message={translate(`crisis.reason.${reason}`)} />}
@@ -51,12 +59,16 @@ export function CrisisView({
     <Screen
       footer={
         <ButtonRow>
-          <Button variant="plain" label={translate('crisis.notNow')} onPress={onClose} />
+          <Button
+            variant="plain"
+            label={translate('crisis.notNow')}
+            onPress={createPressHandler(onClose)}
+          />
           <Button
             variant="secondary"
             icon={Wind}
             label={translate('crisis.breathe')}
-            onPress={onBreathe}
+            onPress={createPressHandler(onBreathe)}
           />
         </ButtonRow>
       }
@@ -66,7 +78,7 @@ export function CrisisView({
       </AppText>
       {/* Under large text the explanation would push the call button off the screen. */}
       {!isLargeText && explanation}
-      <CrisisCallButton onPress={crisisCall.run} />
+      <CrisisCallButton onPress={createPressHandler(crisisCall.run)} />
       {crisisCall.error && (
         <Notice message={translate('crisis.callFailed', { number: CRISIS_LINE_NUMBER })} />
       )}
@@ -83,7 +95,7 @@ export function CrisisView({
           icon={MessageCircle}
           title={translate('crisis.chat')}
           subtitle={translate('crisis.chatDetail')}
-          onPress={chat.run}
+          onPress={createPressHandler(chat.run)}
         />
         <ListRow
           variant="grouped"
@@ -91,7 +103,7 @@ export function CrisisView({
           tone="crisis"
           title={translate('crisis.emergency')}
           subtitle={translate('crisis.emergencyDetail')}
-          onPress={emergencyCall.run}
+          onPress={createPressHandler(emergencyCall.run)}
         />
       </RowGroup>
       {chat.error && <Notice message={translate('crisis.chatFailed')} />}

@@ -19,12 +19,12 @@ import { useMoodHistory } from './useMoodHistory';
 export function HistoryCard(): ReactElement {
   const navigation = useNavigation();
   const { period, setPeriod } = useCheckInStore((state) => state);
-  const { history, load } = useMoodHistory();
+  const { history, loadStatus } = useMoodHistory();
   return (
     <Card className="gap-3">
       <PeriodPicker value={period} onChange={setPeriod} />
-      <LoadGate load={load} skeletonRowCount={2}>
-        <ReadProblemNotice onRetry={load.retry} />
+      <LoadGate status={loadStatus} skeletonRowCount={2}>
+        <ReadProblemNotice />
         {history?.entries.length ? (
           <View className="-mb-2">
             <MoodChart history={history} />

@@ -1,16 +1,16 @@
 import { useCallback } from 'react';
 
 import type { MoodHistory } from '../../domain/moodHistory';
-import { type LoadState, useLoadOnFocus } from '../../hooks/useLoadOnFocus';
+import { useLoadOnFocus, type LoadStatus } from '../../hooks/useLoadOnFocus';
 import { useCheckInStore } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';
 
 /** Reads the selected period on focus and when the date changes. */
-export function useMoodHistory(): { history: MoodHistory | null; load: LoadState } {
+export function useMoodHistory(): { history: MoodHistory | null; loadStatus: LoadStatus } {
   const { period, history, load: loadHistory } = useCheckInStore((state) => state);
   const today = useToday();
-  const load = useLoadOnFocus(
+  const loadStatus = useLoadOnFocus(
     useCallback(() => loadHistory(period, today), [loadHistory, period, today]),
   );
-  return { history: load.status === 'ready' ? history : null, load };
+  return { history: loadStatus === 'ready' ? history : null, loadStatus };
 }

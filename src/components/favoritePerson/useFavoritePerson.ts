@@ -1,15 +1,15 @@
-import { type LoadState, useLoadOnFocus } from '../../hooks/useLoadOnFocus';
+import { useLoadOnFocus, type LoadStatus } from '../../hooks/useLoadOnFocus';
 import { useFavoritePersonStore } from '../../hooks/useStores';
 import type { FavoritePerson } from '../../schemas/favoritePerson';
 
 interface LoadedFavoritePerson {
   person: FavoritePerson | null;
   photoUri: string | null;
-  load: LoadState;
+  loadStatus: LoadStatus;
 }
 
 /** Returns the favourite person, read again each time the screen gains focus. */
 export function useFavoritePerson(): LoadedFavoritePerson {
   const { person, photoUri, load } = useFavoritePersonStore((state) => state);
-  return { person, photoUri, load: useLoadOnFocus(load) };
+  return { person, photoUri, loadStatus: useLoadOnFocus(load) };
 }

@@ -29,7 +29,7 @@ it('says that nobody is set and opens the dark editor', async () => {
 
   tile.onPress();
 
-  expect(tile.subtitle).toMatch(/^Ninguém ainda/);
+  expect(tile.subtitle).toBe('Ninguém ainda');
   expect(navigate).toHaveBeenCalledWith('FavoritePersonEditor', { isDark: true });
 });
 

@@ -17,9 +17,9 @@ export interface FavoritePersonTile {
 /** Returns the contents of the favourite person's tile among the SOS options. */
 export function useFavoritePersonTile(): FavoritePersonTile {
   const navigation = useNavigation();
-  const { person, photoUri, load } = useFavoritePerson();
+  const { person, photoUri, loadStatus } = useFavoritePerson();
   // A pending or failed read must not look like an empty value.
-  const isUnset = load.status === 'ready' && !person;
+  const isUnset = loadStatus === 'ready' && !person;
 
   return {
     title: person?.name ?? translate('favoritePerson.title'),

@@ -1,5 +1,5 @@
 import UserMinus from 'lucide-react-native/icons/user-minus';
-import { type ReactElement, useEffect } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Friend, Signal } from '../../../contract/models';
@@ -10,7 +10,7 @@ import { useFriendsStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
-import { ConfirmedAction } from './ConfirmedAction';
+import { ConfirmedServerAction } from './ConfirmedServerAction';
 import { DuoMissionCard } from './DuoMissionCard';
 import { PawButton } from './PawButton';
 import { PresetPicker } from './PresetPicker';
@@ -52,7 +52,7 @@ export function FriendDetails({ friend, signals }: FriendDetailsProps): ReactEle
       <ReceivedSignals signals={signals} name={name} />
       <PresetPicker friendId={friend.id} name={name} />
       <View className="mt-3 gap-3 border-t border-border pt-3">
-        <ConfirmedAction
+        <ConfirmedServerAction
           icon={UserMinus}
           label={translate('friends.remove.open')}
           question={translate('friends.remove.question', { name })}

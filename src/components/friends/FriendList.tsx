@@ -12,7 +12,6 @@ import { translate } from '../../i18n/translate';
 import { AppText } from '../ui/AppText';
 import { EmptyState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
-import { TextLink } from '../ui/TextLink';
 import { FriendRow } from './FriendRow';
 import { FriendsFacts } from './FriendsFacts';
 import { ServerButton } from './ServerButton';
@@ -43,13 +42,10 @@ export function FriendList({ friends }: { friends: Friend[] }): ReactElement {
   return (
     <>
       {isListReset && (
-        <Notice message={translate('friends.list.reset')}>
-          <TextLink
-            tone="accent"
-            label={translate('common.readProblem.dismiss')}
-            onPress={dismissListReset}
-          />
-        </Notice>
+        <Notice
+          message={translate('friends.list.reset')}
+          action={{ label: translate('common.readProblem.dismiss'), onPress: dismissListReset }}
+        />
       )}
       {friends.length === 0 ? (
         <>

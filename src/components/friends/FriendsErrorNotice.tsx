@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { translate } from '../../i18n/translate';
 import { FriendsApiError, type FriendsApiErrorCode } from '../../services/friendsApi';
 import { Notice } from '../ui/Notice';
-import { TextLink } from '../ui/TextLink';
 
 const RETRYABLE_CODES: FriendsApiErrorCode[] = ['timeout', 'unreachable', 'unauthenticated'];
 
@@ -26,11 +25,12 @@ export function FriendsErrorNotice({
   const errorKey = code ? (`friends.errors.${code}` as const) : 'common.readProblem.read_failed';
   const key =
     code === 'rate_limited' && rateLimit ? (`friends.rateLimits.${rateLimit}` as const) : errorKey;
+  const isRetryable = !code || RETRYABLE_CODES.includes(code);
+
   return (
-    <Notice message={translate(key)}>
-      {(!code || RETRYABLE_CODES.includes(code)) && (
-        <TextLink tone="accent" label={translate('common.retry')} onPress={onRetry} />
-      )}
-    </Notice>
+    <Notice
+      message={translate(key)}
+      action={isRetryable ? { label: translate('common.retry'), onPress: onRetry } : undefined}
+    />
   );
 }

@@ -36,6 +36,7 @@ export function ListScreen<Item>({
         contentContainerStyle={CONTENT_STYLE}
         maintainVisibleContentPosition={NO_POSITION_ANCHOR}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
       />
     </View>
   );

@@ -1,14 +1,14 @@
 import {
+  useCallback,
+  useRef,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
-  useCallback,
-  useRef,
 } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useAppearance } from '../../hooks/useAppearance';
-import { type ScrollToView, ScrollToViewContext } from '../../hooks/useScrollToView';
+import { ScrollToViewContext, type ScrollToView } from '../../hooks/useScrollToView';
 import { OverflowTitle } from './OverflowTitle';
 
 /** Below this window height a pinned footer would leave too little room for the content. */
@@ -44,6 +44,7 @@ export function Screen({ banner, footer, children }: ScreenProps): ReactElement 
       <ScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         bounces={false}
         contentContainerClassName="grow"
       >

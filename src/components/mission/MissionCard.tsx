@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 
 import { findMissionText } from '../../domain/mission';
 import { useDailyMission } from '../../hooks/useDailyMission';
-import { useRetryWithReadProblem } from '../../hooks/useRetryWithReadProblem';
 import { translate } from '../../i18n/translate';
 import { getMissions } from '../../repositories/contentRepository';
 import { HeroCard } from '../ui/HeroCard';
@@ -13,11 +12,11 @@ import { Skeleton } from '../ui/Skeleton';
 
 export function MissionCard(): ReactElement {
   const navigation = useNavigation();
-  const { record, load } = useDailyMission('load');
-  useRetryWithReadProblem(load);
-  if (load.status === 'loading') return <Skeleton rowCount={1} />;
+  const { record, loadStatus } = useDailyMission('load');
 
-  const isEmpty = load.status === 'ready' && !record;
+  if (loadStatus === 'loading') return <Skeleton rowCount={1} />;
+
+  const isEmpty = loadStatus === 'ready' && !record;
   const isDone = record?.status === 'done';
   const missionText = record && findMissionText(getMissions(), record);
   return (

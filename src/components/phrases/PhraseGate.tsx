@@ -15,12 +15,12 @@ interface PhraseGateProps {
 
 /** Renders the phrase `phraseId`, or a screen that says why it is not available. */
 export function PhraseGate({ phraseId, renderPhrase }: PhraseGateProps): ReactElement {
-  const load = useLoadOnFocus(usePhraseStore((state) => state.load));
+  const loadStatus = useLoadOnFocus(usePhraseStore((state) => state.load));
   const phrase = usePhraseStore(({ phrases }) => phrases.find(({ id }) => id === phraseId));
   if (phrase) return renderPhrase(phrase);
   return (
     <Screen>
-      <LoadGate load={load}>
+      <LoadGate status={loadStatus}>
         <Notice isStatic message={translate('phrases.missing')} />
       </LoadGate>
     </Screen>

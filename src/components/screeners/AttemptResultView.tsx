@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useIsScreenFocused } from '../../hooks/useIsActive';
-import { useMountGuard } from '../../hooks/useMountGuard';
+import { useTapGuard } from '../../hooks/useTapGuard';
 import { translate } from '../../i18n/translate';
 import type { Screener } from '../../schemas/screener';
 import { Screen } from '../layout/Screen';
@@ -30,7 +30,7 @@ export function AttemptResultView({
   onCorrect,
   onClose,
 }: AttemptResultViewProps): ReactElement {
-  const guardTap = useMountGuard();
+  const guardTap = useTapGuard('mount');
   // The save state is announced when it appears, which must not happen over Crisis.
   const isFocused = useIsScreenFocused();
 

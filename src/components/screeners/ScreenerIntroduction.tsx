@@ -13,7 +13,6 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FactRow } from '../ui/FactRow';
 import { Notice } from '../ui/Notice';
-import { TextLink } from '../ui/TextLink';
 
 interface ScreenerIntroductionProps {
   type: ScreenerType;
@@ -44,13 +43,8 @@ export function ScreenerIntroduction({
         <Notice
           isStatic
           message={translate('screeners.introduction.unfinished', { answerCount, itemCount })}
-        >
-          <TextLink
-            tone="accent"
-            label={translate('screeners.introduction.restart')}
-            onPress={onReset}
-          />
-        </Notice>
+          action={{ label: translate('screeners.introduction.restart'), onPress: onReset }}
+        />
       )}
       <Card className="gap-4">
         <FactRow icon={List} text={translate('screeners.introduction.length', { itemCount })} />

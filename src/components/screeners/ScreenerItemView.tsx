@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { isSelfHarmItem } from '../../domain/screeners';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppearance } from '../../hooks/useAppearance';
-import { useMountGuard } from '../../hooks/useMountGuard';
+import { useTapGuard } from '../../hooks/useTapGuard';
 import { screeners } from '../../i18n/ptBR/screeners';
 import { translate } from '../../i18n/translate';
 import { getScreenerContent } from '../../repositories/screenerContent';
@@ -46,7 +46,7 @@ export function ScreenerItemView({
 }: ScreenerItemViewProps): ReactElement {
   const { stem, items, options } = getScreenerContent(type);
   const { isLargeText } = useAppearance();
-  const guardTap = useMountGuard();
+  const guardTap = useTapGuard('mount');
   const number = itemIndex + 1;
   const position = translate('screeners.item.position', { number, itemCount: items.length });
   const explanation = EXPLANATIONS[type][number];

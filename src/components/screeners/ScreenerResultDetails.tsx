@@ -47,8 +47,7 @@ export function ScreenerResultDetails({
         question={translate('screeners.result.removeQuestion')}
         confirmLabel={translate('screeners.result.removeConfirm')}
         failureMessage={translate('screeners.result.removeFailed')}
-        onRemove={() => remove(screener)}
-        onRemoved={onRemoved}
+        onRemove={() => remove(screener).then(onRemoved)}
       />
       <AppText variant="caption" color="textMuted" className="px-1">
         {getScreenerCredit()}

@@ -3,7 +3,6 @@ import Compass from 'lucide-react-native/icons/compass';
 import type { ReactElement } from 'react';
 
 import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
-import { useRetryWithReadProblem } from '../../hooks/useRetryWithReadProblem';
 import { useSelfCheckStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import { THEME_IDS } from '../../schemas/content';
@@ -20,7 +19,7 @@ function getSubtitle({ attempt, latest }: SelfCheckState): string {
 export function SelfCheckCard(): ReactElement {
   const navigation = useNavigation();
   const subtitle = useSelfCheckStore(getSubtitle);
-  useRetryWithReadProblem(useLoadOnFocus(useSelfCheckStore((state) => state.load)));
+  useLoadOnFocus(useSelfCheckStore((state) => state.load));
   return (
     <HeroCard
       title={translate('selfCheck.card.title')}

@@ -5,7 +5,6 @@ import { useServices } from '../../hooks/useServices';
 import { useReminderStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import { Notice } from '../ui/Notice';
-import { TextLink } from '../ui/TextLink';
 
 /** Says why the reminder will not arrive, and offers the action that resolves it. */
 export function ReminderProblemNotice({
@@ -25,13 +24,13 @@ export function ReminderProblemNotice({
   };
   return (
     <>
-      <Notice message={translate(`reminder.problem.${problem}.message`)}>
-        <TextLink
-          tone="accent"
-          label={translate(`reminder.problem.${problem}.action`)}
-          onPress={actions[problem]}
-        />
-      </Notice>
+      <Notice
+        message={translate(`reminder.problem.${problem}.message`)}
+        action={{
+          label: translate(`reminder.problem.${problem}.action`),
+          onPress: actions[problem],
+        }}
+      />
       {systemSettings.error && <Notice message={translate('reminder.systemSettingsFailed')} />}
     </>
   );

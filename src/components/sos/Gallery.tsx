@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { GALLERY_PHOTO_MAX_COUNT } from '../../constants/limits';
@@ -13,7 +13,7 @@ import { Notice } from '../ui/Notice';
 import { SectionHeading } from '../ui/SectionHeading';
 import { StatusLine } from '../ui/StatusLine';
 import { AddPhotosControl } from './AddPhotosControl';
-import { type GalleryItem, getIllustrationItems, getPhotoItems } from './galleryItems';
+import { getIllustrationItems, getPhotoItems, type GalleryItem } from './galleryItems';
 import { GalleryViewer } from './GalleryViewer';
 import { RemovePhotoControl } from './RemovePhotoControl';
 import { ThumbnailGrid } from './ThumbnailGrid';
@@ -21,7 +21,7 @@ import { ThumbnailGrid } from './ThumbnailGrid';
 /** The illustrations and the user's photos. The illustrations never wait for storage. */
 export function Gallery(): ReactElement {
   const { accessibility } = useServices();
-  const load = useLoadOnFocus(useGalleryStore((state) => state.load));
+  const loadStatus = useLoadOnFocus(useGalleryStore((state) => state.load));
   const photoItems = getPhotoItems(useGalleryStore((state) => state.photos));
   const [illustrationItems] = useState(getIllustrationItems);
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -78,8 +78,8 @@ export function Gallery(): ReactElement {
         title={translate('sos.gallery.ownPhotos')}
         subtitle={translate('sos.gallery.ownPhotosHint', { maxCount: GALLERY_PHOTO_MAX_COUNT })}
       />
-      <LoadGate load={load} skeletonRowCount={1}>
-        <ReadProblemNotice onRetry={load.retry} />
+      <LoadGate status={loadStatus} skeletonRowCount={1}>
+        <ReadProblemNotice />
         {/* A removal resets the result of the last import, which it outdates. */}
         <AddPhotosControl key={removalCount} />
         {photoItems.length > 0 && (

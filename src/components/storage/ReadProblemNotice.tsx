@@ -1,29 +1,20 @@
 import type { ReactElement } from 'react';
 
-import { useReadProblemStore, useSessionStore } from '../../hooks/useStores';
+import { useReadProblemStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import { Notice } from '../ui/Notice';
-import { TextLink } from '../ui/TextLink';
+import { ReadFailureNotice } from './ReadFailureNotice';
 
-/** Says that some stored data could not be read. `onRetry` repeats the screen's own reads. */
-export function ReadProblemNotice({ onRetry }: { onRetry?(): void }): ReactElement | null {
-  const { problem, clear, dismiss } = useReadProblemStore((state) => state);
-  const reloadSession = useSessionStore((state) => state.reload);
+/** Says that some stored data could not be read. On a screen with a `LoadGate`, it goes inside. */
+export function ReadProblemNotice(): ReactElement | null {
+  const { problem, dismiss } = useReadProblemStore((state) => state);
   if (!problem) return null;
-
-  function retryReads(): void {
-    clear();
-    void reloadSession();
-    onRetry?.();
-  }
+  if (problem === 'read_failed') return <ReadFailureNotice />;
 
   return (
-    <Notice message={translate(`common.readProblem.${problem}`)}>
-      {problem === 'read_failed' ? (
-        <TextLink tone="accent" label={translate('common.retry')} onPress={retryReads} />
-      ) : (
-        <TextLink tone="accent" label={translate('common.readProblem.dismiss')} onPress={dismiss} />
-      )}
-    </Notice>
+    <Notice
+      message={translate(`common.readProblem.${problem}`)}
+      action={{ label: translate('common.readProblem.dismiss'), onPress: dismiss }}
+    />
   );
 }

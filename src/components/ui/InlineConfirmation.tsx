@@ -23,7 +23,7 @@ export function InlineConfirmation({
   onCancel,
 }: InlineConfirmationProps): ReactElement {
   // The second tap of a double tap on the button that opened this must not confirm.
-  const guardTap = useTapGuard({ isGuardedOnMount: true });
+  const guardTap = useTapGuard('mountOrTap');
   useAnnouncement(message);
   return (
     <View className="gap-3 rounded-option border border-outline bg-surface p-4">

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
-import type { Tone } from './tones';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import type { Tone } from './tones';
 import { Touchable } from './Touchable';
 
 interface TextLinkProps {
@@ -13,6 +13,7 @@ interface TextLinkProps {
   tone?: Tone;
   /** Distinguishes links that show the same `label`. It should contain `label`. */
   accessibleName?: string;
+  className?: string;
 }
 
 /** A minor action inside a card or beside text. */
@@ -22,12 +23,13 @@ export function TextLink({
   icon,
   tone = 'primary',
   accessibleName = label,
+  className = '',
 }: TextLinkProps): ReactElement {
   return (
     <Touchable
       label={accessibleName}
       onPress={onPress}
-      className="max-w-full flex-row items-center gap-1.5 self-start"
+      className={`max-w-full flex-row items-center gap-1.5 self-start ${className}`}
     >
       {icon && <Icon icon={icon} color={tone} size={18} />}
       <AppText variant="label" color={tone} className={icon ? 'shrink' : 'shrink underline'}>

@@ -1,7 +1,7 @@
 export const favoritePerson = {
   title: 'Pessoa favorita',
   tileAction: 'Ligar ou escrever',
-  tileUnset: 'Ninguém ainda. Toque para escolher.',
+  tileUnset: 'Ninguém ainda',
   emptyTitle: 'Ninguém foi escolhido.',
   purpose: 'É alguém para quem você pode ligar ou escrever pelo SOS.',
   choose: 'Escolher uma pessoa',

@@ -1,4 +1,4 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 
@@ -10,6 +10,7 @@ import { Button } from '../../components/ui/Button';
 import { TextField } from '../../components/ui/TextField';
 import { TextLink } from '../../components/ui/TextLink';
 import { CARD_TEXT_MAX_LENGTH } from '../../constants/limits';
+import { useRouteActions } from '../../hooks/useRouteActions';
 import { useServices } from '../../hooks/useServices';
 import { useCardStore } from '../../hooks/useStores';
 import { useTapGuard } from '../../hooks/useTapGuard';
@@ -25,6 +26,7 @@ type CardEditorParams = {
 export function CardEditorScreen({ route }: StaticScreenProps<CardEditorParams>): ReactElement {
   const { card } = route.params;
   const navigation = useNavigation();
+  const { closeScreen } = useRouteActions();
   const { accessibility } = useServices();
   const { save, remove } = useCardStore((state) => state);
   // A save resets the field to `savedText`, which a second tap during the fade would store.
@@ -36,9 +38,8 @@ export function CardEditorScreen({ route }: StaticScreenProps<CardEditorParams>)
     maxLength: CARD_TEXT_MAX_LENGTH,
     async onSubmit(text) {
       await save(text, card?.id);
-      if (!navigation.isFocused()) return;
-      accessibility.announce(translate('cards.editor.saved'));
-      navigation.goBack();
+      if (navigation.isFocused()) accessibility.announce(translate('cards.editor.saved'));
+      closeScreen();
     },
   });
   const submitOnce = (): void => guardTap(form.submit);
@@ -65,8 +66,7 @@ export function CardEditorScreen({ route }: StaticScreenProps<CardEditorParams>)
           question={translate('cards.editor.removeQuestion')}
           confirmLabel={translate('cards.editor.removeConfirm')}
           failureMessage={translate('cards.editor.removeFailed')}
-          onRemove={() => remove(card).then(form.discard)}
-          onRemoved={navigation.goBack}
+          onRemove={() => remove(card).then(form.discard).then(closeScreen)}
         />
       )}
     </Screen>

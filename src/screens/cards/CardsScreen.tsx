@@ -18,8 +18,8 @@ import { translate } from '../../i18n/translate';
 export function CardsScreen(): ReactElement {
   const navigation = useNavigation();
   const cards = useCardStore((state) => state.cards);
-  const load = useLoadOnFocus(useCardStore((state) => state.load));
-  const isEmpty = load.status === 'ready' && cards.length === 0;
+  const loadStatus = useLoadOnFocus(useCardStore((state) => state.load));
+  const isEmpty = loadStatus === 'ready' && cards.length === 0;
 
   return (
     <Screen>
@@ -34,8 +34,8 @@ export function CardsScreen(): ReactElement {
       {cards.map((card) => (
         <OwnCardRow key={card.id} card={card} />
       ))}
-      <LoadGate load={load} skeletonRowCount={1}>
-        <ReadProblemNotice onRetry={load.retry} />
+      <LoadGate status={loadStatus} skeletonRowCount={1}>
+        <ReadProblemNotice />
         <Button
           variant="secondary"
           icon={Plus}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { InteractiveCompanion } from '../../components/companion/InteractiveCompanion';
@@ -8,11 +8,11 @@ import { SpeciesPicker } from '../../components/companion/SpeciesPicker';
 import { TraitPicker, type VisualTrait } from '../../components/companion/TraitPicker';
 import { useCompanionEditor } from '../../components/companion/useCompanionEditor';
 import { Screen } from '../../components/layout/Screen';
-import { ScrollTarget } from '../../components/layout/ScrollTarget';
 import { ScenicBanner } from '../../components/scenery/ScenicBanner';
 import { LoadGate } from '../../components/storage/LoadGate';
 import { SaveErrorNotice } from '../../components/storage/SaveErrorNotice';
 import { AppText } from '../../components/ui/AppText';
+import { ScrollTarget } from '../../components/ui/ScrollTarget';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { TextLink } from '../../components/ui/TextLink';
 import { useAction } from '../../hooks/useAction';
@@ -28,7 +28,7 @@ export function CompanionEditorScreen(): ReactElement {
   const navigation = useNavigation();
   const { height } = useWindowDimensions();
   // After a failed read the store holds defaults, which an edit would write over the user's choices.
-  const load = useLoadOnFocus(useCompanionStore((state) => state.load));
+  const loadStatus = useLoadOnFocus(useCompanionStore((state) => state.load));
   const { companion, saveSpecies, saveTrait } = useCompanionEditor();
   const [trait, setTrait] = useState<VisualTrait>('fur');
   const save = useAction((write: () => Promise<void>) => write());
@@ -39,7 +39,7 @@ export function CompanionEditorScreen(): ReactElement {
         <InteractiveCompanion height={Math.round(height * FIGURE_HEIGHT_RATIO)} />
       </ScenicBanner>
       <Screen>
-        <LoadGate load={load}>
+        <LoadGate status={loadStatus}>
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">
             <AppText role="heading" variant="title" className="shrink">
               {companion.name}

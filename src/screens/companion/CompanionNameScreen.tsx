@@ -4,13 +4,13 @@ import { CompanionPortrait } from '../../components/companion/artwork/CompanionP
 import { useCompanionEditor } from '../../components/companion/useCompanionEditor';
 import { SingleFieldForm } from '../../components/settings/SingleFieldForm';
 import { COMPANION_NAME_MAX_LENGTH } from '../../constants/limits';
-import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useRouteActions } from '../../hooks/useRouteActions';
 import { useTextForm } from '../../hooks/useTextForm';
 import { translate } from '../../i18n/translate';
 
 export function CompanionNameScreen(): ReactElement {
   const { companion, saveTrait } = useCompanionEditor();
-  const closeScreen = useCloseScreen();
+  const { closeScreen } = useRouteActions();
   const form = useTextForm({
     draftKey: 'companion.name',
     initialValue: companion.name,

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderApp } from '../../../test/renderApp';
+import { advanceTime, press, renderApp } from '../../../test/renderApp';
+import { DOUBLE_TAP_MS } from '../../hooks/useTapGuard';
 
 const CRISIS_BUTTON = 'Linha de apoio em crise, CVV 188';
 const route = { name: 'Crisis', params: {} };
@@ -26,6 +27,31 @@ it.each([
   await press(buttonName);
 
   expect(services.dialer.requests).toEqual([expectedRequest]);
+});
+
+describe('when the app opened it', () => {
+  const routeWithReason = { name: 'Crisis', params: { reason: 'answer' } };
+
+  it.each(['Ligar para 188', /^Ligar para 192/, /^Prefiro escrever/, 'Agora não', 'Respirar'])(
+    'ignores the second tap of a double tap on %s',
+    async (buttonName) => {
+      const { services } = await renderApp({ route: routeWithReason });
+
+      await press(buttonName);
+
+      expect(services.dialer.requests).toEqual([]);
+      expect(screen.getByRole('button', { name: 'Ligar para 188' })).toBeOnTheScreen();
+    },
+  );
+
+  it('dials on a later tap', async () => {
+    const { services } = await renderApp({ route: routeWithReason });
+    await advanceTime(DOUBLE_TAP_MS);
+
+    await press('Ligar para 188');
+
+    expect(services.dialer.requests).toEqual([{ kind: 'call', target: '188' }]);
+  });
 });
 
 it('leaves 188 on screen when the dialer rejects', async () => {

@@ -1,5 +1,5 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MoodEntryRow } from '../../components/diary/MoodEntryRow';
@@ -24,7 +24,7 @@ export function MoodEntriesScreen(): ReactElement {
   const { accessibility } = useServices();
   const today = useToday();
   const { period, setPeriod, removeEntry } = useCheckInStore((state) => state);
-  const { history, load } = useMoodHistory();
+  const { history, loadStatus } = useMoodHistory();
   const entries = history?.entries ?? [];
   const [confirmingId, setConfirmingId] = useState<string | null>(null);
   const [attemptedId, setAttemptedId] = useState<string | null>(null);
@@ -63,8 +63,8 @@ export function MoodEntriesScreen(): ReactElement {
       )}
     >
       <PeriodPicker value={period} onChange={setPeriod} />
-      <LoadGate load={load}>
-        <ReadProblemNotice onRetry={load.retry} />
+      <LoadGate status={loadStatus}>
+        <ReadProblemNotice />
         {entries.length === 0 && (
           <EmptyState
             icon={NotebookPen}

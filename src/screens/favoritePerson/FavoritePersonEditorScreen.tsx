@@ -13,15 +13,15 @@ import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { TextField } from '../../components/ui/TextField';
-import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useRouteActions } from '../../hooks/useRouteActions';
 import { translate } from '../../i18n/translate';
 
 /** `isDark` is set when the editor opens from SOS. */
 type EditorParams = { isDark?: boolean } | undefined;
 
 export function FavoritePersonEditorScreen(_props: StaticScreenProps<EditorParams>): ReactElement {
-  const { person, load } = useFavoritePerson();
-  const closeScreen = useCloseScreen();
+  const { person, loadStatus } = useFavoritePerson();
+  const { closeScreen } = useRouteActions();
   const form = useFavoritePersonForm(closeScreen);
 
   function handleRemoved(): void {
@@ -43,9 +43,9 @@ export function FavoritePersonEditorScreen(_props: StaticScreenProps<EditorParam
   );
 
   return (
-    <Screen footer={load.status === 'ready' && footer}>
-      <LoadGate load={load}>
-        {!person && <ReadProblemNotice onRetry={load.retry} />}
+    <Screen footer={loadStatus === 'ready' && footer}>
+      <LoadGate status={loadStatus}>
+        {!person && <ReadProblemNotice />}
         <AppText color="textMuted">
           {`${translate('favoritePerson.purpose')} ${translate('favoritePerson.editor.privacy')}`}
         </AppText>

@@ -13,7 +13,7 @@ import { translate } from '../../i18n/translate';
 
 export function FavoritePersonScreen(): ReactElement {
   const navigation = useNavigation();
-  const { person, photoUri, load } = useFavoritePerson();
+  const { person, photoUri, loadStatus } = useFavoritePerson();
   const openEditor = (): void => navigation.navigate('FavoritePersonEditor', { isDark: true });
 
   return (
@@ -21,7 +21,7 @@ export function FavoritePersonScreen(): ReactElement {
       {person ? (
         <ContactCard person={person} photoUri={photoUri} />
       ) : (
-        <LoadGate load={load}>
+        <LoadGate status={loadStatus}>
           <EmptyState
             icon={UserRound}
             title={translate('favoritePerson.emptyTitle')}

@@ -1,8 +1,8 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { FRIEND_MAX_COUNT } from '../../../contract/limits';
-import { ConfirmedAction } from '../../components/friends/ConfirmedAction';
+import { ConfirmedServerAction } from '../../components/friends/ConfirmedServerAction';
 import { FriendsGate } from '../../components/friends/FriendsGate';
 import { Screen } from '../../components/layout/Screen';
 import { CodeCard } from '../../components/sharing/CodeCard';
@@ -38,7 +38,7 @@ export function InviteCodeScreen(): ReactElement {
             />
             <Notice isStatic message={translate('friends.code.warning')} />
             {isRegenerated && <StatusLine message={translate('friends.code.regenerated')} />}
-            <ConfirmedAction
+            <ConfirmedServerAction
               icon={RefreshCw}
               label={translate('friends.code.regenerate')}
               question={translate('friends.code.regenerateQuestion')}

@@ -1,4 +1,3 @@
-import { StackActions } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 
@@ -11,14 +10,14 @@ import { TextField } from '../../components/ui/TextField';
 import { MISSION_TEXT_MAX_LENGTH } from '../../constants/limits';
 import { CUSTOM_MISSION_DRAFT_KEY } from '../../hooks/useDailyMission';
 import { useHaptics } from '../../hooks/useHaptics';
-import { useRouteDispatch } from '../../hooks/useRouteDispatch';
+import { useRouteActions } from '../../hooks/useRouteActions';
 import { useMissionStore } from '../../hooks/useStores';
 import { useTextForm } from '../../hooks/useTextForm';
 import { useToday } from '../../hooks/useToday';
 import { translate } from '../../i18n/translate';
 
 export function CustomMissionScreen(): ReactElement {
-  const dispatch = useRouteDispatch();
+  const { closeScreen } = useRouteActions();
   const today = useToday();
   const complete = useMissionStore((state) => state.complete);
   const playImpact = useHaptics();
@@ -28,7 +27,7 @@ export function CustomMissionScreen(): ReactElement {
     async onSubmit(text) {
       await complete(today, text);
       playImpact('light');
-      dispatch(StackActions.pop());
+      closeScreen();
     },
   });
 

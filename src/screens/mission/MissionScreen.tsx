@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { Screen } from '../../components/layout/Screen';
 import { MissionDetails } from '../../components/mission/MissionDetails';
@@ -26,7 +26,7 @@ const LEVEL_CHOICES = MISSION_LEVELS.map((level) => ({
 
 export function MissionScreen(): ReactElement {
   const navigation = useNavigation();
-  const { today, record: storedRecord, load } = useDailyMission('open');
+  const { today, record: storedRecord, loadStatus } = useDailyMission('open');
   const { selectLevel, swap, complete, reopen } = useMissionStore((state) => state);
   const customDraft = useDraft(CUSTOM_MISSION_DRAFT_KEY, '');
   const write = useAction((perform: () => Promise<void>) => perform());
@@ -81,7 +81,7 @@ export function MissionScreen(): ReactElement {
   return (
     <Screen
       footer={
-        load.status === 'ready' && (
+        loadStatus === 'ready' && (
           <>
             <SaveErrorNotice error={write.error} />
             {isDone ? doneButtons : openButtons}
@@ -89,7 +89,7 @@ export function MissionScreen(): ReactElement {
         )
       }
     >
-      <LoadGate load={load}>
+      <LoadGate status={loadStatus}>
         {!isDone && (
           <SegmentedControl
             label={translate('mission.levelGroup')}

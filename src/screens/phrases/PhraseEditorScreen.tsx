@@ -1,4 +1,4 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 
@@ -11,6 +11,7 @@ import { TextField } from '../../components/ui/TextField';
 import { TextLink } from '../../components/ui/TextLink';
 import { PHRASE_TEXT_MAX_LENGTH } from '../../constants/limits';
 import { getPhraseDraftKey, getPhraseWords } from '../../domain/phrases';
+import { useRouteActions } from '../../hooks/useRouteActions';
 import { usePhraseStore } from '../../hooks/useStores';
 import { useTextForm } from '../../hooks/useTextForm';
 import { translate } from '../../i18n/translate';
@@ -29,7 +30,7 @@ export function PhraseEditorScreen({
 }
 
 function PhraseForm({ phrase }: { phrase: SavedPhrase }): ReactElement {
-  const navigation = useNavigation();
+  const { closeScreen } = useRouteActions();
   const rewrite = usePhraseStore((state) => state.rewrite);
   const { responseText } = getPhraseContent(phrase);
   const originalText = responseText && getPhraseWords(responseText, null).parts.join(' ');
@@ -39,13 +40,13 @@ function PhraseForm({ phrase }: { phrase: SavedPhrase }): ReactElement {
     maxLength: PHRASE_TEXT_MAX_LENGTH,
     async onSubmit(text) {
       await rewrite(phrase, text === originalText ? null : text);
-      if (navigation.isFocused()) navigation.goBack();
+      closeScreen();
     },
   });
 
   function cancelEditing(): void {
     form.discard();
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -16,16 +16,16 @@ import { translate } from '../../i18n/translate';
 export function PhrasesScreen(): ReactElement {
   const navigation = useNavigation();
   const phrases = usePhraseStore((state) => state.phrases);
-  const load = useLoadOnFocus(usePhraseStore((state) => state.load));
+  const loadStatus = useLoadOnFocus(usePhraseStore((state) => state.load));
 
   return (
     <ListScreen
-      items={load.status === 'loading' ? [] : phrases}
+      items={loadStatus === 'loading' ? [] : phrases}
       getKey={({ id }) => id}
       renderItem={(phrase) => <PhraseRow phrase={phrase} />}
     >
-      <LoadGate load={load}>
-        <ReadProblemNotice onRetry={load.retry} />
+      <LoadGate status={loadStatus}>
+        <ReadProblemNotice />
         {phrases.length > 0 ? (
           <AppText color="textMuted">{translate('phrases.introduction')}</AppText>
         ) : (

@@ -16,11 +16,11 @@ import { translate } from '../../i18n/translate';
 
 export function PracticeScreen(): ReactElement {
   const navigation = useNavigation();
-  const seenLoad = useLoadOnFocus(usePracticeStore((state) => state.load));
+  useLoadOnFocus(usePracticeStore((state) => state.load));
   return (
     <Screen>
       <SearchButton />
-      <ReadProblemNotice onRetry={seenLoad.retry} />
+      <ReadProblemNotice />
       <SelfCheckCard />
       <ListRow
         icon={Bookmark}

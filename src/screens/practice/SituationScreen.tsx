@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Screen } from '../../components/layout/Screen';
 import { SituationView } from '../../components/practice/SituationView';
@@ -19,8 +19,8 @@ type SituationParams = {
 };
 
 export function SituationScreen({ route }: StaticScreenProps<SituationParams>): ReactElement {
-  const seenLoad = useLoadOnFocus(usePracticeStore((state) => state.load));
-  if (seenLoad.status === 'loading' && !route.params.situationId) {
+  const loadStatus = useLoadOnFocus(usePracticeStore((state) => state.load));
+  if (loadStatus === 'loading' && !route.params.situationId) {
     return (
       <Screen>
         <Skeleton />

@@ -1,7 +1,7 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import Lock from 'lucide-react-native/icons/lock';
-import { type ReactElement, useCallback } from 'react';
+import { useCallback, type ReactElement } from 'react';
 
 import { PeriodPicker } from '../../components/diary/PeriodPicker';
 import { Screen } from '../../components/layout/Screen';
@@ -35,13 +35,13 @@ export function ReportScreen(): ReactElement {
     'reportOptions',
     DEFAULT_REPORT_OPTIONS,
   );
-  const load = useLoadOnFocus(
+  const loadStatus = useLoadOnFocus(
     useCallback(() => loadReport(period, today), [loadReport, period, today]),
   );
   const share = useAction(shareReport);
   const guardTap = useTapGuard();
 
-  const data = load.status === 'ready' ? reportData : null;
+  const data = loadStatus === 'ready' ? reportData : null;
   const hasContent = data !== null && hasReportContent(data, options);
   // The data of the previous period stays on screen until the selected one has loaded.
   const { firstDate } = getReadRange(period, today);
@@ -76,8 +76,8 @@ export function ReportScreen(): ReactElement {
       />
       <PeriodPicker periods={REPORT_PERIODS} value={period} onChange={setPeriod} />
       <SectionHeading title={translate('report.contentsHeading')} />
-      <LoadGate load={load}>
-        <ReadProblemNotice onRetry={load.retry} />
+      <LoadGate status={loadStatus}>
+        <ReadProblemNotice />
         {data && (
           <ReportContents data={data} nickname={nickname} options={options} onChange={setOptions} />
         )}

@@ -13,15 +13,15 @@ import { translate } from '../../i18n/translate';
 
 export function ScreenerHistoryScreen(): ReactElement {
   const results = useScreenerStore((state) => state.results);
-  const load = useLoadOnFocus(useScreenerStore((state) => state.loadResults));
+  const loadStatus = useLoadOnFocus(useScreenerStore((state) => state.loadResults));
   return (
     <ListScreen
-      items={load.status === 'ready' ? results : []}
+      items={loadStatus === 'ready' ? results : []}
       getKey={({ id }) => id}
       renderItem={(screener) => <ScreenerRow screener={screener} />}
     >
-      <LoadGate load={load}>
-        <ReadProblemNotice onRetry={load.retry} />
+      <LoadGate status={loadStatus}>
+        <ReadProblemNotice />
         {results.length > 0 ? (
           <AppText variant="caption" color="textMuted">
             {translate('screeners.history.note')}

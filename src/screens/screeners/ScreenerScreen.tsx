@@ -1,5 +1,5 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { AttemptResultView } from '../../components/screeners/AttemptResultView';
 import { ScreenerIntroduction } from '../../components/screeners/ScreenerIntroduction';
@@ -28,7 +28,8 @@ export function ScreenerScreen({ route }: StaticScreenProps<{ type: ScreenerType
   useEffect(() => () => closeAttempt(type), [closeAttempt, type]);
 
   function closeScreen(): void {
-    navigation.navigate('Screeners', undefined, { pop: true });
+    // `useBackInterceptor` would intercept a pop, and `navigate` would also close a Crisis above.
+    if (navigation.isFocused()) navigation.navigate('Screeners', undefined, { pop: true });
   }
 
   function showResult(): void {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Screen } from '../../components/layout/Screen';
@@ -23,7 +23,7 @@ export function SearchScreen(): ReactElement {
   const { colorScheme } = useAppearance();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
-  const indexLoad = useLoadOnFocus(buildSearchIndex);
+  const loadStatus = useLoadOnFocus(buildSearchIndex);
   useLoadOnFocus(usePracticeStore((state) => state.load));
 
   function openCrisis(): void {
@@ -39,7 +39,7 @@ export function SearchScreen(): ReactElement {
     if (detectCrisisText(deferredQuery)) return <SearchCrisisCard onOpenCrisis={openCrisis} />;
     if (isSearchable(deferredQuery)) {
       return (
-        <LoadGate load={indexLoad}>
+        <LoadGate status={loadStatus}>
           <SearchResults query={deferredQuery} />
         </LoadGate>
       );

@@ -1,6 +1,6 @@
-import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Pause from 'lucide-react-native/icons/pause';
-import { type ReactElement, useMemo, useState } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Screen } from '../../components/layout/Screen';
@@ -14,7 +14,7 @@ import { selectTopThemes } from '../../domain/selfCheck';
 import { useAction } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackInterceptor } from '../../hooks/useBackInterceptor';
-import { useRouteDispatch } from '../../hooks/useRouteDispatch';
+import { useRouteActions } from '../../hooks/useRouteActions';
 import { useSelfCheckStore } from '../../hooks/useStores';
 import { useTapGuard } from '../../hooks/useTapGuard';
 import { translate } from '../../i18n/translate';
@@ -32,7 +32,7 @@ export function SelfCheckQuestionsScreen({
 }: StaticScreenProps<{ seed: string }>): ReactElement {
   const { seed } = route.params;
   const navigation = useNavigation();
-  const dispatch = useRouteDispatch();
+  const { replaceScreen } = useRouteActions();
   const { attempt, setAnswer, save } = useSelfCheckStore((state) => state);
   const guardTap = useTapGuard();
   const situationIds = useMemo(() => getSeedSituationIds(seed), [seed]);
@@ -52,7 +52,7 @@ export function SelfCheckQuestionsScreen({
   const finish = useAction(async () => {
     const result = createResult();
     await save(result);
-    dispatch(StackActions.replace('SelfCheckResult', { result }));
+    replaceScreen('SelfCheckResult', { result });
   });
 
   return (

@@ -1,4 +1,4 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 
@@ -20,7 +20,7 @@ export function SelfCheckResultScreen({
 }: StaticScreenProps<SelfCheckResultParams>): ReactElement {
   const { result, isUnsaved } = route.params;
   const navigation = useNavigation();
-  const guardTap = useTapGuard({ isGuardedOnMount: true });
+  const guardTap = useTapGuard('mountOrTap');
 
   return (
     <Screen

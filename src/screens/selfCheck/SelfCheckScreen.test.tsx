@@ -47,7 +47,12 @@ describe('the introduction', () => {
   it('reports a failed read and still starts', async () => {
     await renderApp({
       route: introductionRoute,
-      setUp: ({ services }) => (services.storage.failingReadKeys = /selfChecks/),
+      async setUp({ services, repositories }) {
+        await repositories.selfChecks.save(
+          createSelfCheck('2027-01-10', ['work', 'family', 'phone']),
+        );
+        services.storage.failingReadKeys = /selfChecks/;
+      },
     });
     expect(screen.getByText(/não conseguiu ler/)).toBeOnTheScreen();
 

@@ -5,11 +5,10 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '../../components/layout/Screen';
 import { SelfCheckOverview } from '../../components/selfCheck/SelfCheckOverview';
-import { LoadGate } from '../../components/storage/LoadGate';
+import { ReadFailureNotice } from '../../components/storage/ReadFailureNotice';
 import { Button } from '../../components/ui/Button';
 import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
-import { TextLink } from '../../components/ui/TextLink';
 import { createSeed } from '../../domain/selfCheckSeed';
 import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
 import { useServices } from '../../hooks/useServices';
@@ -22,7 +21,7 @@ export function SelfCheckScreen(): ReactElement {
   const navigation = useNavigation();
   const { random } = useServices();
   const { latest, attempt, load, discardAttempt } = useSelfCheckStore((state) => state);
-  const latestLoad = useLoadOnFocus(load);
+  const loadStatus = useLoadOnFocus(load);
   const guardTap = useTapGuard();
 
   function openQuestions(seed = createSeed(LATEST_POOL_VERSION, random.getFraction)): void {
@@ -43,7 +42,7 @@ export function SelfCheckScreen(): ReactElement {
         />
       }
     >
-      {latestLoad.status === 'failed' && <LoadGate load={latestLoad} />}
+      {loadStatus === 'failed' && <ReadFailureNotice />}
       {latest && (
         <ListRow
           icon={Compass}
@@ -54,13 +53,14 @@ export function SelfCheckScreen(): ReactElement {
       )}
       <SelfCheckOverview />
       {attempt && (
-        <Notice isStatic message={translate('selfCheck.introduction.attemptNote')}>
-          <TextLink
-            tone="accent"
-            label={translate('selfCheck.introduction.restart')}
-            onPress={() => guardTap(restartAttempt)}
-          />
-        </Notice>
+        <Notice
+          isStatic
+          message={translate('selfCheck.introduction.attemptNote')}
+          action={{
+            label: translate('selfCheck.introduction.restart'),
+            onPress: () => guardTap(restartAttempt),
+          }}
+        />
       )}
       <ListRow
         icon={Users}

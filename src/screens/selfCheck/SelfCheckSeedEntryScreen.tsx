@@ -1,5 +1,4 @@
-import { StackActions } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Screen } from '../../components/layout/Screen';
 import { AppText } from '../../components/ui/AppText';
@@ -8,14 +7,14 @@ import { Notice } from '../../components/ui/Notice';
 import { TextField } from '../../components/ui/TextField';
 import { extractSeed, findSeedProblem, type SeedProblem } from '../../domain/selfCheckSeed';
 import { useDraft } from '../../hooks/useDraft';
-import { useRouteDispatch } from '../../hooks/useRouteDispatch';
+import { useRouteActions } from '../../hooks/useRouteActions';
 import { useSelfCheckStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import { LATEST_POOL_VERSION } from '../../repositories/selfCheckPoolRepository';
 import { THEME_IDS } from '../../schemas/content';
 
 export function SelfCheckSeedEntryScreen(): ReactElement {
-  const dispatch = useRouteDispatch();
+  const { replaceScreen } = useRouteActions();
   const hasAttempt = useSelfCheckStore(({ attempt }) => attempt !== null);
   const draft = useDraft('selfCheck.seed', '');
   const [problem, setProblem] = useState<SeedProblem | null>(null);
@@ -30,7 +29,7 @@ export function SelfCheckSeedEntryScreen(): ReactElement {
     const seedProblem = findSeedProblem(seed, LATEST_POOL_VERSION);
     setProblem(seedProblem);
     if (seedProblem) return;
-    dispatch(StackActions.replace('SelfCheckQuestions', { seed }));
+    replaceScreen('SelfCheckQuestions', { seed });
     draft.discard();
   }
 

@@ -4,14 +4,14 @@ import { NICKNAME_MAX_LENGTH } from '../../../contract/limits';
 import { PersonPicture } from '../../components/favoritePerson/PersonPicture';
 import { SingleFieldForm } from '../../components/settings/SingleFieldForm';
 import { cleanText } from '../../domain/text';
-import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useRouteActions } from '../../hooks/useRouteActions';
 import { useSettingsStore } from '../../hooks/useStores';
 import { useTextForm } from '../../hooks/useTextForm';
 import { translate } from '../../i18n/translate';
 
 export function NicknameScreen(): ReactElement {
   const { settings, update } = useSettingsStore((state) => state);
-  const closeScreen = useCloseScreen();
+  const { closeScreen } = useRouteActions();
   const form = useTextForm({
     draftKey: 'settings.nickname',
     initialValue: settings.nickname,

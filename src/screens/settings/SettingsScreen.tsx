@@ -23,15 +23,15 @@ export function SettingsScreen(): ReactElement {
   const { nickname, isReminderEnabled, reminderTime } = useSettingsStore((state) => state.settings);
   const companion = useCompanionStore((state) => state.companion);
   const reminderProblem = useReminderStore((state) => state.problem);
-  const { person, photoUri, load } = useFavoritePerson();
-  const unsetPersonText = load.status === 'ready' ? translate('settings.unset') : undefined;
+  const { person, photoUri, loadStatus } = useFavoritePerson();
+  const unsetPersonText = loadStatus === 'ready' ? translate('settings.unset') : undefined;
   const enabledReminderText = reminderProblem
     ? translate('reminder.summaryUndelivered')
     : formatReminderSummary(reminderTime);
 
   return (
     <Screen>
-      <ReadProblemNotice onRetry={load.retry} />
+      <ReadProblemNotice />
       <RowGroup>
         <ListRow
           variant="grouped"

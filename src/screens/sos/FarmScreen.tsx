@@ -8,7 +8,6 @@ import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
 import { SwitchRow } from '../../components/ui/SwitchRow';
-import { TextLink } from '../../components/ui/TextLink';
 import { useAction } from '../../hooks/useAction';
 import { useFarmSounds } from '../../hooks/useFarmSounds';
 import { useSettingsStore } from '../../hooks/useStores';
@@ -36,13 +35,15 @@ export function FarmScreen(): ReactElement {
           </AppText>
         </>
       ) : (
-        <Notice isStatic icon={VolumeOff} message={translate('sos.farm.soundOff')}>
-          <TextLink
-            tone="accent"
-            label={translate('sos.farm.enableSound')}
-            onPress={() => void updateSettings.run({ isSoundEnabled: true })}
-          />
-        </Notice>
+        <Notice
+          isStatic
+          icon={VolumeOff}
+          message={translate('sos.farm.soundOff')}
+          action={{
+            label: translate('sos.farm.enableSound'),
+            onPress: () => void updateSettings.run({ isSoundEnabled: true }),
+          }}
+        />
       )}
       <SaveErrorNotice error={updateSettings.error} />
     </Screen>

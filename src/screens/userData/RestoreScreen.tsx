@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { CompanionCard } from '../../components/companion/CompanionCard';
 import { Screen } from '../../components/layout/Screen';
@@ -18,7 +18,7 @@ function RestoreResult({ isFirstRun }: { isFirstRun: boolean }): ReactElement {
   const navigation = useNavigation();
   const enterApp = useSessionStore((state) => state.enterApp);
   const isFocused = useIsScreenFocused();
-  const guardTap = useTapGuard({ isGuardedOnMount: true });
+  const guardTap = useTapGuard('mountOrTap');
   const heading = translate('userData.restore.doneHeading');
   useAnnouncement(heading);
 

@@ -1,0 +1,60 @@
+import { Fragment, useState, type ReactElement } from 'react';
+
+import { useAction } from '../../hooks/useAction';
+import { InlineConfirmation } from './InlineConfirmation';
+import { ScrollTarget } from './ScrollTarget';
+
+interface ConfirmedActionProps {
+  question: string;
+  confirmLabel: string;
+  onConfirm(): Promise<unknown>;
+  renderTrigger(showQuestion: () => void, isPending: boolean): ReactElement;
+  renderError?(error: Error, retry: () => void): ReactElement;
+  /** The trigger replaces the question on confirmation. By default the question stays for a retry. */
+  isClosedOnConfirm?: boolean;
+  /** The screen does not scroll to the question, as in a footer. */
+  isScrollDisabled?: boolean;
+}
+
+/** An action that cannot be undone: its trigger shows `question`, and only a confirmation runs it. */
+export function ConfirmedAction({
+  question,
+  confirmLabel,
+  onConfirm,
+  renderTrigger,
+  renderError,
+  isClosedOnConfirm = false,
+  isScrollDisabled = false,
+}: ConfirmedActionProps): ReactElement {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const action = useAction(onConfirm);
+
+  function confirmAction(): void {
+    if (isClosedOnConfirm) setIsConfirming(false);
+    void action.run();
+  }
+
+  const errorNotice = action.error && renderError?.(action.error, confirmAction);
+
+  if (!isConfirming) {
+    return (
+      <>
+        {isClosedOnConfirm && errorNotice}
+        {renderTrigger(() => setIsConfirming(true), action.isPending)}
+      </>
+    );
+  }
+
+  const Container = isScrollDisabled ? Fragment : ScrollTarget;
+  return (
+    <Container>
+      {!isClosedOnConfirm && errorNotice}
+      <InlineConfirmation
+        message={question}
+        confirmLabel={confirmLabel}
+        onConfirm={confirmAction}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </Container>
+  );
+}

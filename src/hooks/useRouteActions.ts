@@ -1,0 +1,26 @@
+import { StackActions, useNavigation, type NavigationAction } from '@react-navigation/native';
+
+interface RouteActions {
+  closeScreen(): void;
+  replaceScreen<Name extends keyof ReactNavigation.RootParamList>(
+    name: Name,
+    params: ReactNavigation.RootParamList[Name],
+  ): void;
+}
+
+/**
+ * Returns actions on this screen's route instead of the top one. A screen that closes after a write
+ * needs them, because Crisis can open above the screen during the write.
+ */
+export function useRouteActions(): RouteActions {
+  const navigation = useNavigation();
+
+  function dispatchToRoute(action: NavigationAction): void {
+    navigation.dispatch({ ...action, target: navigation.getState()?.key });
+  }
+
+  return {
+    closeScreen: () => dispatchToRoute(StackActions.pop()),
+    replaceScreen: (name, params) => dispatchToRoute(StackActions.replace(name, params)),
+  };
+}
