@@ -1,4 +1,4 @@
-import { getStem, isStopWord, splitWords } from './portuguese';
+import { getStem, isStopWord, listWordPairs, splitWords } from './portuguese';
 
 it('splits text into words without case, accents or punctuation', () => {
   expect(splitWords('Ônibus LOTADO, e-mail às 9h?')).toEqual([
@@ -30,6 +30,8 @@ it.each([
   ['mae', 'mao'],
   ['pai', 'pao'],
   ['dente', 'dentista'],
+  ['casa', 'casamento'],
+  ['conta', 'contar'],
 ])('keeps %s apart from %s', (word, otherWord) => {
   expect(getStem(word)).not.toBe(getStem(otherWord));
 });
@@ -38,4 +40,11 @@ it('leaves only the subject of a sentence after its stop words', () => {
   expect(
     splitWords('Eu tenho q ir ao dentista amanhã').filter((word) => !isStopWord(word)),
   ).toEqual(['dentista']);
+});
+
+it('pairs consecutive words across stop words and keeps negations', () => {
+  expect(listWordPairs('Não gosto de abraço')).toEqual([
+    ['nao', 'gosto'],
+    ['gosto', 'abraco'],
+  ]);
 });

@@ -10,10 +10,22 @@ const STOP_WORDS = new Set(
   la lhe lidar mais mas me mesma mesmo meu meus mim minha minhas mt mto muita muitas muito muitos
   na nada nao nas nem nessa nesse no nos num numa onde ontem oq os ou outra outras outro outros
   para pela pelas pelo pelos pode podem por porque posso pq pra pras precisa preciso pro pros
-  quais qual quando que quem quer querem queria quero sao se sei seja sem sempre ser seu seus sim
+  quais qual qdo quando que quem quer querem queria quero sao se sei seja sem sempre ser seu seus sim
   so sobre sou sua suas ta tambem tao tava tb te tem tenho ter tinha tive to toda todas todo todos
-  tou tudo um uma umas uns vai vao vc voce voces vou`.split(/\s+/),
+  tou tudo um uma umas uns vai vao vc vcs voce voces vou`.split(/\s+/),
 );
+
+/** Words that frame a question or state a feeling, whatever its subject is, without accents. */
+const GENERIC_WORDS = new Set(
+  `acha acham acho ajuda ansiedade ansiosa ansioso boa bom cara consegue consegui conseguir da dando
+  dar deu dia dias dificil dificuldade disse diz dizem dizer fala falar falo gente gosta gostando
+  gosto hora jeito levei medo mundo nervosa nervoso ninguem nunca odeio pede pedir pediu pessoa pessoas
+  primeira primeiro problema proxima proximo saber semana sentindo sinto tomar veio vem vergonha
+  vez vezes vontade`.split(/\s+/),
+);
+
+/** Stop words that change the meaning of a phrase: `dizer nao`, `sem assunto`. */
+const NEGATIONS = new Set(['nao', 'sem']);
 
 /** The first rule that matches applies. */
 const PLURAL_RULES: [suffix: RegExp, replacement: string][] = [
@@ -29,6 +41,16 @@ const PLURAL_RULES: [suffix: RegExp, replacement: string][] = [
 const INFLECTED_WORD =
   /^(.{3,}?)(?:[ai]mento|acao|[aei](?:ndo|ram|mos|r)|[ai]d[ao]|avam?|[ae]m|ei|[eio]u|[aeio])$/;
 
+/** Words whose regular stem is that of an unrelated word: `casamento` and `casa` would give `cas`. */
+const IRREGULAR_STEMS = new Map([
+  ['bebe', 'bebe'],
+  ['casamento', 'casar'],
+  ['casar', 'casar'],
+  ['conta', 'conta'],
+  ['correio', 'correio'],
+  ['medo', 'medo'],
+]);
+
 /** Returns the words of `text` in lower case and without accents. */
 export function splitWords(text: string): string[] {
   return foldText(text).match(/[a-z0-9]+/g) ?? [];
@@ -38,6 +60,10 @@ export function isStopWord(word: string): boolean {
   return word.length < 2 || STOP_WORDS.has(word);
 }
 
+export function isGenericWord(word: string): boolean {
+  return GENERIC_WORDS.has(word);
+}
+
 export function getSingular(word: string): string {
   const rule = word.endsWith('s') && PLURAL_RULES.find(([suffix]) => suffix.test(word));
   return rule ? word.replace(...rule) : word;
@@ -45,5 +71,15 @@ export function getSingular(word: string): string {
 
 /** Returns the part that the inflections of `word` share: `perdi` and `perdeu` give `perd`. */
 export function getStem(word: string): string {
-  return getSingular(word).replace(INFLECTED_WORD, '$1').replace(/qu$/, 'c').replace(/gu$/, 'g');
+  const singular = getSingular(word);
+  return (
+    IRREGULAR_STEMS.get(singular) ??
+    singular.replace(INFLECTED_WORD, '$1').replace(/qu$/, 'c').replace(/gu$/, 'g')
+  );
+}
+
+/** Returns each two consecutive words of `phrase`, skipping stop words other than negations. */
+export function listWordPairs(phrase: string): string[][] {
+  const words = splitWords(phrase).filter((word) => NEGATIONS.has(word) || !isStopWord(word));
+  return words.slice(1).map((_, index) => words.slice(index, index + 2));
 }

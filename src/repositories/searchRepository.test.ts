@@ -32,6 +32,43 @@ it.each([
   expect(searchIds(query).slice(0, 3)).toContainEqual(expectedId);
 });
 
+it('ranks the subject of a query above its generic words', () => {
+  expect(searchIds('medo de falar pela primeira vez no cartório')[0]).toBe('money-010');
+});
+
+it('ranks a negated phrase above the same word without the negation', () => {
+  expect(searchIds('não tenho amigos')[0]).toBe('friends-002');
+  expect(searchIds('tenho amigos')[0]).not.toBe('friends-002');
+});
+
+it.each([
+  'chefe',
+  'namorado',
+  'vizinho',
+  'professor',
+  'tio',
+  'metrô lotado',
+  'primeira vez',
+  'medo',
+  'carona',
+  'foto',
+  'encontro',
+  'celular',
+  'ajudar um amigo',
+])('has no sensitive situation in the top three for "%s"', (query) => {
+  const isSensitive = searchSituations(query).map(({ tags }) => tags.includes('sensitive'));
+
+  expect(isSensitive.slice(0, 3)).toEqual([false, false, false]);
+});
+
+it.each([
+  ['meu namorado me ameaça', 'dating-025'],
+  ['assédio do chefe', 'work-022'],
+  ['homem me seguindo na rua', 'street-035'],
+])('ranks a sensitive situation first for "%s"', (query, expectedId) => {
+  expect(searchIds(query)[0]).toBe(expectedId);
+});
+
 it.each(['', 'o que eu faço', 'xilofone', '?!'])('finds nothing for "%s"', (query) => {
   expect(searchIds(query)).toEqual([]);
 });

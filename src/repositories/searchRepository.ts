@@ -6,13 +6,13 @@ import { searchKeywordsSchema, synonymSchema } from '../schemas/search';
 import { findSituation, getSituations, getTheme } from './contentRepository';
 
 /** The number of situations or synonyms that one task indexes. */
-const BATCH_SIZE = 4;
+const BATCH_SIZE = 3;
 
 const index = new SearchIndex();
-let keywordsById: Record<string, string> = {};
+let keywordsById: Record<string, unknown> = {};
 /** The remaining steps of the index build, each shorter than a frame. */
 const pendingTasks: (() => void)[] = [
-  () => (keywordsById = searchKeywordsSchema.parse(require('../../content/searchKeywords.json'))),
+  () => (keywordsById = require('../../content/searchKeywords.json')),
   () =>
     enqueueBatches(synonymSchema.array().parse(require('../../content/synonyms.json')), (synonym) =>
       index.addSynonym(synonym),
@@ -35,7 +35,8 @@ function createDocument(situation: Situation): SearchDocument {
   const topicTitles = getTopicTags(situation).map((tag) => translate(`practice.topics.${tag}`));
   return {
     id: situation.id,
-    keywords: keywordsById[situation.id] ?? '',
+    isSensitive: situation.tags.includes('sensitive'),
+    ...searchKeywordsSchema.parse(keywordsById[situation.id]),
     scene: situation.text,
     responses: situation.options.map(({ text }) => text).join(' '),
     outcomes: situation.options.map(({ outcome }) => outcome).join(' '),
