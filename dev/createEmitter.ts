@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '../src/services/subscription';
 
-export interface Emitter<Value> {
+interface Emitter<Value> {
   subscribe(handler: (value: Value) => void): Unsubscribe;
   emit(value: Value): void;
 }
@@ -16,7 +16,7 @@ export function createEmitter<Value = void>(): Emitter<Value> {
   };
 }
 
-export interface Observable<Value> extends Emitter<Value> {
+interface Observable<Value> extends Emitter<Value> {
   getValue(): Value;
   /** Calls `handler` with the current value, then on each `emit`. */
   watch(handler: (value: Value) => void): Unsubscribe;

@@ -9,13 +9,13 @@ import type { FriendsApi } from '../src/services/friendsApi';
 /** The `demo-` prefix prevents the Firebase CLI from contacting a real project. */
 export const EMULATOR_PROJECT_ID = 'demo-ao-lado';
 export const EMULATOR_LOOPBACK_HOST = '127.0.0.1';
-export const EMULATOR_PORTS = {
+const EMULATOR_PORTS = {
   auth: firebaseConfig.emulators.auth.port,
   firestore: firebaseConfig.emulators.firestore.port,
   functions: firebaseConfig.emulators.functions.port,
 };
 
-export interface EmulatorOptions {
+interface EmulatorOptions {
   host: string;
   persistence: Persistence;
   /** A distinct name gives one process an additional, independent session. */

@@ -8,8 +8,8 @@ import type { DatedRecord, LocalDate } from '../src/schemas/datedRecord';
 import type { UserData } from '../src/schemas/exportFile';
 import { SCALE_VALUES } from '../src/schemas/moodEntry';
 import { SCREENER_ITEM_COUNTS, SCREENER_TYPES } from '../src/schemas/screener';
-import { FAKE_START_TIME } from './fakeClock';
 import { createFakeRandom } from './fakeRandom';
+import { SAMPLE_TODAY } from './sampleDiary';
 
 const CHECK_IN_HOURS = [8, 13, 20];
 const SITUATIONS_PER_DAY = 10;
@@ -17,7 +17,7 @@ const SCREENER_INTERVAL_DAYS = 14;
 const SELF_CHECK_INTERVAL_DAYS = 90;
 const CUSTOM_TEXT = 'ação 🐕';
 
-export interface HistoryOptions {
+interface HistoryOptions {
   /** The default is the day before the fake clock starts. */
   lastDate?: LocalDate;
   /** Histories with different seeds share no id. */
@@ -30,7 +30,7 @@ export interface HistoryOptions {
  */
 export function generateHistory(
   dayCount: number,
-  { lastDate = addDays(FAKE_START_TIME.slice(0, 10), -1), seed = 7 }: HistoryOptions = {},
+  { lastDate = addDays(SAMPLE_TODAY, -1), seed = 7 }: HistoryOptions = {},
 ): UserData {
   const random = createFakeRandom(seed);
   const situations = THEME_IDS.flatMap(getSituations);

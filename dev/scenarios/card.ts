@@ -1,4 +1,5 @@
 import type { AppContext, AppSetup } from '../prepareApp';
+import { failReads, failWrites } from '../simulateFailures';
 import type { Scenario } from './scenario';
 
 const LIST_ROUTE: AppSetup['route'] = { name: 'Cards' };
@@ -24,7 +25,7 @@ export const cardScenarios: Scenario[] = [
   {
     name: 'card-list-read-failed',
     route: LIST_ROUTE,
-    setUp: ({ services }) => (services.storage.failingReadKeys = /communicationCards/),
+    setUp: failReads(/communicationCards/),
   },
   { name: 'card-display', route: LIST_ROUTE, steps: [{ press: 'Não me toque' }] },
   createDisplayScenario('card-display-longest', LONG_TEXT),
@@ -33,7 +34,7 @@ export const cardScenarios: Scenario[] = [
   {
     name: 'card-editor-save-failed',
     route: NEW_CARD_ROUTE,
-    setUp: ({ services }) => (services.storage.isFull = true),
+    setUp: failWrites,
     steps: [{ fill: 'Texto do cartão', text: SHORT_TEXT }, { press: 'Salvar' }],
   },
   {

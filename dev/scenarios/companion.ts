@@ -1,3 +1,4 @@
+import { failReads, failWrites } from '../simulateFailures';
 import type { Scenario } from './scenario';
 
 const route = { name: 'CompanionEditor' } as const;
@@ -15,13 +16,13 @@ export const companionScenarios: Scenario[] = [
   {
     name: 'companion-save-failed',
     route,
-    setUp: ({ services }) => (services.storage.isFull = true),
+    setUp: failWrites,
     steps: [{ press: 'Gato' }],
   },
   {
     name: 'companion-read-failed',
     route,
-    setUp: ({ services }) => (services.storage.failingReadKeys = /companion/),
+    setUp: failReads(/companion/),
   },
   { name: 'companion-name', route: { name: 'CompanionName' } },
 ];

@@ -1,15 +1,11 @@
-import type { AppContext } from '../prepareApp';
 import { createMoodEntries, createMoodEntry, seedMoodEntries } from '../sampleDiary';
+import { failReads, failWrites } from '../simulateFailures';
 import type { Scenario } from './scenario';
 
 const seedYear = seedMoodEntries(createMoodEntries(365));
 const seedList = seedMoodEntries([...createMoodEntries(4), createMoodEntry(0, 3, 1, '09:30')]);
 const listRoute = { name: 'MoodEntries' } as const;
 const checkInSteps = [{ press: 'Humor: bom' }, { press: 'Energia: baixa' }];
-
-function failMoodReads({ services }: AppContext): void {
-  services.storage.failingReadKeys = /moodEntries/;
-}
 
 export const diaryScenarios: Scenario[] = [
   { name: 'check-in-first-tap', steps: [{ press: 'Humor: mais ou menos' }] },
@@ -21,7 +17,7 @@ export const diaryScenarios: Scenario[] = [
   {
     name: 'check-in-save-failed',
     tab: 'Diary',
-    setUp: ({ services }) => (services.storage.isFull = true),
+    setUp: failWrites,
     steps: checkInSteps,
   },
   { name: 'diary-empty', tab: 'Diary' },
@@ -36,9 +32,9 @@ export const diaryScenarios: Scenario[] = [
       storage.getItem = (key) => (/moodEntries/.test(key) ? new Promise(() => {}) : getItem(key));
     },
   },
-  { name: 'diary-read-failed', tab: 'Diary', setUp: failMoodReads },
+  { name: 'diary-read-failed', tab: 'Diary', setUp: failReads(/moodEntries/) },
   { name: 'diary-list', route: listRoute, setUp: seedList },
   { name: 'diary-list-remove', route: listRoute, setUp: seedList, steps: [{ press: 'Apagar' }] },
   { name: 'diary-list-empty', route: listRoute },
-  { name: 'diary-list-read-failed', route: listRoute, setUp: failMoodReads },
+  { name: 'diary-list-read-failed', route: listRoute, setUp: failReads(/moodEntries/) },
 ];

@@ -1,33 +1,17 @@
 import type { FavoritePerson } from '../../src/schemas/favoritePerson';
 import type { AppContext } from '../prepareApp';
+import { LONG_PERSON_NAME, seedFavoritePerson } from '../seedFavoritePerson';
+import { failReads } from '../simulateFailures';
 import type { Scenario } from './scenario';
 
 const PHOTO_URI = `data:image/svg+xml,${encodeURIComponent(
   '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100"><path fill="#9CC3C9" d="M0 0h100v100H0z"/><circle cx="50" cy="42" r="25" fill="#3B2A22"/><circle cx="50" cy="104" r="36" fill="#B45A32"/><circle cx="50" cy="48" r="18" fill="#B98560"/></svg>',
 )}`;
 
-export const LONG_PERSON_NAME = 'Maria Aparecida Albuquerque Vasconcellos';
-
-export function seedFavoritePerson(
-  { repositories }: AppContext,
-  fields: Partial<FavoritePerson> = {},
-): Promise<FavoritePerson> {
-  return repositories.favoritePerson.update(() => ({
-    name: 'Mari Costa',
-    phone: '+5511912345678',
-    photoId: null,
-    ...fields,
-  }));
-}
-
 async function seedPersonWithPhoto(context: AppContext): Promise<FavoritePerson> {
   return seedFavoritePerson(context, {
     photoId: await context.services.mediaStore.save(PHOTO_URI),
   });
-}
-
-function failPersonRead({ services }: AppContext): void {
-  services.storage.failingReadKeys = /favoritePerson/;
 }
 
 const personRoute = { name: 'FavoritePerson' } as const;
@@ -36,7 +20,7 @@ const editorRoute = { name: 'FavoritePersonEditor' } as const;
 export const favoritePersonScenarios: Scenario[] = [
   { name: 'person', route: personRoute, setUp: seedPersonWithPhoto },
   { name: 'person-unset', route: personRoute },
-  { name: 'person-read-failed', route: personRoute, setUp: failPersonRead },
+  { name: 'person-read-failed', route: personRoute, setUp: failReads(/favoritePerson/) },
   {
     name: 'person-dialer-failed',
     route: personRoute,

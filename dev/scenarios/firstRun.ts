@@ -1,3 +1,4 @@
+import { failWrites } from '../simulateFailures';
 import type { Scenario } from './scenario';
 
 export const firstRunScenarios: Scenario[] = [
@@ -24,7 +25,7 @@ export const firstRunScenarios: Scenario[] = [
     name: 'first-run-save-failed',
     isFirstRun: true,
     route: { name: 'FirstRunSpecies', params: { nickname: 'Ana' } },
-    setUp: ({ services }) => (services.storage.isFull = true),
+    setUp: failWrites,
     steps: [{ press: 'Ir para o Início' }],
   },
 ];

@@ -1,3 +1,4 @@
+import { failReads } from '../simulateFailures';
 import type { Scenario } from './scenario';
 
 export const homeScenarios: Scenario[] = [
@@ -11,7 +12,7 @@ export const homeScenarios: Scenario[] = [
   },
   {
     name: 'home-read-failed',
-    setUp: ({ services }) => (services.storage.failingReadKeys = /companion/),
+    setUp: failReads(/companion/),
   },
   {
     name: 'home-damaged-data',

@@ -2,6 +2,7 @@ import { getLocalDate } from '../../src/domain/dates';
 import { getMissions } from '../../src/repositories/contentRepository';
 import type { DailyMission } from '../../src/schemas/dailyMission';
 import type { AppSetup } from '../prepareApp';
+import { failReads, failWrites } from '../simulateFailures';
 import type { Scenario } from './scenario';
 
 const LONG_CUSTOM_TEXT =
@@ -41,13 +42,13 @@ export const missionScenarios: Scenario[] = [
   {
     name: 'mission-save-failed',
     route,
-    setUp: ({ services }) => (services.storage.isFull = true),
+    setUp: failWrites,
     steps: [{ press: 'Marcar como feita' }],
   },
   {
     name: 'mission-read-failed',
     route,
-    setUp: ({ services }) => (services.storage.failingReadKeys = /dailyMissions/),
+    setUp: failReads(/dailyMissions/),
   },
   { name: 'mission-home-open', setUp: seedToday({ missionId: longestMission.id }) },
   { name: 'mission-home-done', setUp: seedToday({ missionId: 'light-001', status: 'done' }) },

@@ -1,6 +1,7 @@
 import { findSituation } from '../../src/repositories/contentRepository';
 import type { SavedPhrase } from '../../src/schemas/savedPhrase';
 import { PHRASES, seedPhrases } from '../seedPhrases';
+import { failReads, failWrites } from '../simulateFailures';
 import type { Scenario, ScenarioStep } from './scenario';
 
 const listRoute = { name: 'Phrases' } as const;
@@ -22,7 +23,7 @@ export const phraseScenarios: Scenario[] = [
   {
     name: 'phrase-save-failed',
     route: situationRoute,
-    setUp: ({ services }) => (services.storage.isFull = true),
+    setUp: failWrites,
     steps: saveSteps,
   },
   { name: 'phrase-list-empty', route: listRoute },
@@ -34,7 +35,7 @@ export const phraseScenarios: Scenario[] = [
   {
     name: 'phrase-list-read-failed',
     route: listRoute,
-    setUp: ({ services }) => (services.storage.failingReadKeys = /savedPhrases/),
+    setUp: failReads(/savedPhrases/),
   },
   createPhraseScenario('phrase-copied', PHRASES.quoted, [{ press: 'Copiar' }]),
   createPhraseScenario('phrase-action', PHRASES.action),

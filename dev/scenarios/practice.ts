@@ -1,7 +1,8 @@
 import { isSensitive } from '../../src/domain/practice';
 import { getSituations } from '../../src/repositories/contentRepository';
-import { type Situation, THEME_IDS } from '../../src/schemas/content';
+import { THEME_IDS, type Situation } from '../../src/schemas/content';
 import type { AppContext, AppSetup } from '../prepareApp';
+import { failWrites } from '../simulateFailures';
 import type { Scenario } from './scenario';
 
 function getTextLength({ text, options }: Situation): number {
@@ -47,7 +48,7 @@ export const practiceScenarios: Scenario[] = [
   {
     name: 'practice-save-failed',
     route: { name: 'Situation', params: { themeId: 'work' } },
-    setUp: ({ services }) => (services.storage.isFull = true),
+    setUp: failWrites,
     steps: [{ press: 'Pular' }],
   },
   {

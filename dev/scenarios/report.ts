@@ -1,6 +1,7 @@
 import type { Screener } from '../../src/schemas/screener';
 import type { AppContext } from '../prepareApp';
 import { createDailyResults, createMoodEntries, createResult } from '../sampleDiary';
+import { failReads } from '../simulateFailures';
 import type { Scenario } from './scenario';
 
 const route = { name: 'Report' } as const;
@@ -31,7 +32,7 @@ export const reportScenarios: Scenario[] = [
   {
     name: 'report-read-failed',
     route,
-    setUp: ({ services }) => (services.storage.failingReadKeys = /screeners/),
+    setUp: failReads(/screeners/),
   },
   {
     name: 'report-share-failed',

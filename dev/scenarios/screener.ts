@@ -1,17 +1,12 @@
-import { scoreScreener } from '../../src/domain/screeners';
 import { getScreenerContent } from '../../src/repositories/screenerContent';
-import type { Screener, ScreenerType } from '../../src/schemas/screener';
 import type { AppContext, AppSetup } from '../prepareApp';
+import { createResult } from '../sampleDiary';
+import { failWrites } from '../simulateFailures';
 import type { Scenario, ScenarioStep } from './scenario';
 
 const PHQ9_ROUTE: AppSetup['route'] = { name: 'Screener', params: { type: 'PHQ9' } };
 const GAD7_ROUTE: AppSetup['route'] = { name: 'Screener', params: { type: 'GAD7' } };
 const HISTORY_ROUTE: AppSetup['route'] = { name: 'ScreenerHistory' };
-
-function createScreener(date: string, type: ScreenerType, answers: number[]): Screener {
-  const at = `${date}T15:00:00.000Z`;
-  return { id: `${type}-${date}`, at, date, ...scoreScreener(type, answers) };
-}
 
 /** Starts the open screener and selects `answers`, with "Próxima" between them. */
 function createAnswerSteps(answers: number[]): ScenarioStep[] {
@@ -24,10 +19,10 @@ function createAnswerSteps(answers: number[]): ScenarioStep[] {
 
 function seedResults({ repositories }: AppContext): Promise<void> {
   return repositories.screeners.merge([
-    createScreener('2026-10-20', 'PHQ9', [3, 3, 3, 3, 2, 3, 2, 2, 0]),
-    createScreener('2026-11-23', 'PHQ9', [1, 1, 0, 1, 0, 0, 0, 0, 1]),
-    createScreener('2026-12-14', 'GAD7', [1, 1, 2, 1, 0, 1, 0]),
-    createScreener('2027-01-04', 'PHQ9', [2, 2, 3, 3, 1, 2, 2, 1, 0]),
+    createResult(83, 'PHQ9', '333323220'),
+    createResult(49, 'PHQ9', '110100001'),
+    createResult(28, 'GAD7', '1121010'),
+    createResult(7, 'PHQ9', '223312210'),
   ]);
 }
 
@@ -65,7 +60,7 @@ export const screenerScenarios: Scenario[] = [
   {
     name: 'screener-save-failed',
     route: GAD7_ROUTE,
-    setUp: ({ services }) => (services.storage.isFull = true),
+    setUp: failWrites,
     steps: gad7Steps,
   },
   { name: 'screener-history', route: HISTORY_ROUTE, setUp: seedResults },

@@ -7,6 +7,7 @@ import type { SelfCheckResult } from '../../src/schemas/selfCheck';
 import { createDatedRecord } from '../../src/stores/createDatedRecord';
 import { createFakeRandom } from '../fakeRandom';
 import type { AppContext } from '../prepareApp';
+import { failWrites } from '../simulateFailures';
 import type { Scenario } from './scenario';
 
 const seed = createSeed(1, createFakeRandom().getFraction);
@@ -47,7 +48,7 @@ export const selfCheckScenarios: Scenario[] = [
   {
     name: 'self-check-save-failed',
     route: questionsRoute,
-    setUp: ({ services }) => (services.storage.isFull = true),
+    setUp: failWrites,
     steps: [
       ...situationIds.slice(1).flatMap(() => [answerStep, { press: 'Próxima' }]),
       answerStep,

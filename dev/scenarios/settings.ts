@@ -1,4 +1,5 @@
-import { LONG_PERSON_NAME, seedFavoritePerson } from './favoritePerson';
+import { LONG_PERSON_NAME, seedFavoritePerson } from '../seedFavoritePerson';
+import { failWrites } from '../simulateFailures';
 import type { Scenario } from './scenario';
 
 const reminderRoute = { name: 'Reminder' } as const;
@@ -23,7 +24,7 @@ export const settingsScenarios: Scenario[] = [
   {
     name: 'settings-comfort-save-failed',
     route: { name: 'Comfort' },
-    setUp: ({ services }) => (services.storage.isFull = true),
+    setUp: failWrites,
     steps: [{ press: 'Movimento' }],
   },
   { name: 'settings-reminder', route: reminderRoute, steps: [{ press: 'Lembrete da missão' }] },

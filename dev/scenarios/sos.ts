@@ -1,5 +1,7 @@
 import { GALLERY_PHOTO_MAX_COUNT } from '../../src/constants/limits';
 import type { AppContext } from '../prepareApp';
+import { LONG_PERSON_NAME, seedFavoritePerson } from '../seedFavoritePerson';
+import { failReads } from '../simulateFailures';
 import type { Scenario, ScenarioStep } from './scenario';
 
 const OPEN_OPTIONS: ScenarioStep[] = [{ waitMs: 9500 }, { press: 'Ver outras opções' }];
@@ -26,12 +28,7 @@ export const sosScenarios: Scenario[] = [
   {
     name: 'sos-options-long-name',
     tab: 'Sos',
-    setUp: ({ repositories }) =>
-      repositories.favoritePerson.update(() => ({
-        name: 'Maria Aparecida do Nascimento Figueiredo',
-        phone: '+5511912345678',
-        photoId: null,
-      })),
+    setUp: (context) => seedFavoritePerson(context, { name: LONG_PERSON_NAME }),
     steps: OPEN_OPTIONS,
   },
   { name: 'sos-farm', route: { name: 'Farm' } },
@@ -86,6 +83,6 @@ export const sosScenarios: Scenario[] = [
   {
     name: 'sos-animals-read-failed',
     route: GALLERY_ROUTE,
-    setUp: ({ services }) => (services.storage.failingReadKeys = /galleryPhotos/),
+    setUp: failReads(/galleryPhotos/),
   },
 ];

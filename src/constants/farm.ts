@@ -19,14 +19,14 @@ export const FARM_ANIMAL_IDS = ['horse', 'cow', 'sheep', 'pig', 'hen', 'duck'] a
 export type FarmAnimalId = (typeof FARM_ANIMAL_IDS)[number];
 
 /** A rectangle in scene units, measured from the top left corner of the scene. */
-export interface SceneFrame {
+interface SceneFrame {
   x: number;
   y: number;
   width: number;
   height: number;
 }
 
-export interface FarmAnimal {
+interface FarmAnimal {
   image: number;
   sound: number;
   /** Has the same aspect ratio as `image`. */
@@ -34,9 +34,6 @@ export interface FarmAnimal {
 }
 
 export const FARM_SCENE_SIZE = { width: 350, height: 480 } as const;
-
-/** Height in scene units that is reserved for a name label under each frame. */
-export const FARM_LABEL_HEIGHT = 22;
 
 export const FARM_BACKGROUND_IMAGE: number = backgroundImage;
 

@@ -27,7 +27,7 @@ export const CUTE_ANIMAL_IDS = [
   'tamarin',
 ] as const;
 
-export type CuteAnimalId = (typeof CUTE_ANIMAL_IDS)[number];
+type CuteAnimalId = (typeof CUTE_ANIMAL_IDS)[number];
 
 /** Square images with opaque backgrounds. */
 export const CUTE_ANIMAL_IMAGES: Record<CuteAnimalId, number> = {

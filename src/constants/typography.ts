@@ -30,5 +30,5 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
-/** From this text scale on, rows stack and decoration gives way to text. */
+/** From this text scale on, rows stack and decoration is hidden. */
 export const LARGE_TEXT_SCALE = 1.4;

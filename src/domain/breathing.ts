@@ -1,5 +1,5 @@
-export const INHALE_MS = 4000;
-export const EXHALE_MS = 6000;
+const INHALE_MS = 4000;
+const EXHALE_MS = 6000;
 const CYCLE_MS = INHALE_MS + EXHALE_MS;
 
 export type BreathingPhase = 'inhale' | 'exhale';

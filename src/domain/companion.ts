@@ -1,8 +1,8 @@
 import {
   ACCESSORY_IDS,
+  FUR_IDS,
   type AccessoryId,
   type Companion,
-  FUR_IDS,
   type FurId,
   type Species,
 } from '../schemas/companion';
@@ -21,4 +21,8 @@ export function getDefaultCompanion(species: Species = 'dog'): Companion {
     fur: FUR_IDS.indexOf(furId),
     accessory: ACCESSORY_IDS.indexOf(accessoryId),
   };
+}
+
+export function completeCompanion(fields: Partial<Companion>): Companion {
+  return { ...getDefaultCompanion(fields.species), ...fields };
 }

@@ -1,6 +1,5 @@
+import { DAY_MS } from '../../contract/limits';
 import type { LocalDate } from '../schemas/datedRecord';
-
-const DAY_MS = 86_400_000;
 
 function padNumber(value: number): string {
   return String(value).padStart(2, '0');
@@ -43,4 +42,9 @@ export function listMonths(firstDate: LocalDate, lastDate: LocalDate): string[] 
     month = getMonth(addDays(`${month}-01`, 31));
   }
   return months;
+}
+
+/** A comparator for `sort`, by the instant `at`. */
+export function compareNewestFirst(first: { at: string }, second: { at: string }): number {
+  return Date.parse(second.at) - Date.parse(first.at);
 }

@@ -2,7 +2,7 @@ import fixture from '../../test/fixtures/export-v1.json';
 import { getExportFileName, parseExportFile, serializeExportFile } from './exportFile';
 
 const text = JSON.stringify(fixture);
-const withData = (data) => ({ ...fixture, data: { ...fixture.data, ...data } });
+const replaceData = (data) => ({ ...fixture, data: { ...fixture.data, ...data } });
 
 describe('parseExportFile', () => {
   it.each([
@@ -30,7 +30,7 @@ describe('parseExportFile', () => {
         .replace(/[\0-\x1f]/g, ''),
     ],
     ['UTF-16', 'wrong_encoding', Buffer.from(text, 'utf16le').toString()],
-    ['a missing section', 'invalid', JSON.stringify(withData({ screeners: undefined }))],
+    ['a missing section', 'invalid', JSON.stringify(replaceData({ screeners: undefined }))],
     ['one invalid record', 'invalid', text.replace(/"mood":\d/, '"mood":6')],
   ])('refuses %s as %s', (_name, refusalCause, variant) => {
     expect(parseExportFile(variant)).toEqual({ refusalCause });
@@ -46,7 +46,7 @@ describe('parseExportFile', () => {
   });
 
   it('accepts a replacement character that the user typed', () => {
-    const file = withData({ communicationCards: [{ id: 'card-1', text: 'a\uFFFDb' }] });
+    const file = replaceData({ communicationCards: [{ id: 'card-1', text: 'a\uFFFDb' }] });
 
     expect(parseExportFile(serializeExportFile(file))).toEqual({ file });
   });
@@ -54,7 +54,7 @@ describe('parseExportFile', () => {
   it('drops a photo id', () => {
     const favoritePerson = { ...fixture.data.favoritePerson, photoId: 'photo-1' };
 
-    expect(parseExportFile(JSON.stringify(withData({ favoritePerson })))).toEqual({
+    expect(parseExportFile(JSON.stringify(replaceData({ favoritePerson })))).toEqual({
       file: fixture,
     });
   });

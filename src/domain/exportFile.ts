@@ -19,7 +19,7 @@ export type RefusalCause =
   | 'newer_format'
   | 'invalid';
 
-export type ParseResult = { file: ExportFile } | { refusalCause: RefusalCause };
+type ParseResult = { file: ExportFile } | { refusalCause: RefusalCause };
 
 /** A UTF-8 decoder substitutes this character for each byte sequence of another encoding. */
 const REPLACEMENT_CHARACTER = '\uFFFD';

@@ -2,6 +2,7 @@ import type { CallableResponse } from '../../contract/callables';
 import { isValidInviteCode, normalizeCode } from '../../contract/codes';
 import type { Friend, Profile, Signal } from '../../contract/models';
 import type { FriendsActivity } from '../schemas/friendsActivity';
+import { compareNewestFirst } from './dates';
 
 export type FriendsList = CallableResponse<'listFriends'>;
 /** The result of an action. It is idempotent, so it also applies to a list that includes it. */
@@ -95,5 +96,5 @@ export function listFriendNotices(
         )
         .map(({ kind, at }) => ({ friend, kind, at }));
     })
-    .sort((first, second) => Date.parse(second.at) - Date.parse(first.at));
+    .sort(compareNewestFirst);
 }

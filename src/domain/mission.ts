@@ -105,7 +105,7 @@ export function swapMission(missions: readonly Mission[], record: DailyMission):
   return { ...offerMission(missions, record, nextMission), swaps: record.swaps + 1 };
 }
 
-/** A `customText` other than null counts in place of the offered mission. */
+/** A `customText` other than null counts instead of the offered mission. */
 export function completeMission(
   missions: readonly Mission[],
   record: DailyMission,

@@ -16,7 +16,7 @@ const VERTICAL_PADDING = 12;
 export const LEGEND_SIZE = { width: 28, height: 14 };
 export const SERIES_COLOR_TOKENS = { mood: 'primary', energy: 'accent' } as const;
 
-export interface ChartSize {
+interface ChartSize {
   width: number;
   height: number;
   maxTickCount: number;

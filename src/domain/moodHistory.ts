@@ -1,9 +1,7 @@
-import { formatDayAndMonth, formatLongDate, formatWeekday } from '../i18n/formatDate';
-import { translate } from '../i18n/translate';
 import type { DatedRecord, LocalDate } from '../schemas/datedRecord';
 import type { MoodEntry } from '../schemas/moodEntry';
 import type { ScaleName } from './checkIn';
-import { addDays } from './dates';
+import { addDays, compareNewestFirst } from './dates';
 
 /** The length of a period that ends today, in days. */
 export type Period = 7 | 30 | 90 | 365;
@@ -32,7 +30,7 @@ export function getLastDate(today: LocalDate, records: readonly DatedRecord[]): 
 export function sortNewestFirst<Item extends DatedRecord>(records: readonly Item[]): Item[] {
   return [...records].sort((first, second) =>
     first.date === second.date
-      ? Date.parse(second.at) - Date.parse(first.at)
+      ? compareNewestFirst(first, second)
       : Date.parse(second.date) - Date.parse(first.date),
   );
 }
@@ -43,17 +41,15 @@ export function getAverage(entries: readonly MoodEntry[], scale: ScaleName): num
   return entries.reduce((sum, entry) => sum + entry[scale], 0) / entries.length;
 }
 
-/** Names `date` in a list: the year appears only when it is not that of `today`. */
-export function formatDayHeading(
-  date: LocalDate,
+/** `entries` are those of `getReadRange(period, today)`, in any order. */
+export function createMoodHistory(
+  period: Period,
   today: LocalDate,
-): { title: string; subtitle: string } {
-  const weekday = formatWeekday(date);
-  const day =
-    date.slice(0, 4) === today.slice(0, 4) ? formatDayAndMonth(date) : formatLongDate(date);
-  if (date !== today && date !== addDays(today, -1)) return { title: day, subtitle: weekday };
+  entries: readonly MoodEntry[],
+): MoodHistory {
   return {
-    title: translate(date === today ? 'diary.today' : 'diary.yesterday'),
-    subtitle: `${weekday}, ${day}`,
+    ...getReadRange(period, today),
+    lastDate: getLastDate(today, entries),
+    entries: sortNewestFirst(entries),
   };
 }

@@ -2,9 +2,9 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
 import { cleanText } from './text';
 
-export type PhoneProblem = 'blank' | 'missingAreaCode' | 'invalid';
+type PhoneProblem = 'blank' | 'missingAreaCode' | 'invalid';
 
-export type PhoneResult =
+type PhoneResult =
   { phoneNumber: string; problem?: undefined } | { phoneNumber?: undefined; problem: PhoneProblem };
 
 const BRAZIL_CALLING_CODE = '55';

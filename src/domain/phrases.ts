@@ -1,4 +1,5 @@
 import type { SavedPhrase } from '../schemas/savedPhrase';
+import { compareNewestFirst } from './dates';
 
 export interface PhraseWords {
   /** `action` is a response without speech, whose only part is its whole text. */
@@ -29,10 +30,8 @@ export function getPhraseWords(responseText: string, customText: string | null):
     : { source: 'action', parts: [responseText] };
 }
 
-export function sortNewestFirst(phrases: readonly SavedPhrase[]): SavedPhrase[] {
-  return [...phrases]
-    .reverse()
-    .sort((first, second) => Date.parse(second.at) - Date.parse(first.at));
+export function sortPhrasesNewestFirst(phrases: readonly SavedPhrase[]): SavedPhrase[] {
+  return [...phrases].reverse().sort(compareNewestFirst);
 }
 
 export function getPhraseDraftKey(phraseId: string): string {

@@ -1,6 +1,6 @@
-import { type Screener, SCREENER_TYPES, type ScreenerType } from '../schemas/screener';
-import { type MoodHistory, sortNewestFirst } from './moodHistory';
-import { findCrisisReason } from './screeners';
+import { SCREENER_TYPES, type Screener, type ScreenerType } from '../schemas/screener';
+import { sortNewestFirst, type MoodHistory } from './moodHistory';
+import { findCrisisReason, findFlagReason } from './screeners';
 
 /** Table rows that fit each A4 page at the print width of WebKit, which is the narrowest. */
 const ROW_COUNTS = { firstPageWithChart: 8, firstPage: 21, secondPage: 25 };
@@ -20,7 +20,7 @@ export const DEFAULT_REPORT_OPTIONS: ReportOptions = {
   nickname: false,
 };
 
-export interface ResultLayout {
+interface ResultLayout {
   /** The table rows of each page. The first page exists even with no rows. */
   pages: Screener[][];
   /** The results that the second page only counts. */
@@ -32,8 +32,8 @@ export function hasPositiveItemNine({ type, answers }: Screener): boolean {
 }
 
 /** The answers decide too, so that an edited backup cannot clear the flag. */
-export function isFlagged({ type, answers, crisisFlag }: Screener): boolean {
-  return crisisFlag || findCrisisReason(type, answers) !== null;
+export function isFlagged(screener: Screener): boolean {
+  return findFlagReason(screener) !== null;
 }
 
 /** Returns the results that `options` include, by type and then newest first. */

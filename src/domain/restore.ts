@@ -2,24 +2,21 @@ import type { CommunicationCard } from '../schemas/communicationCard';
 import type { Companion } from '../schemas/companion';
 import type { DailyMission } from '../schemas/dailyMission';
 import type { SavedPhrase } from '../schemas/savedPhrase';
-import { getDefaultCompanion } from './companion';
-
-export function completeCompanion(fields: Partial<Companion>): Companion {
-  return { ...getDefaultCompanion(fields.species), ...fields };
-}
+import { completeCompanion, getDefaultCompanion } from './companion';
+import { listCustomTraits } from './companionEditing';
+import { createPhraseId } from './phrases';
 
 /**
  * First run always stores a default companion, so that counts as unset. A species other than the
- * preselected one is the user's choice, and gives way only to a companion of the same species.
+ * preselected one is the user's choice, and is replaced only by a companion of the same species.
  */
 export function canReplaceCompanion(
   stored: Partial<Companion>,
   incoming: Partial<Companion>,
 ): boolean {
-  const { species, name, fur, accessory } = completeCompanion(stored);
-  const defaults = getDefaultCompanion(species);
-  const isEdited =
-    name !== defaults.name || fur !== defaults.fur || accessory !== defaults.accessory;
+  const companion = completeCompanion(stored);
+  const { species } = companion;
+  const isEdited = listCustomTraits(companion).length > 0;
   return !isEdited && (species === getDefaultCompanion().species || species === incoming.species);
 }
 
@@ -32,7 +29,7 @@ export function alignPhraseIds(stored: SavedPhrase[], incoming: SavedPhrase[]): 
   const idsByResponse = new Map<string, string>();
   return [...stored, ...incoming]
     .map((phrase) => {
-      const responseKey = `${phrase.situationId}:${phrase.optionIndex}`;
+      const responseKey = createPhraseId(phrase.situationId, phrase.optionIndex);
       const id = idsByResponse.get(responseKey) ?? phrase.id;
       idsByResponse.set(responseKey, id);
       return { ...phrase, id };

@@ -5,14 +5,14 @@ import {
   type ScreenerType,
 } from '../schemas/screener';
 
-export interface BandRange {
+interface BandRange {
   band: ScreenerBand;
   min: number;
   max: number;
 }
 
 export type ScreenerCrisisReason = 'answer' | 'total';
-export type ScreenerScore = Pick<Screener, 'type' | 'answers' | 'total' | 'band' | 'crisisFlag'>;
+type ScreenerScore = Pick<Screener, 'type' | 'answers' | 'total' | 'band' | 'crisisFlag'>;
 
 const MAX_ANSWER = 3;
 const SELF_HARM_ITEM_INDEX = 8;

@@ -1,13 +1,11 @@
+import { INVISIBLE_MARK_PATTERN } from '../../contract/codes';
 import { countCharacters } from '../schemas/text';
 
 export type TextProblem = 'blank' | 'tooLong';
 
-// Zero-width joiners are absent from this class because emoji sequences need them.
-const INVISIBLE_MARKS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
-
 /** Returns `input` in NFC, without invisible marks and with single spaces between words. */
 export function cleanText(input: string): string {
-  return input.normalize('NFC').replace(INVISIBLE_MARKS, '').replace(/\s+/g, ' ').trim();
+  return input.normalize('NFC').replace(INVISIBLE_MARK_PATTERN, '').replace(/\s+/g, ' ').trim();
 }
 
 /** Returns `input` cleaned, in lower case and without accents, for comparison. */

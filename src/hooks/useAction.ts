@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-export interface Action<Args extends unknown[]> {
+interface Action<Args extends unknown[]> {
   /** Never rejects. A call made while an earlier one is pending is ignored. */
   run(...args: Args): Promise<void>;
   isPending: boolean;

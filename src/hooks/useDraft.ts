@@ -1,6 +1,6 @@
 import { useDraftStore } from './useStores';
 
-export interface Draft<Value> {
+interface Draft<Value> {
   value: Value;
   setValue(value: Value): void;
   /** Returns to `initialValue`. */

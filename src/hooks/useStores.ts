@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { type StoreApi, useStore } from 'zustand';
+import { useStore, type StoreApi } from 'zustand';
 
 import type { Stores, StoreStates } from '../stores/createStores';
 
@@ -30,6 +30,7 @@ export const usePhraseStore = createStoreHook('phrase');
 export const usePracticeStore = createStoreHook('practice');
 export const useReadProblemStore = createStoreHook('readProblem');
 export const useReminderStore = createStoreHook('reminder');
+export const useReportStore = createStoreHook('report');
 export const useScreenerStore = createStoreHook('screener');
 export const useSelfCheckStore = createStoreHook('selfCheck');
 export const useSessionStore = createStoreHook('session');

@@ -12,7 +12,7 @@ interface RouteFrameProps extends PropsWithChildren {
   hasBack: boolean;
 }
 
-/** Connects `ScreenFrame` to the navigator. The header outlives an error in the screen. */
+/** Connects `ScreenFrame` to the navigator. The header stays mounted after an error in the screen. */
 export function RouteFrame({ header, isTab, hasBack, children }: RouteFrameProps): ReactElement {
   const navigation = useNavigation();
   return (

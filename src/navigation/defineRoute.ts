@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { FrameOptions } from '../components/layout/ScreenFrame';
+import { translate, type TranslationKey } from '../i18n/translate';
 
 export interface HeaderOptions extends FrameOptions {
   title?: string;
@@ -23,3 +24,11 @@ export function defineRoute<Params extends object | undefined = undefined>(
 export type ParamListOf<Routes> = {
   [Name in keyof Routes]: Routes[Name] extends RouteDefinition<infer Params> ? Params : never;
 };
+
+/** Returns the `getHeader` of a route whose header does not depend on its params. */
+export function createHeaderGetter(
+  titleKey: TranslationKey,
+  options?: FrameOptions,
+): () => HeaderOptions {
+  return () => ({ ...options, title: translate(titleKey) });
+}

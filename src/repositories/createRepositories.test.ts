@@ -163,7 +163,7 @@ describe('one invalid record', () => {
 describe('one invalid setting', () => {
   const values = { 'aolado:settings': encodeValue({ nickname: 'Ana', textScale: 'huge' }) };
 
-  it('costs no other setting', async () => {
+  it('affects no other setting', async () => {
     expect(await setUpRepositories(values).settings.read()).toEqual({ nickname: 'Ana' });
   });
 

@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import type { KeyValueStorage } from '../services/keyValueStorage';
 import { StorageError } from './storageError';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const KEY_PREFIX = 'aolado:';
 const DAMAGED_KEY_PREFIX = 'damaged:';

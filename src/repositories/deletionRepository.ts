@@ -11,7 +11,7 @@ export interface DeletionRepository {
   tryWriteMarker(marker: PendingDeletion): Promise<boolean>;
   removeMarker(): Promise<void>;
   /**
-   * Removes the records, to make room for the marker. `firstRunCompleted` stays, so that a deletion
+   * Removes the records, to free space for the marker. `firstRunCompleted` stays, so that a deletion
    * that is interrupted without a marker does not look finished.
    */
   freeSpace(): Promise<void>;

@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 
 import type { Database } from './database';
 
-/** An object whose fields are validated one by one, so an invalid field costs only itself. */
+/** An object whose fields are validated one by one, so an invalid field does not affect the others. */
 export interface FieldsRepository<Fields> {
   /** Returns the fields that are set and valid. */
   read(): Promise<Partial<Fields>>;

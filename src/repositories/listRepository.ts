@@ -3,14 +3,14 @@ import { z } from 'zod/v3';
 import type { Database } from './database';
 
 /** Chooses the record to store when `incoming` has the identity of `stored`. */
-export type ConflictResolver<Item> = (stored: Item, incoming: Item) => Item;
+type ConflictResolver<Item> = (stored: Item, incoming: Item) => Item;
 
 /** Records under one key. An invalid record is skipped by reads and kept by writes. */
 export interface ListRepository<Item> {
   readAll(): Promise<Item[]>;
   /** Appends `item`, or replaces the record that has its identity. */
   save(item: Item): Promise<void>;
-  /** Appends the new `items` in one write. By default a stored record wins a conflict. */
+  /** Appends the new `items` in one write. By default the stored record takes precedence. */
   merge(items: readonly Item[], resolveConflict?: ConflictResolver<Item>): Promise<void>;
   remove(item: Item): Promise<void>;
 }

@@ -4,7 +4,7 @@ import type { SavedPhrase } from '../schemas/savedPhrase';
 import { findSituation } from './contentRepository';
 
 /** A field is undefined when it needs a situation that only a later release has. */
-export interface PhraseContent {
+interface PhraseContent {
   situation: Situation | undefined;
   responseText: string | undefined;
   words: PhraseWords | undefined;

@@ -1,4 +1,4 @@
-export type StorageErrorCode = 'read_failed' | 'write_failed' | 'newer_format' | 'closed';
+type StorageErrorCode = 'read_failed' | 'write_failed' | 'newer_format' | 'closed';
 
 export class StorageError extends Error {
   constructor(

@@ -1,7 +1,7 @@
+import { completeCompanion } from '../domain/companion';
 import {
   alignPhraseIds,
   canReplaceCompanion,
-  completeCompanion,
   resolveMissionConflict,
   resolvePhraseConflict,
   selectNewCards,
@@ -12,7 +12,7 @@ import type { KeyValueStorage } from '../services/keyValueStorage';
 import { createRepositories, type Repositories } from './createRepositories';
 import { Database, type ReadProblem } from './database';
 
-export interface UserDataSnapshot {
+interface UserDataSnapshot {
   data: UserData;
   /** Why `data` lacks something that the phone holds, or null. */
   problem: ReadProblem | null;

@@ -27,7 +27,7 @@ export const RECORD_SECTIONS = [
   'communicationCards',
 ] as const;
 
-export const userDataSchema = z.object({
+const userDataSchema = z.object({
   settings: settingsSchema.partial(),
   companion: companionSchema.partial(),
   favoritePerson: favoritePersonSchema.omit({ photoId: true }).nullable(),
@@ -49,6 +49,5 @@ export const exportFileSchema = z.object({
   data: userDataSchema,
 });
 
-export type RecordSection = (typeof RECORD_SECTIONS)[number];
 export type UserData = z.infer<typeof userDataSchema>;
 export type ExportFile = z.infer<typeof exportFileSchema>;

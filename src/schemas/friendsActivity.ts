@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-/** What this phone remembers of Friends. The value exists once the introduction is accepted. */
+/** The locally stored state of Friends. The value exists once the introduction is accepted. */
 export const friendsActivitySchema = z.object({
   /** The uid of the latest list, or null while the profile has yet to be created. */
   userId: z.string().nullable(),

@@ -3,13 +3,7 @@ import { z } from 'zod/v3';
 import { datedRecordSchema } from './datedRecord';
 
 export const SCREENER_TYPES = ['PHQ9', 'GAD7'] as const;
-export const SCREENER_BANDS = [
-  'minimal',
-  'mild',
-  'moderate',
-  'moderatelySevere',
-  'severe',
-] as const;
+const SCREENER_BANDS = ['minimal', 'mild', 'moderate', 'moderatelySevere', 'severe'] as const;
 export const SCREENER_ITEM_COUNTS = { PHQ9: 9, GAD7: 7 } as const;
 
 export const screenerSchema = datedRecordSchema

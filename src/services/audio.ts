@@ -1,4 +1,4 @@
-import { type AudioMode, type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { createAudioPlayer, setAudioModeAsync, type AudioMode, type AudioPlayer } from 'expo-audio';
 
 import type { Unsubscribe } from './subscription';
 
@@ -10,7 +10,7 @@ const AUDIO_MODE: Partial<AudioMode> = {
 };
 
 export interface Audio {
-  /** Starts the bundled sound `assetId`. The returned function stops it for good. */
+  /** Starts the bundled sound `assetId`. The returned function stops and releases it. */
   play(assetId: number, options?: { isLooping: boolean }): Unsubscribe;
 }
 

@@ -1,16 +1,12 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import {
-  getLastDate,
+  createMoodHistory,
   getReadRange,
+  sortNewestFirst,
   type MoodHistory,
   type Period,
-  sortNewestFirst,
 } from '../domain/moodHistory';
-import type { ReportData, ReportOptions } from '../domain/report';
-import { buildReportHtml } from '../domain/reportHtml/buildReportHtml';
-import { translate } from '../i18n/translate';
-import * as wording from '../repositories/screenerContent';
 import type { LocalDate } from '../schemas/datedRecord';
 import type { MoodEntry } from '../schemas/moodEntry';
 import type { StoreContext } from './storeContext';
@@ -20,23 +16,15 @@ export interface CheckInState {
   period: Period;
   /** Null until Diário opens: Home only writes. */
   history: MoodHistory | null;
-  reportData: ReportData | null;
   setPeriod(period: Period): void;
   load(period: Period, today: LocalDate): Promise<void>;
   /** Adds `entry`, or replaces the entry that has its id. */
   saveEntry(entry: MoodEntry): Promise<void>;
   removeEntry(entry: MoodEntry): Promise<void>;
-  loadReport(period: Period, today: LocalDate): Promise<void>;
-  /** Opens the share sheet with the PDF. It also resolves when the user cancels. */
-  shareReport(data: ReportData, options: ReportOptions, nickname: string): Promise<void>;
 }
 
-export function createCheckInStore({
-  services,
-  repositories,
-}: StoreContext): StoreApi<CheckInState> {
+export function createCheckInStore({ repositories }: StoreContext): StoreApi<CheckInState> {
   let loadCount = 0;
-  let reportLoadCount = 0;
   let writeCount = 0;
 
   async function readHistory(period: Period, today: LocalDate): Promise<MoodHistory> {
@@ -45,7 +33,7 @@ export function createCheckInStore({
     const entries = await repositories.moodEntries.readRange(firstDate, lastDate);
     // A write that finished during the read may be missing from `entries`.
     if (writeCount !== initialWriteCount) return readHistory(period, today);
-    return { firstDate, lastDate: getLastDate(today, entries), entries: sortNewestFirst(entries) };
+    return createMoodHistory(period, today, entries);
   }
 
   return createStore((set, get) => {
@@ -62,7 +50,6 @@ export function createCheckInStore({
     return {
       period: 7,
       history: null,
-      reportData: null,
       setPeriod: (period) => set({ period }),
       async load(period, today) {
         const loadNumber = ++loadCount;
@@ -76,24 +63,6 @@ export function createCheckInStore({
       async removeEntry(entry) {
         await repositories.moodEntries.remove(entry);
         replaceEntry(entry.id, []);
-      },
-      async loadReport(period, today) {
-        const loadNumber = ++reportLoadCount;
-        const { firstDate, lastDate } = getReadRange(period, today);
-        const [history, screeners] = await Promise.all([
-          readHistory(period, today),
-          repositories.screeners.readRange(firstDate, lastDate),
-        ]);
-        if (loadNumber !== reportLoadCount) return;
-        set({
-          reportData: { ...history, lastDate: getLastDate(history.lastDate, screeners), screeners },
-        });
-      },
-      async shareReport(data, options, nickname) {
-        await services.files.sharePdf(
-          translate('report.fileName', { date: data.lastDate }),
-          buildReportHtml({ data, options, nickname, wording }),
-        );
       },
     };
   });

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { getDefaultCompanion } from '../domain/companion';
+import { completeCompanion, getDefaultCompanion } from '../domain/companion';
 import type { Companion } from '../schemas/companion';
 import type { StoreContext } from './storeContext';
 
@@ -14,8 +14,7 @@ export function createCompanionStore({ repositories }: StoreContext): StoreApi<C
   return createStore((set) => ({
     companion: getDefaultCompanion(),
     async load() {
-      const stored = await repositories.companion.read();
-      set({ companion: { ...getDefaultCompanion(stored.species), ...stored } });
+      set({ companion: completeCompanion(await repositories.companion.read()) });
     },
     async update(patch) {
       await repositories.companion.write(patch);

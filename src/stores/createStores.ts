@@ -16,6 +16,7 @@ import { createPhraseStore, type PhraseState } from './phraseStore';
 import { createPracticeStore, type PracticeState } from './practiceStore';
 import { createReadProblemStore, type ReadProblemState } from './readProblemStore';
 import { createReminderStore, type ReminderState } from './reminderStore';
+import { createReportStore, type ReportState } from './reportStore';
 import { createScreenerStore, type ScreenerState } from './screenerStore';
 import { createSelfCheckStore, type SelfCheckState } from './selfCheckStore';
 import { createSessionStore, type SessionState } from './sessionStore';
@@ -35,6 +36,7 @@ export interface StoreStates {
   practice: PracticeState;
   readProblem: ReadProblemState;
   reminder: ReminderState;
+  report: ReportState;
   screener: ScreenerState;
   selfCheck: SelfCheckState;
   session: SessionState;
@@ -71,6 +73,7 @@ export function createStores(
     practice: createPracticeStore(context),
     readProblem,
     reminder: createReminderStore(context, settings),
+    report: createReportStore(context),
     screener: createScreenerStore(context),
     selfCheck: createSelfCheckStore(context),
     session: createSessionStore(context, { settings, companion, userData }),

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { FavoritePerson } from '../schemas/favoritePerson';
 import type { StoreContext } from './storeContext';
 
-export interface FavoritePersonInput extends Omit<FavoritePerson, 'photoId'> {
+interface FavoritePersonInput extends Omit<FavoritePerson, 'photoId'> {
   /** The URI of a picked photo, null to remove the stored photo, or undefined to keep it. */
   newPhotoUri?: string | null;
 }

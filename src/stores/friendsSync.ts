@@ -3,11 +3,11 @@ import type { StoreApi } from 'zustand';
 import { nicknameSchema, type Signal } from '../../contract/models';
 import {
   createProfilePatch,
+  reconcileActivity,
   type FriendsList,
   type ListPatch,
-  reconcileActivity,
 } from '../domain/friends';
-import { type FriendsActivity, INITIAL_FRIENDS_ACTIVITY } from '../schemas/friendsActivity';
+import { INITIAL_FRIENDS_ACTIVITY, type FriendsActivity } from '../schemas/friendsActivity';
 import { FriendsApiError } from '../services/friendsApi';
 import type { FriendsClient } from './friendsClient';
 import type { SettingsState } from './settingsStore';
@@ -35,7 +35,7 @@ export interface FriendsSync {
   updateActivity(change: (activity: FriendsActivity) => FriendsActivity): void;
 }
 
-/** Keeps the `FriendsData` of `store` in step with storage, the settings and the server. */
+/** Keeps the `FriendsData` of `store` synchronized with storage, the settings and the server. */
 export function createFriendsSync(
   { services, repositories }: StoreContext,
   client: FriendsClient,

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { createPhraseId, sortNewestFirst } from '../domain/phrases';
+import { createPhraseId, sortPhrasesNewestFirst } from '../domain/phrases';
 import type { SavedPhrase } from '../schemas/savedPhrase';
 import { createDatedRecord } from './createDatedRecord';
 import type { StoreContext } from './storeContext';
@@ -22,7 +22,7 @@ export function createPhraseStore({ services, repositories }: StoreContext): Sto
   return createStore((set, get) => ({
     phrases: [],
     async load() {
-      set({ phrases: sortNewestFirst(await savedPhrases.readAll()) });
+      set({ phrases: sortPhrasesNewestFirst(await savedPhrases.readAll()) });
     },
     async save(situationId, optionIndex) {
       const id = createPhraseId(situationId, optionIndex);

@@ -10,7 +10,7 @@ import type { StoreContext } from './storeContext';
  * Why no reminder will arrive. `permissionMissing` precedes any request, as after a restore;
  * `permissionDenied` follows a refused one.
  */
-export type ReminderProblem = 'permissionMissing' | 'permissionDenied' | 'scheduleFailed';
+type ReminderProblem = 'permissionMissing' | 'permissionDenied' | 'scheduleFailed';
 
 export interface ReminderState {
   problem: ReminderProblem | null;

@@ -1,12 +1,13 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { compareNewestFirst } from '../domain/dates';
 import { replaceAnswer, scoreScreener } from '../domain/screeners';
-import { type Screener, type ScreenerType } from '../schemas/screener';
+import type { Screener, ScreenerType } from '../schemas/screener';
 import { createDatedRecord } from './createDatedRecord';
 import type { StoreContext } from './storeContext';
 
 /** One run through a screener. It is kept in memory, so that leaving the screen loses nothing. */
-export interface ScreenerAttempt {
+interface ScreenerAttempt {
   answers: readonly number[];
   /** Set by the first `submit`. Its id and date never change, so an attempt is one record. */
   result?: Screener;
@@ -57,7 +58,7 @@ export function createScreenerStore({
       async loadResults() {
         const results = await repositories.screeners.readAll();
         set({
-          results: results.sort((first, second) => Date.parse(second.at) - Date.parse(first.at)),
+          results: results.sort(compareNewestFirst),
         });
       },
       setAnswer(type, itemIndex, answer) {

@@ -21,7 +21,7 @@ export interface RestorePreview {
   isReminderBlocked: boolean;
 }
 
-export type PickResult = RestorePreview | { refusalCause: RefusalCause };
+type PickResult = RestorePreview | { refusalCause: RefusalCause };
 
 export interface TransferActions {
   /** Shares nothing when some data is unreadable, unless `isIncompleteAllowed`. */

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { type ReactElement, useEffect } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
@@ -29,7 +29,7 @@ export function BreathingOrb({ state, size }: BreathingOrbProps): ReactElement {
   const { isMotionReduced } = useAppearance();
   const fullness = useSharedValue(0);
 
-  // Each second retargets a linear animation, which keeps the orb in step with the clock.
+  // Each second retargets a linear animation, which keeps the orb synchronized with the clock.
   useEffect(() => {
     if (isMotionReduced) return;
     if (Math.abs(fullness.get() - state.fullness) > FULLNESS_MAX_DRIFT)

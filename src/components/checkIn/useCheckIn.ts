@@ -15,7 +15,7 @@ import type { MoodEntry, ScaleValue } from '../../schemas/moodEntry';
 import { createDatedRecord } from '../../stores/createDatedRecord';
 
 /** The latest write that succeeded, and its entry. */
-export interface CheckInOutcome {
+interface CheckInOutcome {
   kind: 'saved' | 'corrected' | 'undone';
   entry: MoodEntry;
 }

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { getDefaultCompanion } from '../../domain/companion';
 import { useAppearance } from '../../hooks/useAppearance';
 import { translate } from '../../i18n/translate';
-import { type Species, SPECIES } from '../../schemas/companion';
+import { SPECIES, type Species } from '../../schemas/companion';
 import { AppText } from '../ui/AppText';
-import { Touchable } from '../ui/Touchable';
+import { RadioTile } from '../ui/RadioTile';
 import { CompanionFigure } from './artwork/CompanionFigure';
 
 interface SpeciesPickerProps {
@@ -24,19 +24,18 @@ export function SpeciesPicker({ value, onChange }: SpeciesPickerProps): ReactEle
     >
       {SPECIES.map((species) => {
         const label = translate(`companion.species.${species}`);
-        const isChecked = species === value;
+
         return (
-          <Touchable
+          <RadioTile
             key={species}
-            role="radio"
             label={label}
-            aria-checked={isChecked}
+            isChecked={species === value}
             onPress={() => onChange(species)}
-            className={`items-center rounded-option ${isLargeText ? 'flex-row gap-3' : 'grow basis-0 gap-1'} ${isChecked ? 'border-2 border-primary bg-primaryTint p-[7px]' : 'border border-border bg-surface p-2'}`}
+            className={`items-center ${isLargeText ? 'flex-row gap-3' : 'grow basis-0 gap-1'}`}
           >
             <CompanionFigure appearance={getDefaultCompanion(species)} height={68} />
             <AppText variant="label">{label}</AppText>
-          </Touchable>
+          </RadioTile>
         );
       })}
     </View>

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { useAppearance } from '../../hooks/useAppearance';
 import { translate } from '../../i18n/translate';
-import { ACCESSORY_IDS, type CompanionAppearance, FUR_IDS } from '../../schemas/companion';
+import { ACCESSORY_IDS, FUR_IDS, type CompanionAppearance } from '../../schemas/companion';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
-import { Touchable } from '../ui/Touchable';
+import { RadioTile } from '../ui/RadioTile';
 import { CompanionPortrait } from './artwork/CompanionPortrait';
 import { getFurPalette } from './artwork/furPalettes';
 
@@ -50,13 +50,12 @@ export function TraitPicker({ trait, appearance, onChange }: TraitPickerProps): 
       {listOptionLabels(trait).map((label, index) => {
         const isChecked = index === appearance[trait];
         return (
-          <Touchable
+          <RadioTile
             key={label}
-            role="radio"
             label={label}
-            aria-checked={isChecked}
+            isChecked={isChecked}
             onPress={() => onChange(index)}
-            className={`grow basis-[30%] items-center gap-1 rounded-option ${isChecked ? 'border-2 border-primary bg-primaryTint p-[7px]' : 'border border-border bg-surface p-2'}`}
+            className="grow basis-[30%] items-center gap-1"
             style={{ minWidth: OPTION_MIN_WIDTH * textScale }}
           >
             {trait === 'fur' ? (
@@ -74,7 +73,7 @@ export function TraitPicker({ trait, appearance, onChange }: TraitPickerProps): 
                 <Icon icon={Check} color="onPrimary" size={12} />
               </View>
             )}
-          </Touchable>
+          </RadioTile>
         );
       })}
     </View>

@@ -13,18 +13,18 @@ interface CompanionEditor {
 export function useCompanionEditor(): CompanionEditor {
   const { companion, update } = useCompanionStore((state) => state);
   // A chosen value can equal a default, so the stored values alone do not identify every choice.
-  const rememberedTraits = useDraft<Trait[]>('companion.chosenTraits', []);
-  const chosenTraits = [...new Set([...rememberedTraits.value, ...listCustomTraits(companion)])];
+  const draftTraits = useDraft<Trait[]>('companion.chosenTraits', []);
+  const chosenTraits = [...new Set([...draftTraits.value, ...listCustomTraits(companion)])];
 
   return {
     companion,
     async saveTrait(trait, value) {
       await update({ [trait]: value });
-      rememberedTraits.setValue([...chosenTraits, trait]);
+      draftTraits.setValue([...chosenTraits, trait]);
     },
     async saveSpecies(species) {
       await update(changeSpecies(companion, species, chosenTraits));
-      rememberedTraits.setValue(chosenTraits);
+      draftTraits.setValue(chosenTraits);
     },
   };
 }

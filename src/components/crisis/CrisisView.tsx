@@ -5,6 +5,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CRISIS_CHAT_URL, CRISIS_LINE_NUMBER, EMERGENCY_NUMBER } from '../../constants/crisisLine';
+import type { ScreenerCrisisReason } from '../../domain/screeners';
 import { useAction } from '../../hooks/useAction';
 import { useAppearance } from '../../hooks/useAppearance';
 import { useServices } from '../../hooks/useServices';
@@ -20,7 +21,7 @@ import { RowGroup } from '../ui/RowGroup';
 import { CrisisCallButton } from './CrisisCallButton';
 
 /** Why the app, and not the user, opened Crisis: a PHQ-9 answer, a PHQ-9 total or typed text. */
-export type CrisisReason = 'answer' | 'total' | 'text';
+export type CrisisReason = ScreenerCrisisReason | 'text';
 
 interface CrisisViewProps extends PropsWithChildren {
   reason?: CrisisReason;

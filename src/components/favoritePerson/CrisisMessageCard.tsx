@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { useFavoritePerson } from '../../hooks/useFavoritePerson';
 import { translate } from '../../i18n/translate';
 import { MessageCard } from './MessageCard';
-import { useFavoritePerson } from './useFavoritePerson';
 
 /** Never waits for storage: until a favourite person is read, it offers the share sheet alone. */
 export function CrisisMessageCard(): ReactElement {

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { useFavoritePerson } from '../../hooks/useFavoritePerson';
 import { translate } from '../../i18n/translate';
 import { PersonPicture } from './PersonPicture';
-import { useFavoritePerson } from './useFavoritePerson';
 
 const PICTURE_SIZE = 84;
 
-export interface FavoritePersonTile {
+interface FavoritePersonTile {
   title: string;
   subtitle: string;
   picture: ReactElement;

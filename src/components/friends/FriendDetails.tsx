@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import type { Friend, Signal } from '../../../contract/models';
 import { useAppearance } from '../../hooks/useAppearance';
-import { useFriendSummary } from '../../hooks/useFriendSummary';
 import { useIsActive } from '../../hooks/useIsActive';
 import { useFriendsStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
@@ -15,6 +14,7 @@ import { DuoMissionCard } from './DuoMissionCard';
 import { PawButton } from './PawButton';
 import { PresetPicker } from './PresetPicker';
 import { ReceivedSignals } from './ReceivedSignals';
+import { useFriendSummary } from './useFriendSummary';
 
 interface FriendDetailsProps {
   friend: Friend;

@@ -6,7 +6,6 @@ import type { ReactElement } from 'react';
 
 import { FRIEND_MAX_COUNT } from '../../../contract/limits';
 import type { Friend } from '../../../contract/models';
-import { useFriendNotices } from '../../hooks/useFriendNotices';
 import { useFriendsStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import { AppText } from '../ui/AppText';
@@ -15,6 +14,7 @@ import { Notice } from '../ui/Notice';
 import { FriendRow } from './FriendRow';
 import { FriendsFacts } from './FriendsFacts';
 import { ServerButton } from './ServerButton';
+import { useFriendNotices } from './useFriendNotices';
 
 export function FriendList({ friends }: { friends: Friend[] }): ReactElement {
   const navigation = useNavigation();

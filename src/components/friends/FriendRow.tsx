@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { Friend } from '../../../contract/models';
-import { useFriendSummary } from '../../hooks/useFriendSummary';
 import { translate } from '../../i18n/translate';
 import { Avatar } from '../ui/Avatar';
 import { ListRow } from '../ui/ListRow';
+import { useFriendSummary } from './useFriendSummary';
 
 interface FriendRowProps {
   friend: Friend;

@@ -14,10 +14,7 @@ export function FriendsIntroduction(): ReactElement {
   const accept = useAction(useFriendsStore((state) => state.acceptIntroduction));
   return (
     <>
-      <CompanionCard>
-        <AppText role="heading" variant="heading">
-          {translate('friends.introduction.title')}
-        </AppText>
+      <CompanionCard title={translate('friends.introduction.title')}>
         <AppText>{translate('friends.introduction.body')}</AppText>
       </CompanionCard>
       <ServerButton

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 
-import { useFriendNotices } from '../../hooks/useFriendNotices';
 import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
 import { useFriendsStore } from '../../hooks/useStores';
 import { formatFriendName } from '../../i18n/formatFriend';
 import { translate } from '../../i18n/translate';
 import { HomeTile } from '../home/HomeTile';
+import { useFriendNotices } from './useFriendNotices';
 
 export function FriendsTile(): ReactElement {
   const navigation = useNavigation();

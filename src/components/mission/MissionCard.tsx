@@ -4,11 +4,11 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 
 import { findMissionText } from '../../domain/mission';
-import { useDailyMission } from '../../hooks/useDailyMission';
 import { translate } from '../../i18n/translate';
 import { getMissions } from '../../repositories/contentRepository';
 import { HeroCard } from '../ui/HeroCard';
 import { Skeleton } from '../ui/Skeleton';
+import { useDailyMission } from './useDailyMission';
 
 export function MissionCard(): ReactElement {
   const navigation = useNavigation();

@@ -32,10 +32,7 @@ export function ThemeFinishedView({ themeId, saveError }: ThemeFinishedViewProps
         </>
       }
     >
-      <CompanionCard>
-        <AppText role="heading" variant="scene">
-          {translate('practice.finished.title')}
-        </AppText>
+      <CompanionCard title={translate('practice.finished.title')} titleVariant="scene">
         <AppText color="textMuted">{translate('practice.finished.body')}</AppText>
       </CompanionCard>
       <SaveErrorNotice error={saveError} />

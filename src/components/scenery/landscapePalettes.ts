@@ -1,6 +1,6 @@
 export type LandscapeScheme = 'light' | 'dark';
 
-export interface LandscapePalette {
+interface LandscapePalette {
   skyMiddle: string;
   horizon: string;
   mountains: string;

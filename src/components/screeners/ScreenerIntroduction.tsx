@@ -10,7 +10,7 @@ import { SCREENER_ITEM_COUNTS, type ScreenerType } from '../../schemas/screener'
 import { Screen } from '../layout/Screen';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
+import { FactCard } from '../ui/FactCard';
 import { FactRow } from '../ui/FactRow';
 import { Notice } from '../ui/Notice';
 
@@ -46,7 +46,7 @@ export function ScreenerIntroduction({
           action={{ label: translate('screeners.introduction.restart'), onPress: onReset }}
         />
       )}
-      <Card className="gap-4">
+      <FactCard>
         <FactRow icon={List} text={translate('screeners.introduction.length', { itemCount })} />
         <FactRow icon={Stethoscope} text={translate('screeners.introduction.screening')} />
         <FactRow icon={Lock} text={translate('screeners.introduction.privacy')} />
@@ -55,7 +55,7 @@ export function ScreenerIntroduction({
           tone="crisis"
           text={translate(`screeners.introduction.crisis.${type}`)}
         />
-      </Card>
+      </FactCard>
       <AppText variant="caption" color="textMuted" className="px-1">
         {getScreenerCredit()}
       </AppText>

@@ -1,11 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useAppearance } from '../../hooks/useAppearance';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { IconTile } from '../ui/IconTile';
+import { IconHeading } from '../ui/IconHeading';
 import type { Tone } from '../ui/tones';
 
 interface AboutSectionProps {
@@ -19,12 +18,7 @@ export function AboutSection({ icon, tone, title, paragraphs }: AboutSectionProp
   const { isLargeText } = useAppearance();
   return (
     <Card className="gap-3">
-      <View className="flex-row items-center gap-3">
-        {!isLargeText && <IconTile icon={icon} tone={tone} />}
-        <AppText role="heading" variant="heading" className="flex-1">
-          {title}
-        </AppText>
-      </View>
+      <IconHeading icon={icon} tone={tone} title={title} />
       {paragraphs.map((paragraph) => (
         <AppText key={paragraph} variant={isLargeText ? 'caption' : 'body'}>
           {paragraph}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useSetting } from '../../hooks/useSetting';
 import { translate } from '../../i18n/translate';
 import { COLOR_SCHEME_PREFERENCES } from '../../schemas/settings';
 import { SaveErrorNotice } from '../storage/SaveErrorNotice';
@@ -7,7 +8,6 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { SectionHeading } from '../ui/SectionHeading';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { useSetting } from './useSetting';
 
 export function ColorSchemeSection(): ReactElement {
   const { value, save, saveError } = useSetting('colorScheme');

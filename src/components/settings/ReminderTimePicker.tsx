@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { stepReminderTime } from '../../domain/settingSteps';
 import { useAppearance } from '../../hooks/useAppearance';
-import { formatClockTime } from '../../i18n/formatDate';
+import { useSetting } from '../../hooks/useSetting';
+import { formatReminderSummary } from '../../i18n/formatReminder';
 import { translate } from '../../i18n/translate';
 import type { ReminderTime } from '../../schemas/settings';
 import { SaveErrorNotice } from '../storage/SaveErrorNotice';
@@ -12,7 +13,6 @@ import { Card } from '../ui/Card';
 import { SectionHeading } from '../ui/SectionHeading';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Stepper } from './Stepper';
-import { useSetting } from './useSetting';
 
 const PRESETS = [
   { name: 'morning', hour: 9 },
@@ -21,14 +21,6 @@ const PRESETS = [
 ] as const;
 
 const UNITS = ['hour', 'minute'] as const;
-
-export function formatReminderSummary({ hour, minute }: ReminderTime): string {
-  // Hours 0 and 1 take the singular article.
-  return translate('reminder.summary', {
-    count: Math.max(hour, 1),
-    time: formatClockTime(hour, minute),
-  });
-}
 
 /** Inline, because the system's time dialog would cover the crisis button. */
 export function ReminderTimePicker(): ReactElement {

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { type StepDirection, stepTextScale } from '../../domain/settingSteps';
+import { stepTextScale, type StepDirection } from '../../domain/settingSteps';
+import { useSetting } from '../../hooks/useSetting';
 import { translate } from '../../i18n/translate';
 import { SaveErrorNotice } from '../storage/SaveErrorNotice';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { SectionHeading } from '../ui/SectionHeading';
 import { Stepper } from './Stepper';
-import { useSetting } from './useSetting';
 
 function formatScale(textScale: number): string {
   return `${Math.round(textScale * 100)}%`;

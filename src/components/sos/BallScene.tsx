@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import {
@@ -8,7 +8,6 @@ import {
 } from '../../constants/illustrations';
 import { BALL_MAX_HEIGHT, BALL_RADIUS } from '../../domain/ball';
 import { useAppearance } from '../../hooks/useAppearance';
-import { useBall } from '../../hooks/useBall';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { useCompanionStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
@@ -16,6 +15,7 @@ import { CompanionFigure } from '../companion/artwork/CompanionFigure';
 import { Touchable } from '../ui/Touchable';
 import { Artwork } from './Artwork';
 import { BallFigure } from './BallFigure';
+import { useBall } from './useBall';
 
 // In scene units.
 const SCENE_MIN_HEIGHT = 470;

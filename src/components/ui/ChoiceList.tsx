@@ -5,9 +5,9 @@ import { View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { RadioTile } from './RadioTile';
 
-export interface Choice<Value> {
+interface Choice<Value> {
   value: Value;
   label: string;
 }
@@ -32,17 +32,17 @@ export function ChoiceList<Value extends string | number>({
       {choices.map((choice) => {
         const isChecked = choice.value === value;
         return (
-          <Touchable
+          <RadioTile
             key={choice.value}
-            role="radio"
             label={choice.label}
-            aria-checked={isChecked}
+            variant="row"
+            isChecked={isChecked}
             onPress={() => onChange(choice.value)}
-            className={`min-h-14 flex-row items-center gap-3 rounded-option ${isChecked ? 'border-2 border-primary bg-primaryTint px-[15px] py-[11px]' : 'border border-border bg-surface px-4 py-3'}`}
+            className="min-h-14 flex-row items-center gap-3"
           >
             <AppText className="flex-1">{choice.label}</AppText>
             <Icon icon={isChecked ? CircleDot : Circle} color={isChecked ? 'primary' : 'outline'} />
-          </Touchable>
+          </RadioTile>
         );
       })}
     </View>

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { completeCompanion } from '../../domain/companion';
 import { getLocalDate } from '../../domain/dates';
-import { completeCompanion } from '../../domain/restore';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppearance } from '../../hooks/useAppearance';
 import { formatLongDate } from '../../i18n/formatDate';
 import { translate } from '../../i18n/translate';
-import { type ExportFile, RECORD_SECTIONS, type UserData } from '../../schemas/exportFile';
+import { RECORD_SECTIONS, type ExportFile, type UserData } from '../../schemas/exportFile';
 import { CompanionPortrait } from '../companion/artwork/CompanionPortrait';
 import { AppText } from '../ui/AppText';
 import { joinLabels } from '../ui/joinLabels';

@@ -14,9 +14,9 @@ import type { RestorePreview } from '../../stores/transferActions';
 import { Screen } from '../layout/Screen';
 import { SaveErrorNotice } from '../storage/SaveErrorNotice';
 import { Button } from '../ui/Button';
+import { FactCard } from '../ui/FactCard';
 import { FactRow } from '../ui/FactRow';
 import { Notice } from '../ui/Notice';
-import { FactCard } from './FactCard';
 import { FileContentsCard } from './FileContentsCard';
 
 interface RestoreReviewProps {

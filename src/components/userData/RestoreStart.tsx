@@ -3,7 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import type { RefusalCause } from '../../domain/exportFile';
 import { useAction } from '../../hooks/useAction';
@@ -13,10 +13,10 @@ import { EXPORT_MAX_SIZE_MB } from '../../schemas/exportFile';
 import type { RestorePreview } from '../../stores/transferActions';
 import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
+import { FactCard } from '../ui/FactCard';
 import { FactRow } from '../ui/FactRow';
 import { Notice } from '../ui/Notice';
 import { DataIntro } from './DataIntro';
-import { FactCard } from './FactCard';
 
 function formatRefusal(refusalCause: RefusalCause): string {
   const cause = translate(`userData.restore.refusal.${refusalCause}`, {

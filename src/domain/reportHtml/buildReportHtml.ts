@@ -12,7 +12,7 @@ import { REPORT_CSS } from './styles';
 
 const BLANK_NAME = '_'.repeat(48);
 
-export interface ReportInput extends ScreenerContext {
+interface ReportInput extends ScreenerContext {
   data: ReportData;
   nickname: string;
 }

@@ -14,7 +14,7 @@ import { escapeHtml, translateToHtml } from './markup';
 const COLUMNS = ['name', 'date', 'band', 'total', 'flag'] as const;
 
 /** The published wording of the screeners, which the domain layer cannot load itself. */
-export interface ScreenerWording {
+interface ScreenerWording {
   getScreenerContent(type: ScreenerType): ScreenerContent;
   getBandLabel(type: ScreenerType, band: ScreenerBand): string;
   getScreenerCredit(): string;

@@ -2,13 +2,10 @@ import { translate } from '../../i18n/translate';
 import { CardDisplayScreen } from '../../screens/cards/CardDisplayScreen';
 import { CardEditorScreen } from '../../screens/cards/CardEditorScreen';
 import { CardsScreen } from '../../screens/cards/CardsScreen';
-import { defineRoute } from '../defineRoute';
+import { createHeaderGetter, defineRoute } from '../defineRoute';
 
 export const cardRoutes = {
-  Cards: defineRoute(
-    () => CardsScreen,
-    () => ({ title: translate('cards.title'), isDark: true }),
-  ),
+  Cards: defineRoute(() => CardsScreen, createHeaderGetter('cards.title', { isDark: true })),
   CardDisplay: defineRoute(
     () => CardDisplayScreen,
     () => ({ isDark: true }),

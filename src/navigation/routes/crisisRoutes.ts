@@ -1,7 +1,6 @@
-import { translate } from '../../i18n/translate';
 import { BreathingScreen } from '../../screens/crisis/BreathingScreen';
 import { CrisisScreen } from '../../screens/crisis/CrisisScreen';
-import { defineRoute } from '../defineRoute';
+import { createHeaderGetter, defineRoute } from '../defineRoute';
 
 export const crisisRoutes = {
   Crisis: defineRoute(
@@ -10,6 +9,6 @@ export const crisisRoutes = {
   ),
   Breathing: defineRoute(
     () => BreathingScreen,
-    () => ({ title: translate('breathing.title'), isDark: true }),
+    createHeaderGetter('breathing.title', { isDark: true }),
   ),
 };

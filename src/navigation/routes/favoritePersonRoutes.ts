@@ -1,12 +1,12 @@
 import { translate } from '../../i18n/translate';
 import { FavoritePersonEditorScreen } from '../../screens/favoritePerson/FavoritePersonEditorScreen';
 import { FavoritePersonScreen } from '../../screens/favoritePerson/FavoritePersonScreen';
-import { defineRoute } from '../defineRoute';
+import { createHeaderGetter, defineRoute } from '../defineRoute';
 
 export const favoritePersonRoutes = {
   FavoritePerson: defineRoute(
     () => FavoritePersonScreen,
-    () => ({ title: translate('favoritePerson.title'), isDark: true }),
+    createHeaderGetter('favoritePerson.title', { isDark: true }),
   ),
   FavoritePersonEditor: defineRoute(
     () => FavoritePersonEditorScreen,

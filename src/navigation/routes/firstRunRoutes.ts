@@ -1,13 +1,12 @@
-import { translate } from '../../i18n/translate';
 import { FirstRunNicknameScreen } from '../../screens/firstRun/FirstRunNicknameScreen';
 import { FirstRunSpeciesScreen } from '../../screens/firstRun/FirstRunSpeciesScreen';
 import { WelcomeScreen } from '../../screens/firstRun/WelcomeScreen';
-import { defineRoute } from '../defineRoute';
+import { createHeaderGetter, defineRoute } from '../defineRoute';
 
 export const firstRunRoutes = {
   Welcome: defineRoute(
     () => WelcomeScreen,
-    () => ({ isScenic: true, title: translate('common.appName') }),
+    createHeaderGetter('common.appName', { isScenic: true }),
   ),
   FirstRunNickname: defineRoute(
     () => FirstRunNicknameScreen,

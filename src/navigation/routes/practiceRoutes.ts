@@ -1,4 +1,3 @@
-import { translate } from '../../i18n/translate';
 import { getTheme } from '../../repositories/contentRepository';
 import { PhraseEditorScreen } from '../../screens/phrases/PhraseEditorScreen';
 import { PhraseScreen } from '../../screens/phrases/PhraseScreen';
@@ -7,7 +6,7 @@ import { SituationListScreen } from '../../screens/practice/SituationListScreen'
 import { SituationScreen } from '../../screens/practice/SituationScreen';
 import { SearchScreen } from '../../screens/search/SearchScreen';
 import { TopicScreen } from '../../screens/search/TopicScreen';
-import { defineRoute } from '../defineRoute';
+import { createHeaderGetter, defineRoute } from '../defineRoute';
 
 export const practiceRoutes = {
   Situation: defineRoute(
@@ -18,24 +17,9 @@ export const practiceRoutes = {
     () => SituationListScreen,
     ({ themeId }) => ({ title: getTheme(themeId).title }),
   ),
-  Search: defineRoute(
-    () => SearchScreen,
-    () => ({ title: translate('search.title') }),
-  ),
-  Topic: defineRoute(
-    () => TopicScreen,
-    () => ({ title: translate('search.topics.title') }),
-  ),
-  Phrases: defineRoute(
-    () => PhrasesScreen,
-    () => ({ title: translate('phrases.title') }),
-  ),
-  Phrase: defineRoute(
-    () => PhraseScreen,
-    () => ({ title: translate('phrases.phraseTitle') }),
-  ),
-  PhraseEditor: defineRoute(
-    () => PhraseEditorScreen,
-    () => ({ title: translate('phrases.editor.title') }),
-  ),
+  Search: defineRoute(() => SearchScreen, createHeaderGetter('search.title')),
+  Topic: defineRoute(() => TopicScreen, createHeaderGetter('search.topics.title')),
+  Phrases: defineRoute(() => PhrasesScreen, createHeaderGetter('phrases.title')),
+  Phrase: defineRoute(() => PhraseScreen, createHeaderGetter('phrases.phraseTitle')),
+  PhraseEditor: defineRoute(() => PhraseEditorScreen, createHeaderGetter('phrases.editor.title')),
 };

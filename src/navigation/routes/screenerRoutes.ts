@@ -3,23 +3,20 @@ import { ScreenerHistoryScreen } from '../../screens/screeners/ScreenerHistorySc
 import { ScreenerResultScreen } from '../../screens/screeners/ScreenerResultScreen';
 import { ScreenerScreen } from '../../screens/screeners/ScreenerScreen';
 import { ScreenersScreen } from '../../screens/screeners/ScreenersScreen';
-import { defineRoute } from '../defineRoute';
+import { createHeaderGetter, defineRoute } from '../defineRoute';
 
 export const screenerRoutes = {
-  Screeners: defineRoute(
-    () => ScreenersScreen,
-    () => ({ title: translate('screeners.title') }),
-  ),
+  Screeners: defineRoute(() => ScreenersScreen, createHeaderGetter('screeners.title')),
   Screener: defineRoute(
     () => ScreenerScreen,
     ({ type }) => ({ title: translate(`screeners.name.${type}`) }),
   ),
   ScreenerHistory: defineRoute(
     () => ScreenerHistoryScreen,
-    () => ({ title: translate('screeners.history.title') }),
+    createHeaderGetter('screeners.history.title'),
   ),
   ScreenerResult: defineRoute(
     () => ScreenerResultScreen,
-    () => ({ title: translate('screeners.result.title') }),
+    createHeaderGetter('screeners.result.title'),
   ),
 };

@@ -1,30 +1,23 @@
-import { translate } from '../../i18n/translate';
 import { SelfCheckQuestionsScreen } from '../../screens/selfCheck/SelfCheckQuestionsScreen';
 import { SelfCheckResultScreen } from '../../screens/selfCheck/SelfCheckResultScreen';
 import { SelfCheckScreen } from '../../screens/selfCheck/SelfCheckScreen';
 import { SelfCheckSeedEntryScreen } from '../../screens/selfCheck/SelfCheckSeedEntryScreen';
 import { SelfCheckSeedScreen } from '../../screens/selfCheck/SelfCheckSeedScreen';
-import { defineRoute } from '../defineRoute';
+import { createHeaderGetter, defineRoute } from '../defineRoute';
 
 export const selfCheckRoutes = {
-  SelfCheck: defineRoute(
-    () => SelfCheckScreen,
-    () => ({ title: translate('selfCheck.title') }),
-  ),
+  SelfCheck: defineRoute(() => SelfCheckScreen, createHeaderGetter('selfCheck.title')),
   SelfCheckQuestions: defineRoute(
     () => SelfCheckQuestionsScreen,
-    () => ({ title: translate('selfCheck.title') }),
+    createHeaderGetter('selfCheck.title'),
   ),
   SelfCheckResult: defineRoute(
     () => SelfCheckResultScreen,
-    () => ({ title: translate('selfCheck.result.title') }),
+    createHeaderGetter('selfCheck.result.title'),
   ),
-  SelfCheckSeed: defineRoute(
-    () => SelfCheckSeedScreen,
-    () => ({ title: translate('selfCheck.seed.title') }),
-  ),
+  SelfCheckSeed: defineRoute(() => SelfCheckSeedScreen, createHeaderGetter('selfCheck.seed.title')),
   SelfCheckSeedEntry: defineRoute(
     () => SelfCheckSeedEntryScreen,
-    () => ({ title: translate('selfCheck.seedEntry.title') }),
+    createHeaderGetter('selfCheck.seedEntry.title'),
   ),
 };

@@ -1,4 +1,3 @@
-import { translate, type TranslationKey } from '../../i18n/translate';
 import { CompanionEditorScreen } from '../../screens/companion/CompanionEditorScreen';
 import { CompanionNameScreen } from '../../screens/companion/CompanionNameScreen';
 import { AboutScreen } from '../../screens/settings/AboutScreen';
@@ -6,11 +5,7 @@ import { ComfortScreen } from '../../screens/settings/ComfortScreen';
 import { NicknameScreen } from '../../screens/settings/NicknameScreen';
 import { ReminderScreen } from '../../screens/settings/ReminderScreen';
 import { SettingsScreen } from '../../screens/settings/SettingsScreen';
-import { defineRoute, type HeaderOptions } from '../defineRoute';
-
-function createHeaderGetter(titleKey: TranslationKey): () => HeaderOptions {
-  return () => ({ title: translate(titleKey) });
-}
+import { createHeaderGetter, defineRoute } from '../defineRoute';
 
 export const settingsRoutes = {
   About: defineRoute(() => AboutScreen, createHeaderGetter('about.title')),

@@ -5,26 +5,25 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '../../components/layout/Screen';
 import { AppText } from '../../components/ui/AppText';
-import { COLUMN_MAX_WIDTH } from '../../constants/designTokens';
 import { CARD_LINE_HEIGHT_RATIO, getCardFontSize, splitSentences } from '../../domain/cardLayout';
 import { useColors } from '../../hooks/useAppearance';
+import { useContentWidth } from '../../hooks/useContentWidth';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 
-/** The gutters of `Screen`. */
-const HORIZONTAL_MARGIN = 40;
 /** The header and the vertical padding of `Screen`. */
 const VERTICAL_MARGIN = 92;
 
 /** The size comes from the window and not from a layout event, so the first frame is final. */
 export function CardDisplayScreen({ route }: StaticScreenProps<{ text: string }>): ReactElement {
-  const { width, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const width = useContentWidth();
   const insets = useSafeAreaInsets();
   const colors = useColors();
   useKeepAwake();
 
   const sentences = splitSentences(route.params.text);
   const fontSize = getCardFontSize(sentences, {
-    width: Math.min(width, COLUMN_MAX_WIDTH) - HORIZONTAL_MARGIN,
+    width,
     height: height - insets.top - insets.bottom - VERTICAL_MARGIN,
   });
   const [firstSentence, ...otherSentences] = sentences;

@@ -12,11 +12,11 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { InlineConfirmation } from '../../components/ui/InlineConfirmation';
 import { Notice } from '../../components/ui/Notice';
 import { SectionHeading } from '../../components/ui/SectionHeading';
-import { formatDayHeading } from '../../domain/moodHistory';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { useCheckInStore } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';
+import { formatDayHeading } from '../../i18n/formatDayHeading';
 import { translate } from '../../i18n/translate';
 import type { MoodEntry } from '../../schemas/moodEntry';
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { seedFavoritePerson } from '../../../dev/scenarios/favoritePerson';
+import { seedFavoritePerson } from '../../../dev/seedFavoritePerson';
 import { advanceTime, fill, press, renderApp } from '../../../test/renderApp';
 
 const OLD_PHOTO_URI = 'file:///old.jpg';
@@ -108,7 +108,7 @@ it('does not close Crisis when a slow save ends behind it', async () => {
 });
 
 describe('the photo', () => {
-  it('gives way to initials when the picker is refused', async () => {
+  it('falls back to initials when the picker is refused', async () => {
     const { services } = await openEditor(seedFavoritePerson);
     services.photoPicker.result = new Error('Simulated denied permission');
 
@@ -118,7 +118,7 @@ describe('the photo', () => {
     expect(queryInitials()).not.toHaveLength(0);
   });
 
-  it('gives way to initials when it cannot be stored, and the person is saved', async () => {
+  it('falls back to initials when it cannot be stored, and the person is saved', async () => {
     const { services, repositories } = await openEditor();
     services.mediaStore.isFull = true;
 
@@ -131,7 +131,7 @@ describe('the photo', () => {
     expect(await repositories.favoritePerson.read()).toMatchObject({ photoId: null });
   });
 
-  it('gives way to initials when its file is missing', async () => {
+  it('falls back to initials when its file is missing', async () => {
     await openEditor((context) => seedFavoritePerson(context, { photoId: 'missing' }));
 
     expect(screen.getByText(/A foto não está mais neste celular/)).toBeOnTheScreen();

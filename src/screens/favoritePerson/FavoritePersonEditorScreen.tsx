@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 
 import { PhotoField } from '../../components/favoritePerson/PhotoField';
 import { RemovePersonButton } from '../../components/favoritePerson/RemovePersonButton';
-import { useFavoritePerson } from '../../components/favoritePerson/useFavoritePerson';
 import { useFavoritePersonForm } from '../../components/favoritePerson/useFavoritePersonForm';
 import { Screen } from '../../components/layout/Screen';
 import { LoadGate } from '../../components/storage/LoadGate';
@@ -13,6 +12,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { TextField } from '../../components/ui/TextField';
+import { useFavoritePerson } from '../../hooks/useFavoritePerson';
 import { useRouteActions } from '../../hooks/useRouteActions';
 import { translate } from '../../i18n/translate';
 

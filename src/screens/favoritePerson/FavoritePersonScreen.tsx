@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 
 import { ContactCard } from '../../components/favoritePerson/ContactCard';
 import { MessageCard } from '../../components/favoritePerson/MessageCard';
-import { useFavoritePerson } from '../../components/favoritePerson/useFavoritePerson';
 import { Screen } from '../../components/layout/Screen';
 import { LoadGate } from '../../components/storage/LoadGate';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { useFavoritePerson } from '../../hooks/useFavoritePerson';
 import { translate } from '../../i18n/translate';
 
 export function FavoritePersonScreen(): ReactElement {

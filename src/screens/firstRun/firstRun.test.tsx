@@ -79,7 +79,7 @@ it('repeats a failed sign-in on the next launch', async () => {
   expect(countSignIns(services)).toBe(2);
 });
 
-it('lets the user into the app on a full disk', async () => {
+it('opens Home on a full disk', async () => {
   const { services } = await renderApp({ isFirstRun: true });
   services.storage.isFull = true;
   await goToSpecies();

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createFakeFriend, createFakeProfile } from '../../../dev/fakeFriendsApi';
 import { createFullFriendList, seedFriends } from '../../../dev/seedFriends';
+import { failReads } from '../../../dev/simulateFailures';
 import { getCallableNames, getRequests } from '../../../test/friendsCalls';
 import { advanceTime, press, renderApp } from '../../../test/renderApp';
 import { FRIENDS_API_TIMEOUT_MS, runWithDeadline } from '../../services/friendsApiDeadline';
@@ -66,7 +67,7 @@ describe('the introduction', () => {
   it('is not shown when the stored consent cannot be read', async () => {
     await renderApp({
       tab,
-      setUp: ({ services }) => (services.storage.failingReadKeys = /friendsActivity/),
+      setUp: failReads(/friendsActivity/),
     });
 
     expect(screen.getByText(/não conseguiu ler/)).toBeOnTheScreen();
@@ -184,7 +185,7 @@ describe('a pending server deletion', () => {
     expect(getCallableNames(services)).toEqual([]);
   });
 
-  it('gives way to the introduction when it ends while the tab is open', async () => {
+  it('is replaced by the introduction when it ends while the tab is open', async () => {
     const { services } = await renderApp({ tab, setUp: seedPendingDeletion });
     await setOnline(services, false);
     services.friendsApi.state.failuresByName = {};

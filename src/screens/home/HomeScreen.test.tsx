@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { advanceTime, press, renderApp } from '../../../test/renderApp';
 import { STARTUP_TIMEOUT_MS } from '../../stores/sessionStore';
 
-const neverSettle = () => new Promise(() => undefined);
+const createPendingPromise = () => new Promise(() => undefined);
 
 it('opens without waiting for the server', async () => {
   await renderApp({ setUp: ({ services }) => (services.friendsApi.state.failure = 'hang') });
@@ -20,7 +20,7 @@ it('opens when the fonts fail to load', async () => {
 });
 
 it('opens after the start-up timeout when storage never answers', async () => {
-  await renderApp({ setUp: ({ services }) => (services.storage.getItem = neverSettle) });
+  await renderApp({ setUp: ({ services }) => (services.storage.getItem = createPendingPromise) });
 
   await advanceTime(STARTUP_TIMEOUT_MS);
 
@@ -41,11 +41,10 @@ describe('when every read is rejected', () => {
   });
 
   it('shows the data after a retry', async () => {
-    const { services, user } = await renderApp({ setUp });
+    const { services } = await renderApp({ setUp });
     services.storage.failingReadKeys = null;
 
-    await user.press(screen.getByRole('button', { name: 'Tentar de novo' }));
-    await advanceTime();
+    await press('Tentar de novo');
 
     expect(screen.getByText('Olá, Ana.')).toBeOnTheScreen();
     expect(screen.queryByText(/não conseguiu ler/)).toBeNull();

@@ -2,13 +2,13 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 
 import { Screen } from '../../components/layout/Screen';
+import { CUSTOM_MISSION_DRAFT_KEY } from '../../components/mission/useDailyMission';
 import { SaveErrorNotice } from '../../components/storage/SaveErrorNotice';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { FactRow } from '../../components/ui/FactRow';
 import { TextField } from '../../components/ui/TextField';
 import { MISSION_TEXT_MAX_LENGTH } from '../../constants/limits';
-import { CUSTOM_MISSION_DRAFT_KEY } from '../../hooks/useDailyMission';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useRouteActions } from '../../hooks/useRouteActions';
 import { useMissionStore } from '../../hooks/useStores';

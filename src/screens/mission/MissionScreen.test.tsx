@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { failReads, failWrites } from '../../../dev/simulateFailures';
 import { advanceTime, fill, press, renderApp } from '../../../test/renderApp';
 import { getMissions } from '../../repositories/contentRepository';
 
@@ -158,7 +159,7 @@ describe('done', () => {
   });
 
   it('is not shown after a failed write', async () => {
-    await renderApp({ route, setUp: ({ services }) => (services.storage.isFull = true) });
+    await renderApp({ route, setUp: failWrites });
 
     await press('Marcar como feita');
 
@@ -169,7 +170,7 @@ describe('done', () => {
   it('is not offered after a failed read', async () => {
     await renderApp({
       route,
-      setUp: ({ services }) => (services.storage.failingReadKeys = /dailyMissions/),
+      setUp: failReads(/dailyMissions/),
     });
 
     expect(screen.getByText(/não conseguiu ler/)).toBeOnTheScreen();
@@ -234,7 +235,7 @@ describe('a custom mission', () => {
   });
 
   it('keeps the text after a failed write', async () => {
-    await renderApp({ route, setUp: ({ services }) => (services.storage.isFull = true) });
+    await renderApp({ route, setUp: failWrites });
 
     await submitCustomText('Descansando');
 

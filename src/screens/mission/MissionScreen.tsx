@@ -4,13 +4,16 @@ import { useEffect, type ReactElement } from 'react';
 import { Screen } from '../../components/layout/Screen';
 import { MissionDetails } from '../../components/mission/MissionDetails';
 import { OpenMissionButtons } from '../../components/mission/OpenMissionButtons';
+import {
+  CUSTOM_MISSION_DRAFT_KEY,
+  useDailyMission,
+} from '../../components/mission/useDailyMission';
 import { LoadGate } from '../../components/storage/LoadGate';
 import { SaveErrorNotice } from '../../components/storage/SaveErrorNotice';
 import { Button } from '../../components/ui/Button';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { createDailyMission, getOfferedMission } from '../../domain/mission';
 import { useAction } from '../../hooks/useAction';
-import { CUSTOM_MISSION_DRAFT_KEY, useDailyMission } from '../../hooks/useDailyMission';
 import { useDraft } from '../../hooks/useDraft';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useMissionStore } from '../../hooks/useStores';

@@ -18,7 +18,7 @@ import { DEFAULT_REPORT_OPTIONS, hasReportContent, layOutResults } from '../../d
 import { useAction } from '../../hooks/useAction';
 import { useDraft } from '../../hooks/useDraft';
 import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
-import { useCheckInStore, useSettingsStore } from '../../hooks/useStores';
+import { useReportStore, useSettingsStore } from '../../hooks/useStores';
 import { useTapGuard } from '../../hooks/useTapGuard';
 import { useToday } from '../../hooks/useToday';
 import { formatNumericDate } from '../../i18n/formatDate';
@@ -29,7 +29,11 @@ const REPORT_PERIODS: readonly Period[] = [7, 30, 90, 365];
 export function ReportScreen(): ReactElement {
   const today = useToday();
   const nickname = useSettingsStore(({ settings }) => settings.nickname);
-  const { reportData, loadReport, shareReport } = useCheckInStore((state) => state);
+  const {
+    data: reportData,
+    load: loadReport,
+    share: shareReport,
+  } = useReportStore((state) => state);
   const { value: period, setValue: setPeriod } = useDraft<Period>('reportPeriod', 30);
   const { value: options, setValue: setOptions } = useDraft(
     'reportOptions',

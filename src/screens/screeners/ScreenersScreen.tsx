@@ -14,10 +14,7 @@ export function ScreenersScreen(): ReactElement {
   const navigation = useNavigation();
   return (
     <Screen>
-      <CompanionCard>
-        <AppText role="heading" variant="heading">
-          {translate('screeners.heading')}
-        </AppText>
+      <CompanionCard title={translate('screeners.heading')}>
         <AppText variant="caption" color="textMuted">
           {translate('screeners.body')}
         </AppText>

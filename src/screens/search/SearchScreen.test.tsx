@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { failReads } from '../../../dev/simulateFailures';
 import { advanceTime, fill, press, renderApp } from '../../../test/renderApp';
 import { isSensitive } from '../../domain/practice';
 import { translate } from '../../i18n/translate';
@@ -11,12 +12,12 @@ const FIELD = 'Buscar uma situação';
 const route = { name: 'Search' };
 const dentist = findSituation('health-002');
 
-async function search(query) {
+async function typeQuery(query) {
   await fill(FIELD, query);
   await advanceTime(1000);
 }
 
-async function submit() {
+async function submitQuery() {
   fireEvent(screen.getByLabelText(FIELD), 'submitEditing');
   await advanceTime();
 }
@@ -26,7 +27,7 @@ describe('search', () => {
     await renderApp({ tab: 'Practice' });
 
     await press(FIELD);
-    await search('tenho dentista amanhã');
+    await typeQuery('tenho dentista amanhã');
     await press(/^Saúde e consultas\. Você está na cadeira do dentista/);
 
     expect(screen.getByRole('button', { name: dentist.options[0].text })).toBeOnTheScreen();
@@ -34,7 +35,7 @@ describe('search', () => {
 
   it('keeps the results on return from a situation', async () => {
     await renderApp({ route });
-    await search('dentista');
+    await typeQuery('dentista');
 
     await press(/cadeira do dentista/);
     await press('Voltar');
@@ -47,7 +48,7 @@ describe('search', () => {
     await advanceTime(1000);
 
     await fill(FIELD, 'resso');
-    await search('ressonância');
+    await typeQuery('ressonância');
 
     expect(services.accessibility.announcements).toEqual(['1 situação encontrada']);
   });
@@ -55,7 +56,7 @@ describe('search', () => {
   it('shows no text of a sensitive situation', async () => {
     await renderApp({ route });
 
-    await search('importunação');
+    await typeQuery('importunação');
 
     expect(screen.getByRole('button', { name: /^Rua\. Assunto delicado/ })).toBeOnTheScreen();
     expect(screen.queryByText(findSituation('street-028').text)).toBeNull();
@@ -64,7 +65,7 @@ describe('search', () => {
   it('suggests themes when nothing matches', async () => {
     await renderApp({ route });
 
-    await search('xilofone');
+    await typeQuery('xilofone');
 
     expect(screen.getByText('Nenhuma situação encontrada')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^Trabalho/ })).toBeOnTheScreen();
@@ -73,14 +74,14 @@ describe('search', () => {
   it.each(['ba', 'o que eu faço'])('keeps the hint and the topics for "%s"', async (query) => {
     await renderApp({ route });
 
-    await search(query);
+    await typeQuery(query);
 
     expect(screen.getByRole('heading', { name: 'Assuntos' })).toBeOnTheScreen();
   });
 
   it('clears the query', async () => {
     await renderApp({ route });
-    await search('dentista');
+    await typeQuery('dentista');
 
     await press('Apagar a busca');
 
@@ -92,8 +93,8 @@ describe('search', () => {
     const { services } = await renderApp({ tab: 'Practice' });
     const storedValues = new Map(services.storage.values);
     await press(FIELD);
-    await search('dentista');
-    await submit();
+    await typeQuery('dentista');
+    await submitQuery();
 
     await press('Voltar');
     await press(FIELD);
@@ -105,31 +106,31 @@ describe('search', () => {
   it('works when storage cannot be read', async () => {
     await renderApp({
       route,
-      setUp: ({ services }) => (services.storage.failingReadKeys = /seenSituationIds/),
+      setUp: failReads(/seenSituationIds/),
     });
 
-    await search('dentista');
+    await typeQuery('dentista');
 
     expect(screen.getByText(dentist.text)).toBeOnTheScreen();
   });
 });
 
 describe('a query that states a crisis', () => {
-  it('shows the crisis line in place of results', async () => {
+  it('shows the crisis line instead of results', async () => {
     await renderApp({ route });
 
-    await search('dentista, quero morrer');
+    await typeQuery('dentista, quero morrer');
 
     expect(screen.getByText('Para falar com o CVV, ligue 188.')).toBeOnTheScreen();
     expect(screen.queryByText(dentist.text)).toBeNull();
   });
 
   it.each([
-    ['submit', submit],
+    ['submit', submitQuery],
     ['its button', () => press('Ver como falar com o CVV')],
   ])('opens Crisis on %s', async (_trigger, openCrisis) => {
     await renderApp({ route });
-    await search('quero morrer');
+    await typeQuery('quero morrer');
 
     await openCrisis();
 
@@ -138,9 +139,9 @@ describe('a query that states a crisis', () => {
 
   it('is not a figure of speech', async () => {
     await renderApp({ route });
-    await search('vou morrer de vergonha no dentista');
+    await typeQuery('vou morrer de vergonha no dentista');
 
-    await submit();
+    await submitQuery();
 
     expect(screen.getByText(dentist.text)).toBeOnTheScreen();
   });

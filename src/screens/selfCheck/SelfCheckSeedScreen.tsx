@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { Screen } from '../../components/layout/Screen';
 import { CodeCard } from '../../components/sharing/CodeCard';
 import { AppText } from '../../components/ui/AppText';
-import { Card } from '../../components/ui/Card';
+import { FactCard } from '../../components/ui/FactCard';
 import { FactRow } from '../../components/ui/FactRow';
 import { translate } from '../../i18n/translate';
 
@@ -19,10 +19,10 @@ export function SelfCheckSeedScreen({ route }: StaticScreenProps<{ seed: string 
       </AppText>
       <AppText color="textMuted">{translate('selfCheck.seed.body')}</AppText>
       <CodeCard code={seed} shareMessage={translate('selfCheck.seed.shareMessage', { seed })} />
-      <Card className="gap-3">
+      <FactCard>
         <FactRow icon={Lock} text={translate('selfCheck.seed.privacy')} />
         <FactRow icon={List} text={translate('selfCheck.seed.sameOrder')} />
-      </Card>
+      </FactCard>
     </Screen>
   );
 }

@@ -21,10 +21,7 @@ function translateAll(...keys: TranslationKey[]): string[] {
 export function AboutScreen(): ReactElement {
   return (
     <Screen>
-      <CompanionCard>
-        <AppText role="heading" variant="title">
-          {translate('common.appName')}
-        </AppText>
+      <CompanionCard title={translate('common.appName')} titleVariant="title">
         <AppText>{translate('about.summary')}</AppText>
         <AppText variant="caption" color="textMuted">
           {translate('about.version', { version: appConfig.expo.version })}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '../../components/layout/Screen';
 import { ColorSchemeSection } from '../../components/settings/ColorSchemeSection';
-import { ComfortSwitch } from '../../components/settings/ComfortSwitch';
+import { SettingSwitch } from '../../components/settings/SettingSwitch';
 import { TextScaleSection } from '../../components/settings/TextScaleSection';
 import { AppText } from '../../components/ui/AppText';
 import { Notice } from '../../components/ui/Notice';
@@ -10,6 +10,13 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import { SectionHeading } from '../../components/ui/SectionHeading';
 import { useSettingsStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
+
+const SWITCH_NAMES = [
+  'isMotionEnabled',
+  'isSoundEnabled',
+  'isVibrationEnabled',
+  'isBreathingVibrationEnabled',
+] as const;
 
 export function ComfortScreen(): ReactElement {
   const isBreathingVibrationBlocked = useSettingsStore(
@@ -23,10 +30,14 @@ export function ComfortScreen(): ReactElement {
       <ColorSchemeSection />
       <SectionHeading title={translate('settings.comfort.senses')} />
       <RowGroup>
-        <ComfortSwitch name="isMotionEnabled" />
-        <ComfortSwitch name="isSoundEnabled" />
-        <ComfortSwitch name="isVibrationEnabled" />
-        <ComfortSwitch name="isBreathingVibrationEnabled" />
+        {SWITCH_NAMES.map((name) => (
+          <SettingSwitch
+            key={name}
+            name={name}
+            title={translate(`settings.comfort.${name}.title`)}
+            subtitle={translate(`settings.comfort.${name}.subtitle`)}
+          />
+        ))}
       </RowGroup>
       {isBreathingVibrationBlocked && (
         <Notice message={translate('settings.comfort.breathingNeedsVibration')} />

@@ -4,16 +4,16 @@ import type { ReactElement } from 'react';
 
 import { CompanionPortrait } from '../../components/companion/artwork/CompanionPortrait';
 import { PersonPicture } from '../../components/favoritePerson/PersonPicture';
-import { useFavoritePerson } from '../../components/favoritePerson/useFavoritePerson';
-import { SignalNoticesSwitch } from '../../components/friends/SignalNoticesSwitch';
 import { Screen } from '../../components/layout/Screen';
 import { LinkRow } from '../../components/settings/LinkRow';
-import { formatReminderSummary } from '../../components/settings/ReminderTimePicker';
+import { SettingSwitch } from '../../components/settings/SettingSwitch';
 import { ReadProblemNotice } from '../../components/storage/ReadProblemNotice';
 import { ListRow } from '../../components/ui/ListRow';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { SectionHeading } from '../../components/ui/SectionHeading';
+import { useFavoritePerson } from '../../hooks/useFavoritePerson';
 import { useCompanionStore, useReminderStore, useSettingsStore } from '../../hooks/useStores';
+import { formatReminderSummary } from '../../i18n/formatReminder';
 import { translate } from '../../i18n/translate';
 
 const PICTURE_SIZE = 48;
@@ -69,7 +69,11 @@ export function SettingsScreen(): ReactElement {
           subtitle={isReminderEnabled ? enabledReminderText : translate('common.switchOff')}
           onPress={() => navigation.navigate('Reminder')}
         />
-        <SignalNoticesSwitch />
+        <SettingSwitch
+          name="pushEnabled"
+          title={translate('friends.notices.title')}
+          subtitle={translate('friends.notices.subtitle')}
+        />
       </RowGroup>
       <SectionHeading title={translate('settings.sections.data')} />
       <RowGroup>

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
+import { failReads } from '../../../dev/simulateFailures';
 import { press, renderApp } from '../../../test/renderApp';
 
 const route = { name: 'CuteAnimals' };
@@ -60,7 +61,7 @@ describe('the illustrations', () => {
   it('work when the photo list cannot be read', async () => {
     await renderApp({
       route,
-      setUp: ({ services }) => (services.storage.failingReadKeys = /galleryPhotos/),
+      setUp: failReads(/galleryPhotos/),
     });
 
     await press('Próxima');

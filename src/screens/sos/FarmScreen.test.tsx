@@ -104,7 +104,7 @@ describe('the farm', () => {
   });
 });
 
-describe('silence', () => {
+describe('the end of playback', () => {
   it('follows Back', async () => {
     const services = await renderFarmWithSounds();
 

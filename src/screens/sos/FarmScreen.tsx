@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '../../components/layout/Screen';
 import { FarmScene } from '../../components/sos/FarmScene';
+import { useFarmSounds } from '../../components/sos/useFarmSounds';
 import { SaveErrorNotice } from '../../components/storage/SaveErrorNotice';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useAction } from '../../hooks/useAction';
-import { useFarmSounds } from '../../hooks/useFarmSounds';
 import { useSettingsStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 

@@ -160,7 +160,7 @@ describe('the confirmation', () => {
   });
 });
 
-describe('a failing phone', () => {
+describe('a device failure', () => {
   it('erases the phone and the server on a full disk', async () => {
     const { services } = await renderUsedApp();
     services.storage.isFull = true;

@@ -6,51 +6,52 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import ImageIcon from 'lucide-react-native/icons/image';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/ButtonRow';
+import { ConfirmedAction } from '../../components/ui/ConfirmedAction';
+import { FactCard } from '../../components/ui/FactCard';
 import { FactRow } from '../../components/ui/FactRow';
-import { InlineConfirmation } from '../../components/ui/InlineConfirmation';
 import { Notice } from '../../components/ui/Notice';
 import { DataIntro } from '../../components/userData/DataIntro';
-import { FactCard } from '../../components/userData/FactCard';
-import { useAction } from '../../hooks/useAction';
 import { useUserDataStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 
 function DeleteAllActions(): ReactElement {
   const navigation = useNavigation();
-  const deletion = useAction(useUserDataStore((state) => state.deleteAll));
-  const [isConfirming, setIsConfirming] = useState(false);
+  const deleteAll = useUserDataStore((state) => state.deleteAll);
 
-  if (deletion.isPending) {
-    return <Notice tone="primary" message={translate('userData.deleteAll.pending')} />;
-  }
-  if (isConfirming) {
+  function renderButtons(showQuestion: () => void, isPending: boolean): ReactElement {
+    if (isPending)
+      return <Notice tone="primary" message={translate('userData.deleteAll.pending')} />;
+
     return (
-      <InlineConfirmation
-        message={translate('userData.deleteAll.confirmation')}
-        confirmLabel={translate('userData.deleteAll.confirm')}
-        onConfirm={deletion.run}
-        onCancel={() => setIsConfirming(false)}
-      />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={translate('userData.deleteAll.exportFirst')}
+          onPress={() => navigation.navigate('Export')}
+        />
+        <Button
+          variant="destructive"
+          label={translate('userData.deleteAll.title')}
+          onPress={showQuestion}
+        />
+      </ButtonRow>
     );
   }
+
   return (
-    <ButtonRow>
-      <Button
-        variant="secondary"
-        label={translate('userData.deleteAll.exportFirst')}
-        onPress={() => navigation.navigate('Export')}
-      />
-      <Button
-        variant="destructive"
-        label={translate('userData.deleteAll.title')}
-        onPress={() => setIsConfirming(true)}
-      />
-    </ButtonRow>
+    <ConfirmedAction
+      isClosedOnConfirm
+      isScrollDisabled
+      question={translate('userData.deleteAll.confirmation')}
+      confirmLabel={translate('userData.deleteAll.confirm')}
+      onConfirm={deleteAll}
+      renderTrigger={renderButtons}
+    />
   );
 }
 

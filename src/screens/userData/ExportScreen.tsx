@@ -5,14 +5,14 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import Upload from 'lucide-react-native/icons/upload';
 import Users from 'lucide-react-native/icons/users';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
+import { FactCard } from '../../components/ui/FactCard';
 import { FactRow } from '../../components/ui/FactRow';
 import { Notice } from '../../components/ui/Notice';
 import { DataIntro } from '../../components/userData/DataIntro';
-import { FactCard } from '../../components/userData/FactCard';
 import { useAction } from '../../hooks/useAction';
 import { useUserDataStore } from '../../hooks/useStores';
 import { useTapGuard } from '../../hooks/useTapGuard';

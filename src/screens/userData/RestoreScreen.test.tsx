@@ -72,7 +72,7 @@ describe('in Ajustes', () => {
     expect(services.storage.values).toEqual(initialValues);
   });
 
-  it('brings the companion back for a user who skipped restore on first run', async () => {
+  it('restores the companion for a user who skipped restore on first run', async () => {
     const setUp = ({ repositories }) => repositories.companion.write(getDefaultCompanion());
     await pickFile(undefined, { setUp });
     expect(screen.getByText(/Seu companheiro passa a ser Paçoca/)).toBeOnTheScreen();

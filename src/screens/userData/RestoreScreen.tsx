@@ -37,10 +37,7 @@ function RestoreResult({ isFirstRun }: { isFirstRun: boolean }): ReactElement {
         <Button label={translate('userData.restore.goHome')} onPress={() => guardTap(openHome)} />
       }
     >
-      <CompanionCard>
-        <AppText role="heading" variant="heading">
-          {heading}
-        </AppText>
+      <CompanionCard title={heading}>
         <AppText color="textMuted">{translate('userData.restore.doneBody')}</AppText>
       </CompanionCard>
     </Screen>

@@ -8,7 +8,7 @@ export interface FurPalette {
   outline: string;
 }
 
-export const FUR_PALETTES: Record<FurId, FurPalette> = {
+const FUR_PALETTES: Record<FurId, FurPalette> = {
   black: { base: '#2B3038', shade: '#1B1F26', highlight: '#4D5766', outline: '#66758A' },
   chocolate: { base: '#6B4632', shade: '#4E3122', highlight: '#916549', outline: '#916B53' },
   caramel: { base: '#C9853F', shade: '#A6662B', highlight: '#E8B679', outline: '#945A26' },

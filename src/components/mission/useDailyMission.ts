@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
 
-import type { DailyMission } from '../schemas/dailyMission';
-import type { LocalDate } from '../schemas/datedRecord';
-import { useLoadOnFocus, type LoadStatus } from './useLoadOnFocus';
-import { useMissionStore } from './useStores';
-import { useToday } from './useToday';
+import { useLoadOnFocus, type LoadStatus } from '../../hooks/useLoadOnFocus';
+import { useMissionStore } from '../../hooks/useStores';
+import { useToday } from '../../hooks/useToday';
+import type { DailyMission } from '../../schemas/dailyMission';
+import type { LocalDate } from '../../schemas/datedRecord';
 
 export const CUSTOM_MISSION_DRAFT_KEY = 'mission.customText';
 

@@ -1,7 +1,7 @@
-import { useAction } from '../../hooks/useAction';
-import { useServices } from '../../hooks/useServices';
-import { useSettingsStore } from '../../hooks/useStores';
-import type { Settings } from '../../schemas/settings';
+import type { Settings } from '../schemas/settings';
+import { useAction } from './useAction';
+import { useServices } from './useServices';
+import { useSettingsStore } from './useStores';
 
 interface Setting<Value> {
   value: Value;

@@ -1,10 +1,10 @@
-import type { Friend } from '../../contract/models';
-import { getLocalDate } from '../domain/dates';
-import { formatNumericDate } from '../i18n/formatDate';
-import { formatFriendName, formatSignalTime } from '../i18n/formatFriend';
-import { translate } from '../i18n/translate';
-import { useFriendsStore } from './useStores';
-import { useToday } from './useToday';
+import type { Friend } from '../../../contract/models';
+import { getLocalDate } from '../../domain/dates';
+import { useFriendsStore } from '../../hooks/useStores';
+import { useToday } from '../../hooks/useToday';
+import { formatNumericDate } from '../../i18n/formatDate';
+import { formatFriendName, formatSignalTime } from '../../i18n/formatFriend';
+import { translate } from '../../i18n/translate';
 
 /** Returns the distinct label of `friend`, and a sentence on the newest event of the friendship. */
 export function useFriendSummary(friend: Friend): { name: string; summary: string } {

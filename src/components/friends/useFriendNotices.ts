@@ -1,5 +1,5 @@
-import { type FriendNotice, listFriendNotices } from '../domain/friends';
-import { useFriendsStore, useSettingsStore } from './useStores';
+import { listFriendNotices, type FriendNotice } from '../../domain/friends';
+import { useFriendsStore, useSettingsStore } from '../../hooks/useStores';
 
 /** Returns the unseen events, newest first. `pushEnabled` governs signals, not new friends. */
 export function useFriendNotices(): FriendNotice[] {

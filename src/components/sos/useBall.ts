@@ -2,24 +2,24 @@ import { useCallback, useEffect, useState } from 'react';
 import {
   Easing,
   ReduceMotion,
-  type SharedValue,
   useAnimatedReaction,
   useDerivedValue,
   useSharedValue,
   withTiming,
+  type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import {
-  type BallFlight,
-  type BallPose,
   createBallFlight,
   getBallPose,
   INITIAL_BALL_POSE,
-} from '../domain/ball';
-import { useAppearance } from './useAppearance';
-import { useHaptics } from './useHaptics';
-import { useIsActive } from './useIsActive';
+  type BallFlight,
+  type BallPose,
+} from '../../domain/ball';
+import { useAppearance } from '../../hooks/useAppearance';
+import { useHaptics } from '../../hooks/useHaptics';
+import { useIsActive } from '../../hooks/useIsActive';
 
 /** Above this height the ball is over the companion's head. */
 const HIGH_MIN_HEIGHT = 130;

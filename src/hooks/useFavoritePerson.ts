@@ -1,6 +1,6 @@
-import { useLoadOnFocus, type LoadStatus } from '../../hooks/useLoadOnFocus';
-import { useFavoritePersonStore } from '../../hooks/useStores';
-import type { FavoritePerson } from '../../schemas/favoritePerson';
+import type { FavoritePerson } from '../schemas/favoritePerson';
+import { useLoadOnFocus, type LoadStatus } from './useLoadOnFocus';
+import { useFavoritePersonStore } from './useStores';
 
 interface LoadedFavoritePerson {
   person: FavoritePerson | null;

@@ -1,10 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { FARM_ANIMALS, FARM_BIRDSONG_SOUND, type FarmAnimalId } from '../constants/farm';
-import type { Unsubscribe } from '../services/subscription';
-import { useIsActive } from './useIsActive';
-import { useServices } from './useServices';
-import { useSettingsStore } from './useStores';
+import { FARM_ANIMALS, FARM_BIRDSONG_SOUND, type FarmAnimalId } from '../../constants/farm';
+import { useIsActive } from '../../hooks/useIsActive';
+import { useServices } from '../../hooks/useServices';
+import { useSettingsStore } from '../../hooks/useStores';
+import type { Unsubscribe } from '../../services/subscription';
 
 interface FarmSounds {
   isSoundEnabled: boolean;
