@@ -94,7 +94,7 @@ it('stores one photo on a double tap', async () => {
   expect(savePhoto).toHaveBeenCalledTimes(1);
 });
 
-it('does not close Crisis when a slow save ends behind it', async () => {
+it('closes only the editor when a slow save ends behind Crisis', async () => {
   const { services } = await openEditor();
   services.mediaStore.save = () => new Promise((resolve) => setTimeout(resolve, 5000, 'photo'));
   await fillForm();
@@ -105,6 +105,8 @@ it('does not close Crisis when a slow save ends behind it', async () => {
   await advanceTime(5000);
 
   expect(screen.getByRole('button', { name: 'Ligar para 188' })).toBeOnTheScreen();
+  await press('Agora não');
+  expect(screen.getByRole('button', { name: 'Pessoa favorita. Mari Costa' })).toBeOnTheScreen();
 });
 
 describe('the photo', () => {
