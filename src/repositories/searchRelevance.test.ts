@@ -3,8 +3,7 @@ import { buildSearchIndex, searchSituations } from './searchRepository';
 
 // Each query maps to its model-labelled relevant ids: scenes with the same problem, in the same
 // role. An empty list means that no scene fits, and counts as a miss. The keywords and weights were
-// written with all three sets in view, so they catch regressions and do not estimate relevance for
-// new queries.
+// written with every set but `blind` in view, so only that one estimates relevance for new queries.
 
 function findMissedQueries(relevantIdsByQuery) {
   return Object.keys(relevantIdsByQuery).filter(
@@ -21,6 +20,7 @@ it.each([
   ['tuning', 29, 30],
   ['formerHoldout', 26, 30],
   ['development', 70, 72],
+  ['blind', 27, 30],
 ])(
   'has a relevant situation in the top three of the %s set for %i of %i',
   (name, minHitCount, queryCount) => {
