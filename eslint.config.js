@@ -40,6 +40,7 @@ const DEVICE_MODULES = {
     'expo-*',
     '!expo-image',
     '!expo-linear-gradient',
+    '!expo-navigation-bar',
     '!expo-status-bar',
   ],
   message: 'Only src/services imports firebase or a device module.',

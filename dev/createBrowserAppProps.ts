@@ -1,6 +1,7 @@
 import { browserLocalPersistence } from 'firebase/auth';
 
 import type { AppProps } from '../src/App';
+import { deviceAccessibility } from '../src/services/accessibility';
 import type { AppServices } from '../src/services/appServices';
 import { createDeviceServices } from '../src/services/createDeviceServices';
 import { deviceLaunchScreen } from '../src/services/launchScreen';
@@ -20,6 +21,7 @@ function createBrowserServices(): AppServices {
   });
   return {
     ...createDeviceServices(friendsApi),
+    accessibility: { ...deviceAccessibility, announce: () => undefined },
     files: browserFiles,
     mediaStore: createFakeMedia(),
     reminders: createFakeReminders(),

@@ -1,7 +1,7 @@
 import { DefaultTheme, type InitialState, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { useAppearance, useColors } from '../hooks/useAppearance';
 import { usePendingDeletion } from '../hooks/usePendingDeletion';
@@ -42,7 +42,8 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
-          animation: isMotionReduced ? 'none' : 'fade',
+          // Android's fade shows the light window behind two dark screens.
+          animation: isMotionReduced || Platform.OS === 'android' ? 'none' : 'fade',
           animationDuration: FADE_DURATION_MS,
         }}
       >

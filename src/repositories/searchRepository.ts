@@ -7,6 +7,8 @@ import { findSituation, getSituations, getTheme } from './contentRepository';
 
 /** The number of situations or synonyms that one task indexes. */
 const BATCH_SIZE = 3;
+/** On a phone each timer waits for the next frame, so one timer runs tasks for this long. */
+const SLICE_MS = 10;
 
 const index = new SearchIndex();
 let keywordsById: Record<string, unknown> = {};
@@ -44,12 +46,15 @@ function createDocument(situation: Situation): SearchDocument {
   };
 }
 
-/** Builds the index once, yielding to the event loop between tasks. Concurrent calls share it. */
+/** Builds the index once, yielding to the event loop between slices. Concurrent calls share it. */
 export async function buildSearchIndex(): Promise<void> {
   while (pendingTasks.length > 0) {
     await new Promise((resolve) => setTimeout(resolve, 0));
-    pendingTasks[0]?.();
-    pendingTasks.shift();
+    const deadlineMs = performance.now() + SLICE_MS;
+    do {
+      pendingTasks[0]?.();
+      pendingTasks.shift();
+    } while (pendingTasks.length > 0 && performance.now() < deadlineMs);
   }
 }
 

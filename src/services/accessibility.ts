@@ -9,7 +9,9 @@ export interface Accessibility {
 }
 
 export const deviceAccessibility: Accessibility = {
-  announce: (message) => AccessibilityInfo.announceForAccessibility(message),
+  // Without the queue, iOS cuts off the announcement that it is speaking.
+  announce: (message) =>
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
   watchReducedMotion(handler) {
     AccessibilityInfo.isReduceMotionEnabled().then(handler, () => handler(true));
     const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', handler);

@@ -1,10 +1,11 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
-import { deviceAudio } from './audio';
+import { createDeviceAudio } from './audio';
 
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 
 const ASSET_ID = 7;
+let deviceAudio;
 let player;
 
 function flushPromises() {
@@ -16,6 +17,7 @@ function emitStatus(status) {
 }
 
 beforeEach(() => {
+  deviceAudio = createDeviceAudio();
   player = {
     play: jest.fn(),
     pause: jest.fn(),
@@ -40,6 +42,14 @@ describe('deviceAudio', () => {
     await flushPromises();
     expect(createAudioPlayer).toHaveBeenCalledWith(ASSET_ID, expect.anything());
     expect(player.play).toHaveBeenCalledTimes(1);
+  });
+
+  it('sets the audio mode once', async () => {
+    deviceAudio.play(ASSET_ID);
+    await flushPromises();
+    deviceAudio.play(ASSET_ID);
+
+    expect(setAudioModeAsync).toHaveBeenCalledTimes(1);
   });
 
   it('plays nothing when the audio mode is rejected', async () => {

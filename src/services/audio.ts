@@ -14,8 +14,11 @@ export interface Audio {
   play(assetId: number, options?: { isLooping: boolean }): Unsubscribe;
 }
 
-export const deviceAudio: Audio = {
-  play(assetId, { isLooping } = { isLooping: false }) {
+export function createDeviceAudio(): Audio {
+  // Android also changes the speakerphone when the mode is set, so that happens only once.
+  let isModeSet = false;
+
+  function playSound(assetId: number, { isLooping } = { isLooping: false }): Unsubscribe {
     let isStopped = false;
     let player: AudioPlayer | undefined;
 
@@ -29,7 +32,8 @@ export const deviceAudio: Audio = {
     }
 
     async function startPlayback(): Promise<void> {
-      await setAudioModeAsync(AUDIO_MODE);
+      if (!isModeSet) await setAudioModeAsync(AUDIO_MODE);
+      isModeSet = true;
       if (isStopped) return;
       // By default iOS deactivates the session 100 ms after a pause, which can cut the next sound.
       player = createAudioPlayer(assetId, { keepAudioSessionActive: true });
@@ -43,5 +47,7 @@ export const deviceAudio: Audio = {
     // Without `AUDIO_MODE` a sound could ignore silent mode, so any failure plays nothing.
     startPlayback().catch(stopPlayback);
     return stopPlayback;
-  },
-};
+  }
+
+  return { play: playSound };
+}

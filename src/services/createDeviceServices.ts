@@ -1,6 +1,6 @@
 import { deviceAccessibility } from './accessibility';
 import type { AppServices } from './appServices';
-import { deviceAudio } from './audio';
+import { createDeviceAudio } from './audio';
 import { deviceClock } from './clock';
 import { deviceDialer } from './dialer';
 import { deviceFiles } from './files';
@@ -22,7 +22,7 @@ export function createDeviceServices(baseFriendsApi: FriendsApi): AppServices {
   const { friendsApi, push } = createRefreshPush(baseFriendsApi);
   return {
     accessibility: deviceAccessibility,
-    audio: deviceAudio,
+    audio: createDeviceAudio(),
     clock: deviceClock,
     dialer: deviceDialer,
     files: deviceFiles,

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
@@ -53,12 +54,14 @@ export function ScreenFrame({
   const appearance = useAppearance();
   const isFocused = useIsScreenFocused();
   const colorScheme = isDark ? 'dark' : appearance.colorScheme;
+  const systemBarStyle = colorScheme === 'dark' ? 'light' : 'dark';
   const isTitleInHeader = !onBack || width / appearance.textScale >= TITLE_MIN_WINDOW_WIDTH;
   const headerColor = isScenic ? SKY_TOP_COLORS[colorScheme] : designTokens[colorScheme].background;
 
   return (
     <ColorSchemeScope isDark={isDark} className="flex-1 bg-background">
-      {isFocused && <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />}
+      {isFocused && <StatusBar style={systemBarStyle} />}
+      {isFocused && <NavigationBar style={systemBarStyle} />}
       {/* With edge-to-edge, Android does not resize the window for the keyboard either. */}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View style={{ paddingTop: insets.top, backgroundColor: headerColor }}>
