@@ -3,3 +3,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* Tailwind's reset would override `placeholderTextColor`. */
+input::placeholder {
+  color: var(--placeholderTextColor);
+}

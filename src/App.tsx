@@ -1,9 +1,11 @@
 import type { InitialState } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppearanceProvider } from './components/layout/AppearanceProvider';
 import { ErrorBoundary } from './components/layout/ErrorBoundary';
+import type { Tap } from './domain/doubleTap';
+import { LastTapContext } from './hooks/useDoubleTapFilter';
 import { ServicesContext } from './hooks/useServices';
 import { StoresContext } from './hooks/useStores';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -30,18 +32,21 @@ const ERASE_FAILED_STATE: InitialState = {
 
 export function App({ services, initialState }: AppProps): ReactElement {
   const [eraseOutcomes, setEraseOutcomes] = useState<EraseOutcome[]>([]);
+  const lastTapRef = useRef<Tap>(null);
   const eraseOutcome = eraseOutcomes.at(-1) ?? null;
   const restartState = eraseOutcome?.isPhoneErased ? undefined : ERASE_FAILED_STATE;
   return (
     <ServicesContext value={services}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <Session
-          key={eraseOutcomes.length}
-          services={services}
-          initialState={eraseOutcome ? restartState : initialState}
-          eraseOutcome={eraseOutcome}
-          onRestart={(outcome) => setEraseOutcomes((outcomes) => [...outcomes, outcome])}
-        />
+        <LastTapContext value={lastTapRef}>
+          <Session
+            key={eraseOutcomes.length}
+            services={services}
+            initialState={eraseOutcome ? restartState : initialState}
+            eraseOutcome={eraseOutcome}
+            onRestart={(outcome) => setEraseOutcomes((outcomes) => [...outcomes, outcome])}
+          />
+        </LastTapContext>
       </SafeAreaProvider>
     </ServicesContext>
   );

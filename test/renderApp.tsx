@@ -2,7 +2,7 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 
 import { type AppSetup, prepareApp } from '../dev/prepareApp';
 import { App } from '../src/App';
-import { DOUBLE_TAP_MS } from '../src/hooks/useTapGuard';
+import { DOUBLE_TAP_MS } from '../src/domain/doubleTap';
 
 /** Runs the timers of the next `durationMs`, and the promises and renders that they cause. */
 export async function advanceTime(durationMs = 0) {

@@ -10,6 +10,7 @@ it('keeps the joiners of an emoji sequence', () => {
 
 it.each([
   [' \u200B\n', 'blank'],
+  ['\u2800\u3164', 'blank'],
   ['🐕🐕🐕', null],
   ['abcd', 'tooLong'],
 ])('finds the problem of %j with maxLength 3', (input, expectedProblem) => {

@@ -13,6 +13,8 @@ interface TextFormOptions {
   initialValue?: string;
   maxLength: number;
   isOptional?: boolean;
+  /** For text that the user will show to someone, who may need exactly those words to help. */
+  isCrisisTextSaved?: boolean;
   /** Receives the cleaned text. The draft is discarded once it resolves. */
   onSubmit(text: string): Promise<unknown>;
 }
@@ -33,13 +35,14 @@ export interface TextForm {
 
 /**
  * The rules of every free-text field: the draft survives Back, blank or long text is refused, and
- * text that states a crisis opens Crisis and stays an unsaved draft.
+ * text that states a crisis opens Crisis and, by default, stays an unsaved draft.
  */
 export function useTextForm({
   draftKey,
   initialValue = '',
   maxLength,
   isOptional = false,
+  isCrisisTextSaved = false,
   onSubmit,
 }: TextFormOptions): TextForm {
   const navigation = useNavigation();
@@ -63,10 +66,11 @@ export function useTextForm({
   function submit(): void {
     setHasSubmitted(true);
     if (detectCrisisText(draft.value)) {
-      navigation.navigate('Crisis', { reason: 'text', isDark: colorScheme === 'dark' });
-    } else if (!blockingProblem) {
-      void save.run();
+      const reason = isCrisisTextSaved ? 'text' : 'unsavedText';
+      navigation.navigate('Crisis', { reason, isDark: colorScheme === 'dark' });
+      if (!isCrisisTextSaved) return;
     }
+    if (!blockingProblem) void save.run();
   }
 
   return {

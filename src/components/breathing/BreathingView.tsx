@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useAppearance } from '../../hooks/useAppearance';
 import { useBreathing } from '../../hooks/useBreathing';
 import { translate } from '../../i18n/translate';
 import { Screen } from '../layout/Screen';
@@ -10,12 +11,15 @@ import { BreathingGuide } from './BreathingGuide';
 /** Breathing outside the SOS tab, which the user can stop at any moment. */
 export function BreathingView({ onStop }: { onStop(): void }): ReactElement {
   const state = useBreathing();
+  const { isLargeText } = useAppearance();
+  const instruction = <AppText color="textMuted">{translate('breathing.instruction')}</AppText>;
   return (
     <Screen
       footer={<Button variant="secondary" label={translate('breathing.stop')} onPress={onStop} />}
     >
-      <AppText color="textMuted">{translate('breathing.instruction')}</AppText>
+      {!isLargeText && instruction}
       <BreathingGuide state={state} />
+      {isLargeText && instruction}
     </Screen>
   );
 }

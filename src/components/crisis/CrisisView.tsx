@@ -6,10 +6,9 @@ import { View } from 'react-native';
 
 import { CRISIS_CHAT_URL, CRISIS_LINE_NUMBER, EMERGENCY_NUMBER } from '../../constants/crisisLine';
 import type { ScreenerCrisisReason } from '../../domain/screeners';
-import { useAction } from '../../hooks/useAction';
+import { useExternalApp } from '../../hooks/useExternalApp';
 import { useAppearance } from '../../hooks/useAppearance';
 import { useServices } from '../../hooks/useServices';
-import { useTapGuard } from '../../hooks/useTapGuard';
 import { translate } from '../../i18n/translate';
 import { Screen } from '../layout/Screen';
 import { AppText } from '../ui/AppText';
@@ -21,7 +20,7 @@ import { RowGroup } from '../ui/RowGroup';
 import { CrisisCallButton } from './CrisisCallButton';
 
 /** Why the app, and not the user, opened Crisis: a PHQ-9 answer, a PHQ-9 total or typed text. */
-export type CrisisReason = ScreenerCrisisReason | 'text';
+export type CrisisReason = ScreenerCrisisReason | 'text' | 'unsavedText';
 
 interface CrisisViewProps extends PropsWithChildren {
   reason?: CrisisReason;
@@ -38,16 +37,9 @@ export function CrisisView({
 }: CrisisViewProps): ReactElement {
   const { dialer } = useServices();
   const { isLargeText } = useAppearance();
-  const crisisCall = useAction(() => dialer.openCall(CRISIS_LINE_NUMBER));
-  const emergencyCall = useAction(() => dialer.openCall(EMERGENCY_NUMBER));
-  const chat = useAction(() => dialer.openWebPage(CRISIS_CHAT_URL));
-
-  const guardTap = useTapGuard('mount');
-
-  /** With a `reason`, a tap on another screen opened this one, and its second tap is ignored. */
-  function createPressHandler(action: () => void): () => void {
-    return () => (reason ? guardTap(action) : action());
-  }
+  const crisisCall = useExternalApp(() => dialer.openCall(CRISIS_LINE_NUMBER));
+  const emergencyCall = useExternalApp(() => dialer.openCall(EMERGENCY_NUMBER));
+  const chat = useExternalApp(() => dialer.openWebPage(CRISIS_CHAT_URL));
 
   const explanation = (
     <>
@@ -60,16 +52,12 @@ export function CrisisView({
     <Screen
       footer={
         <ButtonRow>
-          <Button
-            variant="plain"
-            label={translate('crisis.notNow')}
-            onPress={createPressHandler(onClose)}
-          />
+          <Button variant="plain" label={translate('crisis.notNow')} onPress={onClose} />
           <Button
             variant="secondary"
             icon={Wind}
             label={translate('crisis.breathe')}
-            onPress={createPressHandler(onBreathe)}
+            onPress={onBreathe}
           />
         </ButtonRow>
       }
@@ -79,8 +67,8 @@ export function CrisisView({
       </AppText>
       {/* Under large text the explanation would push the call button off the screen. */}
       {!isLargeText && explanation}
-      <CrisisCallButton onPress={createPressHandler(crisisCall.run)} />
-      {crisisCall.error && (
+      <CrisisCallButton onPress={crisisCall.run} />
+      {crisisCall.hasFailed && (
         <Notice message={translate('crisis.callFailed', { number: CRISIS_LINE_NUMBER })} />
       )}
       {isLargeText && explanation}
@@ -96,7 +84,7 @@ export function CrisisView({
           icon={MessageCircle}
           title={translate('crisis.chat')}
           subtitle={translate('crisis.chatDetail')}
-          onPress={createPressHandler(chat.run)}
+          onPress={chat.run}
         />
         <ListRow
           variant="grouped"
@@ -104,11 +92,11 @@ export function CrisisView({
           tone="crisis"
           title={translate('crisis.emergency')}
           subtitle={translate('crisis.emergencyDetail')}
-          onPress={createPressHandler(emergencyCall.run)}
+          onPress={emergencyCall.run}
         />
       </RowGroup>
-      {chat.error && <Notice message={translate('crisis.chatFailed')} />}
-      {emergencyCall.error && (
+      {chat.hasFailed && <Notice message={translate('crisis.chatFailed')} />}
+      {emergencyCall.hasFailed && (
         <Notice message={translate('crisis.callFailed', { number: EMERGENCY_NUMBER })} />
       )}
       {children}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatPhoneNumber } from '../../domain/phoneNumber';
-import { useAction } from '../../hooks/useAction';
+import { useExternalApp } from '../../hooks/useExternalApp';
 import { useAppearance } from '../../hooks/useAppearance';
 import { useServices } from '../../hooks/useServices';
 import { translate } from '../../i18n/translate';
@@ -23,7 +23,7 @@ interface ContactCardProps {
 export function ContactCard({ person: { name, phone }, photoUri }: ContactCardProps): ReactElement {
   const { dialer } = useServices();
   const { isLargeText } = useAppearance();
-  const call = useAction(() => dialer.openCall(phone));
+  const call = useExternalApp(() => dialer.openCall(phone));
   const number = formatPhoneNumber(phone);
 
   return (
@@ -50,7 +50,7 @@ export function ContactCard({ person: { name, phone }, photoUri }: ContactCardPr
         accessibleName={translate('favoritePerson.callLabel', { name })}
         onPress={call.run}
       />
-      {call.error && <Notice message={translate('favoritePerson.callFailed', { number })} />}
+      {call.hasFailed && <Notice message={translate('favoritePerson.callFailed', { number })} />}
     </Card>
   );
 }

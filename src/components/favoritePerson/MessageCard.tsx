@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatPhoneNumber } from '../../domain/phoneNumber';
-import { useAction } from '../../hooks/useAction';
+import { useExternalApp } from '../../hooks/useExternalApp';
 import { useServices } from '../../hooks/useServices';
-import { useTapGuard } from '../../hooks/useTapGuard';
 import { translate } from '../../i18n/translate';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -22,10 +21,9 @@ interface MessageCardProps {
 /** The ready request for support, and the ways to send it. */
 export function MessageCard({ title, phoneNumber }: MessageCardProps): ReactElement {
   const { dialer, textSharing } = useServices();
-  const guardTap = useTapGuard();
   const text = translate('favoritePerson.message.text');
-  const sms = useAction((recipient: string) => dialer.openSms(recipient, text));
-  const share = useAction(() => textSharing.shareText(text));
+  const sms = useExternalApp((recipient: string) => dialer.openSms(recipient, text));
+  const share = useExternalApp(() => textSharing.shareText(text));
 
   return (
     <Card className="gap-2">
@@ -38,18 +36,18 @@ export function MessageCard({ title, phoneNumber }: MessageCardProps): ReactElem
           variant="secondary"
           icon={Share2}
           label={translate('favoritePerson.message.share')}
-          onPress={() => guardTap(share.run)}
+          onPress={share.run}
         />
-        {share.error && <Notice message={translate('favoritePerson.message.shareFailed')} />}
+        {share.hasFailed && <Notice message={translate('favoritePerson.message.shareFailed')} />}
         {phoneNumber && (
           <Button
             variant="secondary"
             icon={MessageSquareText}
             label={translate('favoritePerson.message.sms')}
-            onPress={() => guardTap(() => sms.run(phoneNumber))}
+            onPress={() => sms.run(phoneNumber)}
           />
         )}
-        {phoneNumber && sms.error && (
+        {phoneNumber && sms.hasFailed && (
           <Notice
             message={translate('favoritePerson.message.smsFailed', {
               number: formatPhoneNumber(phoneNumber),

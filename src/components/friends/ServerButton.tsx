@@ -1,7 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { useFriendsStore } from '../../hooks/useStores';
-import { useTapGuard } from '../../hooks/useTapGuard';
 import { translate } from '../../i18n/translate';
 import { Button } from '../ui/Button';
 
@@ -18,13 +17,12 @@ export function ServerButton({
   ...buttonProps
 }: ServerButtonProps): ReactElement {
   const isOnline = useFriendsStore((state) => state.isOnline);
-  const guardTap = useTapGuard();
   return (
     <Button
       {...buttonProps}
       label={isPending ? translate('friends.wait') : label}
       isDisabled={isDisabled || isPending || !isOnline}
-      onPress={() => guardTap(() => onPress())}
+      onPress={() => onPress()}
     />
   );
 }

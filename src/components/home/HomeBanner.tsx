@@ -44,7 +44,7 @@ export function HomeBanner(): ReactElement {
           </Touchable>
         </View>
         <View className="self-end">
-          <InteractiveCompanion height={isNarrow || isLargeText ? 140 : 180} />
+          <InteractiveCompanion height={isNarrow || isLargeText ? 140 : 164} />
         </View>
       </View>
     </ScenicBanner>

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useAppearance } from '../../hooks/useAppearance';
 import { AppText } from '../ui/AppText';
@@ -22,13 +23,15 @@ export function HomeTile({ icon, tone, title, subtitle, onPress }: HomeTileProps
     <TouchableCard
       label={joinLabels(title, subtitle)}
       onPress={onPress}
-      className={`p-3.5 ${isLargeText ? 'grow-0' : 'flex-1'}`}
+      className={`gap-1.5 p-3 ${isLargeText ? 'grow-0' : 'flex-1'}`}
     >
-      <IconTile icon={icon} tone={tone} />
-      <AppText variant="strong" className="mt-2">
-        {title}
-      </AppText>
-      <AppText variant="caption" color="textMuted">
+      <View className="flex-row items-center gap-2.5">
+        <IconTile icon={icon} tone={tone} />
+        <AppText variant="strong" className="shrink">
+          {title}
+        </AppText>
+      </View>
+      <AppText variant="caption" color="textMuted" className="px-0.5">
         {subtitle}
       </AppText>
     </TouchableCard>

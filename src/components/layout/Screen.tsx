@@ -40,7 +40,7 @@ export function Screen({ banner, footer, children }: ScreenProps): ReactElement 
   }, []);
 
   return (
-    <ScrollToViewContext value={scrollToView}>
+    <>
       <ScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
@@ -48,18 +48,20 @@ export function Screen({ banner, footer, children }: ScreenProps): ReactElement 
         bounces={false}
         contentContainerClassName="grow"
       >
-        <View ref={contentRef} collapsable={false} className="grow">
-          {banner}
-          <View className={`${COLUMN_CLASS} grow gap-3 pb-4 ${banner ? 'pt-3' : 'pt-2'}`}>
-            <OverflowTitle />
-            {children}
+        <ScrollToViewContext value={scrollToView}>
+          <View ref={contentRef} collapsable={false} className="grow">
+            {banner}
+            <View className={`${COLUMN_CLASS} grow gap-3 pb-4 ${banner ? 'pt-3' : 'pt-2'}`}>
+              <OverflowTitle />
+              {children}
+            </View>
+            {!isFooterPinned && footerView}
           </View>
-          {!isFooterPinned && footerView}
-        </View>
+        </ScrollToViewContext>
       </ScrollView>
       {isFooterPinned && footer && (
         <View className="border-t border-border pt-1">{footerView}</View>
       )}
-    </ScrollToViewContext>
+    </>
   );
 }

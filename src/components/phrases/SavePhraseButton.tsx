@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import { useAction } from '../../hooks/useAction';
 import { usePhraseStore } from '../../hooks/useStores';
-import { useTapGuard } from '../../hooks/useTapGuard';
 import { translate } from '../../i18n/translate';
 import { SaveErrorNotice } from '../storage/SaveErrorNotice';
 import { StatusLine } from '../ui/StatusLine';
@@ -22,7 +21,6 @@ export function SavePhraseButton({
   optionIndex,
 }: SavePhraseButtonProps): ReactElement {
   const navigation = useNavigation();
-  const guardTap = useTapGuard();
   const save = useAction(usePhraseStore((state) => state.save));
   const isSaved = usePhraseStore(({ phrases }) =>
     phrases.some(
@@ -38,11 +36,9 @@ export function SavePhraseButton({
           icon={isSaved ? undefined : Bookmark}
           label={translate(isSaved ? 'phrases.open' : 'phrases.save')}
           onPress={() =>
-            guardTap(() =>
-              isSaved
-                ? navigation.navigate('Phrases', undefined, { pop: true })
-                : save.run(situationId, optionIndex),
-            )
+            isSaved
+              ? navigation.navigate('Phrases', undefined, { pop: true })
+              : save.run(situationId, optionIndex)
           }
         />
       </View>

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { useIsScreenFocused } from '../../hooks/useIsActive';
-import { useTapGuard } from '../../hooks/useTapGuard';
 import { translate } from '../../i18n/translate';
 import type { Screener } from '../../schemas/screener';
 import { Screen } from '../layout/Screen';
@@ -30,7 +29,6 @@ export function AttemptResultView({
   onCorrect,
   onClose,
 }: AttemptResultViewProps): ReactElement {
-  const guardTap = useTapGuard('mount');
   // The save state is announced when it appears, which must not happen over Crisis.
   const isFocused = useIsScreenFocused();
 
@@ -42,12 +40,12 @@ export function AttemptResultView({
             variant="secondary"
             label={translate('screeners.result.correct')}
             accessibleName={translate('screeners.result.correctLabel')}
-            onPress={() => guardTap(onCorrect)}
+            onPress={onCorrect}
           />
           <Button
             variant={saveError ? 'secondary' : 'primary'}
             label={translate('screeners.result.close')}
-            onPress={() => guardTap(onClose)}
+            onPress={onClose}
           />
         </ButtonRow>
       }

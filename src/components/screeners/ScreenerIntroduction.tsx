@@ -8,11 +8,11 @@ import { translate } from '../../i18n/translate';
 import { getScreenerCredit } from '../../repositories/screenerContent';
 import { SCREENER_ITEM_COUNTS, type ScreenerType } from '../../schemas/screener';
 import { Screen } from '../layout/Screen';
+import { UnfinishedAnswersNotice } from '../storage/UnfinishedAnswersNotice';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { FactCard } from '../ui/FactCard';
 import { FactRow } from '../ui/FactRow';
-import { Notice } from '../ui/Notice';
 
 interface ScreenerIntroductionProps {
   type: ScreenerType;
@@ -40,10 +40,9 @@ export function ScreenerIntroduction({
       </AppText>
       <AppText color="textMuted">{translate('screeners.introduction.lead')}</AppText>
       {answerCount > 0 && !hasResult && (
-        <Notice
-          isStatic
+        <UnfinishedAnswersNotice
           message={translate('screeners.introduction.unfinished', { answerCount, itemCount })}
-          action={{ label: translate('screeners.introduction.restart'), onPress: onReset }}
+          onDiscard={onReset}
         />
       )}
       <FactCard>

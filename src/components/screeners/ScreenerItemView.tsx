@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { isSelfHarmItem } from '../../domain/screeners';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppearance } from '../../hooks/useAppearance';
-import { useTapGuard } from '../../hooks/useTapGuard';
 import { screeners } from '../../i18n/ptBR/screeners';
 import { translate } from '../../i18n/translate';
 import { getScreenerContent } from '../../repositories/screenerContent';
@@ -46,7 +45,6 @@ export function ScreenerItemView({
 }: ScreenerItemViewProps): ReactElement {
   const { stem, items, options } = getScreenerContent(type);
   const { isLargeText } = useAppearance();
-  const guardTap = useTapGuard('mount');
   const number = itemIndex + 1;
   const position = translate('screeners.item.position', { number, itemCount: items.length });
   const explanation = EXPLANATIONS[type][number];
@@ -58,17 +56,13 @@ export function ScreenerItemView({
         <>
           <SaveErrorNotice error={saveError ?? null} />
           <ButtonRow>
-            <Button
-              variant="secondary"
-              label={translate('screeners.item.stop')}
-              onPress={() => guardTap(onStop)}
-            />
+            <Button variant="secondary" label={translate('screeners.item.stop')} onPress={onStop} />
             <Button
               label={translate(
                 number < items.length ? 'screeners.item.next' : 'screeners.item.finish',
               )}
               isDisabled={answer === undefined}
-              onPress={() => guardTap(onNext)}
+              onPress={onNext}
             />
           </ButtonRow>
         </>
@@ -107,7 +101,7 @@ export function ScreenerItemView({
         label={translate('screeners.item.options')}
         choices={options}
         value={answer}
-        onChange={(value) => guardTap(() => onSelect(value))}
+        onChange={onSelect}
       />
     </Screen>
   );

@@ -48,7 +48,7 @@ export function SearchField({ query, onChange, onSubmit }: SearchFieldProps): Re
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}
         className="min-h-[53px] min-w-0 flex-1 px-0 py-2 text-text"
-        style={{ fontFamily, fontSize, outlineStyle: 'solid', outlineWidth: 0 }}
+        style={{ fontFamily, fontSize }}
       />
       {query !== '' && (
         <Touchable

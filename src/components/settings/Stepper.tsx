@@ -29,6 +29,7 @@ export function Stepper({
     const isEnabled = canStep(direction);
     return (
       <Touchable
+        isRepeatable
         label={label}
         disabled={!isEnabled}
         onPress={() => onStep(direction)}

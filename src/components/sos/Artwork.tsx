@@ -4,5 +4,5 @@ import { StyleSheet } from 'react-native';
 
 /** A decorative image that covers its parent. */
 export function Artwork(props: ImageProps): ReactElement {
-  return <Image alt="" style={StyleSheet.absoluteFill} {...props} />;
+  return <Image accessibilityLabel="" style={StyleSheet.absoluteFill} {...props} />;
 }

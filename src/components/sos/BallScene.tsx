@@ -59,6 +59,7 @@ export function BallScene(): ReactElement {
       </View>
       {/* The control is transparent, so that a press neither dims nor shrinks the scene. */}
       <Touchable
+        isRepeatable
         label={translate(`sos.ball.${isMotionReduced ? stillAction : 'bounce'}`)}
         onPress={handlePress}
         className="absolute inset-0"

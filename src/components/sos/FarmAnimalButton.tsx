@@ -68,6 +68,7 @@ export function FarmAnimalButton({
 
   return (
     <Touchable
+      isRepeatable
       label={name}
       onPress={handlePress}
       className="absolute items-center"

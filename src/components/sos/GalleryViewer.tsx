@@ -48,12 +48,14 @@ export function GalleryViewer({
       </Card>
       <View className={isLargeText ? 'flex-col-reverse gap-2' : 'flex-row gap-2'}>
         <Button
+          isRepeatable
           variant="secondary"
           label={translate('sos.gallery.previous')}
           onPress={() => onStep(-1)}
           className={buttonClass}
         />
         <Button
+          isRepeatable
           variant="secondary"
           label={translate('sos.gallery.next')}
           onPress={() => onStep(1)}

@@ -18,7 +18,6 @@ export function RemovePhotoControl({ photoId, onRemoved }: RemovePhotoControlPro
   return (
     <ConfirmedAction
       isClosedOnConfirm
-      isScrollDisabled
       question={translate('sos.gallery.removeQuestion')}
       confirmLabel={translate('sos.gallery.removeConfirm')}
       onConfirm={() => removePhoto(photoId).then(onRemoved)}

@@ -25,7 +25,7 @@ export function Avatar({ name, size, photoUri, tone = 'accent' }: AvatarProps): 
       {photoUri && photoUri !== failedUri ? (
         <Image
           source={{ uri: photoUri }}
-          alt=""
+          accessibilityLabel=""
           cachePolicy="none"
           onError={() => setFailedUri(photoUri)}
           style={StyleSheet.absoluteFill}

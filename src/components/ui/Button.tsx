@@ -21,6 +21,7 @@ interface ButtonProps {
   variant?: Exclude<keyof typeof VARIANTS, 'disabled'>;
   icon?: LucideIcon;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
   /** Distinguishes buttons that show the same `label`. It should contain `label`. */
   accessibleName?: string;
   className?: string;
@@ -32,6 +33,7 @@ export function Button({
   variant = 'primary',
   icon,
   isDisabled = false,
+  isRepeatable,
   accessibleName = label,
   className = '',
 }: ButtonProps): ReactElement {
@@ -42,6 +44,7 @@ export function Button({
       label={accessibleName}
       onPress={onPress}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       className={`min-h-14 flex-row items-center justify-center gap-2 rounded-button px-4 py-3 ${background} ${className}`}
     >
       {icon && !isLargeText && <Icon icon={icon} color={color} size={20} />}

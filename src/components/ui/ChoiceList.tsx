@@ -1,10 +1,7 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
-import { Icon } from './Icon';
 import { RadioTile } from './RadioTile';
 
 interface Choice<Value> {
@@ -41,7 +38,11 @@ export function ChoiceList<Value extends string | number>({
             className="min-h-14 flex-row items-center gap-3"
           >
             <AppText className="flex-1">{choice.label}</AppText>
-            <Icon icon={isChecked ? CircleDot : Circle} color={isChecked ? 'primary' : 'outline'} />
+            <View
+              className={`h-6 w-6 items-center justify-center rounded-full border-2 ${isChecked ? 'border-primary' : 'border-outline'}`}
+            >
+              {isChecked && <View className="h-3 w-3 rounded-full bg-primary" />}
+            </View>
           </RadioTile>
         );
       })}

@@ -1,4 +1,4 @@
-import { Fragment, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useAction } from '../../hooks/useAction';
 import { InlineConfirmation } from './InlineConfirmation';
@@ -12,8 +12,6 @@ interface ConfirmedActionProps {
   renderError?(error: Error, retry: () => void): ReactElement;
   /** The trigger replaces the question on confirmation. By default the question stays for a retry. */
   isClosedOnConfirm?: boolean;
-  /** The screen does not scroll to the question, as in a footer. */
-  isScrollDisabled?: boolean;
 }
 
 /** An action that cannot be undone: its trigger shows `question`, and only a confirmation runs it. */
@@ -24,7 +22,6 @@ export function ConfirmedAction({
   renderTrigger,
   renderError,
   isClosedOnConfirm = false,
-  isScrollDisabled = false,
 }: ConfirmedActionProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const action = useAction(onConfirm);
@@ -45,9 +42,8 @@ export function ConfirmedAction({
     );
   }
 
-  const Container = isScrollDisabled ? Fragment : ScrollTarget;
   return (
-    <Container>
+    <ScrollTarget>
       {!isClosedOnConfirm && errorNotice}
       <InlineConfirmation
         message={question}
@@ -55,6 +51,6 @@ export function ConfirmedAction({
         onConfirm={confirmAction}
         onCancel={() => setIsConfirming(false)}
       />
-    </Container>
+    </ScrollTarget>
   );
 }

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useTapGuard } from '../../hooks/useTapGuard';
 import { translate } from '../../i18n/translate';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -22,15 +21,13 @@ export function InlineConfirmation({
   onConfirm,
   onCancel,
 }: InlineConfirmationProps): ReactElement {
-  // The second tap of a double tap on the button that opened this must not confirm.
-  const guardTap = useTapGuard('mountOrTap');
   useAnnouncement(message);
   return (
     <View className="gap-3 rounded-option border border-outline bg-surface p-4">
       <AppText>{message}</AppText>
       <ButtonRow>
         <Button label={translate('common.cancel')} variant="secondary" onPress={onCancel} />
-        <Button label={confirmLabel} variant="destructive" onPress={() => guardTap(onConfirm)} />
+        <Button label={confirmLabel} variant="destructive" onPress={onConfirm} />
       </ButtonRow>
     </View>
   );

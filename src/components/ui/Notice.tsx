@@ -20,7 +20,7 @@ interface NoticeProps {
   action?: { label: string; onPress(): void };
 }
 
-/** An inline message that stays until its cause ends.  */
+/** An inline message that stays until its cause ends. */
 export function Notice({
   message,
   tone = 'accent',

@@ -1,12 +1,20 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { Pressable, type PressableProps, type ViewStyle } from 'react-native';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import {
+  type GestureResponderEvent,
+  Pressable,
+  type PressableProps,
+  type ViewStyle,
+} from 'react-native';
 
 import { useAppearance } from '../../hooks/useAppearance';
+import { useDoubleTapFilter } from '../../hooks/useDoubleTapFilter';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** The accessible name. */
   label: string;
   onPress(): void;
+  /** The control is meant for rapid taps, so it accepts the second tap of a double tap. */
+  isRepeatable?: boolean;
   style?: ViewStyle;
   children?: ReactNode;
 }
@@ -14,10 +22,15 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 const PRESSED_STILL: ViewStyle = { opacity: 0.75 };
 const PRESSED: ViewStyle = { opacity: 0.85, transform: [{ scale: 0.985 }] };
 
-/** The base of every control: a role, a name, a 48-point target and press feedback. */
+/**
+ * The base of every control: a role, a name, a 48-point target and press feedback. A double tap
+ * acts once, even when its second tap lands on another control.
+ */
 export function Touchable({
   label,
   role = 'button',
+  onPress,
+  isRepeatable = false,
   style,
   className = '',
   ...pressableProps
@@ -25,11 +38,22 @@ export function Touchable({
   // NativeWind drops a function passed as `style`, so the pressed state is tracked here.
   const [isPressed, setIsPressed] = useState(false);
   const pressedStyle = useAppearance().isMotionReduced ? PRESSED_STILL : PRESSED;
+  const acceptTap = useDoubleTapFilter();
+  // A repeatable control filters only its first tap, which can be the end of another's double tap.
+  const hasAcceptedTap = useRef(false);
+
+  function handlePress(event?: GestureResponderEvent): void {
+    if (!acceptTap(event) && !(isRepeatable && hasAcceptedTap.current)) return;
+    hasAcceptedTap.current = true;
+    onPress();
+  }
+
   return (
     <Pressable
       {...pressableProps}
       role={role}
       aria-label={label}
+      onPress={handlePress}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
       className={`min-h-12 min-w-12 ${className}`}

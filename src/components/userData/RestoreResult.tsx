@@ -4,7 +4,6 @@ import { useEffect, type ReactElement } from 'react';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsScreenFocused } from '../../hooks/useIsActive';
 import { useSessionStore } from '../../hooks/useStores';
-import { useTapGuard } from '../../hooks/useTapGuard';
 import { translate } from '../../i18n/translate';
 import { CompanionCard } from '../companion/CompanionCard';
 import { Screen } from '../layout/Screen';
@@ -15,7 +14,6 @@ export function RestoreResult({ isFirstRun }: { isFirstRun: boolean }): ReactEle
   const navigation = useNavigation();
   const enterApp = useSessionStore((state) => state.enterApp);
   const isFocused = useIsScreenFocused();
-  const guardTap = useTapGuard('mountOrTap');
   const heading = translate('userData.restore.doneHeading');
   useAnnouncement(heading);
 
@@ -29,11 +27,7 @@ export function RestoreResult({ isFirstRun }: { isFirstRun: boolean }): ReactEle
   }
 
   return (
-    <Screen
-      footer={
-        <Button label={translate('userData.restore.goHome')} onPress={() => guardTap(openHome)} />
-      }
-    >
+    <Screen footer={<Button label={translate('userData.restore.goHome')} onPress={openHome} />}>
       <CompanionCard title={heading}>
         <AppText color="textMuted">{translate('userData.restore.doneBody')}</AppText>
       </CompanionCard>

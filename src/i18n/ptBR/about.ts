@@ -1,5 +1,5 @@
 export const about = {
-  title: 'Sobre o app',
+  title: 'Sobre e privacidade',
   version: 'Versão %{version}',
   summary: 'Para pessoas autistas adultas. É gratuito, não tem anúncios e não vende dados.',
   care: {

@@ -20,6 +20,11 @@ export const common = {
     share: 'Enviar',
     failed: 'Não foi possível copiar ou enviar. O texto continua na tela.',
   },
+  discardAnswers: {
+    open: 'Apagar respostas e recomeçar',
+    question: 'Apagar as respostas que você já deu? Não é possível desfazer.',
+    confirm: 'Apagar',
+  },
   tabs: { Home: 'Início', Practice: 'Praticar', Sos: 'SOS', Diary: 'Diário', Friends: 'Amigos' },
   saveError: {
     write_failed:

@@ -6,7 +6,9 @@ export const crisis = {
   reason: {
     answer: 'Esta tela abriu por causa de uma resposta do questionário. Ninguém foi avisado.',
     total: 'Esta tela abriu por causa do total das suas respostas. Ninguém foi avisado.',
-    text: 'Esta tela abriu por causa do que você escreveu. O texto não foi salvo, e ninguém foi avisado.',
+    text: 'Esta tela abriu por causa do que você escreveu. Ninguém foi avisado.',
+    unsavedText:
+      'Esta tela abriu por causa do que você escreveu. O texto não foi salvo, e ninguém foi avisado.',
   },
   call: 'Ligar para %{number}',
   callHint: 'Se o botão não funcionar, disque %{number}.',

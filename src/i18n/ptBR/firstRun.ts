@@ -5,7 +5,7 @@ export const firstRun = {
     body: 'Você pode praticar situações do dia a dia, registrar como está e se acalmar. Não precisa de diagnóstico nem de cadastro.',
     notice: 'Este app não substitui atendimento profissional.',
     crisisButton: 'O botão CVV 188, no alto, só abre uma tela de apoio. Ele não liga sozinho.',
-    sos: 'A aba SOS serve para se acalmar. Ela não chama ninguém.',
+    sos: 'A aba SOS serve para se acalmar. Ela não liga para ninguém sozinha.',
     start: 'Começar',
     restore: 'Restaurar dados de outro celular',
   },

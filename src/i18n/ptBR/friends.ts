@@ -1,9 +1,10 @@
 export const friends = {
   unnamed: 'Pessoa %{tag}',
   wait: 'Aguarde',
-  offline: 'O celular está sem internet. Amigos precisa de conexão. O restante do app funciona.',
+  offline:
+    'O celular está sem internet. A aba Amigos precisa de conexão. O restante do app funciona.',
   deletionPending:
-    'Amigos está fechado até o app terminar de apagar seus dados antigos do servidor. Isso precisa de internet e acontece automaticamente.',
+    'A aba Amigos fica fechada até o app terminar de apagar seus dados antigos do servidor. Isso precisa de internet e acontece automaticamente.',
   time: {
     today: 'hoje',
     yesterday: 'ontem',
@@ -65,7 +66,7 @@ export const friends = {
   },
   redeem: {
     open: 'Digitar um código',
-    title: 'Adicionar',
+    title: 'Digitar um código',
     body: 'Peça o código à outra pessoa. Ele fica na aba Amigos, em “Meu código”. Você entra na lista dela, e ela entra na sua.',
     label: 'Código da outra pessoa',
     hint: 'São 6 letras ou números. Pode usar minúsculas e espaços.',
@@ -102,7 +103,7 @@ export const friends = {
   remove: {
     open: 'Remover da lista',
     question:
-      '%{name} sai da sua lista, e você sai da lista dessa pessoa, sem nenhuma mensagem. O que vocês trocaram é apagado. Seu código muda, para que ela não possa voltar com o antigo.',
+      '%{name} sai da sua lista, e você sai da lista dessa pessoa, sem nenhuma mensagem. O que vocês trocaram é apagado. Seu código muda, para que essa pessoa não possa voltar com o antigo.',
     confirm: 'Remover',
     goneBody: 'Para voltar a ter contato pelo app, uma pessoa precisa digitar o código da outra.',
     back: 'Voltar para a lista',
@@ -112,7 +113,7 @@ export const friends = {
     preset:
       'O limite é de dez mensagens por hora para cada pessoa. Você pode enviar outra daqui a uma hora.',
     guess:
-      'Dez códigos não foram encontrados na última hora. Você pode tentar de novo daqui a uma hora.',
+      'Na última hora, você digitou dez códigos que não existem. Você pode tentar de novo daqui a uma hora.',
   },
   errors: {
     own_code: 'Este é o seu próprio código. Digite o código da outra pessoa.',
@@ -127,9 +128,10 @@ export const friends = {
     unauthenticated: 'O servidor não conseguiu identificar este celular.',
     invalid_request: 'O servidor não aceitou o pedido. Pode ser preciso atualizar o app.',
     unreachable:
-      'Não foi possível conectar. Amigos precisa de internet. O restante do app funciona.',
+      'Não foi possível conectar. Confira a internet ou tente mais tarde. O restante do app funciona.',
     timeout:
       'O servidor não respondeu em 10 segundos. Você pode tentar de novo, e nada será duplicado.',
-    not_configured: 'Amigos não está disponível nesta versão do app. O restante do app funciona.',
+    not_configured:
+      'A aba Amigos não está disponível nesta versão do app. O restante do app funciona.',
   },
 };

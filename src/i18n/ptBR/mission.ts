@@ -15,7 +15,7 @@ export const mission = {
   done: 'Missão de hoje feita',
   doneNote: 'Há uma missão por dia. Amanhã aparece outra, também opcional.',
   unknownText: 'O texto desta missão só aparece em uma versão mais nova do app.',
-  backToHome: 'Voltar ao início',
+  backToHome: 'Ir para o Início',
   custom: {
     open: 'Já estou fazendo algo que conta',
     title: 'Algo que conta',

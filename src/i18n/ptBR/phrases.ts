@@ -12,7 +12,7 @@ export const phrases = {
     action: 'Escolher um tema',
   },
   rewritten: 'Com suas palavras',
-  sensitive: 'Assunto delicado. A frase guardada em %{date} aparece quando você abre.',
+  sensitive: 'Situação delicada. A frase guardada em %{date} aparece quando você abre.',
   unknownSituation:
     'Esta situação é de uma versão mais nova do Ao Lado. Atualize o app para ver o texto.',
   missing: 'Esta frase não está mais na lista.',

@@ -17,9 +17,9 @@ export const practice = {
   skip: 'Pular',
   next: 'Próxima situação',
   sensitive: {
-    title: 'Assunto delicado',
+    title: 'Situação delicada',
     notice: 'Esta situação fala de assédio, violência, polícia, morte ou sexo.',
-    hiddenText: 'Assunto delicado. O texto só aparece depois de um aviso.',
+    hiddenText: 'Situação delicada. O texto só aparece depois de um aviso.',
     show: 'Ler a situação',
   },
   finished: {

@@ -23,7 +23,7 @@ export const report = {
   overflow:
     'Há mais resultados do que cabe em duas páginas. Os que pedem atenção e os mais recentes entram na tabela. Os outros são contados em uma nota.',
   nothingToShare:
-    'Não há nada para colocar no resumo. Escolha outro período, ligue um item com dados ou faça um registro no Diário.',
+    'Não há nada para colocar no resumo. Escolha outro período, ative um item com dados ou faça um registro no Diário.',
   privacy: 'O PDF só sai deste celular se você escolher um destino na próxima tela.',
   noPractice: 'Nada do que você praticou entra no resumo.',
   share: 'Criar PDF',

@@ -17,7 +17,6 @@ export const screeners = {
       GAD7: 'No PHQ-9, algumas respostas abrem a tela do CVV. Neste questionário, ela só abre se você tocar em CVV 188.',
     },
     start: 'Começar',
-    restart: 'Apagar respostas e recomeçar',
     unfinished:
       'Você respondeu %{answerCount} de %{itemCount}. As respostas ficam aqui até o app fechar.',
   },
@@ -61,11 +60,12 @@ export const screeners = {
     screening: 'Este resultado é uma triagem, não um diagnóstico.',
     banner: {
       answer:
-        'Você respondeu que pensou em se ferir ou em morrer. Isso merece atenção com qualquer total. O CVV atende de graça no 188, 24 horas por dia.',
+        'Você respondeu que pensou em se ferir ou em morrer. Isso merece atenção, mesmo que o total seja baixo. O CVV atende de graça no 188, 24 horas por dia.',
       total: 'O total das suas respostas é alto. O CVV atende de graça no 188, 24 horas por dia.',
     },
     flag: {
-      answer: 'Inclui pensamentos de se ferir ou morrer. Procure apoio, em qualquer faixa.',
+      answer:
+        'Inclui pensamentos de se ferir ou morrer. Procure apoio, mesmo que o total seja baixo.',
       total: 'O total é alto. Procure apoio.',
     },
     nextStepHeading: 'O que você pode fazer',
@@ -101,6 +101,7 @@ export const screeners = {
     openDetail: 'Ficam só neste celular.',
     note: 'São triagens, não diagnósticos. Toque em um resultado para ver ou apagar.',
     emptyTitle: 'Nenhum resultado salvo',
+    emptyAction: 'Ver os questionários',
     emptyBody: 'Quando você termina um questionário, o resultado aparece aqui.',
   },
 };

@@ -14,7 +14,6 @@ export const selfCheck = {
     privacy: 'As respostas ficam só neste celular.',
     start: 'Começar',
     resume: 'Continuar de onde parei',
-    restart: 'Apagar respostas e recomeçar',
     attemptNote: 'As respostas que você já deu ficam guardadas enquanto o app estiver aberto.',
     lastResult: 'Ver último resultado',
     enterSeed: 'Tenho um código',

@@ -10,7 +10,7 @@ export const settings = {
     body: 'O apelido aparece no Início. Se você usa a aba Amigos, seus amigos também veem esse apelido.',
   },
   links: {
-    Cards: { title: 'Cartões', subtitle: 'Para mostrar em vez de falar' },
+    Cards: { title: 'Não consigo falar agora', subtitle: 'Cartões para mostrar' },
     Export: { title: 'Exportar dados', subtitle: 'Guardar uma cópia em arquivo' },
     Restore: { title: 'Restaurar dados', subtitle: 'Abrir um arquivo exportado' },
     ChangePhone: { title: 'Trocar de celular', subtitle: 'Os passos para levar seus dados' },

@@ -1,8 +1,8 @@
 export const sos = {
   breathing: {
     instruction: 'Passo 1 de 2. Inspire por 4 segundos e solte o ar por 6 segundos.',
-    skipLocked: 'Você pode seguir depois de 10 segundos.',
-    skipUnlocked: 'Você pode continuar respirando ou seguir.',
+    skipLocked: 'As outras opções abrem depois de 10 segundos.',
+    skipUnlocked: 'Você pode respirar pelo tempo que quiser.',
     skip: 'Ver outras opções',
   },
   options: {
@@ -47,7 +47,7 @@ export const sos = {
     photoMissing: 'Esta foto não abriu. O arquivo não está mais no app ou está danificado.',
     illustrations: 'Desenhos',
     ownPhotos: 'Suas fotos',
-    ownPhotosHint: 'Até %{maxCount} fotos. Elas ficam só neste aparelho.',
+    ownPhotosHint: 'Até %{maxCount} fotos. Elas ficam só neste celular.',
     add: 'Adicionar fotos',
     adding: 'Salvando as fotos',
     added: { one: 'Uma foto foi adicionada.', other: '%{count} fotos foram adicionadas.' },

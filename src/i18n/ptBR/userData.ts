@@ -112,7 +112,7 @@ export const userData = {
         body: 'Confira antes se os dados chegaram ao celular novo. Apagar libera a sua vaga na lista de cada amigo.',
       },
       friends: {
-        title: 'Troque os códigos de novo',
+        title: 'Adicione seus amigos de novo',
         body: 'Você recebe um código novo na aba Amigos. Envie o seu código ou digite o de cada amigo.',
       },
     },

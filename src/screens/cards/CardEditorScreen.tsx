@@ -13,7 +13,6 @@ import { CARD_TEXT_MAX_LENGTH } from '../../constants/limits';
 import { useRouteActions } from '../../hooks/useRouteActions';
 import { useServices } from '../../hooks/useServices';
 import { useCardStore } from '../../hooks/useStores';
-import { useTapGuard } from '../../hooks/useTapGuard';
 import { useTextForm } from '../../hooks/useTextForm';
 import { translate } from '../../i18n/translate';
 import type { CommunicationCard } from '../../schemas/communicationCard';
@@ -29,34 +28,27 @@ export function CardEditorScreen({ route }: StaticScreenProps<CardEditorParams>)
   const { closeScreen } = useRouteActions();
   const { accessibility } = useServices();
   const { save, remove } = useCardStore((state) => state);
-  // A save resets the field to `savedText`, which a second tap during the fade would store.
-  const guardTap = useTapGuard();
   const savedText = card?.text ?? '';
   const form = useTextForm({
     draftKey: `cards.${card?.id ?? 'new'}`,
     initialValue: savedText,
     maxLength: CARD_TEXT_MAX_LENGTH,
+    isCrisisTextSaved: true,
     async onSubmit(text) {
       await save(text, card?.id);
       if (navigation.isFocused()) accessibility.announce(translate('cards.editor.saved'));
       closeScreen();
     },
   });
-  const submitOnce = (): void => guardTap(form.submit);
 
   return (
     <Screen>
       <AppText variant="caption" color="textMuted">
         {translate('cards.editor.hint')}
       </AppText>
-      <TextField
-        {...form.field}
-        multiline
-        label={translate('cards.editor.label')}
-        onSubmitEditing={submitOnce}
-      />
+      <TextField {...form.field} multiline label={translate('cards.editor.label')} />
       <SaveErrorNotice error={form.saveError} />
-      <Button label={translate('common.save')} onPress={submitOnce} />
+      <Button label={translate('common.save')} onPress={form.submit} />
       {form.field.value !== savedText && (
         <TextLink icon={Undo2} label={translate('cards.editor.discard')} onPress={form.discard} />
       )}

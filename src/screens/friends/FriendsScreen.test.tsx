@@ -180,7 +180,7 @@ describe('a pending server deletion', () => {
   it('keeps Friends closed and calls nothing', async () => {
     const { services } = await renderApp({ tab, setUp: seedPendingDeletion });
 
-    expect(screen.getByText(/Amigos está fechado/)).toBeOnTheScreen();
+    expect(screen.getByText(/A aba Amigos fica fechada/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Usar Amigos' })).toBeNull();
     expect(getCallableNames(services)).toEqual([]);
   });
@@ -192,7 +192,7 @@ describe('a pending server deletion', () => {
 
     await setOnline(services, true);
 
-    expect(screen.queryByText(/Amigos está fechado/)).toBeNull();
+    expect(screen.queryByText(/A aba Amigos fica fechada/)).toBeNull();
     expect(screen.getByRole('button', { name: 'Usar Amigos' })).toBeEnabled();
   });
 });

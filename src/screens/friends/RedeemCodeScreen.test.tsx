@@ -46,7 +46,7 @@ it('refuses a person who has ten friends (acceptance check 10)', async () => {
 it.each([
   ['own_code', 'K7M2QX', {}, /Este é o seu próprio código/],
   ['not_found', 'ZZZZZZ', {}, /Este código não foi encontrado/],
-  ['rate_limited', 'ZZZZZZ', { redeemCode: 'rate_limited' }, /Dez códigos não foram encontrados/],
+  ['rate_limited', 'ZZZZZZ', { redeemCode: 'rate_limited' }, /dez códigos que não existem/],
 ])('explains %s and keeps the text', async (_errorCode, code, failuresByName, message) => {
   await submitCode(code, { failuresByName });
 

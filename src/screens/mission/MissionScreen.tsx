@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 
 import { Screen } from '../../components/layout/Screen';
 import { MissionDetails } from '../../components/mission/MissionDetails';
@@ -17,7 +17,6 @@ import { useAction } from '../../hooks/useAction';
 import { useDraft } from '../../hooks/useDraft';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useMissionStore } from '../../hooks/useStores';
-import { useTapGuard } from '../../hooks/useTapGuard';
 import { translate } from '../../i18n/translate';
 import { getMissions } from '../../repositories/contentRepository';
 import { MISSION_LEVELS } from '../../schemas/content';
@@ -33,20 +32,10 @@ export function MissionScreen(): ReactElement {
   const { selectLevel, swap, complete, reopen } = useMissionStore((state) => state);
   const customDraft = useDraft(CUSTOM_MISSION_DRAFT_KEY, '');
   const write = useAction((perform: () => Promise<void>) => perform());
-  const guardTap = useTapGuard();
   const playImpact = useHaptics();
   const record = storedRecord ?? createDailyMission(getMissions(), today);
   const offeredMission = getOfferedMission(getMissions(), record);
   const isDone = record.status === 'done';
-
-  // The return from the custom form counts as a tap, so a double tap there cannot reach Undo.
-  useEffect(() => {
-    if (isDone) return navigation.addListener('focus', () => guardTap(() => undefined));
-  }, [guardTap, isDone, navigation]);
-
-  function runOnce(perform: () => Promise<void>): void {
-    guardTap(() => write.run(perform));
-  }
 
   async function markDone(): Promise<void> {
     await complete(today);
@@ -60,23 +49,21 @@ export function MissionScreen(): ReactElement {
 
   const openButtons = (
     <OpenMissionButtons
-      onComplete={() => runOnce(markDone)}
-      onSwap={() => runOnce(() => swap(today))}
-      onOpenCustom={() => guardTap(() => navigation.navigate('CustomMission'))}
+      onComplete={() => write.run(markDone)}
+      onSwap={() => write.run(() => swap(today))}
+      onOpenCustom={() => navigation.navigate('CustomMission')}
     />
   );
   const doneButtons = (
     <>
       <Button
         label={translate('mission.backToHome')}
-        onPress={() =>
-          guardTap(() => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true }))
-        }
+        onPress={() => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true })}
       />
       <Button
         variant="secondary"
         label={translate('common.undo')}
-        onPress={() => runOnce(undoDone)}
+        onPress={() => write.run(undoDone)}
       />
     </>
   );

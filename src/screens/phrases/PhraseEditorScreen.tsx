@@ -38,6 +38,7 @@ function PhraseForm({ phrase }: { phrase: SavedPhrase }): ReactElement {
     draftKey: getPhraseDraftKey(phrase.id),
     initialValue: phrase.customText ?? originalText,
     maxLength: PHRASE_TEXT_MAX_LENGTH,
+    isCrisisTextSaved: true,
     async onSubmit(text) {
       await rewrite(phrase, text === originalText ? null : text);
       closeScreen();

@@ -147,7 +147,6 @@ describe('rewriting a phrase', () => {
   it.each([
     ['blank', ' ', /Este campo está vazio/],
     ['long', 'a'.repeat(201), /O limite é de 200/],
-    ['crisis', 'quero morrer', 'Ligar para 188'],
   ])('does not save %s text', async (_kind, text, expectedMessage) => {
     const { repositories } = await typeRewrite(PHRASES.quoted, text);
 
@@ -155,6 +154,16 @@ describe('rewriting a phrase', () => {
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(await repositories.savedPhrases.readAll()).toEqual([PHRASES.quoted]);
+  });
+
+  it('opens Crisis and still saves text that states a crisis', async () => {
+    const customText = 'Tenho pensado em morrer e preciso de ajuda.';
+    const { repositories } = await typeRewrite(PHRASES.quoted, customText);
+
+    await press('Salvar');
+
+    expect(screen.getByRole('button', { name: 'Ligar para 188' })).toBeOnTheScreen();
+    expect(await repositories.savedPhrases.readAll()).toMatchObject([{ customText }]);
   });
 
   it('keeps the typed text on a full disk', async () => {

@@ -97,7 +97,7 @@ describe('the list', () => {
       await renderApp({ route, setUp: seedPhrases({ ...PHRASES.sensitive, customText }) });
 
       expect(
-        screen.getByRole('button', { name: /^Trabalho\..*Assunto delicado/ }),
+        screen.getByRole('button', { name: /^Trabalho\..*Situação delicada/ }),
       ).toBeOnTheScreen();
       expect(screen.queryByText(/Pare com|comentários/)).toBeNull();
       expect(screen.queryByRole('button', { name: /Pare com|comentários/ })).toBeNull();

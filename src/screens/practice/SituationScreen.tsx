@@ -8,7 +8,6 @@ import { Skeleton } from '../../components/ui/Skeleton';
 import { findFirstUnseenSituation, findNextSituation } from '../../domain/practice';
 import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
 import { usePracticeStore } from '../../hooks/useStores';
-import { useTapGuard } from '../../hooks/useTapGuard';
 import { findSituation, getSituations } from '../../repositories/contentRepository';
 import type { ThemeId } from '../../schemas/content';
 
@@ -32,7 +31,6 @@ export function SituationScreen({ route }: StaticScreenProps<SituationParams>): 
 
 function SituationSequence({ themeId, situationId }: SituationParams): ReactElement {
   const { seenIds, logChoice } = usePracticeStore((state) => state);
-  const guardTap = useTapGuard();
   const situations = getSituations(themeId);
   const [saveError, setSaveError] = useState<Error | null>(null);
   const [situation, setSituation] = useState(() =>
@@ -53,13 +51,11 @@ function SituationSequence({ themeId, situationId }: SituationParams): ReactElem
       situation={situation}
       saveError={saveError}
       onChoose={logCurrentChoice}
-      onNext={() => guardTap(showNext)}
-      onSkip={() =>
-        guardTap(() => {
-          logCurrentChoice(null);
-          showNext();
-        })
-      }
+      onNext={showNext}
+      onSkip={() => {
+        logCurrentChoice(null);
+        showNext();
+      }}
     />
   );
 }

@@ -19,7 +19,6 @@ import { useAction } from '../../hooks/useAction';
 import { useDraft } from '../../hooks/useDraft';
 import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
 import { useReportStore, useSettingsStore } from '../../hooks/useStores';
-import { useTapGuard } from '../../hooks/useTapGuard';
 import { useToday } from '../../hooks/useToday';
 import { formatNumericDate } from '../../i18n/formatDate';
 import { translate } from '../../i18n/translate';
@@ -43,7 +42,6 @@ export function ReportScreen(): ReactElement {
     useCallback(() => loadReport(period, today), [loadReport, period, today]),
   );
   const share = useAction(shareReport);
-  const guardTap = useTapGuard();
 
   const data = loadStatus === 'ready' ? reportData : null;
   const hasContent = data !== null && hasReportContent(data, options);
@@ -52,7 +50,7 @@ export function ReportScreen(): ReactElement {
   const isCurrent = data?.firstDate === firstDate;
 
   function sharePdf(): void {
-    if (isCurrent) guardTap(() => void share.run(data, options, nickname));
+    if (isCurrent) void share.run(data, options, nickname);
   }
 
   return (

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactElement } from 'react';
 
@@ -6,12 +7,14 @@ import { ScreenerRow } from '../../components/screeners/ScreenerRow';
 import { LoadGate } from '../../components/storage/LoadGate';
 import { ReadProblemNotice } from '../../components/storage/ReadProblemNotice';
 import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
 import { useScreenerStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 
 export function ScreenerHistoryScreen(): ReactElement {
+  const navigation = useNavigation();
   const results = useScreenerStore((state) => state.results);
   const loadStatus = useLoadOnFocus(useScreenerStore((state) => state.loadResults));
   return (
@@ -31,7 +34,13 @@ export function ScreenerHistoryScreen(): ReactElement {
             icon={Archive}
             title={translate('screeners.history.emptyTitle')}
             body={translate('screeners.history.emptyBody')}
-          />
+          >
+            <Button
+              variant="secondary"
+              label={translate('screeners.history.emptyAction')}
+              onPress={navigation.goBack}
+            />
+          </EmptyState>
         )}
       </LoadGate>
     </ListScreen>

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, press, renderApp } from '../../../test/renderApp';
-import { DOUBLE_TAP_MS } from '../../hooks/useTapGuard';
+import { DOUBLE_TAP_MS } from '../../domain/doubleTap';
 import { getScreenerContent, getScreenerCredit } from '../../repositories/screenerContent';
 
 const LABELS = getScreenerContent('PHQ9').options.map(({ label }) => label);
@@ -64,6 +64,7 @@ describe('the introduction', () => {
     await press('Voltar');
 
     await press('Apagar respostas e recomeçar');
+    await press('Apagar');
     await press('Começar');
 
     expect(screen.queryByRole('radio', { checked: true })).toBeNull();

@@ -58,7 +58,7 @@ describe('search', () => {
 
     await typeQuery('importunação');
 
-    expect(screen.getByRole('button', { name: /^Rua\. Assunto delicado/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Rua\. Situação delicada/ })).toBeOnTheScreen();
     expect(screen.queryByText(findSituation('street-028').text)).toBeNull();
   });
 

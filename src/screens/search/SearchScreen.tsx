@@ -28,7 +28,7 @@ export function SearchScreen(): ReactElement {
 
   function openCrisis(): void {
     Keyboard.dismiss();
-    navigation.navigate('Crisis', { reason: 'text', isDark: colorScheme === 'dark' });
+    navigation.navigate('Crisis', { reason: 'unsavedText', isDark: colorScheme === 'dark' });
   }
 
   function submitQuery(): void {

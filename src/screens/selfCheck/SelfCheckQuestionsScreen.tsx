@@ -16,7 +16,6 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackInterceptor } from '../../hooks/useBackInterceptor';
 import { useRouteActions } from '../../hooks/useRouteActions';
 import { useSelfCheckStore } from '../../hooks/useStores';
-import { useTapGuard } from '../../hooks/useTapGuard';
 import { translate } from '../../i18n/translate';
 import { findSituation } from '../../repositories/contentRepository';
 import { getSeedSituationIds } from '../../repositories/selfCheckPoolRepository';
@@ -34,7 +33,6 @@ export function SelfCheckQuestionsScreen({
   const navigation = useNavigation();
   const { replaceScreen } = useRouteActions();
   const { attempt, setAnswer, save } = useSelfCheckStore((state) => state);
-  const guardTap = useTapGuard();
   const situationIds = useMemo(() => getSeedSituationIds(seed), [seed]);
   const answers = attempt?.seed === seed ? attempt.answers : [];
   const lastIndex = situationIds.length - 1;
@@ -78,7 +76,7 @@ export function SelfCheckQuestionsScreen({
           <Button
             label={translate(`selfCheck.question.${isLast ? 'finish' : 'next'}`)}
             isDisabled={answers[index] === undefined}
-            onPress={() => guardTap(() => (isLast ? finish.run() : setIndex(index + 1)))}
+            onPress={() => (isLast ? finish.run() : setIndex(index + 1))}
           />
         </>
       }

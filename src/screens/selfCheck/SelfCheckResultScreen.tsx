@@ -8,7 +8,6 @@ import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { getThemeAnswer } from '../../domain/selfCheck';
-import { useTapGuard } from '../../hooks/useTapGuard';
 import { translate } from '../../i18n/translate';
 import { getTheme } from '../../repositories/contentRepository';
 import type { SelfCheckResult } from '../../schemas/selfCheck';
@@ -20,7 +19,6 @@ export function SelfCheckResultScreen({
 }: StaticScreenProps<SelfCheckResultParams>): ReactElement {
   const { result, isUnsaved } = route.params;
   const navigation = useNavigation();
-  const guardTap = useTapGuard('mountOrTap');
 
   return (
     <Screen
@@ -28,17 +26,13 @@ export function SelfCheckResultScreen({
         <>
           <Button
             label={translate('selfCheck.result.allThemes')}
-            onPress={() =>
-              guardTap(() => navigation.navigate('Tabs', { screen: 'Practice' }, { pop: true }))
-            }
+            onPress={() => navigation.navigate('Tabs', { screen: 'Practice' }, { pop: true })}
           />
           <Button
             variant="secondary"
             icon={Share2}
             label={translate('selfCheck.result.share')}
-            onPress={() =>
-              guardTap(() => navigation.navigate('SelfCheckSeed', { seed: result.seed }))
-            }
+            onPress={() => navigation.navigate('SelfCheckSeed', { seed: result.seed })}
           />
         </>
       }

@@ -80,6 +80,7 @@ describe('the introduction', () => {
     await press('Voltar');
 
     await press('Apagar respostas e recomeçar');
+    await press('Apagar');
 
     expect(screen.getByText('Situação 1 de 11')).toBeOnTheScreen();
     expect(screen.queryByRole('radio', { checked: true })).toBeNull();

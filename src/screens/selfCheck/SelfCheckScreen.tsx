@@ -6,14 +6,13 @@ import type { ReactElement } from 'react';
 import { Screen } from '../../components/layout/Screen';
 import { SelfCheckOverview } from '../../components/selfCheck/SelfCheckOverview';
 import { ReadFailureNotice } from '../../components/storage/ReadFailureNotice';
+import { UnfinishedAnswersNotice } from '../../components/storage/UnfinishedAnswersNotice';
 import { Button } from '../../components/ui/Button';
 import { ListRow } from '../../components/ui/ListRow';
-import { Notice } from '../../components/ui/Notice';
 import { createSeed } from '../../domain/selfCheckSeed';
 import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
 import { useServices } from '../../hooks/useServices';
 import { useSelfCheckStore } from '../../hooks/useStores';
-import { useTapGuard } from '../../hooks/useTapGuard';
 import { translate } from '../../i18n/translate';
 import { LATEST_POOL_VERSION } from '../../repositories/selfCheckPoolRepository';
 
@@ -22,7 +21,6 @@ export function SelfCheckScreen(): ReactElement {
   const { random } = useServices();
   const { latest, attempt, load, discardAttempt } = useSelfCheckStore((state) => state);
   const loadStatus = useLoadOnFocus(load);
-  const guardTap = useTapGuard();
 
   function openQuestions(seed = createSeed(LATEST_POOL_VERSION, random.getFraction)): void {
     navigation.navigate('SelfCheckQuestions', { seed });
@@ -38,7 +36,7 @@ export function SelfCheckScreen(): ReactElement {
       footer={
         <Button
           label={translate(`selfCheck.introduction.${attempt ? 'resume' : 'start'}`)}
-          onPress={() => guardTap(() => openQuestions(attempt?.seed))}
+          onPress={() => openQuestions(attempt?.seed)}
         />
       }
     >
@@ -53,13 +51,9 @@ export function SelfCheckScreen(): ReactElement {
       )}
       <SelfCheckOverview />
       {attempt && (
-        <Notice
-          isStatic
+        <UnfinishedAnswersNotice
           message={translate('selfCheck.introduction.attemptNote')}
-          action={{
-            label: translate('selfCheck.introduction.restart'),
-            onPress: () => guardTap(restartAttempt),
-          }}
+          onDiscard={restartAttempt}
         />
       )}
       <ListRow

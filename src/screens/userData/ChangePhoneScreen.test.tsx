@@ -13,7 +13,7 @@ it('lists the four steps in order', async () => {
     'Passo 1: Exporte os dados',
     'Passo 2: Restaure os dados',
     'Passo 3: Apague tudo',
-    'Passo 4: Troque os códigos de novo',
+    'Passo 4: Adicione seus amigos de novo',
   ]);
 });
 

@@ -46,7 +46,6 @@ function DeleteAllActions(): ReactElement {
   return (
     <ConfirmedAction
       isClosedOnConfirm
-      isScrollDisabled
       question={translate('userData.deleteAll.confirmation')}
       confirmLabel={translate('userData.deleteAll.confirm')}
       onConfirm={deleteAll}

@@ -15,15 +15,12 @@ import { Notice } from '../../components/ui/Notice';
 import { DataIntro } from '../../components/userData/DataIntro';
 import { useAction } from '../../hooks/useAction';
 import { useUserDataStore } from '../../hooks/useStores';
-import { useTapGuard } from '../../hooks/useTapGuard';
 import { translate } from '../../i18n/translate';
 import { StorageError } from '../../repositories/storageError';
 import type { ExportResult } from '../../stores/transferActions';
 
 export function ExportScreen(): ReactElement {
   const exportData = useUserDataStore((state) => state.exportData);
-  // The second tap of a double tap must not accept an incomplete file.
-  const guardTap = useTapGuard();
   const [result, setResult] = useState<ExportResult | null>(null);
   const problem = result && 'problem' in result ? result.problem : null;
   const share = useAction(async () => {
@@ -47,7 +44,7 @@ export function ExportScreen(): ReactElement {
           <Button
             label={translate(`userData.export.${share.isPending ? 'pending' : idleLabelKey}`)}
             isDisabled={share.isPending}
-            onPress={() => guardTap(share.run)}
+            onPress={share.run}
           />
         </>
       }

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { translate } from '../../i18n/translate';
+import { ConfirmedAction } from '../ui/ConfirmedAction';
+import { Notice } from '../ui/Notice';
+
+interface UnfinishedAnswersNoticeProps {
+  message: string;
+  onDiscard(): void;
+}
+
+/** Says that a questionnaire has answers in memory, and discards them after a confirmation. */
+export function UnfinishedAnswersNotice({
+  message,
+  onDiscard,
+}: UnfinishedAnswersNoticeProps): ReactElement {
+  return (
+    <ConfirmedAction
+      isClosedOnConfirm
+      question={translate('common.discardAnswers.question')}
+      confirmLabel={translate('common.discardAnswers.confirm')}
+      onConfirm={async () => onDiscard()}
+      renderTrigger={(showQuestion) => (
+        <Notice
+          isStatic
+          message={message}
+          action={{ label: translate('common.discardAnswers.open'), onPress: showQuestion }}
+        />
+      )}
+    />
+  );
+}

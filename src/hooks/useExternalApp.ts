@@ -1,0 +1,23 @@
+import { useState } from 'react';
+
+interface ExternalApp<Args extends unknown[]> {
+  run(...args: Args): Promise<void>;
+  hasFailed: boolean;
+}
+
+/**
+ * Tracks the opening of another app, such as the dialler. Unlike `useAction`, it never ignores a
+ * call: the system can leave the promise pending, and the user must be able to try again.
+ */
+export function useExternalApp<Args extends unknown[]>(
+  open: (...args: Args) => Promise<void>,
+): ExternalApp<Args> {
+  const [hasFailed, setHasFailed] = useState(false);
+  return {
+    hasFailed,
+    run(...args) {
+      setHasFailed(false);
+      return open(...args).catch(() => setHasFailed(true));
+    },
+  };
+}
