@@ -40,8 +40,25 @@ function findOverflowingText(page) {
   );
 }
 
+function findBrokenWords(page) {
+  return page.locator('div[dir=auto]:visible, [role=heading]:visible').evaluateAll((texts) =>
+    texts
+      .flatMap((text) => [...text.childNodes].filter((node) => node.nodeType === Node.TEXT_NODE))
+      .flatMap((node) =>
+        [...node.data.matchAll(/\p{L}+/gu)]
+          .filter(({ 0: word, index }) => {
+            const range = new Range();
+            range.setStart(node, index);
+            range.setEnd(node, index + word.length);
+            return range.getClientRects().length > 1;
+          })
+          .map(([word]) => `word broken across lines: ${word}`),
+      ),
+  );
+}
+
 for (let shardIndex = 0; shardIndex < SHARD_COUNT; shardIndex += 1) {
-  test(`scenario shard ${shardIndex + 1} has no serious violation, small target or overflow`, async ({
+  test(`scenario shard ${shardIndex + 1} has no serious violation, small target or layout fault`, async ({
     page,
     previewUrl,
   }) => {
@@ -60,6 +77,7 @@ for (let shardIndex = 0; shardIndex < SHARD_COUNT; shardIndex += 1) {
         ...(await findAxeViolations(page)),
         ...(await findSmallTargets(page)),
         ...(await findOverflowingText(page)),
+        ...(await findBrokenWords(page)),
       ];
       expect.soft(problems, scenario.name).toEqual([]);
     }

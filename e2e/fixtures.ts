@@ -1,6 +1,7 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import { startPreviewServer } from './previewServer';
+import { TAP_INTERVAL_MS } from './scenarioRunner';
 
 export { expect };
 
@@ -16,6 +17,16 @@ export const test = baseTest.extend<object, { previewUrl: string }>({
   ],
 });
 
+/** Presses a control as one deliberate tap: the next press is not part of a double tap. */
+export async function press(
+  page: Page,
+  name: string | RegExp,
+  role: 'button' | 'radio' | 'tab' = 'button',
+): Promise<void> {
+  await page.getByRole(role, { name }).first().click();
+  await page.waitForTimeout(TAP_INTERVAL_MS);
+}
+
 /** Opens the preview as a new user and goes through first run to Home. */
 export async function completeFirstRun(
   page: Page,
@@ -23,9 +34,16 @@ export async function completeFirstRun(
   nickname: string,
 ): Promise<void> {
   await page.goto(previewUrl);
-  await page.getByRole('button', { name: 'Começar' }).click();
+  await press(page, 'Começar');
   await page.getByRole('textbox', { name: 'Apelido' }).fill(nickname);
-  await page.getByRole('button', { name: 'Continuar' }).click();
-  await page.getByRole('button', { name: 'Ir para o Início' }).click();
+  await press(page, 'Continuar');
+  await press(page, 'Ir para o Início');
   await expect(page.getByRole('heading', { name: `Olá, ${nickname}.` })).toBeVisible();
+}
+
+/** Accepts the introduction of Friends, which creates the server profile. */
+export async function joinFriends(page: Page): Promise<void> {
+  await press(page, 'Amigos', 'tab');
+  await press(page, 'Usar Amigos');
+  await expect(page.getByRole('heading', { name: 'Sua lista está vazia.' })).toBeVisible();
 }

@@ -1,32 +1,23 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { CONTEXT_OPTIONS } from './browserOptions';
-import { completeFirstRun, expect, test } from './fixtures';
+import { completeFirstRun, expect, joinFriends, press, test } from './fixtures';
 
-/** Longer than the app's double-tap guard. */
-const TAP_INTERVAL_MS = 550;
-
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-async function joinFriends(page: Page, previewUrl: string, nickname: string): Promise<void> {
+async function createUser(page: Page, previewUrl: string, nickname: string): Promise<void> {
   await completeFirstRun(page, previewUrl, nickname);
-  await page.getByRole('tab', { name: 'Amigos' }).click();
-  await getButton(page, 'Usar Amigos').click();
-  await expect(page.getByRole('heading', { name: 'Sua lista está vazia.' })).toBeVisible();
+  await joinFriends(page);
 }
 
 async function readInviteCode(page: Page): Promise<string> {
-  await getButton(page, 'Meu código').click();
+  await press(page, 'Meu código');
   const code = await page.getByRole('img', { name: /^(\w ){5}\w$/ }).innerText();
-  await getButton(page, 'Voltar').click();
+  await press(page, /^Voltar$/);
   return code;
 }
 
 async function submitCode(page: Page, code: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Código da outra pessoa' }).fill(code);
-  await getButton(page, 'Adicionar à lista').click();
+  await press(page, 'Adicionar à lista');
 }
 
 function readDuoText(page: Page): Promise<string> {
@@ -35,63 +26,61 @@ function readDuoText(page: Page): Promise<string> {
 
 test('two users go from code to paw to duo mission', async ({ browser, page: ana, previewUrl }) => {
   const rafa = await browser.newPage(CONTEXT_OPTIONS);
-  await Promise.all([joinFriends(ana, previewUrl, 'Ana'), joinFriends(rafa, previewUrl, 'Rafa')]);
+  await Promise.all([createUser(ana, previewUrl, 'Ana'), createUser(rafa, previewUrl, 'Rafa')]);
   const anaCode = await readInviteCode(ana);
 
   await test.step("Rafa redeems Ana's code", async () => {
-    await getButton(rafa, 'Digitar um código').click();
+    await press(rafa, 'Digitar um código');
     await submitCode(rafa, anaCode.toLowerCase());
     await expect(rafa.getByText('Ana está na sua lista.')).toBeVisible();
-    await getButton(rafa, /^Ana\./).click();
+    await press(rafa, /^Ana\./);
 
     await ana.reload();
-    await getButton(ana, 'Amigos. Rafa entrou na sua lista.').click();
-    await getButton(ana, /^Rafa\./).click();
+    await press(ana, 'Amigos. Rafa entrou na sua lista.');
+    await press(ana, /^Rafa\./);
   });
 
   await test.step('Ana sends a paw, and a second one is refused', async () => {
-    await getButton(ana, 'Mandar um toque de pata').click();
+    await press(ana, 'Mandar um toque de pata');
     await expect(ana.getByText('Toque de pata enviado')).toBeVisible();
-    await ana.waitForTimeout(TAP_INTERVAL_MS);
-    await getButton(ana, 'Mandar um toque de pata').click();
+    await press(ana, 'Mandar um toque de pata');
     await expect(ana.getByText('um toque de pata por minuto')).toBeVisible();
   });
 
   await test.step('Ana completes the duo mission, and Rafa sees both', async () => {
-    await getButton(ana, 'Marcar como feita').click();
+    await press(ana, 'Marcar como feita');
     await expect(ana.getByText('Você fez')).toBeVisible();
 
     await rafa.reload();
-    await getButton(rafa, 'Amigos. Ana mandou um toque de pata.').click();
-    await getButton(rafa, /^Ana\./).click();
+    await press(rafa, 'Amigos. Ana mandou um toque de pata.');
+    await press(rafa, /^Ana\./);
     await expect(rafa.getByText('Ana fez')).toBeVisible();
     expect(await readDuoText(rafa)).toBe(await readDuoText(ana));
   });
 
   await test.step('Rafa completes it and sends a preset', async () => {
-    await getButton(rafa, 'Marcar como feita').click();
+    await press(rafa, 'Marcar como feita');
     await expect(rafa.getByText('Você fez')).toBeVisible();
     await rafa.getByRole('radio', { name: 'Pensei em você' }).click();
-    await getButton(rafa, 'Enviar a mensagem').click();
+    await press(rafa, 'Enviar a mensagem');
     await expect(rafa.getByText('Mensagem enviada')).toBeVisible();
 
     await ana.reload();
-    await getButton(ana, 'Amigos. Rafa mandou uma mensagem.').click();
-    await getButton(ana, /^Rafa\./).click();
+    await press(ana, 'Amigos. Rafa mandou uma mensagem.');
+    await press(ana, /^Rafa\./);
     await expect(ana.getByText('Rafa fez')).toBeVisible();
     await expect(ana.getByText('Você fez')).toBeVisible();
     await expect(ana.getByText(/Pensei em você.*(hoje|ontem) às? \d/)).toBeVisible();
   });
 
   await test.step('Ana removes Rafa, who cannot return with her old code', async () => {
-    await getButton(ana, 'Remover da lista').click();
-    await ana.waitForTimeout(TAP_INTERVAL_MS);
-    await getButton(ana, 'Remover').click();
+    await press(ana, 'Remover da lista');
+    await press(ana, /^Remover$/);
     await expect(ana.getByRole('heading', { name: 'não está mais na sua lista' })).toBeVisible();
 
-    await getButton(rafa, 'Mandar um toque de pata').click();
-    await getButton(rafa, 'Voltar para a lista').click();
-    await getButton(rafa, 'Digitar um código').click();
+    await press(rafa, 'Mandar um toque de pata');
+    await press(rafa, 'Voltar para a lista');
+    await press(rafa, 'Digitar um código');
     await submitCode(rafa, anaCode);
     await expect(rafa.getByText('Este código não foi encontrado.')).toBeVisible();
   });

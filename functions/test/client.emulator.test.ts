@@ -5,7 +5,7 @@ import { createFirebaseFriendsApi } from '../../src/services/firebaseFriendsApi'
 import type { FriendsApi } from '../../src/services/friendsApi';
 import { findPathsMentioning } from './database';
 import { createTestClients, getHttpOutcome } from './testClients';
-import { auth } from './testUsers';
+import { auth } from './adminClients';
 
 function createClient(): { api: FriendsApi; clients: FirebaseClients } {
   const clients = createTestClients();

@@ -1,4 +1,4 @@
-import { firestore } from './testUsers';
+import { firestore } from './adminClients';
 
 /** Returns the JSON of every document, by path. */
 export async function readAllDocuments(): Promise<Record<string, string>> {

@@ -1,7 +1,7 @@
 import { COLLECTION_NAMES } from '../src/documents';
 import { findPathsMentioning } from './database';
+import { auth } from './adminClients';
 import {
-  auth,
   createFriendPair,
   createFriendsOf,
   createSharedHistory,

@@ -2,7 +2,8 @@ import { isValidInviteCode } from '../../contract/codes';
 import { reserveInviteCode } from '../src/inviteCodes';
 import { findPathsMentioning } from './database';
 import { getOutcome } from './outcomes';
-import { auth, createFriendPair, createUser, firestore, NOW_MS } from './testUsers';
+import { auth, firestore } from './adminClients';
+import { createFriendPair, createUser, NOW_MS } from './testUsers';
 
 describe('createProfile', () => {
   it('returns the same valid code and keeps the profile when retried', async () => {

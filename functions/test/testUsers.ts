@@ -1,23 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { afterAll } from '@jest/globals';
-import { getApps, initializeApp } from 'firebase-admin/app';
-import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
 
 import type { CallableName, CallableRequest, CallableResponse } from '../../contract/callables';
-import { EMULATOR_PROJECT_ID } from '../../dev/emulators';
 import { HANDLERS } from '../src/handlers';
-
-if (!process.env.FIRESTORE_EMULATOR_HOST || !process.env.FIREBASE_AUTH_EMULATOR_HOST) {
-  throw new Error('emulator tests must run inside `firebase emulators:exec`');
-}
-// Prevents the Admin SDK from probing a cloud metadata server for credentials.
-process.env.METADATA_SERVER_DETECTION = 'none';
-
-const app = getApps()[0] ?? initializeApp({ projectId: EMULATOR_PROJECT_ID });
-export const firestore = getFirestore(app);
-export const auth = getAuth(app);
+import { auth, firestore } from './adminClients';
 
 afterAll(() => firestore.terminate());
 
