@@ -6,12 +6,16 @@ import type { AppServices } from '../src/services/appServices';
 import { createDeviceServices } from '../src/services/createDeviceServices';
 import { deviceLaunchScreen } from '../src/services/launchScreen';
 import { browserFiles } from './browserFiles';
+import { createFakeServices, type FakeServices } from './createFakeServices';
 import { EMULATOR_HOST } from './emulatorHost';
 import { createEmulatorFriendsApi } from './emulators';
 import { createFakeMedia } from './fakeMedia';
 import { createFakeReminders } from './fakeReminders';
 import { prepareApp } from './prepareApp';
 import { SCENARIOS } from './scenarios';
+
+/** Defined by benchmark/page. The app mounts when it resolves, on the returned state if any. */
+export type PrepareLaunch = (services: FakeServices) => Promise<AppProps['initialState']>;
 
 /** Returns the real services that a browser can run, and stand-ins for the rest. */
 function createBrowserServices(): AppServices {
@@ -28,8 +32,18 @@ function createBrowserServices(): AppServices {
   };
 }
 
+async function createBenchmarkProps(prepareLaunch: PrepareLaunch): Promise<AppProps> {
+  const services = createFakeServices();
+  await deviceLaunchScreen.loadFonts();
+  return { services, initialState: await prepareLaunch(services) };
+}
+
 /** Returns the props of the preview, or of the scenario in `?scenario=<name>&textScale=<1..2>`. */
 export async function createBrowserAppProps(): Promise<AppProps> {
+  // Precedes any use of SCENARIOS, which loads content that the benchmark must find unloaded.
+  const { prepareLaunch } = globalThis as { prepareLaunch?: PrepareLaunch };
+  if (prepareLaunch) return createBenchmarkProps(prepareLaunch);
+
   // e2e/scenarioRunner.ts reads the names and steps from the page.
   Object.assign(globalThis, { scenarios: SCENARIOS.map(({ name, steps }) => ({ name, steps })) });
 
