@@ -11,8 +11,14 @@ export function getThemeId(situationId: string): ThemeId | undefined {
   return THEME_IDS.find((themeId) => situationId.startsWith(`${themeId}-`));
 }
 
-export function countSeenSituations(seenIds: ReadonlySet<string>, themeId: ThemeId): number {
-  return [...seenIds].filter((situationId) => situationId.startsWith(`${themeId}-`)).length;
+/** Returns the count of `seenIds` in each theme that has any, in one pass. */
+export function countSeenByTheme(seenIds: ReadonlySet<string>): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const situationId of seenIds) {
+    const themeId = situationId.slice(0, situationId.lastIndexOf('-'));
+    counts.set(themeId, (counts.get(themeId) ?? 0) + 1);
+  }
+  return counts;
 }
 
 export function isSensitive(situation: Situation): boolean {

@@ -44,19 +44,19 @@ describe('a log', () => {
     expect(entries.map(({ date }) => date)).toEqual(['2026-12-31', '2027-01-01']);
   });
 
-  it('reads only the newest month for readLatestMonth', async () => {
+  it('reads only the newest month for readLatest', async () => {
     const { storage, moodEntries } = setUpRepositories();
     await moodEntries.merge([createEntry('newest'), createEntry('older', '2026-12-31')]);
     storage.failingReadKeys = /2026-12/;
 
-    expect(await moodEntries.readLatestMonth()).toEqual([createEntry('newest')]);
+    expect((await moodEntries.readLatest(1)).items).toEqual([createEntry('newest')]);
   });
 
-  it('skips a damaged newest month for readLatestMonth', async () => {
+  it('skips a damaged newest month for readLatest', async () => {
     const { moodEntries } = setUpRepositories({ 'aolado:moodEntries:2027-02': '{' });
     await moodEntries.save(createEntry('a'));
 
-    expect(await moodEntries.readLatestMonth()).toEqual([createEntry('a')]);
+    expect((await moodEntries.readLatest(1)).items).toEqual([createEntry('a')]);
   });
 
   it('keeps no data of a removed record', async () => {

@@ -7,8 +7,8 @@ import { createListRepository, type ListOptions, type ListRepository } from './l
 export interface LogRepository<Item> extends ListRepository<Item> {
   /** Returns the records from `firstDate` to `lastDate`, inclusive. Reads only those months. */
   readRange(firstDate: LocalDate, lastDate: LocalDate): Promise<Item[]>;
-  /** Returns the records of the newest month that has a valid one. Reads no older month. */
-  readLatestMonth(): Promise<Item[]>;
+  /** Reads whole months, newest first, until they hold `minCount` valid records. */
+  readLatest(minCount: number): Promise<{ items: Item[]; hasOlder: boolean }>;
 }
 
 export function createLogRepository<Item extends { date: LocalDate }>(
@@ -32,12 +32,13 @@ export function createLogRepository<Item extends { date: LocalDate }>(
 
   return {
     readAll: async () => readMonths(await listStoredMonths()),
-    async readLatestMonth() {
-      for (const month of (await listStoredMonths()).reverse()) {
-        const items = await getShard(month).readAll();
-        if (items.length > 0) return items;
+    async readLatest(minCount) {
+      const months = await listStoredMonths();
+      const items: Item[] = [];
+      while (months.length > 0 && items.length < minCount) {
+        items.push(...(await readMonths(months.splice(-1))));
       }
-      return [];
+      return { items, hasOlder: months.length > 0 };
     },
     async readRange(firstDate, lastDate) {
       const items = await readMonths(listMonths(firstDate, lastDate));

@@ -20,7 +20,9 @@ export interface ScreenerState {
   attempts: Record<ScreenerType, ScreenerAttempt>;
   /** Newest first. */
   results: Screener[];
-  loadResults(): Promise<void>;
+  hasOlderResults: boolean;
+  /** Loads the newest months that hold `minCount` results. */
+  loadResults(minCount: number): Promise<void>;
   /** Once the attempt has a result, each change is also submitted. */
   setAnswer(type: ScreenerType, itemIndex: number, answer: number): void;
   /** Scores the attempt and starts its write. A failure is reported in `saveError`. */
@@ -55,11 +57,10 @@ export function createScreenerStore({
     return {
       attempts: { PHQ9: EMPTY_ATTEMPT, GAD7: EMPTY_ATTEMPT },
       results: [],
-      async loadResults() {
-        const results = await repositories.screeners.readAll();
-        set({
-          results: results.sort(compareNewestFirst),
-        });
+      hasOlderResults: false,
+      async loadResults(minCount) {
+        const { items, hasOlder } = await repositories.screeners.readLatest(minCount);
+        set({ results: items.sort(compareNewestFirst), hasOlderResults: hasOlder });
       },
       setAnswer(type, itemIndex, answer) {
         const { answers, result } = get().attempts[type];

@@ -25,7 +25,7 @@ export function createSelfCheckStore({
     latest: null,
     attempt: null,
     load: async () =>
-      set({ latest: findLatestSelfCheck(await repositories.selfChecks.readLatestMonth()) }),
+      set({ latest: findLatestSelfCheck((await repositories.selfChecks.readLatest(1)).items) }),
     setAnswer(seed, index, answer) {
       const { attempt } = get();
       const answers = attempt?.seed === seed ? [...attempt.answers] : [];

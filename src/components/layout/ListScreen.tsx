@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { OverflowTitle } from './OverflowTitle';
@@ -12,6 +12,8 @@ interface ListScreenProps<Item> extends PropsWithChildren {
   getKey(item: Item): string;
   /** Rows are recycled, so a row must keep no state of its own. */
   renderItem(item: Item): ReactElement;
+  /** Follows the last row. */
+  footer?: ReactNode;
 }
 
 /** `Screen` for a long list: it renders only the visible rows. `children` precede them. */
@@ -19,6 +21,7 @@ export function ListScreen<Item>({
   items,
   getKey,
   renderItem,
+  footer,
   children,
 }: ListScreenProps<Item>): ReactElement {
   return (
@@ -33,6 +36,7 @@ export function ListScreen<Item>({
             {children}
           </View>
         }
+        ListFooterComponent={<View>{footer}</View>}
         contentContainerStyle={CONTENT_STYLE}
         maintainVisibleContentPosition={NO_POSITION_ANCHOR}
         keyboardShouldPersistTaps="handled"

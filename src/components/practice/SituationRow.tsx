@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { isSensitive } from '../../domain/practice';
@@ -18,7 +18,10 @@ interface SituationRowProps {
 }
 
 /** A situation in a list. A sensitive one shows none of its text. */
-export function SituationRow({ situation, caption }: SituationRowProps): ReactElement {
+export const SituationRow = memo(function SituationRow({
+  situation,
+  caption,
+}: SituationRowProps): ReactElement {
   const navigation = useNavigation();
   const isSeen = usePracticeStore(({ seenIds }) => seenIds.has(situation.id));
   const seenLabel = isSeen ? translate('practice.seen') : undefined;
@@ -40,4 +43,4 @@ export function SituationRow({ situation, caption }: SituationRowProps): ReactEl
       <AppText color={isSensitive(situation) ? 'textMuted' : 'text'}>{text}</AppText>
     </TouchableCard>
   );
-}
+});

@@ -1,16 +1,24 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
-import { useSelfCheckStore } from '../../hooks/useStores';
+import { countSeenByTheme } from '../../domain/practice';
+import { usePracticeStore, useSelfCheckStore } from '../../hooks/useStores';
+import { translate } from '../../i18n/translate';
 import { getThemes } from '../../repositories/contentRepository';
 import { ThemeRow } from './ThemeRow';
 
-export function ThemeList(): ReactElement {
+export const ThemeList = memo(function ThemeList(): ReactElement {
   const topThemes = useSelfCheckStore(({ latest }) => latest?.topThemes);
+  const seenCounts = countSeenByTheme(usePracticeStore((state) => state.seenIds));
   return (
     <>
       {getThemes().map((theme) => (
-        <ThemeRow key={theme.id} theme={theme} isSuggested={topThemes?.includes(theme.id)} />
+        <ThemeRow
+          key={theme.id}
+          theme={theme}
+          subtitle={translate('practice.seenCount', { count: seenCounts.get(theme.id) ?? 0 })}
+          isSuggested={topThemes?.includes(theme.id)}
+        />
       ))}
     </>
   );
-}
+});

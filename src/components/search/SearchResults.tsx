@@ -50,9 +50,10 @@ export const SearchResults = memo(function SearchResults({
       <AppText role="heading" variant="label" color="textMuted">
         {summary}
       </AppText>
-      {situations.map((situation) => (
+      {/* An index key updates a row in place, which costs less than mounting a new one. */}
+      {situations.map((situation, index) => (
         <SituationRow
-          key={situation.id}
+          key={index}
           situation={situation}
           caption={getTheme(situation.themeId).title}
         />

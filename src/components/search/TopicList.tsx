@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { translate } from '../../i18n/translate';
 import { TOPIC_TAGS } from '../../schemas/content';
@@ -8,7 +8,7 @@ import { RowGroup } from '../ui/RowGroup';
 import { SectionHeading } from '../ui/SectionHeading';
 import { TOPIC_ICONS } from './topicIcons';
 
-export function TopicList(): ReactElement {
+export const TopicList = memo(function TopicList(): ReactElement {
   const navigation = useNavigation();
   return (
     <>
@@ -31,4 +31,4 @@ export function TopicList(): ReactElement {
       </RowGroup>
     </>
   );
-}
+});

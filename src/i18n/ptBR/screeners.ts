@@ -101,6 +101,7 @@ export const screeners = {
     openDetail: 'Ficam só neste celular.',
     note: 'São triagens, não diagnósticos. Toque em um resultado para ver ou apagar.',
     emptyTitle: 'Nenhum resultado salvo',
+    showOlder: 'Ver resultados mais antigos',
     emptyAction: 'Ver os questionários',
     emptyBody: 'Quando você termina um questionário, o resultado aparece aqui.',
   },

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 
 import { Screen } from '../../components/layout/Screen';
 import { ThemeList } from '../../components/practice/ThemeList';
@@ -10,13 +10,30 @@ import { SelfCheckCard } from '../../components/selfCheck/SelfCheckCard';
 import { ReadProblemNotice } from '../../components/storage/ReadProblemNotice';
 import { ListRow } from '../../components/ui/ListRow';
 import { SectionHeading } from '../../components/ui/SectionHeading';
+import { Skeleton } from '../../components/ui/Skeleton';
 import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
-import { usePracticeStore } from '../../hooks/useStores';
+import { usePracticeStore, useSelfCheckStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 
 export function PracticeScreen(): ReactElement {
   const navigation = useNavigation();
-  useLoadOnFocus(usePracticeStore((state) => state.load));
+  const loadSeenIds = usePracticeStore((state) => state.load);
+  const loadSelfCheck = useSelfCheckStore((state) => state.load);
+  const loadStatus = useLoadOnFocus(
+    useCallback(
+      () => Promise.allSettled([loadSeenIds(), loadSelfCheck()]),
+      [loadSeenIds, loadSelfCheck],
+    ),
+  );
+  // The rows render once, with their counts and marks. A failed read does not block practice.
+  if (loadStatus === 'loading')
+    return (
+      <Screen>
+        <SearchButton />
+        <Skeleton rowCount={6} />
+      </Screen>
+    );
+
   return (
     <Screen>
       <SearchButton />

@@ -102,3 +102,22 @@ it('offers a retry, and no empty state, after a failed read', async () => {
 
   expect(screen.getAllByRole('button', { name: /Total/ })).toHaveLength(2);
 });
+
+it('reads older months only on request', async () => {
+  const recentResults = Array.from({ length: 20 }, (_, index) => ({
+    ...unflagged,
+    id: `recent-${index}`,
+  }));
+  const { services } = await renderApp({
+    route: { name: 'Screeners' },
+    setUp: ({ repositories }) => repositories.screeners.merge([flagged, ...recentResults]),
+  });
+  const getItem = jest.spyOn(services.storage, 'getItem');
+
+  await press(/^Resultados anteriores/);
+  expect(getItem).not.toHaveBeenCalledWith('aolado:screeners:2019-03');
+
+  await press('Ver resultados mais antigos');
+  expect(getItem).toHaveBeenCalledWith('aolado:screeners:2019-03');
+  expect(screen.queryByRole('button', { name: 'Ver resultados mais antigos' })).toBeNull();
+});

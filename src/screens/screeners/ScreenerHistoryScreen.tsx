@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 
 import { ListScreen } from '../../components/layout/ListScreen';
 import { ScreenerRow } from '../../components/screeners/ScreenerRow';
@@ -13,15 +13,30 @@ import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
 import { useScreenerStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 
+const PAGE_SIZE = 20;
+
 export function ScreenerHistoryScreen(): ReactElement {
   const navigation = useNavigation();
-  const results = useScreenerStore((state) => state.results);
-  const loadStatus = useLoadOnFocus(useScreenerStore((state) => state.loadResults));
+  const { results, hasOlderResults, loadResults } = useScreenerStore((state) => state);
+  const [minCount, setMinCount] = useState(PAGE_SIZE);
+  const loadStatus = useLoadOnFocus(
+    useCallback(() => loadResults(minCount), [loadResults, minCount]),
+  );
   return (
     <ListScreen
       items={loadStatus === 'ready' ? results : []}
       getKey={({ id }) => id}
       renderItem={(screener) => <ScreenerRow screener={screener} />}
+      footer={
+        hasOlderResults &&
+        loadStatus === 'ready' && (
+          <Button
+            variant="secondary"
+            label={translate('screeners.history.showOlder')}
+            onPress={() => setMinCount(results.length + PAGE_SIZE)}
+          />
+        )
+      }
     >
       <LoadGate status={loadStatus}>
         <ReadProblemNotice />
