@@ -9,6 +9,8 @@ export default {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset's declaration file is not a module.
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // A phone has no CSS reset, and this one overrides `placeholderTextColor` in the preview.
+  corePlugins: { preflight: false },
   theme: {
     // `ColorSchemeScope` assigns these variables.
     colors: {

@@ -3,8 +3,3 @@ input,
 textarea {
   outline: none;
 }
-
-/* Tailwind's reset would override `placeholderTextColor`. */
-input::placeholder {
-  color: var(--placeholderTextColor);
-}

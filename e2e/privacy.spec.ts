@@ -43,7 +43,7 @@ async function recordPrivateData(page) {
   const fileChooser = page.waitForEvent('filechooser');
   await press(page, 'Adicionar fotos');
   await (await fileChooser).setFiles('assets/images/notification-icon.png');
-  await expect(page.getByText('Sua foto 1')).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Sua foto 1' })).toBeVisible();
   await press(page, /^Voltar$/);
 }
 
