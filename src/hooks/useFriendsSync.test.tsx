@@ -6,7 +6,7 @@ import { getCallableNames, getRequests } from '../../test/friendsCalls';
 import { advanceTime, press, renderApp } from '../../test/renderApp';
 import { createRefreshPush } from '../services/push';
 
-const IDLE_TILE = 'Amigos. Toques e mensagens';
+const IDLE_TILE = 'Amigos. Até dez pessoas';
 const PAW_TILE = 'Amigos. Rafa mandou um toque de pata.';
 const SWITCH = 'Avisos de amigos';
 

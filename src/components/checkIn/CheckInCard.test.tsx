@@ -150,7 +150,7 @@ describe('a first tap', () => {
     await renderApp();
     await selectValues('Humor: muito ruim');
 
-    await press('Ver como falar com o CVV');
+    await press('Ver apoio do CVV');
     await press('Agora não');
 
     expect(listCheckedLabels()).toEqual(['Humor: muito ruim']);
@@ -182,7 +182,7 @@ describe('the support offer', () => {
 
   it.each([
     ['Respirar', 'Inspire'],
-    ['Ver como falar com o CVV', 'Você pode falar com alguém agora.'],
+    ['Ver apoio do CVV', 'Você pode falar com alguém agora.'],
   ])('opens its screen from "%s"', async (label, expectedText) => {
     await renderApp();
     await selectValues('Humor: muito ruim');

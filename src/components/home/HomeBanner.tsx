@@ -23,7 +23,7 @@ export function HomeBanner(): ReactElement {
   const editLabel = translate('home.editCompanion', { name });
 
   return (
-    <ScenicBanner>
+    <ScenicBanner hasTrees={false}>
       <View className={`w-full ${isLargeText ? 'flex-col' : 'flex-row'}`}>
         <View className={`items-start gap-1 pt-2 ${isLargeText ? 'grow-0' : 'flex-1'}`}>
           <AppText role="heading" variant="title">

@@ -23,7 +23,7 @@ export function HomeTile({ icon, tone, title, subtitle, onPress }: HomeTileProps
     <TouchableCard
       label={joinLabels(title, subtitle)}
       onPress={onPress}
-      className={`gap-1.5 p-3 ${isLargeText ? 'grow-0' : 'flex-1'}`}
+      className={`gap-1 p-3 ${isLargeText ? 'grow-0' : 'flex-1'}`}
     >
       <View className="flex-row items-center gap-2.5">
         <IconTile icon={icon} tone={tone} />

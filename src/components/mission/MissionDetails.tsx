@@ -1,6 +1,5 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { findMissionText } from '../../domain/mission';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -14,8 +13,6 @@ import { CompanionCard } from '../companion/CompanionCard';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { StatusLine } from '../ui/StatusLine';
-
-const HEADER_HEIGHT = 64;
 
 interface MissionDetailsProps {
   record: DailyMission;
@@ -38,12 +35,12 @@ export function MissionDetails({ record, offeredMission }: MissionDetailsProps):
   // On a small screen the buttons are below the text, which can be scrolled out of view.
   const textRef = useRef<View>(null);
   const scrollToView = useScrollToView();
-  const contentTop = useSafeAreaInsets().top + HEADER_HEIGHT;
+  const previousRef = useRef({ text, isDone });
   useEffect(() => {
-    textRef.current?.measureInWindow((_x, y, _width, height) => {
-      if (height > 0 && y < contentTop) scrollToView(textRef);
-    });
-  }, [text, isDone, contentTop, scrollToView]);
+    const previous = previousRef.current;
+    if (previous.text !== text || previous.isDone !== isDone) scrollToView(textRef);
+    previousRef.current = { text, isDone };
+  }, [text, isDone, scrollToView]);
 
   return (
     <CompanionCard eventCount={Number(hasReacted)}>

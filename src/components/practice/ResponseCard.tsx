@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactElement, useEffect, useRef } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useScrollToView } from '../../hooks/useScrollToView';
@@ -7,9 +7,6 @@ import { translate } from '../../i18n/translate';
 import type { SituationOption } from '../../schemas/content';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
-
-/** The height at the bottom of the window that the footer and the home bar can cover. */
-const FOOTER_HEIGHT = 110;
 
 interface ResponseCardProps extends PropsWithChildren {
   option: SituationOption;
@@ -27,7 +24,6 @@ export function ResponseCard({
   const cardRef = useRef<View>(null);
   const isRevealedRef = useRef(false);
   const scrollToView = useScrollToView();
-  const windowHeight = useWindowDimensions().height;
   const heading = translate('practice.outcomeHeading');
   useAnnouncement(isOpen ? `${heading}: ${option.outcome}` : null);
 
@@ -39,9 +35,7 @@ export function ResponseCard({
   function revealOutcome(): void {
     if (isRevealedRef.current) return;
     isRevealedRef.current = true;
-    cardRef.current?.measureInWindow((_x, y, _width, height) => {
-      if (y < 0 || y + height > windowHeight - FOOTER_HEIGHT) scrollToView(cardRef);
-    });
+    scrollToView(cardRef);
   }
 
   return (

@@ -45,12 +45,17 @@ function MoonAndStars({ color }: { color: string }): ReactElement {
   );
 }
 
+interface LandscapeProps {
+  colorScheme: LandscapeScheme;
+  /** False where text is drawn over the hills. */
+  hasTrees?: boolean;
+}
+
 /** Fills its parent. The sun or moon is anchored bottom right and the hills bottom left. */
 export const Landscape = memo(function Landscape({
   colorScheme,
-}: {
-  colorScheme: LandscapeScheme;
-}): ReactElement {
+  hasTrees = true,
+}: LandscapeProps): ReactElement {
   const gradientId = useId();
   const palette = LANDSCAPE_PALETTES[colorScheme];
   const skyTopColor = SKY_TOP_COLORS[colorScheme];
@@ -99,12 +104,14 @@ export const Landscape = memo(function Landscape({
             d="M0 200C70 190 140 210 230 204S380 192 460 200S560 204 600 198V240H0Z"
             fill={palette.middleHill}
           />
-          <G fill={palette.trees}>
-            <Path d={ARAUCARIA} transform="translate(36 202)" />
-            <Path d={ROUND_TREE} transform="translate(66 203) scale(0.7)" />
-            <Path d={ROUND_TREE} transform="translate(452 202) scale(0.8)" />
-            <Path d={ARAUCARIA} transform="translate(482 205) scale(0.8)" />
-          </G>
+          {hasTrees && (
+            <G fill={palette.trees}>
+              <Path d={ARAUCARIA} transform="translate(36 202)" />
+              <Path d={ROUND_TREE} transform="translate(66 203) scale(0.7)" />
+              <Path d={ROUND_TREE} transform="translate(452 202) scale(0.8)" />
+              <Path d={ARAUCARIA} transform="translate(482 205) scale(0.8)" />
+            </G>
+          )}
           <Path d="M0 226C90 222 150 211 260 212S480 224 600 214V240H0Z" fill={palette.nearHill} />
         </Svg>
       </View>

@@ -36,7 +36,9 @@ export function TextField({
   // At the top of the screen, the field and the button below it are clear of the keyboard.
   useEffect(() => {
     if (!isFocused) return;
-    const subscription = Keyboard.addListener('keyboardDidShow', () => scrollToView(containerRef));
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollToView(containerRef, 'top'),
+    );
     return () => subscription.remove();
   }, [isFocused, scrollToView]);
 

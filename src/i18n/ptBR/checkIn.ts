@@ -17,5 +17,5 @@ export const checkIn = {
   support: 'Se quiser:',
   supportAnnouncement: 'Se quiser, você pode respirar ou falar com o CVV. Os botões estão abaixo.',
   breathe: 'Respirar',
-  crisisLine: 'Ver como falar com o CVV',
+  crisisLine: 'Ver apoio do CVV',
 };

@@ -41,7 +41,7 @@ export const friends = {
     friendship: 'Na sua lista desde %{date}.',
   },
   tile: {
-    idle: 'Toques e mensagens',
+    idle: 'Até dez pessoas',
     paw: '%{name} mandou um toque de pata.',
     preset: '%{name} mandou uma mensagem.',
     friendship: '%{name} entrou na sua lista.',
