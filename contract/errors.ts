@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-export const DOMAIN_ERROR_CODES = [
+const DOMAIN_ERROR_CODES = [
   /** `code` is the caller's own. */
   'own_code',
   /** `code` belongs to nobody. */

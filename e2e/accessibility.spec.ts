@@ -66,6 +66,7 @@ for (let shardIndex = 0; shardIndex < SHARD_COUNT; shardIndex += 1) {
     // The small phone with 200% text is the hardest layout.
     const device = DEVICES.at(-1);
     await emulateDevice(page, device);
+    await page.emulateMedia({ colorScheme: shardIndex % 2 === 0 ? 'light' : 'dark' });
     const scenarios = (await listScenarios(page, previewUrl)).filter(
       (_, index) => index % SHARD_COUNT === shardIndex,
     );

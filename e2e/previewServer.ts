@@ -8,7 +8,7 @@ import sirv from 'sirv';
 /** The output of `npm run build:preview`. */
 const PREVIEW_DIRECTORY = path.join(__dirname, '../dev/dist');
 
-export interface PreviewServer {
+interface PreviewServer {
   url: string;
   close(): void;
 }

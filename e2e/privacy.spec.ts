@@ -100,7 +100,7 @@ test('a tour of the app sends no mood, screener, practice or photo data', async 
   ]);
 });
 
-test.describe('delete all (acceptance check 12)', () => {
+test.describe('delete all', () => {
   async function prepareUser(page, previewUrl) {
     const signUp = page.waitForResponse((response) => response.url().includes('accounts:signUp'));
     await completeFirstRun(page, previewUrl, 'Ana');

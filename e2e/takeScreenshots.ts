@@ -1,6 +1,6 @@
 /**
  * Renders the scenarios of dev/scenarios to screenshots/, for each device and colour scheme. A
- * screen that scrolls also gets a `-full` picture of its whole height.
+ * screen that scrolls also gets a `-full` screenshot of its whole height.
  * Usage: npm run screenshots [-- <regular expression for scenario names>]
  */
 import path from 'node:path';

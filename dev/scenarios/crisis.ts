@@ -1,5 +1,9 @@
 import type { Scenario } from './scenario';
 
+function throwError(): never {
+  throw new Error('Simulated failure of a service');
+}
+
 export const crisisScenarios: Scenario[] = [
   { name: 'crisis', route: { name: 'Crisis', params: {} } },
   { name: 'crisis-from-sos', route: { name: 'Crisis', params: { isDark: true } } },
@@ -12,12 +16,12 @@ export const crisisScenarios: Scenario[] = [
   },
   { name: 'crisis-breathing', route: { name: 'Breathing' }, steps: [{ waitMs: 2000 }] },
   {
+    name: 'error-screen-without-navigator',
+    setUp: ({ services }) => (services.reminders.onOpen = throwError),
+  },
+  {
     name: 'error-screen',
     route: { name: 'Breathing' },
-    setUp({ services }) {
-      services.keepAwake.activate = () => {
-        throw new Error('Simulated failure of a screen');
-      };
-    },
+    setUp: ({ services }) => (services.keepAwake.activate = throwError),
   },
 ];

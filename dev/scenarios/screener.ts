@@ -37,6 +37,11 @@ export const screenerScenarios: Scenario[] = [
     steps: [...createAnswerSteps([1]), { press: 'Voltar' }],
   },
   {
+    name: 'screener-discard-confirmation',
+    route: GAD7_ROUTE,
+    steps: [...createAnswerSteps([1]), { press: 'Voltar' }, { press: 'Apagar respostas' }],
+  },
+  {
     name: 'screener-explanation',
     route: GAD7_ROUTE,
     steps: [...createAnswerSteps([1, 2]), { press: 'O que isso quer dizer' }],

@@ -8,7 +8,7 @@ import { getDocumentRef } from './documents';
 
 const MAX_ATTEMPT_COUNT = 10;
 
-export function generateInviteCode(): string {
+function generateInviteCode(): string {
   return Array.from({ length: INVITE_CODE_LENGTH }, () =>
     CODE_ALPHABET.charAt(randomInt(CODE_ALPHABET.length)),
   ).join('');

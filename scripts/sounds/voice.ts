@@ -12,7 +12,7 @@ import {
   toSampleCount,
 } from './signal';
 
-export interface Formant {
+interface Formant {
   centerHz: Contour;
   bandwidthHz: number;
   gain: Contour;

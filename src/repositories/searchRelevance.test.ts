@@ -18,7 +18,7 @@ beforeAll(buildSearchIndex);
 
 it.each([
   ['tuning', 29, 30],
-  ['formerHoldout', 26, 30],
+  ['validation', 26, 30],
   ['development', 70, 72],
   ['blind', 27, 30],
 ])(

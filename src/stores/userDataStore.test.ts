@@ -35,7 +35,7 @@ async function createUsedPhone() {
   return services;
 }
 
-/** Returns `services` with a process that dies at storage write or removal number `stepCount`. */
+/** Returns `services` with a process that is terminated at storage write or removal number `stepCount`. */
 function killAfterSteps(services, stepCount, { isDiskFull }) {
   const { storage } = services;
   const process = { isKilled: false };
@@ -142,7 +142,7 @@ describe('delete all', () => {
     expect(await openRepositories(services).settings.read()).toEqual({ nickname: 'Bia' });
   });
 
-  it('refuses new data while an unread marker orders an erase', async () => {
+  it('refuses new data while an unread marker may require an erase', async () => {
     const services = await createUsedPhone();
     await openRepositories(services).pendingDeletion.update(() => 'phoneAndServer');
     services.storage.failingReadKeys = /pendingDeletion/;

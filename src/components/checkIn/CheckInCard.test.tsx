@@ -14,21 +14,18 @@ function listCheckedLabels() {
 }
 
 describe('a check-in', () => {
-  it.each(['Home', 'Diary'])(
-    'saves one entry on the second tap in %s (acceptance check 8)',
-    async (tab) => {
-      const { repositories } = await renderApp({ tab });
+  it.each(['Home', 'Diary'])('saves one entry on the second tap in %s', async (tab) => {
+    const { repositories } = await renderApp({ tab });
 
-      await selectValues('Humor: mais ou menos');
-      expect(await repositories.moodEntries.readAll()).toEqual([]);
-      await selectValues('Energia: alta');
+    await selectValues('Humor: mais ou menos');
+    expect(await repositories.moodEntries.readAll()).toEqual([]);
+    await selectValues('Energia: alta');
 
-      expect(await repositories.moodEntries.readAll()).toMatchObject([
-        { mood: 3, energy: 4, date: '2027-01-11' },
-      ]);
-      expect(screen.getByText('Salvo às 9:41')).toBeOnTheScreen();
-    },
-  );
+    expect(await repositories.moodEntries.readAll()).toMatchObject([
+      { mood: 3, energy: 4, date: '2027-01-11' },
+    ]);
+    expect(screen.getByText('Salvo às 9:41')).toBeOnTheScreen();
+  });
 
   it('accepts energy first, and says that mood is missing', async () => {
     const { repositories } = await renderApp();

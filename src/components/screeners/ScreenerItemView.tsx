@@ -33,7 +33,7 @@ interface ScreenerItemViewProps {
   onStop(): void;
 }
 
-/** Give it a `key` for each item: it ignores the second tap of the double tap that opened it. */
+/** Give it a `key` for each item: that resets the scroll position and the explanation. */
 export function ScreenerItemView({
   type,
   itemIndex,

@@ -12,7 +12,7 @@ function countSignIns({ friendsApi }) {
   return friendsApi.calls.filter(({ name }) => name === 'signIn').length;
 }
 
-it('reaches Home with the crisis button and no sign-up form (acceptance check 1)', async () => {
+it('reaches Home with the crisis button and no sign-up form', async () => {
   await renderApp({ isFirstRun: true });
   expect(screen.getByText('Este app não substitui atendimento profissional.')).toBeOnTheScreen();
 

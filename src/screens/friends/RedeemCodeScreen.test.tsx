@@ -28,7 +28,7 @@ it('adds the owner of a code typed in lower case with spaces', async () => {
   expect(screen.getByRole('heading', { name: 'Bia' })).toBeOnTheScreen();
 });
 
-it('refuses an eleventh friend (acceptance check 10)', async () => {
+it('refuses an eleventh friend', async () => {
   await submitCode('B4N9TZ', { friends: createFullFriendList() });
 
   expect(screen.getByText('Você já tem dez amigos.')).toBeOnTheScreen();
@@ -36,7 +36,7 @@ it('refuses an eleventh friend (acceptance check 10)', async () => {
   expect(screen.getAllByRole('button', { name: /Na sua lista desde/ })).toHaveLength(10);
 });
 
-it('refuses a person who has ten friends (acceptance check 10)', async () => {
+it('refuses a person who has ten friends', async () => {
   await submitCode('B4N9TZ', { failuresByName: { redeemCode: 'other_full' } });
 
   expect(screen.getByText('Essa pessoa já tem dez amigos.')).toBeOnTheScreen();

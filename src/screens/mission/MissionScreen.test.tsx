@@ -38,7 +38,7 @@ async function submitCustomText(text) {
 }
 
 describe('the mission card', () => {
-  it('shows the empty prompt and the crisis button on a new Home (acceptance check 1)', async () => {
+  it('shows the empty prompt and the crisis button on a new Home', async () => {
     await renderApp();
 
     expect(screen.getByRole('button', { name: EMPTY_PROMPT })).toBeOnTheScreen();
@@ -79,7 +79,7 @@ describe('the mission card', () => {
 });
 
 describe('swap', () => {
-  it('shows a different mission five times with no penalty (acceptance check 5)', async () => {
+  it('shows a different mission five times with no penalty', async () => {
     await renderApp({ route });
     const shownIds = new Set([getShownMission().id]);
 
@@ -179,7 +179,7 @@ describe('done', () => {
 });
 
 describe('a custom mission', () => {
-  it('marks the mission done (acceptance check 6)', async () => {
+  it('marks the mission done', async () => {
     const { repositories } = await renderApp({ route });
 
     await submitCustomText('  Lavando a louça ');
@@ -259,7 +259,7 @@ describe('a custom mission', () => {
 });
 
 describe('the date', () => {
-  it('offers a new mission and no warning after an open day (acceptance check 7)', async () => {
+  it('offers a new mission and no warning after an open day', async () => {
     const { services } = await renderApp({ route });
     await press('Trocar');
     const earlierMission = getShownMission();

@@ -14,7 +14,7 @@ function seedSeen(seenSituations) {
 }
 
 describe('a situation', () => {
-  it('shows the outcome of option 2 and no score (acceptance check 2)', async () => {
+  it('shows the outcome of option 2 and no score', async () => {
     await renderApp({ route });
 
     await press(first.options[1].text);
@@ -44,7 +44,7 @@ describe('a situation', () => {
     ]);
   });
 
-  it('logs a null choice and opens the next situation on skip (acceptance check 3)', async () => {
+  it('logs a null choice and opens the next situation on skip', async () => {
     const { repositories } = await renderApp({ route });
 
     await press('Pular');

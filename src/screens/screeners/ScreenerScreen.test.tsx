@@ -125,7 +125,7 @@ describe('item 9', () => {
     expect(screen.getByText(/mesmo que uma vez só, pode falar com o CVV/)).toBeOnTheScreen();
   });
 
-  it('opens Crisis, whose button dials 188, when it is 1 (acceptance check 9)', async () => {
+  it('opens Crisis, whose button dials 188, when it is 1', async () => {
     const { services } = await openItem9();
 
     await press(LABELS[1], 'radio');

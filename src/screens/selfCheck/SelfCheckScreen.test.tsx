@@ -106,7 +106,7 @@ describe('a question', () => {
 });
 
 describe('the result', () => {
-  it('shows exactly three themes with their reasons and no digit (acceptance check 4)', async () => {
+  it('shows exactly three themes with their reasons and no digit', async () => {
     await renderApp({ route: questionsRoute });
     await answerAll(situationIds, { dating: HARD, work: UNSURE });
 
@@ -196,7 +196,7 @@ describe('the result', () => {
 });
 
 describe('a seed', () => {
-  it('gives a friend the same situations in the same order (acceptance check 4)', async () => {
+  it('gives a friend the same situations in the same order', async () => {
     const { services, repositories } = await renderApp({ route: introductionRoute });
     await press('Começar');
     for (let index = 0; index < 11; index += 1) {

@@ -150,7 +150,7 @@ it('makes every SOS route dark', () => {
   expect(headers).toMatchObject([{ isDark: true }, { isDark: true }, { isDark: true }]);
 });
 
-it('runs breathing, farm, ball and animals with every network call failing (acceptance check 11)', async () => {
+it('runs breathing, farm, ball and animals with every network call failing', async () => {
   const rejectCall = () => Promise.reject(new TypeError('Network request failed'));
   const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(rejectCall);
   const { services } = await renderApp({

@@ -54,7 +54,7 @@ function expectErasedPhone(services, expectedKeys = []) {
   expect(services.reminders.scheduled).toBeNull();
 }
 
-describe('online (acceptance check 12)', () => {
+describe('online', () => {
   it('returns to first run and leaves no profile on the server', async () => {
     const { services } = await renderUsedApp();
 
@@ -88,7 +88,7 @@ describe('online (acceptance check 12)', () => {
   });
 });
 
-describe('offline (acceptance check 12)', () => {
+describe('offline', () => {
   async function deleteOffline() {
     const app = await renderUsedApp();
     await setOnline(app.services, false);
