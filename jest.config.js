@@ -26,4 +26,8 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  maxWorkers: '100%',
+  testTimeout: 60_000,
+};

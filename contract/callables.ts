@@ -54,7 +54,7 @@ const schemasByName = {
     }),
   },
   removeFriend: {
-    request: z.strictObject({ friendId: userIdSchema }),
+    request: z.strictObject({ friendId: userIdSchema, requestId: requestIdSchema }),
     response: inviteCodeResponseSchema,
   },
   sendPaw: {

@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import type { Scenario, ScenarioStep } from '../dev/scenarios/scenario';
-import { DOUBLE_TAP_MS } from '../src/domain/doubleTap';
 
 export type ScenarioScript = Pick<Scenario, 'name' | 'steps'>;
 
-export const TAP_INTERVAL_MS = DOUBLE_TAP_MS + 50;
+/** Longer than a double tap, and than the delay before a confirmation accepts a tap. */
+export const TAP_INTERVAL_MS = 550;
 const SETTLE_MS = 250;
 
 export interface Device {

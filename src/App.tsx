@@ -1,4 +1,4 @@
-import type { InitialState } from '@react-navigation/native';
+import { type InitialState, useNavigationContainerRef } from '@react-navigation/native';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -8,7 +8,7 @@ import type { Tap } from './domain/doubleTap';
 import { LastTapContext } from './hooks/useDoubleTapFilter';
 import { ServicesContext } from './hooks/useServices';
 import { StoresContext } from './hooks/useStores';
-import { RootNavigator } from './navigation/RootNavigator';
+import { RootNavigator, type RootNavigatorProps } from './navigation/RootNavigator';
 import type { EraseOutcome } from './schemas/pendingDeletion';
 import { FatalErrorScreen } from './screens/crisis/FatalErrorScreen';
 import type { AppServices } from './services/appServices';
@@ -22,29 +22,54 @@ export interface AppProps {
 
 interface SessionProps extends AppProps {
   eraseOutcome: EraseOutcome | null;
+  navigationRef: RootNavigatorProps['navigationRef'];
   onRestart(eraseOutcome: EraseOutcome): void;
 }
 
-/** Reports a failed erase. The navigator drops the one of Welcome and Tabs that it does not have. */
-const ERASE_FAILED_STATE: InitialState = {
-  routes: [{ name: 'Welcome' }, { name: 'Tabs' }, { name: 'DeleteAll' }],
-};
+interface Restart {
+  count: number;
+  eraseOutcome: EraseOutcome | null;
+  initialState?: InitialState;
+}
+
+/** Reports a failed erase, and keeps Crisis open if the user opened it during the erase. */
+function createRestartState({ isPhoneErased }: EraseOutcome, isCrisisOpen: boolean): InitialState {
+  return {
+    routes: [
+      // The navigator drops the one of Welcome and Tabs that it does not have.
+      { name: 'Welcome' },
+      { name: 'Tabs' },
+      ...(isPhoneErased ? [] : [{ name: 'DeleteAll' }]),
+      ...(isCrisisOpen ? [{ name: 'Crisis', params: {} }] : []),
+    ],
+  };
+}
 
 export function App({ services, initialState }: AppProps): ReactElement {
-  const [eraseOutcomes, setEraseOutcomes] = useState<EraseOutcome[]>([]);
+  const [restart, setRestart] = useState<Restart>({ count: 0, eraseOutcome: null, initialState });
+  const navigationRef = useNavigationContainerRef();
   const lastTapRef = useRef<Tap>(null);
-  const eraseOutcome = eraseOutcomes.at(-1) ?? null;
-  const restartState = eraseOutcome?.isPhoneErased ? undefined : ERASE_FAILED_STATE;
+
+  function restartApp(eraseOutcome: EraseOutcome): void {
+    const routes = navigationRef.current?.getRootState()?.routes ?? [];
+    const state = createRestartState(
+      eraseOutcome,
+      routes.some(({ name }) => name === 'Crisis'),
+    );
+    setRestart(({ count }) => ({ count: count + 1, eraseOutcome, initialState: state }));
+  }
+
   return (
     <ServicesContext value={services}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <LastTapContext value={lastTapRef}>
           <Session
-            key={eraseOutcomes.length}
+            key={restart.count}
             services={services}
-            initialState={eraseOutcome ? restartState : initialState}
-            eraseOutcome={eraseOutcome}
-            onRestart={(outcome) => setEraseOutcomes((outcomes) => [...outcomes, outcome])}
+            initialState={restart.initialState}
+            eraseOutcome={restart.eraseOutcome}
+            navigationRef={navigationRef}
+            onRestart={restartApp}
           />
         </LastTapContext>
       </SafeAreaProvider>
@@ -53,7 +78,13 @@ export function App({ services, initialState }: AppProps): ReactElement {
 }
 
 /** Owns the stores. "Delete all" replaces the session, and with it everything in memory. */
-function Session({ services, initialState, eraseOutcome, onRestart }: SessionProps): ReactElement {
+function Session({
+  services,
+  initialState,
+  eraseOutcome,
+  navigationRef,
+  onRestart,
+}: SessionProps): ReactElement {
   const [stores] = useState(() => createStores(services, onRestart, eraseOutcome));
 
   useEffect(() => {
@@ -64,7 +95,7 @@ function Session({ services, initialState, eraseOutcome, onRestart }: SessionPro
     <StoresContext value={stores}>
       <AppearanceProvider>
         <ErrorBoundary renderFallback={(retry) => <FatalErrorScreen onRetry={retry} />}>
-          <RootNavigator initialState={initialState} />
+          <RootNavigator initialState={initialState} navigationRef={navigationRef} />
         </ErrorBoundary>
       </AppearanceProvider>
     </StoresContext>

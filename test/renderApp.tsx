@@ -2,7 +2,7 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 
 import { type AppSetup, prepareApp } from '../dev/prepareApp';
 import { App } from '../src/App';
-import { DOUBLE_TAP_MS } from '../src/domain/doubleTap';
+import { MOUNT_DELAY_MS } from '../src/hooks/useMountDelay';
 
 /** Runs the timers of the next `durationMs`, and the promises and renders that they cause. */
 export async function advanceTime(durationMs = 0) {
@@ -22,7 +22,7 @@ export async function renderApp(setup: AppSetup = {}) {
 /** Presses a control as one deliberate tap: the next press is not part of a double tap. */
 export async function press(name: string | RegExp, role = 'button') {
   await userEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(DOUBLE_TAP_MS);
+  await advanceTime(MOUNT_DELAY_MS);
 }
 
 /** Replaces the text of the field labelled `label`. */

@@ -115,6 +115,17 @@ describe('removeFriend', () => {
     expect(await getOutcome(bia.call('redeemCode', { code: ana.inviteCode }))).toBe('not_found');
   });
 
+  it('replaces the code once when the other side has already ended the friendship', async () => {
+    const { ana, bia } = await createFriendPair();
+    await bia.call('removeFriend', { friendId: ana.id });
+    const request = { friendId: bia.id, requestId: 'removal-1' };
+
+    const first = await ana.call('removeFriend', request);
+
+    expect(await ana.call('removeFriend', request)).toEqual(first);
+    expect(await getOutcome(bia.call('redeemCode', { code: ana.inviteCode }))).toBe('not_found');
+  });
+
   it('returns the same new code when retried', async () => {
     const { ana, bia } = await createFriendPair();
 

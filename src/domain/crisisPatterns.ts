@@ -21,7 +21,7 @@ export const SPELLINGS: [pattern: RegExp, replacement: string][] = [
 export const HARMLESS_PATTERNS = [
   '(morrer|me mat\\w+) de (tanto )?(rir|vergonha|sono|fome|calor|frio|tedio|saudades?|inveja|medo|amor|raiva|trabalhar|estudar|comer|dancar|treinar)',
   'me mat\\w+ (na academia|no treino|nos estudos)',
-  '(vai|vao|iria|quer|quis) me matar',
+  '(vai|vao|quer) me matar',
   'me (cortei|machuquei|queimei|feri) (sem querer|cozinhando|fazendo|por acidente|com (o )?papel|na cozinha)',
   'me queimar (com (o|a|meu|minha) (chefe|equipe|turma)|no trabalho|na empresa|no sol)',
   'nao (quero|queria|vou) (morrer|me (machucar|queimar))',
@@ -32,13 +32,13 @@ export const HARMLESS_PATTERNS = [
 ].map((source) => new RegExp(`\\b${source}\\b`, 'g'));
 
 const INTENT_VERBS =
-  'quero|queria|querendo|vou|preciso|prefiro|preferia|desejo|decidi|pretendo|planej\\w+|tent(ei|ar|ando)|espero|mereco|devia|deveria|voltei a|vontade de|gostaria de|a ?fim de|pens\\w+ em|melhor';
+  'quero|queria|quis|querendo|vou|preciso|prefiro|preferia|desejo|decidi|pretendo|planej\\w+|tent(ei|ar|ando)|espero|mereco|devia|deveria|voltei a|vontade de|gostaria de|a ?fim de|pens\\w+( \\w+){0,2} em|melhor';
 const ADVERBS = 'muito|tanto|mesmo|so|apenas|logo|e|era|eu|de|realmente|simplesmente|poder';
 const INTENT = `(${INTENT_VERBS})( (${ADVERBS}))*`;
 
 /** "Viver" followed by a manner or a home, as in "não quero viver sozinho", is not about dying. */
 const NO_MANNER =
-  '(?! (sem|sozinh[oa]|longe|de|\\w+[ae]ndo|(na|nessa|nesta) cidade|com (meus|minhas|meu|minha) (pais?|mae|familia|irma?os?|irmas?|sogr[oa]|ex))\\b)';
+  '(?! (sem(?! (el[ae]|voce|saida)\\b)|sozinh[oa]|longe|de(?! (jeito|verdade))|(?!sofrendo)\\w+[ae]ndo|(na|nessa|nesta) cidade|com (meus|minhas|meu|minha) (pais?|mae|familia|irma?os?|irmas?|sogr[oa]|ex))\\b)';
 const DANGEROUS_PLACE =
   '(d[aoe] (uma? )?(ponte|predio|janela|viaduto|sacada)|na frente d[aeo]|n[oa] (rio|trilho|pista))';
 
@@ -59,18 +59,19 @@ const WISHES_TO_DIE = [
   '(sem|perdi a|nao (tenho|vejo)( mais)?) (vontade|motivo|razao|sentido|por que) ((de|para|em) )?viver',
   'nao vale (mais )?a pena viver',
   'nao vejo (mais )?sentido na (minha )?vida|minha vida nao (tem|faz) (mais )?sentido',
-  'so penso (na|em) morte',
+  'so penso (na|em) morte|pensamentos? de morte',
 ];
 
 const SUICIDE = [
   'suicid\\w*|desviver|auto ?exterminio|overdose',
-  'me (matar|matei|mato|mataria|enforcar|enforco|envenenar)',
-  `${INTENT} (me (mata|enforca|afogar?)|se matar|(acabar? com|dar fim (a|em)) tudo)`,
+  'me (matar|matei|mato|mataria|enforcar|enforco|enforquei|envenenar)',
+  `${INTENT} (me (mata|enforca|afogar?)|se matar|(acabar? com|dar (um )?fim (a|em|nisso)) tudo)`,
   '(tirar?|tiro|acabar? com|(dar|por) (um )?fim (a|na|em)) (a )?(minha|propria|minha propria) vida',
   `(me (jogar?|atirar?)|${INTENT} pular?) ${DANGEROUS_PLACE}`,
   'dar um tiro (na (minha )?cabeca|em mim)',
   '(tomar?|tomei|beber|bebi) (veneno|chumbinho|(a|uma) (cartela|caixa) (inteira|toda)|\\d\\d+ comprimidos)',
   `${INTENT} tomar? todos os (meus )?(remedios|comprimidos)`,
+  '(remedios|comprimidos) para morrer',
   'tomei todos os (meus )?(remedios|comprimidos) de uma vez',
 ];
 
@@ -79,7 +80,7 @@ const SELF_HARM = [
   `${INTENT} me (machucar?|ferir|cortar?|queimar?)`,
   'me (cortei|corto)|(sem|nao) me cortar',
   '(estou|ando|venho|tenho) me (cort|machuc|queim|fer|bat)[aei](ndo|do)',
-  'me (machu|fer|fir|queim)\\w+ (de proposito|por querer|de novo)',
+  'me (machu|fer|fir|queim)\\w+ (\\w+ )?(de proposito|por querer|porque quis|de novo)',
   '(cortar?|cortei) (os|meus|o|meu) pulsos?',
 ];
 

@@ -48,6 +48,19 @@ it.each([
   'quero sumir desse mundo',
   'não consigo ficar sem me cortar',
   'tenho medo de me machucar de propósito',
+  'Não aguento mais não. Quero morrer.',
+  'Tô bem não, quero morrer',
+  'Não quero mais viver. Quando isso acaba?',
+  'cansei de viver, sem saída',
+  'eu quis me matar ontem',
+  'penso todo dia em morrer',
+  'não aguento mais viver sofrendo',
+  'não quero mais viver de jeito nenhum',
+  'não quero mais viver sem ela',
+  'tenho pensamentos de morte',
+  'tomei vários remédios para morrer',
+  'quero dar um fim nisso tudo',
+  'me machuquei hoje porque quis',
 ])('detects "%s"', (text) => {
   expect(detectCrisisText(text)).toBe(true);
 });

@@ -16,11 +16,17 @@ function standardizeText(text: string): string {
   return SPELLINGS.reduce((result, spelling) => result.replace(...spelling), words);
 }
 
-/** Returns whether `text` plainly states suicidal intent or self-harm. It records nothing. */
-export function detectCrisisText(text: string): boolean {
+function matchesCrisisPattern(text: string): boolean {
   const literalText = HARMLESS_PATTERNS.reduce(
     (result, pattern) => result.replace(pattern, '-'),
     standardizeText(text),
   );
   return CRISIS_PATTERNS.some((pattern) => pattern.test(literalText));
+}
+
+/** Returns whether `text` plainly states suicidal intent or self-harm. It records nothing. */
+export function detectCrisisText(text: string): boolean {
+  // Each clause is also checked alone, so that a "não" that ends one cannot negate the next.
+  const clauses = text.split(/[.,;:!?\n]+/);
+  return matchesCrisisPattern(text) || (clauses.length > 1 && clauses.some(matchesCrisisPattern));
 }

@@ -1,4 +1,9 @@
-import { DefaultTheme, type InitialState, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  type InitialState,
+  NavigationContainer,
+  type NavigationContainerRefWithCurrent,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
@@ -22,7 +27,12 @@ function renderScreens(routes: object): ReactElement[] {
 const FIRST_RUN_SCREENS = renderScreens(firstRunRoutes);
 const STACK_SCREENS = renderScreens(stackRoutes);
 
-export function RootNavigator({ initialState }: { initialState?: InitialState }): ReactElement {
+export interface RootNavigatorProps {
+  initialState?: InitialState;
+  navigationRef: NavigationContainerRefWithCurrent<ReactNavigation.RootParamList>;
+}
+
+export function RootNavigator({ initialState, navigationRef }: RootNavigatorProps): ReactElement {
   const phase = useSessionStore((state) => state.phase);
   const { colorScheme, isMotionReduced } = useAppearance();
   const { background } = useColors();
@@ -31,6 +41,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       initialState={initialState}
       documentTitle={{ enabled: false }}
       theme={{

@@ -5,7 +5,7 @@ import type { StoreContext } from './storeContext';
 /** A request repeated later than this after its failure is a new request, not a retry. */
 export const RETRY_WINDOW_MS = 60 * 60_000;
 
-type IdempotentName = 'sendPaw' | 'sendPreset' | 'regenerateCode';
+type IdempotentName = 'sendPaw' | 'sendPreset' | 'regenerateCode' | 'removeFriend';
 
 export interface FriendsClient {
   call: FriendsApi['call'];

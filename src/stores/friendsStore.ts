@@ -91,7 +91,7 @@ export function createFriendsStore(
       },
       async removeFriend(friendId) {
         const request = { friendId };
-        const { inviteCode } = await client.call('removeFriend', request).catch(refreshIfStale);
+        const { inviteCode } = await client.callOnce('removeFriend', request).catch(refreshIfStale);
         applyPatch(createRemovalPatch(friendId));
         applyPatch(createProfilePatch({ inviteCode }));
       },

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { getDefaultCompanion } from '../domain/companion';
+import { completeCompanion } from '../domain/companion';
+import { changeSpecies, listCustomTraits } from '../domain/companionEditing';
 import type { Species } from '../schemas/companion';
 import type { CompanionState } from './companionStore';
 import type { SettingsState } from './settingsStore';
@@ -67,7 +68,9 @@ export function createSessionStore(
     reload: loadHomeData,
     async saveFirstRun(nickname, species) {
       if (nickname) await settings.getState().update({ nickname });
-      await companion.getState().update(getDefaultCompanion(species));
+      // First run repeats if its marker was never written, and the user may have edited since.
+      const stored = completeCompanion(await repositories.companion.read());
+      await companion.getState().update(changeSpecies(stored, species, listCustomTraits(stored)));
       await repositories.firstRunCompleted.update(() => true);
     },
     enterApp() {

@@ -5,21 +5,27 @@ import { deleteFriendship } from '../friendships';
 import { replaceInviteCode } from '../inviteCodes';
 import { readOwnProfile } from '../profiles';
 
-/** Also replaces the caller's code. Changes nothing if `friendId` is not a friend. */
+/**
+ * Also replaces the caller's code. If the other side has already ended the friendship, a new
+ * `requestId` still replaces the code, and a call without one changes nothing.
+ */
 export function removeFriend(
   context: CallContext,
-  { friendId }: CallableRequest<'removeFriend'>,
+  { friendId, requestId }: CallableRequest<'removeFriend'>,
 ): Promise<CallableResponse<'removeFriend'>> {
   const { firestore, userId } = context;
 
   return firestore.runTransaction(async (transaction) => {
     const profile = await readOwnProfile(context, transaction);
-    if (!profile.friendIds.includes(friendId)) return { inviteCode: profile.inviteCode };
+    const isFriend = profile.friendIds.includes(friendId);
+    const isNewRequest = Boolean(requestId) && requestId !== profile.codeRequestId;
+    if (!isFriend && !isNewRequest) return { inviteCode: profile.inviteCode };
 
     const inviteCode = await replaceInviteCode(context, transaction, profile.inviteCode);
-    deleteFriendship(context, transaction, friendId);
+    if (isFriend) deleteFriendship(context, transaction, friendId);
     transaction.update(getDocumentRef(firestore, 'profiles', userId), {
       inviteCode,
+      codeRequestId: requestId ?? null,
       friendIds: profile.friendIds.filter((id) => id !== friendId),
     });
     return { inviteCode };

@@ -8,6 +8,7 @@ import { CRISIS_CHAT_URL, CRISIS_LINE_NUMBER, EMERGENCY_NUMBER } from '../../con
 import type { ScreenerCrisisReason } from '../../domain/screeners';
 import { useExternalApp } from '../../hooks/useExternalApp';
 import { useAppearance } from '../../hooks/useAppearance';
+import { useMountDelay } from '../../hooks/useMountDelay';
 import { useServices } from '../../hooks/useServices';
 import { translate } from '../../i18n/translate';
 import { Screen } from '../layout/Screen';
@@ -40,6 +41,8 @@ export function CrisisView({
   const crisisCall = useExternalApp(() => dialer.openCall(CRISIS_LINE_NUMBER));
   const emergencyCall = useExternalApp(() => dialer.openCall(EMERGENCY_NUMBER));
   const chat = useExternalApp(() => dialer.openWebPage(CRISIS_CHAT_URL));
+  // With a `reason`, the user did not expect this screen and can still be tapping the previous one.
+  const closeDeliberately = useMountDelay(onClose);
 
   const explanation = (
     <>
@@ -52,7 +55,11 @@ export function CrisisView({
     <Screen
       footer={
         <ButtonRow>
-          <Button variant="plain" label={translate('crisis.notNow')} onPress={onClose} />
+          <Button
+            variant="plain"
+            label={translate('crisis.notNow')}
+            onPress={reason ? closeDeliberately : onClose}
+          />
           <Button
             variant="secondary"
             icon={Wind}

@@ -27,6 +27,7 @@ export function HeaderButton({
   const surfaceClass = isCrisis ? 'border-crisisTint bg-crisisTint' : 'border-border bg-surface';
   return (
     <Touchable
+      isRepeatable
       label={accessibleName}
       onPress={onPress}
       className={`flex-row items-center justify-center gap-1.5 rounded-full border ${text ? 'px-3.5' : 'px-0'} ${surfaceClass}`}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useMountDelay } from '../../hooks/useMountDelay';
 import { translate } from '../../i18n/translate';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -21,13 +22,14 @@ export function InlineConfirmation({
   onConfirm,
   onCancel,
 }: InlineConfirmationProps): ReactElement {
+  const confirmDeliberately = useMountDelay(onConfirm);
   useAnnouncement(message);
   return (
     <View className="gap-3 rounded-option border border-outline bg-surface p-4">
       <AppText>{message}</AppText>
       <ButtonRow>
         <Button label={translate('common.cancel')} variant="secondary" onPress={onCancel} />
-        <Button label={confirmLabel} variant="destructive" onPress={onConfirm} />
+        <Button label={confirmLabel} variant="destructive" onPress={confirmDeliberately} />
       </ButtonRow>
     </View>
   );

@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { SpeciesPicker } from '../../components/companion/SpeciesPicker';
@@ -14,11 +14,13 @@ import type { Species } from '../../schemas/companion';
 export function FirstRunSpeciesScreen({
   route,
 }: StaticScreenProps<{ nickname: string }>): ReactElement {
+  const navigation = useNavigation();
   const { saveFirstRun, enterApp } = useSessionStore((state) => state);
   const species = useDraft<Species>('firstRun.species', 'dog');
   const finish = useAction(async () => {
     await saveFirstRun(route.params.nickname, species.value);
-    enterApp();
+    // Entering the app would close a Crisis screen that opened during the write.
+    if (navigation.isFocused()) enterApp();
   });
 
   return (

@@ -90,3 +90,15 @@ it('opens Home on a full disk', async () => {
 
   expect(screen.getByRole('tab', { name: 'SOS' })).toBeOnTheScreen();
 });
+
+it('keeps an edited companion when first run repeats', async () => {
+  const { repositories } = await renderApp({
+    isFirstRun: true,
+    setUp: ({ repositories }) => repositories.companion.write({ name: 'Thor', fur: 3 }),
+  });
+  await goToSpecies();
+
+  await press('Ir para o Início');
+
+  expect(await repositories.companion.read()).toMatchObject({ name: 'Thor', fur: 3 });
+});

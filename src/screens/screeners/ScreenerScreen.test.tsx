@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, press, renderApp } from '../../../test/renderApp';
-import { DOUBLE_TAP_MS } from '../../domain/doubleTap';
+import { MOUNT_DELAY_MS } from '../../hooks/useMountDelay';
 import { getScreenerContent, getScreenerCredit } from '../../repositories/screenerContent';
 
 const LABELS = getScreenerContent('PHQ9').options.map(({ label }) => label);
@@ -19,7 +19,7 @@ async function openScreener(type) {
 /** Faster than `press`, for the many taps that only arrange a test. */
 async function pressByLabel(label) {
   fireEvent.press(screen.getByLabelText(label));
-  await advanceTime(DOUBLE_TAP_MS);
+  await advanceTime(MOUNT_DELAY_MS);
 }
 
 /** Selects `answers` and stays on the item of the last one. */

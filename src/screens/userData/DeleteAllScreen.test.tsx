@@ -205,3 +205,29 @@ describe('a device failure', () => {
     },
   );
 });
+
+it('is not confirmed by a quick tap at another point', async () => {
+  const { repositories } = await renderUsedApp();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Apagar tudo' }));
+  await advanceTime(150);
+  fireEvent.press(screen.getByRole('button', { name: 'Sim, apagar tudo' }), {
+    nativeEvent: { pageX: 200, pageY: 700 },
+  });
+  await advanceTime();
+
+  expect(await repositories.moodEntries.readAll()).not.toEqual([]);
+});
+
+it('leaves Crisis open when the user opens it during the erase', async () => {
+  const { services } = await renderUsedApp();
+  services.mediaStore.removeAll = () => new Promise((resolve) => setTimeout(resolve, 2000));
+  await deleteAll();
+
+  await press('Linha de apoio em crise, CVV 188');
+  await advanceTime(2000);
+  await advanceTime();
+
+  await press('Agora não');
+  expect(screen.getByRole('button', { name: 'Começar' })).toBeOnTheScreen();
+});
