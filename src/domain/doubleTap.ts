@@ -3,6 +3,7 @@ const DOUBLE_TAP_MAX_DISTANCE = 32;
 
 /** `x` and `y` are window coordinates in points. */
 export interface Tap {
+  controlId: string;
   timeMs: number;
   x: number;
   y: number;

@@ -1,4 +1,4 @@
-import { createContext, type RefObject, useContext } from 'react';
+import { createContext, type RefObject, useContext, useId } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 
 import { isDoubleTap, type Tap } from '../domain/doubleTap';
@@ -7,16 +7,24 @@ import { useServices } from './useServices';
 /** The last accepted tap on any control, because a second tap can land on a new screen. */
 export const LastTapContext = createContext<RefObject<Tap | null>>({ current: null });
 
-/** Returns a function that accepts a press unless it is the second tap of a double tap. */
-export function useDoubleTapFilter(): (event?: GestureResponderEvent) => boolean {
+/**
+ * Returns a function that accepts a press unless it is the second tap of a double tap. With
+ * `isRepeatable`, it also accepts a second tap whose first was on this same control.
+ */
+export function useDoubleTapFilter(
+  isRepeatable: boolean,
+): (event?: GestureResponderEvent) => boolean {
   const { clock } = useServices();
   const lastTapRef = useContext(LastTapContext);
+  const controlId = useId();
 
   return (event) => {
     // A press from a screen reader or a keyboard has no coordinates.
     const { pageX = 0, pageY = 0 } = event?.nativeEvent ?? {};
-    const tap = { timeMs: clock.getNow().getTime(), x: pageX, y: pageY };
-    if (lastTapRef.current && isDoubleTap(lastTapRef.current, tap)) return false;
+    const tap = { controlId, timeMs: clock.getNow().getTime(), x: pageX, y: pageY };
+    const lastTap = lastTapRef.current;
+    const isRepeat = isRepeatable && lastTap?.controlId === controlId;
+    if (lastTap && !isRepeat && isDoubleTap(lastTap, tap)) return false;
     lastTapRef.current = tap;
     return true;
   };

@@ -30,3 +30,14 @@ it('accepts rapid taps on a repeatable control', async () => {
 
   expect(screen.getByText('3 de 10')).toBeOnTheScreen();
 });
+
+it("ignores another control's second tap on a repeatable control", async () => {
+  await renderApp();
+  await tapAt('Ajustes', 80);
+  await advanceTime(DOUBLE_TAP_MS);
+
+  await tapAt('Voltar', 80);
+  await tapAt('Ajustes', 80);
+
+  expect(screen.getByText('Olá.')).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import {
   type GestureResponderEvent,
   Pressable,
@@ -38,14 +38,10 @@ export function Touchable({
   // NativeWind drops a function passed as `style`, so the pressed state is tracked here.
   const [isPressed, setIsPressed] = useState(false);
   const pressedStyle = useAppearance().isMotionReduced ? PRESSED_STILL : PRESSED;
-  const acceptTap = useDoubleTapFilter();
-  // A repeatable control filters only its first tap, which can be the end of another's double tap.
-  const hasAcceptedTap = useRef(false);
+  const acceptTap = useDoubleTapFilter(isRepeatable);
 
   function handlePress(event?: GestureResponderEvent): void {
-    if (!acceptTap(event) && !(isRepeatable && hasAcceptedTap.current)) return;
-    hasAcceptedTap.current = true;
-    onPress();
+    if (acceptTap(event)) onPress();
   }
 
   return (
