@@ -8,15 +8,16 @@ import {
 
 /** Reads the theme from an id such as `work-007`, without loading a situation file. */
 export function getThemeId(situationId: string): ThemeId | undefined {
-  return THEME_IDS.find((themeId) => situationId.startsWith(`${themeId}-`));
+  const prefix = situationId.slice(0, situationId.lastIndexOf('-'));
+  return THEME_IDS.find((themeId) => themeId === prefix);
 }
 
 /** Returns the count of `seenIds` in each theme that has any, in one pass. */
-export function countSeenByTheme(seenIds: ReadonlySet<string>): Map<string, number> {
-  const counts = new Map<string, number>();
+export function countSeenByTheme(seenIds: ReadonlySet<string>): Map<ThemeId, number> {
+  const counts = new Map<ThemeId, number>();
   for (const situationId of seenIds) {
-    const themeId = situationId.slice(0, situationId.lastIndexOf('-'));
-    counts.set(themeId, (counts.get(themeId) ?? 0) + 1);
+    const themeId = getThemeId(situationId);
+    if (themeId) counts.set(themeId, (counts.get(themeId) ?? 0) + 1);
   }
   return counts;
 }

@@ -6,7 +6,7 @@ import { StorageError } from './storageError';
 const FORMAT_VERSION = 1;
 
 const KEY_PREFIX = 'aolado:';
-const DAMAGED_KEY_PREFIX = 'damaged:';
+export const DAMAGED_KEY_PREFIX = 'damaged:';
 
 /** Why a read returned less than the phone holds. */
 export type ReadProblem = 'read_failed' | 'damaged' | 'newer_format';

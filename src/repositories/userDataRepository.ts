@@ -10,7 +10,7 @@ import type { UserData } from '../schemas/exportFile';
 import type { PracticeLog } from '../schemas/practiceLog';
 import type { KeyValueStorage } from '../services/keyValueStorage';
 import { createRepositories, type Repositories } from './createRepositories';
-import { Database, type ReadProblem } from './database';
+import { DAMAGED_KEY_PREFIX, Database, type ReadProblem } from './database';
 
 interface UserDataSnapshot {
   data: UserData;
@@ -26,7 +26,7 @@ export async function readUserData(storage: KeyValueStorage): Promise<UserDataSn
   };
   const repositories = createRepositories(storage, reportProblem);
 
-  const damagedKeys = await new Database(storage, reportProblem).listKeys('damaged:');
+  const damagedKeys = await new Database(storage, reportProblem).listKeys(DAMAGED_KEY_PREFIX);
   if (damagedKeys.length > 0) reportProblem('damaged');
 
   const person = await repositories.favoritePerson.read();

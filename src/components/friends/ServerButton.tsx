@@ -13,7 +13,6 @@ export function ServerButton({
   label,
   isPending = false,
   isDisabled = false,
-  onPress,
   ...buttonProps
 }: ServerButtonProps): ReactElement {
   const isOnline = useFriendsStore((state) => state.isOnline);
@@ -22,7 +21,6 @@ export function ServerButton({
       {...buttonProps}
       label={isPending ? translate('friends.wait') : label}
       isDisabled={isDisabled || isPending || !isOnline}
-      onPress={() => onPress()}
     />
   );
 }
