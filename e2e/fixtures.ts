@@ -18,7 +18,7 @@ export const test = baseTest.extend<object, { previewUrl: string }>({
 });
 
 /** Presses a control as one deliberate tap: the next press is not part of a double tap. */
-export async function press(
+export async function pressControl(
   page: Page,
   name: string | RegExp,
   role: 'button' | 'radio' | 'tab' = 'button',
@@ -34,16 +34,16 @@ export async function completeFirstRun(
   nickname: string,
 ): Promise<void> {
   await page.goto(previewUrl);
-  await press(page, 'Começar');
+  await pressControl(page, 'Começar');
   await page.getByRole('textbox', { name: 'Apelido' }).fill(nickname);
-  await press(page, 'Continuar');
-  await press(page, 'Ir para o Início');
+  await pressControl(page, 'Continuar');
+  await pressControl(page, 'Ir para o Início');
   await expect(page.getByRole('heading', { name: `Olá, ${nickname}.` })).toBeVisible();
 }
 
 /** Accepts the introduction of Friends, which creates the server profile. */
 export async function joinFriends(page: Page): Promise<void> {
-  await press(page, 'Amigos', 'tab');
-  await press(page, 'Usar Amigos');
+  await pressControl(page, 'Amigos', 'tab');
+  await pressControl(page, 'Usar Amigos');
   await expect(page.getByRole('heading', { name: 'Sua lista está vazia.' })).toBeVisible();
 }

@@ -1,5 +1,5 @@
 import workSituations from '../content/situations/work.json';
-import { completeFirstRun, expect, press, test } from './fixtures';
+import { completeFirstRun, expect, pressControl, test } from './fixtures';
 
 test('a new user rehearses a situation, and it is still counted after a restart', async ({
   page,
@@ -8,15 +8,15 @@ test('a new user rehearses a situation, and it is still counted after a restart'
   const { options } = workSituations[0];
   await completeFirstRun(page, previewUrl, 'Ana');
 
-  await press(page, 'Praticar', 'tab');
-  await press(page, /^Trabalho/);
-  await press(page, options[1].text);
+  await pressControl(page, 'Praticar', 'tab');
+  await pressControl(page, /^Trabalho/);
+  await pressControl(page, options[1].text);
   await expect(page.getByText(options[1].outcome)).toBeVisible();
-  await press(page, 'Próxima situação');
+  await pressControl(page, 'Próxima situação');
   await expect(page.getByText(workSituations[1].text)).toBeVisible();
 
   await page.reload();
-  await press(page, 'Praticar', 'tab');
+  await pressControl(page, 'Praticar', 'tab');
   await expect(page.getByRole('button', { name: 'Trabalho. 1 situação vista' })).toBeVisible();
 });
 

@@ -2,61 +2,61 @@ import { readFileSync } from 'node:fs';
 
 import workSituations from '../content/situations/work.json';
 import { findPathsMentioning } from '../functions/test/database';
-import { completeFirstRun, expect, joinFriends, press, test } from './fixtures';
+import { completeFirstRun, expect, joinFriends, pressControl, test } from './fixtures';
 
 const PRIVATE_TEXT = 'Estou lendo um segredo';
 
 async function recordPrivateData(page) {
-  await press(page, 'Início', 'tab');
-  await press(page, 'Humor: ruim', 'radio');
-  await press(page, 'Energia: baixa', 'radio');
+  await pressControl(page, 'Início', 'tab');
+  await pressControl(page, 'Humor: ruim', 'radio');
+  await pressControl(page, 'Energia: baixa', 'radio');
 
-  await press(page, 'Missão de hoje');
-  await press(page, 'Já estou fazendo');
+  await pressControl(page, 'Missão de hoje');
+  await pressControl(page, 'Já estou fazendo');
   await page.getByRole('textbox').fill(PRIVATE_TEXT);
-  await press(page, 'Salvar como feita');
-  await press(page, /^Voltar$/);
+  await pressControl(page, 'Salvar como feita');
+  await pressControl(page, /^Voltar$/);
 
-  await press(page, 'Praticar', 'tab');
-  await press(page, /^Trabalho/);
-  await press(page, workSituations[0].options[0].text);
-  await press(page, 'Guardar em Minhas frases');
-  await press(page, /^Voltar$/);
-  await press(page, 'Buscar uma situação');
+  await pressControl(page, 'Praticar', 'tab');
+  await pressControl(page, /^Trabalho/);
+  await pressControl(page, workSituations[0].options[0].text);
+  await pressControl(page, 'Guardar em Minhas frases');
+  await pressControl(page, /^Voltar$/);
+  await pressControl(page, 'Buscar uma situação');
   await page.locator('input').fill('dentista');
-  await press(page, /^Voltar$/);
+  await pressControl(page, /^Voltar$/);
 
-  await press(page, 'Diário', 'tab');
-  await press(page, 'Questionários');
-  await press(page, 'Sintomas de depressão');
+  await pressControl(page, 'Diário', 'tab');
+  await pressControl(page, 'Questionários');
+  await pressControl(page, 'Sintomas de depressão');
   for (let itemIndex = 0; itemIndex < 9; itemIndex += 1) {
-    await press(page, itemIndex === 0 ? 'Começar' : 'Próxima');
-    await press(page, 'Vários dias', 'radio');
+    await pressControl(page, itemIndex === 0 ? 'Começar' : 'Próxima');
+    await pressControl(page, 'Vários dias', 'radio');
   }
-  await press(page, 'Agora não');
-  await press(page, 'Concluir');
-  await press(page, /^Voltar$/);
+  await pressControl(page, 'Agora não');
+  await pressControl(page, 'Concluir');
+  await pressControl(page, /^Voltar$/);
 
-  await press(page, 'SOS', 'tab');
-  await press(page, 'Ver outras opções');
-  await press(page, 'Animais fofos');
+  await pressControl(page, 'SOS', 'tab');
+  await pressControl(page, 'Ver outras opções');
+  await pressControl(page, 'Animais fofos');
   const fileChooser = page.waitForEvent('filechooser');
-  await press(page, 'Adicionar fotos');
+  await pressControl(page, 'Adicionar fotos');
   await (await fileChooser).setFiles('assets/images/notification-icon.png');
   await expect(page.getByRole('radio', { name: 'Sua foto 1' })).toBeVisible();
-  await press(page, /^Voltar$/);
+  await pressControl(page, /^Voltar$/);
 }
 
 async function openSettingsRow(page, name) {
-  await press(page, 'Início', 'tab');
-  await press(page, 'Ajustes');
-  await press(page, name);
+  await pressControl(page, 'Início', 'tab');
+  await pressControl(page, 'Ajustes');
+  await pressControl(page, name);
 }
 
 async function exportData(page) {
   await openSettingsRow(page, 'Exportar dados');
   const download = page.waitForEvent('download');
-  await press(page, 'Exportar arquivo');
+  await pressControl(page, 'Exportar arquivo');
   return JSON.parse(readFileSync(await (await download).path(), 'utf8')).data;
 }
 
@@ -83,7 +83,7 @@ test('a tour of the app sends no mood, screener, practice or photo data', async 
   await recordPrivateData(page);
   const data = await exportData(page);
   await page.reload();
-  await press(page, 'Amigos', 'tab');
+  await pressControl(page, 'Amigos', 'tab');
   await expect(page.getByRole('heading', { name: 'Sua lista está vazia.' })).toBeVisible();
 
   expect(data).toMatchObject({
@@ -112,8 +112,8 @@ test.describe('delete all', () => {
   }
 
   async function confirmDeletion(page) {
-    await press(page, 'Apagar tudo');
-    await press(page, 'Sim, apagar tudo');
+    await pressControl(page, 'Apagar tudo');
+    await pressControl(page, 'Sim, apagar tudo');
     await expect(page.getByRole('button', { name: 'Começar' })).toBeVisible();
   }
 

@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { getWarnings, registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 
 import { compileNativeCss } from '../test/compileNativeCss';
-import { press, renderApp } from '../test/renderApp';
+import { pressControl, renderApp } from '../test/renderApp';
 import { designTokens } from './constants/designTokens';
 
 // A phone resolves class names at run time, by code that neither the browser nor other tests run.
@@ -31,7 +31,7 @@ it('resolves the colour and size classes of a control', async () => {
 it('resolves the dark colours inside SOS while the app is light', async () => {
   await renderApp();
 
-  await press('SOS', 'tab');
+  await pressControl('SOS', 'tab');
 
   expect(getCrisisButton()).toHaveStyle({ backgroundColor: designTokens.dark.crisisTint });
 });

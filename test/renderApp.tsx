@@ -20,12 +20,12 @@ export async function renderApp(setup: AppSetup = {}) {
 }
 
 /** Presses a control as one deliberate tap: the next press is not part of a double tap. */
-export async function press(name: string | RegExp, role = 'button') {
+export async function pressControl(name: string | RegExp, role = 'button') {
   await userEvent.press(screen.getByRole(role, { name }));
   await advanceTime(MOUNT_DELAY_MS);
 }
 
 /** Replaces the text of the field labelled `label`. */
-export async function fill(label: string | RegExp, text: string) {
+export async function fillField(label: string | RegExp, text: string) {
   await userEvent.paste(screen.getByLabelText(label), text);
 }

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createFakeFriend, createFakeSignal } from '../../dev/fakeFriendsApi';
 import { seedFriends } from '../../dev/seedFriends';
 import { getCallableNames, getRequests } from '../../test/friendsCalls';
-import { advanceTime, press, renderApp } from '../../test/renderApp';
+import { advanceTime, pressControl, renderApp } from '../../test/renderApp';
 import { createRefreshPush } from '../services/push';
 
 const IDLE_TILE = 'Amigos. Até dez pessoas';
@@ -34,9 +34,9 @@ describe('listFriends', () => {
     const { services } = await renderApp({ setUp: seedWithRefreshPush });
     expect(getCallableNames(services)).toEqual(['listFriends']);
 
-    await press('Amigos', 'tab');
+    await pressControl('Amigos', 'tab');
     expect(getCallableNames(services)).toHaveLength(2);
-    await press(/^Rafa/);
+    await pressControl(/^Rafa/);
     expect(getCallableNames(services)).toHaveLength(3);
     await returnToForeground(services);
     expect(getCallableNames(services)).toHaveLength(4);
@@ -57,8 +57,8 @@ describe("Home's tile", () => {
     services.friendsApi.state.signals = [createFakeSignal()];
     await returnToForeground(services);
 
-    await press(PAW_TILE);
-    await press(/^Rafa.*Novidade$/);
+    await pressControl(PAW_TILE);
+    await pressControl(/^Rafa.*Novidade$/);
     screen.unmount();
     await renderApp({ services });
 
@@ -85,9 +85,9 @@ describe('the notices switch', () => {
     const { services } = await renderApp({ setUp: seedFriends() });
     act(() => services.push.emitSignal(createFakeSignal()));
 
-    await press('Ajustes');
-    await press(SWITCH, 'switch');
-    await press('Voltar');
+    await pressControl('Ajustes');
+    await pressControl(SWITCH, 'switch');
+    await pressControl('Voltar');
 
     expect(services.push.isEnabled).toBe(false);
     expect(getRequests(services, 'updateProfile')).toEqual([{ nickname: '', pushEnabled: false }]);
@@ -97,7 +97,7 @@ describe('the notices switch', () => {
   it('is synced on reconnection when it changed offline', async () => {
     const { services } = await renderApp({ route: { name: 'Settings' }, setUp: seedFriends() });
     act(() => services.network.setOnline(false));
-    await press(SWITCH, 'switch');
+    await pressControl(SWITCH, 'switch');
     expect(getRequests(services, 'updateProfile')).toEqual([]);
 
     act(() => services.network.setOnline(true));
@@ -110,7 +110,7 @@ describe('the notices switch', () => {
     const { services } = await renderApp({ route: { name: 'Settings' } });
     services.storage.isFull = true;
 
-    await press(SWITCH, 'switch');
+    await pressControl(SWITCH, 'switch');
 
     expect(screen.getByRole('switch', { name: SWITCH })).toBeChecked();
     expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();

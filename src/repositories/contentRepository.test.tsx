@@ -1,4 +1,4 @@
-import { press, renderApp } from '../../test/renderApp';
+import { pressControl, renderApp } from '../../test/renderApp';
 import { THEME_IDS } from '../schemas/content';
 
 it('loads no situation file until a theme opens, and then only that one', async () => {
@@ -12,9 +12,9 @@ it('loads no situation file until a theme opens, and then only that one', async 
   }
 
   await renderApp();
-  await press('Praticar', 'tab');
+  await pressControl('Praticar', 'tab');
   expect(loadedThemeIds).toEqual([]);
 
-  await press(/^Trabalho/);
+  await pressControl(/^Trabalho/);
   expect(loadedThemeIds).toEqual(['work']);
 });

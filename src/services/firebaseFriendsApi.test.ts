@@ -20,7 +20,7 @@ let auth: { currentUser: User | null; authStateReady: () => Promise<void> };
 let signUpCount: number;
 let api: FriendsApi;
 
-function sleep(durationMs: number): Promise<void> {
+function waitForDuration(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
@@ -63,7 +63,7 @@ beforeEach(() => {
     );
   jest.mocked(signInAnonymously).mockImplementation(async () => {
     if (!auth.currentUser) {
-      await sleep(SIGN_UP_DURATION_MS);
+      await waitForDuration(SIGN_UP_DURATION_MS);
       auth.currentUser = createUser(`new-${++signUpCount}`);
     }
     return { user: auth.currentUser } as UserCredential;
@@ -89,8 +89,8 @@ describe('call', () => {
 
   it('applies one deadline to sign-in, token and request together', async () => {
     auth.currentUser = null;
-    getIdToken.mockImplementation(() => sleep(4000).then(() => 'token'));
-    sendRequest.mockImplementation(() => sleep(4000));
+    getIdToken.mockImplementation(() => waitForDuration(4000).then(() => 'token'));
+    sendRequest.mockImplementation(() => waitForDuration(4000));
     const onSettled = jest.fn();
     void getOutcome(api.call('regenerateCode', {})).then(onSettled);
 
@@ -101,7 +101,9 @@ describe('call', () => {
   });
 
   it('sends no request after the deadline', async () => {
-    getIdToken.mockImplementation(() => sleep(FRIENDS_API_TIMEOUT_MS + 1).then(() => 'token'));
+    getIdToken.mockImplementation(() =>
+      waitForDuration(FRIENDS_API_TIMEOUT_MS + 1).then(() => 'token'),
+    );
 
     expect(await runToCompletion(api.call('regenerateCode', {}))).toEqual(['timeout']);
     expect(sendRequest).not.toHaveBeenCalled();
@@ -178,7 +180,7 @@ describe('deleteAccount', () => {
 
   it('lets no earlier or concurrent call create an identity afterwards', async () => {
     sendRequest.mockImplementationOnce(async () => {
-      await sleep(2000);
+      await waitForDuration(2000);
       throw createCallableError('account_deleted');
     });
     const creation = getOutcome(api.call('createProfile', { nickname: '' }));

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import { advanceTime, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 import { advanceFrames, renderProfiledApp } from '../../../test/renderProfiledApp';
 
 const route = { name: 'Breathing' };
@@ -134,7 +134,7 @@ describe('phase cues', () => {
   it('announces no phase behind another screen', async () => {
     const { services } = await renderApp({ tab: 'Sos' });
 
-    await press(/CVV 188/);
+    await pressControl(/CVV 188/);
     await advanceTime(5000);
 
     expect(services.accessibility.announcements).not.toContain('Solte o ar');
@@ -146,7 +146,7 @@ describe('the display', () => {
     const { services } = await renderApp({ route });
     expect(services.keepAwake.activeTags.size).toBe(1);
 
-    await press('Parar');
+    await pressControl('Parar');
 
     expect(services.keepAwake.activeTags.size).toBe(0);
   });

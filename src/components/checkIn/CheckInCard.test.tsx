@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 import { CHECK_IN_TIMEOUT_MS } from '../../domain/checkIn';
 
 async function selectValues(...names) {
-  for (const name of names) await press(name, 'radio');
+  for (const name of names) await pressControl(name, 'radio');
 }
 
 function listCheckedLabels() {
@@ -98,7 +98,7 @@ describe('a check-in', () => {
     expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();
     expect(screen.queryByText(/Salvo às/)).toBeNull();
     services.storage.isFull = false;
-    await press('Tentar de novo');
+    await pressControl('Tentar de novo');
 
     expect(await repositories.moodEntries.readAll()).toMatchObject([{ mood: 4, energy: 4 }]);
     expect(screen.getByText('Salvo às 9:41')).toBeOnTheScreen();
@@ -110,7 +110,7 @@ describe('undo', () => {
     const { repositories } = await renderApp();
     await selectValues('Humor: bom', 'Energia: alta');
 
-    await press('Desfazer');
+    await pressControl('Desfazer');
 
     expect(await repositories.moodEntries.readAll()).toEqual([]);
     expect(listCheckedLabels()).toEqual([]);
@@ -121,7 +121,7 @@ describe('undo', () => {
     await selectValues('Humor: bom', 'Energia: alta');
     services.storage.failingReadKeys = /moodEntries/;
 
-    await press('Desfazer');
+    await pressControl('Desfazer');
 
     expect(screen.getByText(/Não foi possível apagar/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Desfazer' })).toBeOnTheScreen();
@@ -133,8 +133,8 @@ describe('undo', () => {
     await advanceTime(CHECK_IN_TIMEOUT_MS / 2);
     expect(screen.getByRole('button', { name: 'Desfazer' })).toBeOnTheScreen();
 
-    await press('Diário', 'tab');
-    await press('Início', 'tab');
+    await pressControl('Diário', 'tab');
+    await pressControl('Início', 'tab');
     expect(screen.queryByRole('button', { name: 'Desfazer' })).toBeNull();
     await selectValues('Humor: ruim', 'Energia: baixa');
 
@@ -147,8 +147,8 @@ describe('a first tap', () => {
     await renderApp();
     await selectValues('Humor: muito ruim');
 
-    await press('Ver apoio do CVV');
-    await press('Agora não');
+    await pressControl('Ver apoio do CVV');
+    await pressControl('Agora não');
 
     expect(listCheckedLabels()).toEqual(['Humor: muito ruim']);
   });
@@ -184,7 +184,7 @@ describe('the support offer', () => {
     await renderApp();
     await selectValues('Humor: muito ruim');
 
-    await press(label);
+    await pressControl(label);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { SCENARIOS } from '../../../dev/scenarios';
 import { createResult } from '../../../dev/sampleDiary';
-import { press, renderApp } from '../../../test/renderApp';
+import { pressControl, renderApp } from '../../../test/renderApp';
 import { stackRoutes } from '.';
 import { firstRunRoutes } from './firstRunRoutes';
 import { tabRoutes } from './tabRoutes';
@@ -26,7 +26,7 @@ it.each([
   await renderApp(setup);
   expect(screen.queryByText('Esta tela não abriu.')).toBeNull();
 
-  await press('Linha de apoio em crise, CVV 188');
+  await pressControl('Linha de apoio em crise, CVV 188');
 
   expect(screen.getByRole('button', { name: 'Ligar para 188' })).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, fill, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, fillField, pressControl, renderApp } from '../../../test/renderApp';
 import { designTokens } from '../../constants/designTokens';
 import { cards } from '../../i18n/ptBR/cards';
 
@@ -18,8 +18,8 @@ function renderOwnCard() {
 
 async function writeCard(text) {
   const app = await renderApp({ route });
-  await press('Escrever um cartão');
-  await fill(FIELD, text);
+  await pressControl('Escrever um cartão');
+  await fillField(FIELD, text);
   return app;
 }
 
@@ -27,7 +27,7 @@ describe('a built-in card', () => {
   it.each(builtInCards)('shows "$label" in one tap', async ({ label, text }) => {
     await renderApp({ route });
 
-    await press(label);
+    await pressControl(label);
 
     expect(screen.getByText(text)).toBeOnTheScreen();
   });
@@ -50,7 +50,7 @@ describe('a built-in card', () => {
       },
     });
 
-    await press('Não me toque');
+    await pressControl('Não me toque');
 
     expect(screen.getByText(cards.builtIn.noTouch.text)).toBeOnTheScreen();
   });
@@ -60,9 +60,9 @@ describe('the display', () => {
   it('keeps the screen awake only while it is open', async () => {
     const { services } = await renderApp({ route });
 
-    await press('Sair daqui');
+    await pressControl('Sair daqui');
     expect(services.keepAwake.activeTags.size).toBe(1);
-    await press('Voltar');
+    await pressControl('Voltar');
     expect(services.keepAwake.activeTags.size).toBe(0);
   });
 
@@ -80,7 +80,7 @@ describe('an own card', () => {
   it('opens in one tap', async () => {
     const { services } = await renderOwnCard();
 
-    await press(ownCard.text);
+    await pressControl(ownCard.text);
 
     expect(screen.getByText(ownCard.text)).toBeOnTheScreen();
     expect(services.keepAwake.activeTags.size).toBe(1);
@@ -89,7 +89,7 @@ describe('an own card', () => {
   it('is listed after its save', async () => {
     const { repositories } = await writeCard('  Preciso   de água. ');
 
-    await press('Salvar');
+    await pressControl('Salvar');
 
     expect(screen.getByRole('button', { name: 'Preciso de água.' })).toBeOnTheScreen();
     expect(await repositories.communicationCards.readAll()).toMatchObject([
@@ -110,8 +110,8 @@ describe('an own card', () => {
   it('keeps its draft after Back', async () => {
     await writeCard('Preciso de');
 
-    await press('Voltar');
-    await press('Escrever um cartão');
+    await pressControl('Voltar');
+    await pressControl('Escrever um cartão');
 
     expect(screen.getByLabelText(FIELD)).toHaveDisplayValue('Preciso de');
   });
@@ -122,7 +122,7 @@ describe('an own card', () => {
   ])('is not saved when its text is %s', async (_description, text, expectedMessage) => {
     const { repositories } = await writeCard(text);
 
-    await press('Salvar');
+    await pressControl('Salvar');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(await repositories.communicationCards.readAll()).toEqual([]);
@@ -132,7 +132,7 @@ describe('an own card', () => {
     const text = 'Estou com pensamentos suicidas. Ligue para minha irmã.';
     const { repositories } = await writeCard(text);
 
-    await press('Salvar');
+    await pressControl('Salvar');
 
     expect(screen.getByRole('button', { name: 'Ligar para 188' })).toBeOnTheScreen();
     expect(await repositories.communicationCards.readAll()).toMatchObject([{ text }]);
@@ -142,7 +142,7 @@ describe('an own card', () => {
     const { services } = await writeCard('Preciso de água.');
     services.storage.isFull = true;
 
-    await press('Salvar');
+    await pressControl('Salvar');
 
     expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();
     expect(screen.getByLabelText(FIELD)).toHaveDisplayValue('Preciso de água.');
@@ -151,9 +151,9 @@ describe('an own card', () => {
   it('is edited in its record', async () => {
     const { repositories } = await renderOwnCard();
 
-    await press(/^Editar/);
-    await fill(FIELD, 'Vou descer aqui.');
-    await press('Salvar');
+    await pressControl(/^Editar/);
+    await fillField(FIELD, 'Vou descer aqui.');
+    await pressControl('Salvar');
 
     expect(await repositories.communicationCards.readAll()).toEqual([
       { id: ownCard.id, text: 'Vou descer aqui.' },
@@ -163,9 +163,9 @@ describe('an own card', () => {
   it('is removed after confirmation', async () => {
     const { repositories } = await renderOwnCard();
 
-    await press(/^Editar/);
-    await press('Apagar este cartão');
-    await press('Apagar');
+    await pressControl(/^Editar/);
+    await pressControl('Apagar este cartão');
+    await pressControl('Apagar');
 
     expect(screen.getByText(cards.own.empty)).toBeOnTheScreen();
     expect(await repositories.communicationCards.readAll()).toEqual([]);
@@ -173,10 +173,10 @@ describe('an own card', () => {
 
   it('appears on the next focus after a restore', async () => {
     const { repositories } = await renderApp({ route });
-    await press('Sair daqui');
+    await pressControl('Sair daqui');
     await repositories.communicationCards.merge([ownCard]);
 
-    await press('Voltar');
+    await pressControl('Voltar');
 
     expect(screen.getByRole('button', { name: ownCard.text })).toBeOnTheScreen();
   });

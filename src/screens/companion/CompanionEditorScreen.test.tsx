@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { fill, press, renderApp } from '../../../test/renderApp';
+import { fillField, pressControl, renderApp } from '../../../test/renderApp';
 import { getDefaultCompanion } from '../../domain/companion';
 import { ACCESSORY_IDS, FUR_IDS } from '../../schemas/companion';
 
@@ -17,7 +17,7 @@ it('names nine colours and nine accessories', async () => {
   await renderApp({ route });
   expect(countOptions('Cor')).toBe(9);
 
-  await press('Acessório', 'radio');
+  await pressControl('Acessório', 'radio');
 
   expect(countOptions('Acessório')).toBe(9);
 });
@@ -25,9 +25,9 @@ it('names nine colours and nine accessories', async () => {
 it('stores a colour and an accessory at once', async () => {
   const { repositories } = await renderApp({ route });
 
-  await press('Caramelo', 'radio');
-  await press('Acessório', 'radio');
-  await press('Cordão de girassol', 'radio');
+  await pressControl('Caramelo', 'radio');
+  await pressControl('Acessório', 'radio');
+  await pressControl('Cordão de girassol', 'radio');
 
   expect(screen.getByRole('radio', { name: 'Cordão de girassol' })).toBeChecked();
   expect(await repositories.companion.read()).toEqual({
@@ -40,7 +40,7 @@ describe('a change of species', () => {
   it('takes the defaults of the species when the user chose nothing', async () => {
     const { repositories } = await renderApp({ route });
 
-    await press('Gato', 'radio');
+    await pressControl('Gato', 'radio');
 
     expect(await repositories.companion.read()).toEqual(getDefaultCompanion('cat'));
   });
@@ -52,17 +52,17 @@ describe('a change of species', () => {
       setUp: (context) => context.repositories.companion.write(traits),
     });
 
-    await press('Pato', 'radio');
+    await pressControl('Pato', 'radio');
 
     expect(await repositories.companion.read()).toEqual({ species: 'duck', ...traits });
   });
 
   it("keeps a chosen colour that is another species' default", async () => {
     await renderApp({ route });
-    await press('Cinza', 'radio');
+    await pressControl('Cinza', 'radio');
 
-    await press('Gato', 'radio');
-    await press('Pato', 'radio');
+    await pressControl('Gato', 'radio');
+    await pressControl('Pato', 'radio');
 
     expect(screen.getByRole('radio', { name: 'Cinza' })).toBeChecked();
     expect(screen.getByRole('heading', { name: 'Tito' })).toBeOnTheScreen();
@@ -72,9 +72,9 @@ describe('a change of species', () => {
 it('renames the companion', async () => {
   const { repositories } = await renderApp({ route });
 
-  await press('Mudar o nome');
-  await fill('Nome do companheiro', ' Luna ');
-  await press('Salvar');
+  await pressControl('Mudar o nome');
+  await fillField('Nome do companheiro', ' Luna ');
+  await pressControl('Salvar');
 
   expect(screen.getByRole('heading', { name: 'Luna' })).toBeOnTheScreen();
   expect(await repositories.companion.read()).toEqual({ name: 'Luna' });
@@ -83,8 +83,8 @@ it('renames the companion', async () => {
 it('refuses a blank name', async () => {
   await renderApp({ route: { name: 'CompanionName' } });
 
-  await fill('Nome do companheiro', ' ');
-  await press('Salvar');
+  await fillField('Nome do companheiro', ' ');
+  await pressControl('Salvar');
 
   expect(screen.getByText(/Este campo está vazio/)).toBeOnTheScreen();
 });
@@ -93,7 +93,7 @@ it('keeps the stored choice and says so when a write fails', async () => {
   const { services } = await renderApp({ route });
   services.storage.isFull = true;
 
-  await press('Creme', 'radio');
+  await pressControl('Creme', 'radio');
 
   expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Preto' })).toBeChecked();
@@ -110,7 +110,7 @@ it('offers no edit until the stored companion is read', async () => {
   expect(screen.queryByRole('radio')).toBeNull();
 
   services.storage.failingReadKeys = null;
-  await press('Tentar de novo');
+  await pressControl('Tentar de novo');
 
   expect(screen.getByRole('heading', { name: 'Luna' })).toBeOnTheScreen();
 });

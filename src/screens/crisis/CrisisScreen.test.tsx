@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderApp } from '../../../test/renderApp';
+import { pressControl, renderApp } from '../../../test/renderApp';
 
 const CRISIS_BUTTON = 'Linha de apoio em crise, CVV 188';
 const route = { name: 'Crisis', params: {} };
@@ -10,7 +10,7 @@ afterEach(() => jest.restoreAllMocks());
 it('opens from the header without dialling', async () => {
   const { services } = await renderApp();
 
-  await press(CRISIS_BUTTON);
+  await pressControl(CRISIS_BUTTON);
 
   expect(screen.getByRole('button', { name: 'Ligar para 188' })).toBeOnTheScreen();
   expect(services.dialer.requests).toEqual([]);
@@ -23,7 +23,7 @@ it.each([
 ])('handles %s', async (buttonName, expectedRequest) => {
   const { services } = await renderApp({ route });
 
-  await press(buttonName);
+  await pressControl(buttonName);
 
   expect(services.dialer.requests).toEqual([expectedRequest]);
 });
@@ -34,7 +34,7 @@ it.each(['Ligar para 188', /^Ligar para 192/, /^Prefiro escrever/, 'Agora não',
     const { services, user } = await renderApp();
     await user.press(screen.getByRole('button', { name: CRISIS_BUTTON }));
 
-    await press(buttonName);
+    await pressControl(buttonName);
 
     expect(services.dialer.requests).toEqual([]);
     expect(screen.getByRole('button', { name: 'Ligar para 188' })).toBeOnTheScreen();
@@ -45,8 +45,8 @@ it('dials again while the system leaves the first request pending', async () => 
   const { services } = await renderApp({ route });
   services.dialer.openCall = jest.fn(() => new Promise(() => undefined));
 
-  await press('Ligar para 188');
-  await press('Ligar para 188');
+  await pressControl('Ligar para 188');
+  await pressControl('Ligar para 188');
 
   expect(services.dialer.openCall).toHaveBeenCalledTimes(2);
 });
@@ -55,7 +55,7 @@ it('leaves 188 on screen when the dialer rejects', async () => {
   const { services } = await renderApp({ route });
   services.dialer.isFailing = true;
 
-  await press('Ligar para 188');
+  await pressControl('Ligar para 188');
 
   expect(
     screen.getByText('O telefone não abriu. Abra o app de telefone e disque 188.'),
@@ -71,17 +71,17 @@ it('dials with no storage and no network', async () => {
     },
   });
 
-  await press('Ligar para 188');
+  await pressControl('Ligar para 188');
 
   expect(services.dialer.requests).toHaveLength(1);
 });
 
 it('returns to the previous screen on "Agora não", also after breathing', async () => {
   await renderApp({ route });
-  await press('Respirar');
-  await press(CRISIS_BUTTON);
+  await pressControl('Respirar');
+  await pressControl(CRISIS_BUTTON);
 
-  await press('Agora não');
+  await pressControl('Agora não');
 
   expect(screen.getByText('Olá.')).toBeOnTheScreen();
 });
@@ -106,8 +106,8 @@ describe('the error screen', () => {
     const { services } = await renderApp(setup);
     expect(screen.getByText('Esta tela não abriu.')).toBeOnTheScreen();
 
-    await press(CRISIS_BUTTON);
-    await press('Ligar para 188');
+    await pressControl(CRISIS_BUTTON);
+    await pressControl('Ligar para 188');
 
     expect(services.dialer.requests).toEqual([{ kind: 'call', target: '188' }]);
   });

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createMoodEntry, seedMoodEntries } from '../../../dev/sampleDiary';
-import { advanceTime, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 
 const entries = [0, 6, 7, 29, 30, 364, 365].map((daysAgo) => createMoodEntry(daysAgo, 4, 2));
 const setUp = seedMoodEntries(entries);
@@ -20,7 +20,7 @@ describe('the chart', () => {
   ])('covers exactly %s', async (period, entryCount) => {
     await renderApp({ tab: 'Diary', setUp });
 
-    await press(period, 'radio');
+    await pressControl(period, 'radio');
 
     expect(getChart(entryCount)).toBeOnTheScreen();
   });
@@ -28,20 +28,20 @@ describe('the chart', () => {
   it('replaces the empty state after a check-in, and returns to it on undo', async () => {
     await renderApp({ tab: 'Diary' });
 
-    await press('Humor: bom', 'radio');
-    await press('Energia: alta', 'radio');
+    await pressControl('Humor: bom', 'radio');
+    await pressControl('Energia: alta', 'radio');
     expect(getChart(1)).toBeOnTheScreen();
-    await press('Desfazer');
+    await pressControl('Desfazer');
 
     expect(screen.getByText('Nenhum registro neste período.')).toBeOnTheScreen();
   });
 
   it('shows entries that were merged into storage while another tab was open', async () => {
     const { repositories } = await renderApp({ tab: 'Diary' });
-    await press('Início', 'tab');
+    await pressControl('Início', 'tab');
 
     await repositories.moodEntries.merge(entries);
-    await press('Diário', 'tab');
+    await pressControl('Diário', 'tab');
 
     expect(getChart(2)).toBeOnTheScreen();
   });
@@ -61,7 +61,7 @@ describe('the chart', () => {
     const { services } = await renderApp({ setUp });
     const getItem = jest.spyOn(services.storage, 'getItem');
 
-    await press('Diário', 'tab');
+    await pressControl('Diário', 'tab');
 
     expect(getItem.mock.calls.flat().filter((key) => key.includes('moodEntries'))).toEqual([
       'aolado:moodEntries:2027-01',
@@ -72,10 +72,10 @@ describe('the chart', () => {
     const { services } = await renderApp({ setUp });
     services.storage.failingReadKeys = /moodEntries/;
 
-    await press('Diário', 'tab');
+    await pressControl('Diário', 'tab');
     expect(screen.queryByText('Nenhum registro neste período.')).toBeNull();
     services.storage.failingReadKeys = null;
-    await press('Tentar de novo');
+    await pressControl('Tentar de novo');
 
     expect(getChart(2)).toBeOnTheScreen();
   });
@@ -103,12 +103,12 @@ describe('the list', () => {
 
   it('removes an entry from storage and from the chart after confirmation', async () => {
     const { repositories } = await renderApp({ tab: 'Diary', setUp });
-    await press('Ver em lista');
+    await pressControl('Ver em lista');
 
-    await press(removeToday);
-    await press('Apagar registro');
+    await pressControl(removeToday);
+    await pressControl('Apagar registro');
     expect(screen.queryByRole('button', { name: removeToday })).toBeNull();
-    await press('Voltar');
+    await pressControl('Voltar');
 
     expect(getChart(1)).toBeOnTheScreen();
     expect(await repositories.moodEntries.readAll()).not.toContainEqual(entries[0]);
@@ -117,8 +117,8 @@ describe('the list', () => {
   it('keeps the entry on cancel', async () => {
     const { repositories } = await renderApp({ route, setUp });
 
-    await press(removeToday);
-    await press('Cancelar');
+    await pressControl(removeToday);
+    await pressControl('Cancelar');
 
     expect(await repositories.moodEntries.readAll()).toContainEqual(entries[0]);
   });
@@ -127,8 +127,8 @@ describe('the list', () => {
     const { services } = await renderApp({ route, setUp });
     services.storage.isFull = true;
 
-    await press(removeToday);
-    await press('Apagar registro');
+    await pressControl(removeToday);
+    await pressControl('Apagar registro');
 
     expect(screen.getByText(/Não foi possível apagar/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: removeToday })).toBeOnTheScreen();
@@ -149,7 +149,7 @@ describe('Diário', () => {
   ])('opens a screen from %s', async (name, expectedText) => {
     await renderApp({ tab: 'Diary' });
 
-    await press(name);
+    await pressControl(name);
 
     expect(screen.queryByText('Como você está agora?')).toBeNull();
     expect(screen.getAllByText(expectedText)).not.toEqual([]);

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { seedFavoritePerson } from '../../../dev/seedFavoritePerson';
-import { advanceTime, fill, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, fillField, pressControl, renderApp } from '../../../test/renderApp';
 
 const OLD_PHOTO_URI = 'file:///old.jpg';
 const NEW_PHOTO_URI = 'file:///new.jpg';
@@ -10,7 +10,7 @@ const NEW_PHOTO_URI = 'file:///new.jpg';
 async function openEditor(setUp?) {
   const context = await renderApp({ route: { name: 'Settings' }, setUp });
   context.services.photoPicker.result = [NEW_PHOTO_URI];
-  await press(/^Pessoa favorita/);
+  await pressControl(/^Pessoa favorita/);
   return context;
 }
 
@@ -20,8 +20,8 @@ async function seedPersonWithPhoto(context) {
 }
 
 async function fillForm(phone = '11 9 1234-5678') {
-  await fill('Nome', 'Mari Costa');
-  await fill('Telefone com DDD', phone);
+  await fillField('Nome', 'Mari Costa');
+  await fillField('Telefone com DDD', phone);
 }
 
 function listPhotoUris(services) {
@@ -36,8 +36,8 @@ it('stores the name, the E.164 number and the photo id, and returns to Ajustes',
   const { services, repositories } = await openEditor();
 
   await fillForm();
-  await press('Escolher foto');
-  await press('Salvar');
+  await pressControl('Escolher foto');
+  await pressControl('Salvar');
 
   const person = await repositories.favoritePerson.read();
   expect(person).toMatchObject({ name: 'Mari Costa', phone: '+5511912345678' });
@@ -49,7 +49,7 @@ it('reports a missing area code and keeps the typed name', async () => {
   const { repositories } = await openEditor();
 
   await fillForm('91234-5678');
-  await press('Salvar');
+  await pressControl('Salvar');
 
   expect(screen.getByText(/^Falta o DDD/)).toBeOnTheScreen();
   expect(screen.queryByText(/Não foi possível salvar/)).toBeNull();
@@ -60,7 +60,7 @@ it('reports a missing area code and keeps the typed name', async () => {
 it('reports both blank fields at once', async () => {
   await openEditor();
 
-  await press('Salvar');
+  await pressControl('Salvar');
 
   expect(screen.getByText(/Este campo está vazio/)).toBeOnTheScreen();
   expect(screen.getByText('Escreva o número de telefone.')).toBeOnTheScreen();
@@ -69,10 +69,10 @@ it('reports both blank fields at once', async () => {
 it('keeps the drafts after Back and says that they are unsaved', async () => {
   await openEditor();
   await fillForm('11 9');
-  await press('Escolher foto');
+  await pressControl('Escolher foto');
 
-  await press('Voltar');
-  await press(/^Pessoa favorita/);
+  await pressControl('Voltar');
+  await pressControl(/^Pessoa favorita/);
 
   expect(screen.getByLabelText('Nome')).toHaveDisplayValue('Mari Costa');
   expect(screen.getByLabelText('Telefone com DDD')).toHaveDisplayValue('11 9');
@@ -83,7 +83,7 @@ it('keeps the drafts after Back and says that they are unsaved', async () => {
 it('stores one photo on a double tap', async () => {
   const { services } = await openEditor();
   await fillForm();
-  await press('Escolher foto');
+  await pressControl('Escolher foto');
 
   const saveButton = screen.getByRole('button', { name: 'Salvar' });
   const savePhoto = jest.spyOn(services.mediaStore, 'save');
@@ -98,14 +98,14 @@ it('closes only the editor when a slow save ends behind Crisis', async () => {
   const { services } = await openEditor();
   services.mediaStore.save = () => new Promise((resolve) => setTimeout(resolve, 5000, 'photo'));
   await fillForm();
-  await press('Escolher foto');
-  await press('Salvar');
+  await pressControl('Escolher foto');
+  await pressControl('Salvar');
 
-  await press(/Linha de apoio em crise/);
+  await pressControl(/Linha de apoio em crise/);
   await advanceTime(5000);
 
   expect(screen.getByRole('button', { name: 'Ligar para 188' })).toBeOnTheScreen();
-  await press('Agora não');
+  await pressControl('Agora não');
   expect(screen.getByRole('button', { name: 'Pessoa favorita. Mari Costa' })).toBeOnTheScreen();
 });
 
@@ -114,7 +114,7 @@ describe('the photo', () => {
     const { services } = await openEditor(seedFavoritePerson);
     services.photoPicker.result = new Error('Simulated denied permission');
 
-    await press('Escolher foto');
+    await pressControl('Escolher foto');
 
     expect(screen.getByText(/As fotos do celular não abriram/)).toBeOnTheScreen();
     expect(queryInitials()).not.toHaveLength(0);
@@ -125,8 +125,8 @@ describe('the photo', () => {
     services.mediaStore.isFull = true;
 
     await fillForm();
-    await press('Escolher foto');
-    await press('Salvar');
+    await pressControl('Escolher foto');
+    await pressControl('Salvar');
 
     expect(screen.getByText(/foram salvos, mas a foto nova não/)).toBeOnTheScreen();
     expect(queryInitials()).not.toHaveLength(0);
@@ -152,14 +152,14 @@ describe('the photo', () => {
   });
 
   it.each([
-    ['stays when only the name changes', () => fill('Nome', 'Mariana'), [OLD_PHOTO_URI]],
-    ['replaces the previous file', () => press('Trocar foto'), [NEW_PHOTO_URI]],
-    ['is deleted on request', () => press('Remover foto'), []],
+    ['stays when only the name changes', () => fillField('Nome', 'Mariana'), [OLD_PHOTO_URI]],
+    ['replaces the previous file', () => pressControl('Trocar foto'), [NEW_PHOTO_URI]],
+    ['is deleted on request', () => pressControl('Remover foto'), []],
   ])('%s', async (_description, editForm, expectedUris) => {
     const { services } = await openEditor(seedPersonWithPhoto);
 
     await editForm();
-    await press('Salvar');
+    await pressControl('Salvar');
 
     expect(listPhotoUris(services)).toEqual(expectedUris);
   });
@@ -168,8 +168,8 @@ describe('the photo', () => {
     const { services } = await openEditor(seedPersonWithPhoto);
     services.storage.isFull = true;
 
-    await press('Trocar foto');
-    await press('Salvar');
+    await pressControl('Trocar foto');
+    await pressControl('Salvar');
 
     expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();
     expect(listPhotoUris(services)).toEqual([OLD_PHOTO_URI]);
@@ -178,10 +178,10 @@ describe('the photo', () => {
 
 it('removes the person and the photo after a confirmation', async () => {
   const { services, repositories } = await openEditor(seedPersonWithPhoto);
-  await press('Remover pessoa favorita');
+  await pressControl('Remover pessoa favorita');
   expect(await repositories.favoritePerson.read()).not.toBeNull();
 
-  await press('Remover');
+  await pressControl('Remover');
 
   expect(await repositories.favoritePerson.read()).toBeNull();
   expect(listPhotoUris(services)).toEqual([]);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { seedFavoritePerson } from '../../../dev/seedFavoritePerson';
-import { press, renderApp } from '../../../test/renderApp';
+import { pressControl, renderApp } from '../../../test/renderApp';
 import { designTokens } from '../../constants/designTokens';
 import { favoritePerson } from '../../i18n/ptBR/favoritePerson';
 
@@ -15,7 +15,7 @@ describe('the favourite person', () => {
     expect(screen.getByText('(11) 91234-5678')).toBeOnTheScreen();
     expect(services.dialer.requests).toEqual([]);
 
-    await press('Ligar para Mari Costa');
+    await pressControl('Ligar para Mari Costa');
 
     expect(services.dialer.requests).toEqual([{ kind: 'call', target: '+5511912345678' }]);
   });
@@ -24,7 +24,7 @@ describe('the favourite person', () => {
     const { services } = await renderApp({ route, setUp: seedFavoritePerson });
     services.dialer.isFailing = true;
 
-    await press('Ligar para Mari Costa');
+    await pressControl('Ligar para Mari Costa');
 
     expect(screen.getByText(/disque \(11\) 91234-5678/)).toBeOnTheScreen();
   });
@@ -33,7 +33,7 @@ describe('the favourite person', () => {
     const { services } = await renderApp({ route, setUp: seedFavoritePerson });
     const shareText = jest.spyOn(services.textSharing, 'shareText');
 
-    await press('WhatsApp ou outro app');
+    await pressControl('WhatsApp ou outro app');
 
     expect(shareText.mock.calls).toEqual([[message]]);
   });
@@ -42,7 +42,7 @@ describe('the favourite person', () => {
     const { services } = await renderApp({ route, setUp: seedFavoritePerson });
     services.dialer.isFailing = true;
 
-    await press('Enviar por SMS');
+    await pressControl('Enviar por SMS');
 
     expect(screen.getByText(/O app de SMS não abriu/)).toBeOnTheScreen();
   });
@@ -50,7 +50,7 @@ describe('the favourite person', () => {
   it('leads to a dark editor when nobody is set', async () => {
     await renderApp({ route });
 
-    await press('Escolher uma pessoa');
+    await pressControl('Escolher uma pessoa');
 
     expect(screen.getByText('Telefone com DDD')).toHaveStyle({ color: designTokens.dark.text });
   });
@@ -66,7 +66,7 @@ describe('the favourite person', () => {
     expect(screen.queryByText('Ninguém foi escolhido.')).toBeNull();
 
     services.storage.failingReadKeys = null;
-    await press('Tentar de novo');
+    await pressControl('Tentar de novo');
 
     expect(screen.getByRole('heading', { name: 'Mari Costa' })).toBeOnTheScreen();
   });
@@ -76,7 +76,7 @@ describe('the message on Crisis', () => {
   it('opens an SMS to the favourite person', async () => {
     const { services } = await renderApp({ route: crisisRoute, setUp: seedFavoritePerson });
 
-    await press('Enviar por SMS');
+    await pressControl('Enviar por SMS');
 
     expect(services.dialer.requests).toEqual([{ kind: 'sms', target: '+5511912345678', message }]);
   });
@@ -95,8 +95,8 @@ describe('the message on Crisis', () => {
     const { services } = await renderApp();
     services.storage.getItem = readItem;
 
-    await press(/Linha de apoio em crise/);
-    await press('Ligar para 188');
+    await pressControl(/Linha de apoio em crise/);
+    await pressControl('Ligar para 188');
 
     expect(services.dialer.requests).toEqual([{ kind: 'call', target: '188' }]);
   });

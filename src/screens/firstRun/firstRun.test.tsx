@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { fill, press, renderApp } from '../../../test/renderApp';
+import { fillField, pressControl, renderApp } from '../../../test/renderApp';
 
 async function goToSpecies(nickname = '') {
-  await press('Começar');
-  await fill(/Apelido/, nickname);
-  await press('Continuar');
+  await pressControl('Começar');
+  await fillField(/Apelido/, nickname);
+  await pressControl('Continuar');
 }
 
 function countSignIns({ friendsApi }) {
@@ -18,7 +18,7 @@ it('reaches Home with the crisis button and no sign-up form', async () => {
 
   await goToSpecies();
   expect(screen.queryByLabelText(/e-?mail|senha/i, { includeHiddenElements: true })).toBeNull();
-  await press('Ir para o Início');
+  await pressControl('Ir para o Início');
 
   expect(screen.getByRole('heading', { name: 'Olá.' })).toBeOnTheScreen();
   expect(
@@ -29,8 +29,8 @@ it('reaches Home with the crisis button and no sign-up form', async () => {
 it('keeps the nickname and the species for the next launch', async () => {
   const { services } = await renderApp({ isFirstRun: true });
   await goToSpecies('  Ana ');
-  await press('Gato', 'radio');
-  await press('Ir para o Início');
+  await pressControl('Gato', 'radio');
+  await pressControl('Ir para o Início');
 
   await renderApp({ services });
 
@@ -51,9 +51,9 @@ it('keeps the nickname after Back', async () => {
   await renderApp({ isFirstRun: true });
   await goToSpecies('Ana');
 
-  await press('Voltar');
-  await press('Voltar');
-  await press('Começar');
+  await pressControl('Voltar');
+  await pressControl('Voltar');
+  await pressControl('Começar');
 
   expect(screen.getByDisplayValue('Ana')).toBeOnTheScreen();
 });
@@ -63,7 +63,7 @@ it('signs in only when first run ends', async () => {
   await goToSpecies();
   expect(countSignIns(services)).toBe(0);
 
-  await press('Ir para o Início');
+  await pressControl('Ir para o Início');
 
   expect(countSignIns(services)).toBe(1);
 });
@@ -72,7 +72,7 @@ it('repeats a failed sign-in on the next launch', async () => {
   const { services } = await renderApp({ isFirstRun: true });
   services.friendsApi.state.failure = 'unreachable';
   await goToSpecies();
-  await press('Ir para o Início');
+  await pressControl('Ir para o Início');
 
   await renderApp({ services });
 
@@ -84,9 +84,9 @@ it('opens Home on a full disk', async () => {
   services.storage.isFull = true;
   await goToSpecies();
 
-  await press('Ir para o Início');
+  await pressControl('Ir para o Início');
   expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();
-  await press('Continuar sem salvar');
+  await pressControl('Continuar sem salvar');
 
   expect(screen.getByRole('tab', { name: 'SOS' })).toBeOnTheScreen();
 });
@@ -98,7 +98,7 @@ it('keeps an edited companion when first run repeats', async () => {
   });
   await goToSpecies();
 
-  await press('Ir para o Início');
+  await pressControl('Ir para o Início');
 
   expect(await repositories.companion.read()).toMatchObject({ name: 'Thor', fur: 3 });
 });

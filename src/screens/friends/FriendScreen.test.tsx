@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeFriend, createFakeSignal } from '../../../dev/fakeFriendsApi';
 import { seedFriends } from '../../../dev/seedFriends';
 import { delayNextResponse, getRequests } from '../../../test/friendsCalls';
-import { advanceTime, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 import { getPresets } from '../../repositories/contentRepository';
 import { RETRY_WINDOW_MS } from '../../stores/friendsClient';
 
@@ -22,7 +22,7 @@ describe('a paw', () => {
 
     fireEvent.press(screen.getByRole('button', { name: PAW_BUTTON }));
     await advanceTime(100);
-    await press(PAW_BUTTON);
+    await pressControl(PAW_BUTTON);
 
     expect(getRequests(services, 'sendPaw')).toMatchObject([{ friendId: rafa.id }]);
     expect(screen.getByText('Toque de pata enviado hoje às 9:41.')).toBeOnTheScreen();
@@ -31,7 +31,7 @@ describe('a paw', () => {
   it('states its limit when it is rate_limited', async () => {
     await openFriend({ failuresByName: { sendPaw: 'rate_limited' } });
 
-    await press(PAW_BUTTON);
+    await pressControl(PAW_BUTTON);
 
     expect(screen.getByText(/um toque de pata por minuto/)).toBeOnTheScreen();
     expect(screen.queryByText(/enviado/)).toBeNull();
@@ -39,11 +39,11 @@ describe('a paw', () => {
 
   it('reuses its requestId on a retry, and not after a success', async () => {
     const { services } = await openFriend({ failuresByName: { sendPaw: 'timeout' } });
-    await press(PAW_BUTTON);
+    await pressControl(PAW_BUTTON);
     services.friendsApi.state.failuresByName = {};
 
-    await press('Tentar de novo');
-    await press(PAW_BUTTON);
+    await pressControl('Tentar de novo');
+    await pressControl(PAW_BUTTON);
 
     const [failed, retried, next] = getRequests(services, 'sendPaw');
     expect(retried.requestId).toBe(failed.requestId);
@@ -52,10 +52,10 @@ describe('a paw', () => {
 
   it('has a new requestId after the retry window', async () => {
     const { services } = await openFriend({ failuresByName: { sendPaw: 'timeout' } });
-    await press(PAW_BUTTON);
+    await pressControl(PAW_BUTTON);
 
     await advanceTime(RETRY_WINDOW_MS);
-    await press(PAW_BUTTON);
+    await pressControl(PAW_BUTTON);
 
     const [first, second] = getRequests(services, 'sendPaw');
     expect(second.requestId).not.toBe(first.requestId);
@@ -68,10 +68,10 @@ describe('a preset', () => {
     expect(screen.getByText(/Rafa só vê ao abrir o app. Não use em emergências/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Enviar a mensagem' })).toBeDisabled();
 
-    await press('Ver as 12 mensagens');
-    await press(presets[11].text, 'radio');
+    await pressControl('Ver as 12 mensagens');
+    await pressControl(presets[11].text, 'radio');
     expect(getRequests(services, 'sendPreset')).toEqual([]);
-    await press('Enviar a mensagem');
+    await pressControl('Enviar a mensagem');
 
     expect(getRequests(services, 'sendPreset')).toMatchObject([{ friendId: 'rafa', presetId: 12 }]);
     expect(screen.getByText(/Mensagem enviada hoje às 9:41/)).toBeOnTheScreen();
@@ -80,13 +80,13 @@ describe('a preset', () => {
 
   it('stays selected after a failure, and shares no requestId with another preset', async () => {
     const { services } = await openFriend({ failuresByName: { sendPreset: 'unreachable' } });
-    await press(presets[0].text, 'radio');
-    await press('Enviar a mensagem');
+    await pressControl(presets[0].text, 'radio');
+    await pressControl('Enviar a mensagem');
     expect(screen.getByRole('radio', { name: presets[0].text })).toBeChecked();
 
-    await press('Tentar de novo');
-    await press(presets[1].text, 'radio');
-    await press('Enviar a mensagem');
+    await pressControl('Tentar de novo');
+    await pressControl(presets[1].text, 'radio');
+    await pressControl('Enviar a mensagem');
 
     const [failed, retried, other] = getRequests(services, 'sendPreset');
     expect(retried).toEqual(failed);
@@ -99,9 +99,9 @@ describe('the duo mission', () => {
     await openFriend({ friends: [{ ...rafa, duo: { ...rafa.duo, isDoneByFriend: true } }] });
     expect(screen.getByText('Rafa fez')).toBeOnTheScreen();
 
-    await press('Marcar como feita');
+    await pressControl('Marcar como feita');
     expect(screen.getByText('Você fez')).toBeOnTheScreen();
-    await press('Desmarcar');
+    await pressControl('Desmarcar');
 
     expect(screen.queryByText('Você fez')).toBeNull();
   });
@@ -111,7 +111,7 @@ describe('the duo mission', () => {
     const duo = { ...rafa.duo, id: 'duo-next', text: 'Abra a janela.' };
     services.friendsApi.state.friends = [{ ...rafa, duo }];
 
-    await press('Marcar como feita');
+    await pressControl('Marcar como feita');
 
     expect(screen.getByText(/O dia mudou/)).toBeOnTheScreen();
     expect(screen.getByText(duo.text)).toBeOnTheScreen();
@@ -124,7 +124,7 @@ describe('the duo mission', () => {
     act(() => services.lifecycle.setForeground(false));
     act(() => services.lifecycle.setForeground(true));
     await advanceTime();
-    await press('Marcar como feita');
+    await pressControl('Marcar como feita');
 
     releaseResponse();
     await advanceTime();
@@ -144,7 +144,7 @@ it("lists this friend's signals, also a preset of a later release", async () => 
   ];
   await openFriend({ signals });
 
-  await press('Ver tudo (4)');
+  await pressControl('Ver tudo (4)');
 
   expect(screen.getByText('Mandou uma mensagem hoje às 8:12.')).toBeOnTheScreen();
   expect(screen.getByText(presets[7].text)).toBeOnTheScreen();
@@ -158,15 +158,15 @@ describe('removal', () => {
   it('states its consequences first, then empties the list and changes the code', async () => {
     const { services } = await openFriend();
 
-    await press('Remover da lista');
+    await pressControl('Remover da lista');
     expect(screen.getByText(/sem nenhuma mensagem.*Seu código muda/)).toBeOnTheScreen();
     expect(getRequests(services, 'removeFriend')).toEqual([]);
-    await press('Remover');
+    await pressControl('Remover');
     services.friendsApi.state.failure = 'hang';
-    await press('Voltar para a lista');
+    await pressControl('Voltar para a lista');
 
     expect(screen.getByRole('heading', { name: 'Sua lista está vazia.' })).toBeOnTheScreen();
-    await press('Meu código');
+    await pressControl('Meu código');
     expect(screen.getByRole('img', { name: 'R 4 T 8 W 2' })).toBeOnTheScreen();
   });
 
@@ -174,7 +174,7 @@ describe('removal', () => {
     const { services } = await openFriend();
     services.friendsApi.state.friends = [];
 
-    await press(PAW_BUTTON);
+    await pressControl(PAW_BUTTON);
 
     expect(screen.getByRole('heading', { name: /não está mais na sua lista/ })).toBeOnTheScreen();
   });

@@ -4,7 +4,7 @@ import { createFakeFriend, createFakeProfile } from '../../../dev/fakeFriendsApi
 import { createFullFriendList, seedFriends } from '../../../dev/seedFriends';
 import { failReads } from '../../../dev/simulateFailures';
 import { getCallableNames, getRequests } from '../../../test/friendsCalls';
-import { advanceTime, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 import { FRIENDS_API_TIMEOUT_MS, runWithDeadline } from '../../services/friendsApiDeadline';
 
 const tab = 'Friends';
@@ -31,7 +31,7 @@ describe('the introduction', () => {
         repositories.settings.write({ nickname: 'Ana', pushEnabled: false }),
     });
 
-    await press('Usar Amigos');
+    await pressControl('Usar Amigos');
 
     expect(getCallableNames(services)).toEqual(['createProfile', 'listFriends']);
     expect(getRequests(services, 'createProfile')).toEqual([
@@ -46,7 +46,7 @@ describe('the introduction', () => {
     const { services } = await renderApp({ tab });
     services.storage.isFull = true;
 
-    await press('Usar Amigos');
+    await pressControl('Usar Amigos');
 
     expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();
     expect(getCallableNames(services)).toEqual([]);
@@ -55,10 +55,10 @@ describe('the introduction', () => {
   it('creates the profile on a retry after createProfile failed', async () => {
     const { services } = await renderApp({ tab });
     services.friendsApi.state.failure = 'unreachable';
-    await press('Usar Amigos');
+    await pressControl('Usar Amigos');
     services.friendsApi.state.failure = null;
 
-    await press('Tentar de novo');
+    await pressControl('Tentar de novo');
 
     expect(screen.getByRole('heading', { name: 'Sua lista está vazia.' })).toBeOnTheScreen();
     expect(screen.queryByText(RESET_NOTICE)).toBeNull();
@@ -103,7 +103,7 @@ describe('the list', () => {
     expect(screen.getByText(/O servidor não respondeu em 10 segundos/)).toBeOnTheScreen();
 
     services.friendsApi.state.failure = null;
-    await press('Tentar de novo');
+    await pressControl('Tentar de novo');
     expect(screen.getByRole('button', { name: /^Rafa/ })).toBeOnTheScreen();
     expect(screen.queryByText(/não respondeu/)).toBeNull();
   });
@@ -139,7 +139,7 @@ describe('offline', () => {
     await setOnline(services, false);
 
     expect(screen.getByRole('button', { name: 'Digitar um código' })).toBeDisabled();
-    await press(/^Rafa/);
+    await pressControl(/^Rafa/);
     expect(screen.getByRole('button', { name: 'Mandar um toque de pata' })).toBeDisabled();
   });
 });
@@ -161,7 +161,7 @@ describe('a lost profile', () => {
     screen.unmount();
     await renderApp({ tab, services });
 
-    await press('Fechar aviso');
+    await pressControl('Fechar aviso');
     screen.unmount();
     await renderApp({ tab, services });
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { seedFriends } from '../../../dev/seedFriends';
 import { getRequests } from '../../../test/friendsCalls';
-import { press, renderApp } from '../../../test/renderApp';
+import { pressControl, renderApp } from '../../../test/renderApp';
 import { parseInviteCode } from '../../domain/friends';
 
 const setup = { tab: 'Friends', route: { name: 'InviteCode' }, setUp: seedFriends() };
@@ -17,8 +17,8 @@ it('shows the code and says that anyone who has it can become a friend', async (
 it('copies the code, and shares an invitation that the code field accepts', async () => {
   const { services } = await renderApp(setup);
 
-  await press('Copiar');
-  await press('Enviar');
+  await pressControl('Copiar');
+  await pressControl('Enviar');
 
   expect(services.textSharing.copiedTexts).toEqual(['K7M2QX']);
   expect(services.textSharing.sharedTexts.map(parseInviteCode)).toEqual(['K7M2QX']);
@@ -27,9 +27,9 @@ it('copies the code, and shares an invitation that the code field accepts', asyn
 it('regenerates the code only after the confirmation', async () => {
   const { services } = await renderApp(setup);
 
-  await press('Trocar o código');
+  await pressControl('Trocar o código');
   expect(getRequests(services, 'regenerateCode')).toEqual([]);
-  await press('Trocar');
+  await pressControl('Trocar');
 
   expect(screen.getByRole('img', { name: 'R 4 T 8 W 2' })).toBeOnTheScreen();
   expect(screen.getByText(/Código trocado/)).toBeOnTheScreen();
@@ -38,12 +38,12 @@ it('regenerates the code only after the confirmation', async () => {
 it('reuses the requestId when a regeneration is retried', async () => {
   const { services } = await renderApp(setup);
   services.friendsApi.state.failure = 'timeout';
-  await press('Trocar o código');
-  await press('Trocar');
+  await pressControl('Trocar o código');
+  await pressControl('Trocar');
   expect(screen.queryByText(/Código trocado/)).toBeNull();
   services.friendsApi.state.failure = null;
 
-  await press('Tentar de novo');
+  await pressControl('Tentar de novo');
 
   const [first, second] = getRequests(services, 'regenerateCode');
   expect(first).toEqual({ requestId: expect.any(String) });

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeFriend } from '../../../dev/fakeFriendsApi';
 import { createFullFriendList, seedFriends } from '../../../dev/seedFriends';
 import { getRequests } from '../../../test/friendsCalls';
-import { fill, press, renderApp } from '../../../test/renderApp';
+import { fillField, pressControl, renderApp } from '../../../test/renderApp';
 
 const FIELD = 'Código da outra pessoa';
 const friendsByCode = { B4N9TZ: createFakeFriend({ id: 'bia', nickname: 'Bia' }) };
@@ -14,8 +14,8 @@ async function submitCode(code, state = {}) {
     route: { name: 'RedeemCode' },
     setUp: seedFriends({ friendsByCode, ...state }),
   });
-  await fill(FIELD, code);
-  await press('Adicionar à lista');
+  await fillField(FIELD, code);
+  await pressControl('Adicionar à lista');
   return app;
 }
 
@@ -24,7 +24,7 @@ it('adds the owner of a code typed in lower case with spaces', async () => {
 
   expect(getRequests(services, 'redeemCode')).toEqual([{ code: 'B4N9TZ' }]);
   expect(screen.getByText('Bia está na sua lista.')).toBeOnTheScreen();
-  await press(/^Bia/);
+  await pressControl(/^Bia/);
   expect(screen.getByRole('heading', { name: 'Bia' })).toBeOnTheScreen();
 });
 
@@ -32,7 +32,7 @@ it('refuses an eleventh friend', async () => {
   await submitCode('B4N9TZ', { friends: createFullFriendList() });
 
   expect(screen.getByText('Você já tem dez amigos.')).toBeOnTheScreen();
-  await press('Voltar');
+  await pressControl('Voltar');
   expect(screen.getAllByRole('button', { name: /Na sua lista desde/ })).toHaveLength(10);
 });
 
@@ -64,7 +64,7 @@ it('refuses a malformed code without a call', async () => {
 it('removes the error when the text changes', async () => {
   await submitCode('ZZZZZZ');
 
-  await fill(FIELD, 'ZZZZZ');
+  await fillField(FIELD, 'ZZZZZ');
 
   expect(screen.queryByText(/não foi encontrado|Confira o código/)).toBeNull();
 });
@@ -72,8 +72,8 @@ it('removes the error when the text changes', async () => {
 it('keeps the text after Back', async () => {
   await submitCode('B4N');
 
-  await press('Voltar');
-  await press('Digitar um código');
+  await pressControl('Voltar');
+  await pressControl('Digitar um código');
 
   expect(screen.getByLabelText(FIELD)).toHaveDisplayValue('B4N');
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 import { STARTUP_TIMEOUT_MS } from '../../stores/sessionStore';
 
 const createPendingPromise = () => new Promise(() => undefined);
@@ -44,7 +44,7 @@ describe('when every read is rejected', () => {
     const { services } = await renderApp({ setUp });
     services.storage.failingReadKeys = null;
 
-    await press('Tentar de novo');
+    await pressControl('Tentar de novo');
 
     expect(screen.getByText('Olá, Ana.')).toBeOnTheScreen();
     expect(screen.queryByText(/não conseguiu ler/)).toBeNull();
@@ -61,7 +61,7 @@ it.each([
   });
   expect(screen.getByText(expectedNotice)).toBeOnTheScreen();
 
-  await press('Fechar aviso');
+  await pressControl('Fechar aviso');
 
   expect(screen.queryByText(expectedNotice)).toBeNull();
   expect(services.storage.values.get('aolado:companion')).toBe(storedText);

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { failReads, failWrites } from '../../../dev/simulateFailures';
-import { advanceTime, fill, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, fillField, pressControl, renderApp } from '../../../test/renderApp';
 import { getMissions } from '../../repositories/contentRepository';
 
 const route = { name: 'Mission' };
@@ -32,9 +32,9 @@ async function resumeAt(services, instant) {
 }
 
 async function submitCustomText(text) {
-  await press('Já estou fazendo algo que conta');
-  await fill(FIELD_LABEL, text);
-  await press('Salvar como feita');
+  await pressControl('Já estou fazendo algo que conta');
+  await fillField(FIELD_LABEL, text);
+  await pressControl('Salvar como feita');
 }
 
 describe('the mission card', () => {
@@ -47,10 +47,10 @@ describe('the mission card', () => {
 
   it('shows the mission that the user last saw', async () => {
     await renderApp();
-    await press(EMPTY_PROMPT);
+    await pressControl(EMPTY_PROMPT);
     const { text } = getShownMission();
 
-    await press('Voltar');
+    await pressControl('Voltar');
 
     expect(screen.getByRole('button', { name: `Missão de hoje. ${text}` })).toBeOnTheScreen();
   });
@@ -60,7 +60,7 @@ describe('the mission card', () => {
     const [record] = await repositories.dailyMissions.readAll();
     await repositories.dailyMissions.save({ ...record, customText: 'Ler', status: 'done' });
 
-    await press('Voltar');
+    await pressControl('Voltar');
 
     expect(screen.getByRole('button', { name: `${DONE_STATUS}. Ler` })).toBeOnTheScreen();
   });
@@ -72,7 +72,7 @@ describe('the mission card', () => {
     expect(screen.queryByRole('button', { name: EMPTY_PROMPT })).toBeNull();
 
     services.storage.failingReadKeys = null;
-    await press('Tentar de novo');
+    await pressControl('Tentar de novo');
 
     expect(screen.getByRole('button', { name: EMPTY_PROMPT })).toBeOnTheScreen();
   });
@@ -84,7 +84,7 @@ describe('swap', () => {
     const shownIds = new Set([getShownMission().id]);
 
     for (let swapCount = 0; swapCount < 5; swapCount += 1) {
-      await press('Trocar');
+      await pressControl('Trocar');
       shownIds.add(getShownMission().id);
     }
 
@@ -94,14 +94,14 @@ describe('swap', () => {
 
   it('keeps the level and the mission of each level after a restart', async () => {
     const { services } = await renderApp({ route });
-    await press('Trocar');
+    await pressControl('Trocar');
     const lightMission = getShownMission();
-    await press('Maior', 'radio');
+    await pressControl('Maior', 'radio');
 
     await renderApp({ services, route });
     expect(screen.getByRole('radio', { name: 'Maior' })).toBeChecked();
     expect(getShownMission().level).toBe('bigger');
-    await press('Leve', 'radio');
+    await pressControl('Leve', 'radio');
 
     expect(getShownMission()).toBe(lightMission);
   });
@@ -109,7 +109,7 @@ describe('swap', () => {
   it('announces the new mission', async () => {
     const { services } = await renderApp({ route });
 
-    await press('Trocar');
+    await pressControl('Trocar');
 
     expect(services.accessibility.announcements.at(-1)).toBe(getShownMission().text);
   });
@@ -129,7 +129,7 @@ describe('done', () => {
     const { repositories } = await renderApp({ route });
     const missionId = getShownMission().id;
 
-    await press('Marcar como feita');
+    await pressControl('Marcar como feita');
 
     expect(screen.getByText(DONE_STATUS)).toBeOnTheScreen();
     expect(getReactionCount()).toBe(1);
@@ -141,9 +141,9 @@ describe('done', () => {
   it('is undone', async () => {
     const { repositories } = await renderApp({ route });
     const mission = getShownMission();
-    await press('Marcar como feita');
+    await pressControl('Marcar como feita');
 
-    await press('Desfazer');
+    await pressControl('Desfazer');
 
     expect(getShownMission()).toBe(mission);
     expect(await repositories.dailyMissions.readAll()).toMatchObject([{ status: 'open' }]);
@@ -161,7 +161,7 @@ describe('done', () => {
   it('is not shown after a failed write', async () => {
     await renderApp({ route, setUp: failWrites });
 
-    await press('Marcar como feita');
+    await pressControl('Marcar como feita');
 
     expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();
     expect(screen.queryByText(DONE_STATUS)).toBeNull();
@@ -193,12 +193,12 @@ describe('a custom mission', () => {
 
   it('is not undone by the second tap of a double tap on save', async () => {
     const { user } = await renderApp({ route });
-    await press('Já estou fazendo algo que conta');
-    await fill(FIELD_LABEL, 'Descansando');
+    await pressControl('Já estou fazendo algo que conta');
+    await fillField(FIELD_LABEL, 'Descansando');
 
     await user.press(screen.getByRole('button', { name: 'Salvar como feita' }));
     await advanceTime();
-    await press('Desfazer');
+    await pressControl('Desfazer');
 
     expect(screen.getByText(DONE_STATUS)).toBeOnTheScreen();
   });
@@ -228,7 +228,7 @@ describe('a custom mission', () => {
     const { services } = await renderApp({ route });
 
     await submitCustomText('Quero morrer');
-    await press('Agora não');
+    await pressControl('Agora não');
 
     expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('Quero morrer');
     expect([...services.storage.values.values()].join()).not.toMatch(/morrer|"done"/);
@@ -245,14 +245,14 @@ describe('a custom mission', () => {
 
   it('returns to the earlier mission and keeps the text on undo', async () => {
     await renderApp({ route });
-    await press('Média', 'radio');
+    await pressControl('Média', 'radio');
     const mission = getShownMission();
     await submitCustomText('Descansando');
     await advanceTime(1000);
 
-    await press('Desfazer');
+    await pressControl('Desfazer');
     expect(getShownMission()).toBe(mission);
-    await press('Já estou fazendo algo que conta');
+    await pressControl('Já estou fazendo algo que conta');
 
     expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('Descansando');
   });
@@ -261,13 +261,13 @@ describe('a custom mission', () => {
 describe('the date', () => {
   it('offers a new mission and no warning after an open day', async () => {
     const { services } = await renderApp({ route });
-    await press('Trocar');
+    await pressControl('Trocar');
     const earlierMission = getShownMission();
     services.clock.setNow('2027-01-12T09:00:00-03:00');
 
     await renderApp({ services });
     expect(screen.queryByText(PENALTY_PATTERN)).toBeNull();
-    await press(EMPTY_PROMPT);
+    await pressControl(EMPTY_PROMPT);
 
     expect(getShownMission().id).not.toBe(earlierMission.id);
     expect(screen.queryByText(PENALTY_PATTERN)).toBeNull();
@@ -279,7 +279,7 @@ describe('the date', () => {
       setUp: setClock('2027-01-31T21:30:00-03:00'),
     });
 
-    await press('Marcar como feita');
+    await pressControl('Marcar como feita');
 
     expect(await repositories.dailyMissions.readAll()).toMatchObject([
       { date: '2027-01-31', status: 'done' },
@@ -288,7 +288,7 @@ describe('the date', () => {
 
   it('changes at midnight while the screen is open', async () => {
     await renderApp({ route, setUp: setClock('2027-01-11T23:59:00-03:00') });
-    await press('Marcar como feita');
+    await pressControl('Marcar como feita');
 
     await advanceTime(60_000);
     await advanceTime();
@@ -310,7 +310,7 @@ describe('the date', () => {
     await submitCustomText('Descansando');
 
     await resumeAt(services, '2027-01-10T10:00:00-03:00');
-    await press('Marcar como feita');
+    await pressControl('Marcar como feita');
     await resumeAt(services, '2027-01-11T10:00:00-03:00');
 
     expect(screen.getByRole('heading', { name: 'Descansando' })).toBeOnTheScreen();

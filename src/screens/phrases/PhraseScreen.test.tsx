@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { PHRASES, seedPhrases } from '../../../dev/seedPhrases';
-import { fill, press, renderApp } from '../../../test/renderApp';
+import { fillField, pressControl, renderApp } from '../../../test/renderApp';
 import { findSituation } from '../../repositories/contentRepository';
 
 const QUOTED_WORDS = 'Se eu levantar a mão esquerda, você para um pouco?';
@@ -9,7 +9,7 @@ const REWRITE = 'Reescrever com minhas palavras';
 
 async function openPhrase(phrase) {
   const app = await renderApp({ route: { name: 'Phrases' }, setUp: seedPhrases(phrase) });
-  await press(/^(Saúde e consultas|Rua|Faculdade|Família|Trabalho|Frase)\./);
+  await pressControl(/^(Saúde e consultas|Rua|Faculdade|Família|Trabalho|Frase)\./);
   return app;
 }
 
@@ -23,7 +23,7 @@ describe('a phrase', () => {
   ])('of kind %s copies its words on "%s"', async (kind, buttonName, expectedText) => {
     const { services } = await openPhrase(PHRASES[kind]);
 
-    await press(buttonName);
+    await pressControl(buttonName);
 
     expect(services.textSharing.copiedTexts).toEqual([expectedText]);
     expect(screen.getByText('Copiado.')).toBeOnTheScreen();
@@ -33,7 +33,7 @@ describe('a phrase', () => {
     const { services } = await openPhrase(PHRASES.quoted);
     services.textSharing.isFailing = true;
 
-    await press('Copiar');
+    await pressControl('Copiar');
 
     expect(screen.getByText(/Não foi possível copiar/)).toBeOnTheScreen();
     expect(screen.queryByText('Copiado.')).toBeNull();
@@ -42,7 +42,7 @@ describe('a phrase', () => {
   it('shows only its words in full screen', async () => {
     await openPhrase(PHRASES.quoted);
 
-    await press('Tela cheia');
+    await pressControl('Tela cheia');
 
     expect(screen.getByText(QUOTED_WORDS)).toBeOnTheScreen();
     expect(screen.queryByText(/Combino/)).toBeNull();
@@ -51,7 +51,7 @@ describe('a phrase', () => {
   it('opens its situation', async () => {
     await openPhrase(PHRASES.quoted);
 
-    await press('Abrir a situação');
+    await pressControl('Abrir a situação');
 
     expect(screen.getByRole('button', { name: /^Proponho/ })).toBeOnTheScreen();
   });
@@ -75,8 +75,8 @@ describe('removing a phrase', () => {
   it('returns to the list after confirmation', async () => {
     const { repositories } = await openPhrase(PHRASES.quoted);
 
-    await press('Remover da lista');
-    await press('Remover');
+    await pressControl('Remover da lista');
+    await pressControl('Remover');
 
     expect(screen.getByText('Nenhuma frase guardada')).toBeOnTheScreen();
     expect(await repositories.savedPhrases.readAll()).toEqual([]);
@@ -85,8 +85,8 @@ describe('removing a phrase', () => {
   it('keeps it on cancel', async () => {
     const { repositories } = await openPhrase(PHRASES.rewritten);
 
-    await press('Remover da lista');
-    await press('Cancelar');
+    await pressControl('Remover da lista');
+    await pressControl('Cancelar');
 
     expect(await repositories.savedPhrases.readAll()).toEqual([PHRASES.rewritten]);
   });
@@ -95,8 +95,8 @@ describe('removing a phrase', () => {
     const { services } = await openPhrase(PHRASES.quoted);
     services.storage.failingReadKeys = /savedPhrases/;
 
-    await press('Remover da lista');
-    await press('Remover');
+    await pressControl('Remover da lista');
+    await pressControl('Remover');
 
     expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();
     expect(screen.getByText(QUOTED_WORDS)).toBeOnTheScreen();
@@ -106,15 +106,15 @@ describe('removing a phrase', () => {
 describe('rewriting a phrase', () => {
   async function typeRewrite(phrase, text) {
     const app = await openPhrase(phrase);
-    await press(REWRITE);
-    await fill('Sua frase', text);
+    await pressControl(REWRITE);
+    await fillField('Sua frase', text);
     return app;
   }
 
   it('replaces its words', async () => {
     const { repositories } = await typeRewrite(PHRASES.quoted, ' Preciso de pausas. ');
 
-    await press('Salvar');
+    await pressControl('Salvar');
 
     expect(screen.getByText('Preciso de pausas.')).toBeOnTheScreen();
     expect(await repositories.savedPhrases.readAll()).toEqual([
@@ -125,9 +125,9 @@ describe('rewriting a phrase', () => {
   it('restores the bundled words', async () => {
     const { repositories } = await openPhrase({ ...PHRASES.quoted, customText: 'Pausa.' });
 
-    await press(REWRITE);
-    await press('Voltar ao texto original');
-    await press('Salvar');
+    await pressControl(REWRITE);
+    await pressControl('Voltar ao texto original');
+    await pressControl('Salvar');
 
     expect(await repositories.savedPhrases.readAll()).toEqual([PHRASES.quoted]);
   });
@@ -138,8 +138,8 @@ describe('rewriting a phrase', () => {
   ])('after %s opens again with "%s"', async (buttonName, expectedText) => {
     await typeRewrite(PHRASES.quoted, 'Preciso de');
 
-    await press(buttonName);
-    await press(REWRITE);
+    await pressControl(buttonName);
+    await pressControl(REWRITE);
 
     expect(screen.getByLabelText('Sua frase')).toHaveDisplayValue(expectedText);
   });
@@ -150,7 +150,7 @@ describe('rewriting a phrase', () => {
   ])('does not save %s text', async (_kind, text, expectedMessage) => {
     const { repositories } = await typeRewrite(PHRASES.quoted, text);
 
-    await press('Salvar');
+    await pressControl('Salvar');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(await repositories.savedPhrases.readAll()).toEqual([PHRASES.quoted]);
@@ -160,7 +160,7 @@ describe('rewriting a phrase', () => {
     const customText = 'Tenho pensado em morrer e preciso de ajuda.';
     const { repositories } = await typeRewrite(PHRASES.quoted, customText);
 
-    await press('Salvar');
+    await pressControl('Salvar');
 
     expect(screen.getByRole('button', { name: 'Ligar para 188' })).toBeOnTheScreen();
     expect(await repositories.savedPhrases.readAll()).toMatchObject([{ customText }]);
@@ -170,7 +170,7 @@ describe('rewriting a phrase', () => {
     const { services } = await typeRewrite(PHRASES.quoted, 'Preciso de pausas.');
     services.storage.isFull = true;
 
-    await press('Salvar');
+    await pressControl('Salvar');
 
     expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Sua frase')).toHaveDisplayValue('Preciso de pausas.');

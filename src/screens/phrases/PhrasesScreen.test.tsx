@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { PHRASES, seedPhrases } from '../../../dev/seedPhrases';
-import { press, renderApp } from '../../../test/renderApp';
+import { pressControl, renderApp } from '../../../test/renderApp';
 import { findSituation } from '../../repositories/contentRepository';
 
 const SAVE = 'Guardar em Minhas frases';
@@ -16,9 +16,9 @@ describe('saving a response', () => {
   it('adds it to the list with its situation', async () => {
     await renderApp({ route: situationRoute });
 
-    await press(dentist.options[0].text);
-    await press(SAVE);
-    await press('Ver Minhas frases');
+    await pressControl(dentist.options[0].text);
+    await pressControl(SAVE);
+    await pressControl('Ver Minhas frases');
 
     expect(
       screen.getByText('Se eu levantar a mão esquerda, você para um pouco?'),
@@ -28,7 +28,7 @@ describe('saving a response', () => {
 
   it('stores one record and stays on the situation on a double tap', async () => {
     const { repositories, user } = await renderApp({ route: situationRoute });
-    await press(dentist.options[1].text);
+    await pressControl(dentist.options[1].text);
 
     await user.press(screen.getByRole('button', { name: SAVE }));
     await user.press(screen.getByRole('button', { name: /Minhas frases$/ }));
@@ -42,10 +42,10 @@ describe('saving a response', () => {
   it('marks only the response that an earlier launch saved', async () => {
     await renderApp({ route: situationRoute, setUp: seedPhrases(PHRASES.quoted) });
 
-    await press(dentist.options[0].text);
+    await pressControl(dentist.options[0].text);
     expect(screen.getByText('Resposta guardada.')).toBeOnTheScreen();
 
-    await press(dentist.options[1].text);
+    await pressControl(dentist.options[1].text);
     expect(screen.getByRole('button', { name: SAVE })).toBeOnTheScreen();
   });
 
@@ -54,18 +54,18 @@ describe('saving a response', () => {
     const phrase = { ...PHRASES.quoted, customText: 'Preciso de pausas.' };
     await repositories.savedPhrases.save(phrase);
 
-    await press(dentist.options[0].text);
-    await press(SAVE);
+    await pressControl(dentist.options[0].text);
+    await pressControl(SAVE);
 
     expect(await repositories.savedPhrases.readAll()).toEqual([phrase]);
   });
 
   it('says that it failed on a full disk', async () => {
     const { services } = await renderApp({ route: situationRoute });
-    await press(dentist.options[0].text);
+    await pressControl(dentist.options[0].text);
     services.storage.isFull = true;
 
-    await press(SAVE);
+    await pressControl(SAVE);
 
     expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();
     expect(screen.queryByText('Resposta guardada.')).toBeNull();
@@ -77,7 +77,7 @@ describe('the list', () => {
     await renderApp({ route });
     expect(screen.getByText('Nenhuma frase guardada')).toBeOnTheScreen();
 
-    await press('Escolher um tema');
+    await pressControl('Escolher um tema');
 
     expect(screen.getByRole('heading', { name: 'Temas' })).toBeOnTheScreen();
   });
@@ -106,10 +106,10 @@ describe('the list', () => {
 
   it('shows on the next focus what a restore has merged', async () => {
     const { repositories } = await renderApp({ route, tab: 'Practice' });
-    await press('Voltar');
+    await pressControl('Voltar');
     await repositories.savedPhrases.merge([PHRASES.rewritten]);
 
-    await press(/^Minhas frases/);
+    await pressControl(/^Minhas frases/);
 
     expect(screen.getByText(PHRASES.rewritten.customText)).toBeOnTheScreen();
   });
@@ -125,7 +125,7 @@ describe('the list', () => {
     expect(screen.queryByText('Nenhuma frase guardada')).toBeNull();
     services.storage.failingReadKeys = null;
 
-    await press('Tentar de novo');
+    await pressControl('Tentar de novo');
 
     expect(screen.getByText(PHRASES.rewritten.customText)).toBeOnTheScreen();
   });

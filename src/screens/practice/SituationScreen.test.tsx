@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 import { isSensitive } from '../../domain/practice';
 import { getSituations } from '../../repositories/contentRepository';
 
@@ -17,7 +17,7 @@ describe('a situation', () => {
   it('shows the outcome of option 2 and no score', async () => {
     await renderApp({ route });
 
-    await press(first.options[1].text);
+    await pressControl(first.options[1].text);
 
     expect(screen.getByText(first.options[1].outcome)).toBeOnTheScreen();
     expect(screen.queryByText(first.options[0].outcome)).toBeNull();
@@ -27,7 +27,7 @@ describe('a situation', () => {
   it('announces the outcome', async () => {
     const { services } = await renderApp({ route });
 
-    await press(first.options[0].text);
+    await pressControl(first.options[0].text);
 
     expect(services.accessibility.announcements.at(-1)).toContain(first.options[0].outcome);
   });
@@ -35,8 +35,8 @@ describe('a situation', () => {
   it('logs each response that is tried', async () => {
     const { repositories } = await renderApp({ route });
 
-    await press(first.options[2].text);
-    await press(first.options[0].text);
+    await pressControl(first.options[2].text);
+    await pressControl(first.options[0].text);
 
     expect(await repositories.practiceLogs.readAll()).toMatchObject([
       { situationId: first.id, chosenIndex: 2, date: '2027-01-11' },
@@ -47,7 +47,7 @@ describe('a situation', () => {
   it('logs a null choice and opens the next situation on skip', async () => {
     const { repositories } = await renderApp({ route });
 
-    await press('Pular');
+    await pressControl('Pular');
 
     expect(screen.getByText(second.text)).toBeOnTheScreen();
     expect(await repositories.practiceLogs.readAll()).toMatchObject([
@@ -79,7 +79,7 @@ describe('a situation', () => {
     const { services } = await renderApp({ route });
     services.storage.isFull = true;
 
-    await press('Pular');
+    await pressControl('Pular');
 
     expect(screen.getByText(second.text)).toBeOnTheScreen();
     expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();
@@ -96,8 +96,8 @@ describe('a theme', () => {
   it('shows the finished state after its last unseen situation', async () => {
     await renderApp({ route, setUp: seedSeen(situations.slice(1)) });
 
-    await press(first.options[0].text);
-    await press('Próxima situação');
+    await pressControl(first.options[0].text);
+    await pressControl('Próxima situação');
 
     expect(screen.getByText('Você viu todas as situações deste tema.')).toBeOnTheScreen();
   });
@@ -105,8 +105,8 @@ describe('a theme', () => {
   it('opens a situation from its list', async () => {
     await renderApp({ route });
 
-    await press(/Ver lista/);
-    await press(/^Situação 3\./);
+    await pressControl(/Ver lista/);
+    await pressControl(/^Situação 3\./);
 
     expect(screen.getByRole('button', { name: third.options[0].text })).toBeOnTheScreen();
   });
@@ -114,16 +114,16 @@ describe('a theme', () => {
   it('counts distinct situations in the theme list', async () => {
     await renderApp({ route, tab: 'Practice' });
 
-    await press(first.options[0].text);
-    await press(first.options[1].text);
-    await press('Voltar');
+    await pressControl(first.options[0].text);
+    await pressControl(first.options[1].text);
+    await pressControl('Voltar');
 
     expect(screen.getByRole('button', { name: 'Trabalho. 1 situação vista' })).toBeOnTheScreen();
   });
 
   it('rebuilds the seen situations from the log when their key is damaged', async () => {
     const { services } = await renderApp({ route });
-    await press('Pular');
+    await pressControl('Pular');
     services.storage.values.set('aolado:seenSituationIds', '{"version":1,"data":["wo');
 
     await renderApp({ services, route });
@@ -149,7 +149,7 @@ describe('a sensitive situation', () => {
   it('shows its text on request', async () => {
     await renderApp({ route: sensitiveRoute });
 
-    await press('Ler a situação');
+    await pressControl('Ler a situação');
 
     expect(screen.getByText(situation.text)).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createDailyResults, createMoodEntry, createResult } from '../../../dev/sampleDiary';
-import { press, renderApp } from '../../../test/renderApp';
+import { pressControl, renderApp } from '../../../test/renderApp';
 
 const route = { name: 'Report' };
 
@@ -12,7 +12,7 @@ async function setUp({ repositories }) {
 }
 
 async function shareReport(services) {
-  await press('Criar PDF');
+  await pressControl('Criar PDF');
   return services.files.cachedFiles.at(-1).content;
 }
 
@@ -32,7 +32,7 @@ describe('the consultation report', () => {
   it('follows the chosen period', async () => {
     const { services } = await renderApp({ route, setUp });
 
-    await press('90 dias', 'radio');
+    await pressControl('90 dias', 'radio');
 
     expect(await shareReport(services)).toContain('2 registros em 2 dias');
   });
@@ -40,9 +40,9 @@ describe('the consultation report', () => {
   it('follows the switches', async () => {
     const { services } = await renderApp({ route, setUp });
 
-    await press('Seu apelido', 'switch');
-    await press('Humor e energia', 'switch');
-    await press('Pergunta 9 do PHQ-9', 'switch');
+    await pressControl('Seu apelido', 'switch');
+    await pressControl('Humor e energia', 'switch');
+    await pressControl('Pergunta 9 do PHQ-9', 'switch');
     const html = await shareReport(services);
 
     expect(html).toContain('&#60;b&#62;Ana');
@@ -52,7 +52,7 @@ describe('the consultation report', () => {
   it('offers no item 9 switch for a period without a positive answer', async () => {
     await renderApp({ route, setUp });
 
-    await press('7 dias', 'radio');
+    await pressControl('7 dias', 'radio');
 
     expect(screen.queryByRole('switch', { name: 'Pergunta 9 do PHQ-9' })).toBeNull();
   });
@@ -99,10 +99,10 @@ describe('the consultation report', () => {
     const { services } = await renderApp({ route, setUp });
     services.files.isFailing = true;
 
-    await press('Criar PDF');
+    await pressControl('Criar PDF');
     expect(screen.getByText(/Não foi possível criar/)).toBeOnTheScreen();
     services.files.isFailing = false;
-    await press('Criar PDF');
+    await pressControl('Criar PDF');
 
     expect(services.files.cachedFiles).toHaveLength(1);
     expect(screen.queryByText(/Não foi possível criar/)).toBeNull();

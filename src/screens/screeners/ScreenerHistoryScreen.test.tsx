@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderApp } from '../../../test/renderApp';
+import { pressControl, renderApp } from '../../../test/renderApp';
 import { scoreScreener } from '../../domain/screeners';
 
 function createScreener(date, type, answers) {
@@ -19,7 +19,7 @@ function renderScreeners() {
 
 async function openHistory() {
   const app = await renderScreeners();
-  await press(/^Resultados anteriores/);
+  await pressControl(/^Resultados anteriores/);
   return app;
 }
 
@@ -46,28 +46,28 @@ it('never lists the band of a flagged result alone', async () => {
 
 it('leads from the banner of a past flagged result to Crisis', async () => {
   await openHistory();
-  await press(/^PHQ-9/);
+  await pressControl(/^PHQ-9/);
 
-  await press('Ver como falar com o CVV');
+  await pressControl('Ver como falar com o CVV');
 
   expect(screen.getByRole('button', { name: 'Ligar para 188' })).toBeOnTheScreen();
 });
 
 it('shows the answers of a result on request', async () => {
   await openHistory();
-  await press(/^GAD-7/);
+  await pressControl(/^GAD-7/);
 
-  await press('Ver minhas respostas');
+  await pressControl('Ver minhas respostas');
 
   expect(screen.getAllByText('Vários dias')).toHaveLength(5);
 });
 
 it('deletes a result after confirmation', async () => {
   const { repositories } = await openHistory();
-  await press(/^PHQ-9/);
+  await pressControl(/^PHQ-9/);
 
-  await press('Apagar este resultado');
-  await press('Apagar');
+  await pressControl('Apagar este resultado');
+  await pressControl('Apagar');
 
   expect(screen.getAllByRole('button', { name: /Total/ })).toHaveLength(1);
   expect(await repositories.screeners.readAll()).toEqual([unflagged]);
@@ -75,11 +75,11 @@ it('deletes a result after confirmation', async () => {
 
 it('keeps a result and says so when its deletion fails', async () => {
   const { services } = await openHistory();
-  await press(/^PHQ-9/);
+  await pressControl(/^PHQ-9/);
   services.storage.failingReadKeys = /screeners/;
 
-  await press('Apagar este resultado');
-  await press('Apagar');
+  await pressControl('Apagar este resultado');
+  await pressControl('Apagar');
 
   expect(screen.getByText(/Não foi possível apagar/)).toBeOnTheScreen();
   expect(screen.getByText('Total: 1 de 27')).toBeOnTheScreen();
@@ -94,11 +94,11 @@ it('shows an empty state', async () => {
 it('offers a retry, and no empty state, after a failed read', async () => {
   const { services } = await renderScreeners();
   services.storage.failingReadKeys = /screeners/;
-  await press(/^Resultados anteriores/);
+  await pressControl(/^Resultados anteriores/);
   expect(screen.queryByText('Nenhum resultado salvo')).toBeNull();
   services.storage.failingReadKeys = null;
 
-  await press('Tentar de novo');
+  await pressControl('Tentar de novo');
 
   expect(screen.getAllByRole('button', { name: /Total/ })).toHaveLength(2);
 });
@@ -114,10 +114,10 @@ it('reads older months only on request', async () => {
   });
   const getItem = jest.spyOn(services.storage, 'getItem');
 
-  await press(/^Resultados anteriores/);
+  await pressControl(/^Resultados anteriores/);
   expect(getItem).not.toHaveBeenCalledWith('aolado:screeners:2019-03');
 
-  await press('Ver resultados mais antigos');
+  await pressControl('Ver resultados mais antigos');
   expect(getItem).toHaveBeenCalledWith('aolado:screeners:2019-03');
   expect(screen.queryByRole('button', { name: 'Ver resultados mais antigos' })).toBeNull();
 });

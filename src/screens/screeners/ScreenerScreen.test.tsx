@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 import { MOUNT_DELAY_MS } from '../../hooks/useMountDelay';
 import { getScreenerContent, getScreenerCredit } from '../../repositories/screenerContent';
 
@@ -12,11 +12,11 @@ const CRISIS_TITLE = 'Você pode falar com alguém agora.';
 
 async function openScreener(type) {
   const app = await renderApp({ route: { name: 'Screeners' } });
-  await press(SUBJECTS[type]);
+  await pressControl(SUBJECTS[type]);
   return app;
 }
 
-/** Faster than `press`, for the many taps that only arrange a test. */
+/** Faster than `pressControl`, for the many taps that only arrange a test. */
 async function pressByLabel(label) {
   fireEvent.press(screen.getByLabelText(label));
   await advanceTime(MOUNT_DELAY_MS);
@@ -34,7 +34,7 @@ async function answerItems(type, answers) {
 
 async function openItem9(answers = EIGHT_ZEROS) {
   const app = await answerItems('PHQ9', answers);
-  await press('Próxima');
+  await pressControl('Próxima');
   return app;
 }
 
@@ -51,21 +51,21 @@ describe('the introduction', () => {
 
   it('resumes an unfinished attempt at its first unanswered item', async () => {
     await answerItems('GAD7', [1, 2]);
-    await press('Parar');
+    await pressControl('Parar');
 
-    await press(SUBJECTS.GAD7);
-    await press('Continuar');
+    await pressControl(SUBJECTS.GAD7);
+    await pressControl('Continuar');
 
     expect(screen.getByText('Pergunta 3 de 7')).toBeOnTheScreen();
   });
 
   it('discards an unfinished attempt on request', async () => {
     await answerItems('GAD7', [1]);
-    await press('Voltar');
+    await pressControl('Voltar');
 
-    await press('Apagar respostas e recomeçar');
-    await press('Apagar');
-    await press('Começar');
+    await pressControl('Apagar respostas e recomeçar');
+    await pressControl('Apagar');
+    await pressControl('Começar');
 
     expect(screen.queryByRole('radio', { checked: true })).toBeNull();
   });
@@ -75,7 +75,7 @@ describe('an item', () => {
   it('needs an answer before the next one', async () => {
     await openScreener('PHQ9');
 
-    await press('Começar');
+    await pressControl('Começar');
 
     expect(screen.getByRole('button', { name: 'Próxima' })).toBeDisabled();
   });
@@ -83,7 +83,7 @@ describe('an item', () => {
   it('keeps its answer after Back', async () => {
     await answerItems('PHQ9', [2, 1]);
 
-    await press('Voltar');
+    await pressControl('Voltar');
 
     expect(screen.getByText('Pergunta 1 de 9')).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: LABELS[2] })).toBeChecked();
@@ -100,7 +100,7 @@ describe('an item', () => {
 
   it('is not skipped by a double tap when it already has an answer', async () => {
     await answerItems('PHQ9', [1, 1]);
-    await press('Voltar');
+    await pressControl('Voltar');
 
     fireEvent.press(screen.getByRole('button', { name: 'Próxima' }));
     fireEvent.press(screen.getByRole('button', { name: 'Próxima' }));
@@ -112,7 +112,7 @@ describe('an item', () => {
     await answerItems('PHQ9', [0, 0]);
     expect(screen.queryByText(/quer dizer triste/)).toBeNull();
 
-    await press('O que isso quer dizer');
+    await pressControl('O que isso quer dizer');
 
     expect(screen.getByText(/quer dizer triste/)).toBeOnTheScreen();
   });
@@ -128,8 +128,8 @@ describe('item 9', () => {
   it('opens Crisis, whose button dials 188, when it is 1', async () => {
     const { services } = await openItem9();
 
-    await press(LABELS[1], 'radio');
-    await press('Ligar para 188');
+    await pressControl(LABELS[1], 'radio');
+    await pressControl('Ligar para 188');
 
     expect(screen.getByText(/por causa de uma resposta.*Ninguém foi avisado/)).toBeOnTheScreen();
     expect(services.dialer.requests).toEqual([{ kind: 'call', target: '188' }]);
@@ -150,7 +150,7 @@ describe('item 9', () => {
   it('saves the answers with no further tap and no announcement over Crisis', async () => {
     const { repositories, services } = await openItem9();
 
-    await press(LABELS[2], 'radio');
+    await pressControl(LABELS[2], 'radio');
 
     expect(await repositories.screeners.readAll()).toMatchObject([
       { type: 'PHQ9', answers: [...EIGHT_ZEROS, 2], total: 2, crisisFlag: true },
@@ -161,8 +161,8 @@ describe('item 9', () => {
   it('shows the result with its banner on return from Crisis', async () => {
     await openItem9();
 
-    await press(LABELS[1], 'radio');
-    await press('Agora não');
+    await pressControl(LABELS[1], 'radio');
+    await pressControl('Agora não');
 
     expect(screen.getByText('Total: 1 de 27')).toBeOnTheScreen();
     expect(screen.getByText(/^Você respondeu que pensou em se ferir/)).toBeOnTheScreen();
@@ -173,8 +173,8 @@ describe('item 9', () => {
     const { services } = await openItem9();
     services.storage.isFull = true;
 
-    await press(LABELS[1], 'radio');
-    await press('Agora não');
+    await pressControl(LABELS[1], 'radio');
+    await pressControl('Agora não');
 
     expect(screen.getByText('Total: 1 de 27')).toBeOnTheScreen();
     expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();
@@ -185,12 +185,12 @@ describe('item 9', () => {
     'is corrected in one record after %s',
     async (name) => {
       const { repositories, services } = await openItem9();
-      await press(LABELS[1], 'radio');
-      await press('Agora não');
+      await pressControl(LABELS[1], 'radio');
+      await pressControl('Agora não');
       services.clock.setNow('2027-02-01T00:01:00-03:00');
 
-      await press(name);
-      await press(LABELS[0], 'radio');
+      await pressControl(name);
+      await pressControl(LABELS[0], 'radio');
 
       expect(await repositories.screeners.readAll()).toMatchObject([
         { date: '2027-01-11', total: 0, crisisFlag: false },
@@ -203,7 +203,7 @@ describe('the PHQ-9 total', () => {
   it('opens Crisis at 20', async () => {
     await openItem9([3, 3, 3, 3, 3, 3, 2, 0]);
 
-    await press(LABELS[0], 'radio');
+    await pressControl(LABELS[0], 'radio');
 
     expect(screen.getByText(/por causa do total.*Ninguém foi avisado/)).toBeOnTheScreen();
   });
@@ -211,7 +211,7 @@ describe('the PHQ-9 total', () => {
   it('shows the result without Crisis at 19', async () => {
     await answerItems('PHQ9', [3, 3, 3, 3, 3, 3, 1, 0, 0]);
 
-    await press('Ver resultado');
+    await pressControl('Ver resultado');
 
     expect(screen.getByText('Faixa: moderadamente grave')).toBeOnTheScreen();
     expect(screen.queryByText(CRISIS_TITLE)).toBeNull();
@@ -219,9 +219,9 @@ describe('the PHQ-9 total', () => {
 
   it('opens Crisis when a correction raises it to 20', async () => {
     await answerItems('PHQ9', [3, 3, 3, 3, 3, 3, 1, 0, 0]);
-    await press('Voltar');
+    await pressControl('Voltar');
 
-    await press(LABELS[1], 'radio');
+    await pressControl(LABELS[1], 'radio');
 
     expect(screen.getByText(CRISIS_TITLE)).toBeOnTheScreen();
   });
@@ -231,7 +231,7 @@ describe('a new result', () => {
   it('shows the total, band, screening note and next step', async () => {
     await answerItems('GAD7', [0, 0, 0, 0, 0, 0, 0]);
 
-    await press('Ver resultado');
+    await pressControl('Ver resultado');
 
     expect(screen.getByText('Total: 0 de 21')).toBeOnTheScreen();
     expect(screen.getByText('Faixa: mínima')).toBeOnTheScreen();
@@ -253,10 +253,10 @@ describe('a new result', () => {
 
   it('is followed by an empty attempt', async () => {
     await answerItems('GAD7', GAD7_ANSWERS);
-    await press('Ver resultado');
+    await pressControl('Ver resultado');
 
-    await press('Concluir');
-    await press(SUBJECTS.GAD7);
+    await pressControl('Concluir');
+    await pressControl(SUBJECTS.GAD7);
 
     expect(screen.getByRole('button', { name: 'Começar' })).toBeOnTheScreen();
   });
@@ -264,12 +264,12 @@ describe('a new result', () => {
   it('can be saved by a retry, even after leaving the screen', async () => {
     const { repositories, services } = await answerItems('GAD7', GAD7_ANSWERS);
     services.storage.isFull = true;
-    await press('Ver resultado');
-    await press('Concluir');
-    await press(SUBJECTS.GAD7);
+    await pressControl('Ver resultado');
+    await pressControl('Concluir');
+    await pressControl(SUBJECTS.GAD7);
     services.storage.isFull = false;
 
-    await press('Tentar de novo');
+    await pressControl('Tentar de novo');
 
     expect(screen.getByText('Salvo neste celular')).toBeOnTheScreen();
     expect(await repositories.screeners.readAll()).toMatchObject([{ answers: GAD7_ANSWERS }]);
@@ -278,11 +278,11 @@ describe('a new result', () => {
   it('can be discarded while storage fails', async () => {
     const { services } = await answerItems('GAD7', GAD7_ANSWERS);
     services.storage.failingReadKeys = /screeners/;
-    await press('Ver resultado');
+    await pressControl('Ver resultado');
 
-    await press('Apagar este resultado');
-    await press('Apagar');
-    await press(SUBJECTS.GAD7);
+    await pressControl('Apagar este resultado');
+    await pressControl('Apagar');
+    await pressControl(SUBJECTS.GAD7);
 
     expect(screen.getByRole('button', { name: 'Começar' })).toBeOnTheScreen();
   });

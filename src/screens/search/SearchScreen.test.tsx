@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { failReads } from '../../../dev/simulateFailures';
-import { advanceTime, fill, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, fillField, pressControl, renderApp } from '../../../test/renderApp';
 import { isSensitive } from '../../domain/practice';
 import { translate } from '../../i18n/translate';
 import { findSituation } from '../../repositories/contentRepository';
@@ -13,7 +13,7 @@ const route = { name: 'Search' };
 const dentist = findSituation('health-002');
 
 async function typeQuery(query) {
-  await fill(FIELD, query);
+  await fillField(FIELD, query);
   await advanceTime(1000);
 }
 
@@ -26,9 +26,9 @@ describe('search', () => {
   it('opens from Praticar and leads to a situation', async () => {
     await renderApp({ tab: 'Practice' });
 
-    await press(FIELD);
+    await pressControl(FIELD);
     await typeQuery('tenho dentista amanhã');
-    await press(/^Saúde e consultas\. Você está na cadeira do dentista/);
+    await pressControl(/^Saúde e consultas\. Você está na cadeira do dentista/);
 
     expect(screen.getByRole('button', { name: dentist.options[0].text })).toBeOnTheScreen();
   });
@@ -37,8 +37,8 @@ describe('search', () => {
     await renderApp({ route });
     await typeQuery('dentista');
 
-    await press(/cadeira do dentista/);
-    await press('Voltar');
+    await pressControl(/cadeira do dentista/);
+    await pressControl('Voltar');
 
     expect(screen.getByText(dentist.text)).toBeOnTheScreen();
   });
@@ -47,7 +47,7 @@ describe('search', () => {
     const { services } = await renderApp({ route });
     await advanceTime(1000);
 
-    await fill(FIELD, 'resso');
+    await fillField(FIELD, 'resso');
     await typeQuery('ressonância');
 
     expect(services.accessibility.announcements).toEqual(['1 situação encontrada']);
@@ -83,7 +83,7 @@ describe('search', () => {
     await renderApp({ route });
     await typeQuery('dentista');
 
-    await press('Apagar a busca');
+    await pressControl('Apagar a busca');
 
     expect(screen.getByLabelText(FIELD)).toHaveDisplayValue('');
     expect(screen.queryByText(dentist.text)).toBeNull();
@@ -92,12 +92,12 @@ describe('search', () => {
   it('keeps no query in storage or as a draft', async () => {
     const { services } = await renderApp({ tab: 'Practice' });
     const storedValues = new Map(services.storage.values);
-    await press(FIELD);
+    await pressControl(FIELD);
     await typeQuery('dentista');
     await submitQuery();
 
-    await press('Voltar');
-    await press(FIELD);
+    await pressControl('Voltar');
+    await pressControl(FIELD);
 
     expect(screen.getByLabelText(FIELD)).toHaveDisplayValue('');
     expect(services.storage.values).toEqual(storedValues);
@@ -127,7 +127,7 @@ describe('a query that states a crisis', () => {
 
   it.each([
     ['submit', submitQuery],
-    ['its button', () => press('Ver como falar com o CVV')],
+    ['its button', () => pressControl('Ver como falar com o CVV')],
   ])('opens Crisis on %s', async (_trigger, openCrisis) => {
     await renderApp({ route });
     await typeQuery('quero morrer');
@@ -152,7 +152,7 @@ describe('a topic', () => {
     await renderApp({ tab: 'Practice' });
     const situation = getTopicSituations(tag).find((item) => !isSensitive(item));
 
-    await press(new RegExp(`^${translate(`practice.topics.${tag}`)}\\. Quando`));
+    await pressControl(new RegExp(`^${translate(`practice.topics.${tag}`)}\\. Quando`));
 
     expect(screen.getByText(translate(`search.topics.explanations.${tag}`))).toBeOnTheScreen();
     expect(screen.getByText(situation.text)).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, fill, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, fillField, pressControl, renderApp } from '../../../test/renderApp';
 import { getThemeId } from '../../domain/practice';
 import { findSituation } from '../../repositories/contentRepository';
 import { getSeedSituationIds } from '../../repositories/selfCheckPoolRepository';
@@ -20,9 +20,9 @@ const seedEntryRoute = { name: 'SelfCheckSeedEntry' };
 /** Asserts the scene of each of `expectedIds`, answers it, and stops before the last button. */
 async function answerAll(expectedIds, answersByTheme = {}) {
   for (const [index, situationId] of expectedIds.entries()) {
-    if (index > 0) await press('Próxima');
+    if (index > 0) await pressControl('Próxima');
     expect(screen.getByText(findSituation(situationId).text)).toBeOnTheScreen();
-    await press(answersByTheme[getThemeId(situationId)] ?? KNOW, 'radio');
+    await pressControl(answersByTheme[getThemeId(situationId)] ?? KNOW, 'radio');
   }
 }
 
@@ -39,7 +39,7 @@ describe('the introduction', () => {
   it('states the number of steps before the first one', async () => {
     await renderApp({ tab: 'Practice' });
 
-    await press(/^Por onde começar/);
+    await pressControl(/^Por onde começar/);
 
     expect(screen.getByText('São 11 situações, uma de cada tema.')).toBeOnTheScreen();
   });
@@ -56,31 +56,31 @@ describe('the introduction', () => {
     });
     expect(screen.getByText(/não conseguiu ler/)).toBeOnTheScreen();
 
-    await press('Começar');
+    await pressControl('Começar');
 
     expect(screen.getByText('Situação 1 de 11')).toBeOnTheScreen();
   });
 
   it('resumes a paused attempt at its first unanswered situation', async () => {
     await renderApp({ route: introductionRoute });
-    await press('Começar');
-    await press(HARD, 'radio');
-    await press('Próxima');
-    await press('Pausar');
+    await pressControl('Começar');
+    await pressControl(HARD, 'radio');
+    await pressControl('Próxima');
+    await pressControl('Pausar');
 
-    await press('Continuar de onde parei');
+    await pressControl('Continuar de onde parei');
 
     expect(screen.getByText('Situação 2 de 11')).toBeOnTheScreen();
   });
 
   it('discards a paused attempt on request', async () => {
     await renderApp({ route: introductionRoute });
-    await press('Começar');
-    await press(HARD, 'radio');
-    await press('Voltar');
+    await pressControl('Começar');
+    await pressControl(HARD, 'radio');
+    await pressControl('Voltar');
 
-    await press('Apagar respostas e recomeçar');
-    await press('Apagar');
+    await pressControl('Apagar respostas e recomeçar');
+    await pressControl('Apagar');
 
     expect(screen.getByText('Situação 1 de 11')).toBeOnTheScreen();
     expect(screen.queryByRole('radio', { checked: true })).toBeNull();
@@ -90,10 +90,10 @@ describe('the introduction', () => {
 describe('a question', () => {
   it('keeps its answer after Back', async () => {
     await renderApp({ route: questionsRoute });
-    await press(UNSURE, 'radio');
-    await press('Próxima');
+    await pressControl(UNSURE, 'radio');
+    await pressControl('Próxima');
 
-    await press('Voltar');
+    await pressControl('Voltar');
 
     expect(screen.getByRole('radio', { name: UNSURE })).toBeChecked();
   });
@@ -110,7 +110,7 @@ describe('the result', () => {
     await renderApp({ route: questionsRoute });
     await answerAll(situationIds, { dating: HARD, work: UNSURE });
 
-    await press(FINISH);
+    await pressControl(FINISH);
 
     expect(listButtonNames(/Você respondeu/)).toEqual([
       expect.stringMatching(/^Namoro e afeto\. .*seria difícil/),
@@ -128,7 +128,7 @@ describe('the result', () => {
     fireEvent.press(screen.getByRole('button', { name: FINISH }));
     await advanceTime();
     await advanceTime(1000);
-    await press('Ver todos os temas');
+    await pressControl('Ver todos os temas');
 
     expect(await repositories.selfChecks.readAll()).toMatchObject([
       { seed, situationIds, topThemes: ['street', 'friends', 'work'] },
@@ -142,14 +142,14 @@ describe('the result', () => {
     const { services, repositories } = await renderApp({ route: questionsRoute });
     await answerAll(situationIds);
     services.storage.isFull = true;
-    await press(FINISH);
+    await pressControl(FINISH);
 
-    await press('Ver sem salvar');
+    await pressControl('Ver sem salvar');
     await advanceTime(1000);
     expect(screen.getByText('Este resultado não foi salvo.')).toBeOnTheScreen();
     services.storage.isFull = false;
-    await press('Voltar');
-    await press(FINISH);
+    await pressControl('Voltar');
+    await pressControl(FINISH);
 
     expect(await repositories.selfChecks.readAll()).toHaveLength(1);
   });
@@ -160,11 +160,11 @@ describe('the result', () => {
     const { setItem } = services.storage;
     services.storage.setItem = (key, value) =>
       new Promise((resolve) => setTimeout(resolve, 5000)).then(() => setItem(key, value));
-    await press(FINISH);
-    await press(/CVV 188/);
+    await pressControl(FINISH);
+    await pressControl(/CVV 188/);
 
     await advanceTime(5000);
-    await press('Agora não');
+    await pressControl('Agora não');
 
     expect(screen.getByText('Três temas para começar')).toBeOnTheScreen();
   });
@@ -179,17 +179,17 @@ describe('the result', () => {
         ]),
     });
 
-    await press('Ver último resultado');
+    await pressControl('Ver último resultado');
 
     expect(screen.getByRole('button', { name: /^Família\. .*seria difícil/ })).toBeOnTheScreen();
   });
 
   it('of a restore is marked in the list on the next focus', async () => {
     const { repositories } = await renderApp({ tab: 'Practice' });
-    await press(/^Por onde começar/);
+    await pressControl(/^Por onde começar/);
     await repositories.selfChecks.save(createSelfCheck('2026-12-01', ['family', 'money', 'noise']));
 
-    await press('Voltar');
+    await pressControl('Voltar');
 
     expect(listButtonNames(/Sugerido$/)).toHaveLength(3);
   });
@@ -198,20 +198,20 @@ describe('the result', () => {
 describe('a seed', () => {
   it('gives a friend the same situations in the same order', async () => {
     const { services, repositories } = await renderApp({ route: introductionRoute });
-    await press('Começar');
+    await pressControl('Começar');
     for (let index = 0; index < 11; index += 1) {
-      await press(UNSURE, 'radio');
-      await press(index < 10 ? 'Próxima' : FINISH);
+      await pressControl(UNSURE, 'radio');
+      await pressControl(index < 10 ? 'Próxima' : FINISH);
     }
     await advanceTime(1000);
-    await press('Ver código para outra pessoa');
-    await press('Enviar');
+    await pressControl('Ver código para outra pessoa');
+    await pressControl('Enviar');
     const [selfCheck] = await repositories.selfChecks.readAll();
 
     await renderApp({ route: introductionRoute });
-    await press(/^Tenho um código/);
-    await fill(SEED_LABEL, services.textSharing.sharedTexts[0]);
-    await press('Começar');
+    await pressControl(/^Tenho um código/);
+    await fillField(SEED_LABEL, services.textSharing.sharedTexts[0]);
+    await pressControl('Começar');
     await answerAll(selfCheck.situationIds);
 
     expect(screen.getByText('Situação 11 de 11')).toBeOnTheScreen();
@@ -220,8 +220,8 @@ describe('a seed', () => {
   it('is accepted in lower case with a hyphen', async () => {
     await renderApp({ route: seedEntryRoute });
 
-    await fill(SEED_LABEL, '3g6q-wuks');
-    await press('Começar');
+    await fillField(SEED_LABEL, '3g6q-wuks');
+    await pressControl('Começar');
 
     expect(screen.getByText(findSituation(situationIds[0]).text)).toBeOnTheScreen();
   });
@@ -234,8 +234,8 @@ describe('a seed', () => {
   ])('%s is refused with its cause', async (input, expectedMessage) => {
     await renderApp({ route: seedEntryRoute });
 
-    await fill(SEED_LABEL, input);
-    await press('Começar');
+    await fillField(SEED_LABEL, input);
+    await pressControl('Começar');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(screen.getByLabelText(SEED_LABEL)).toHaveDisplayValue(input);

@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderApp } from '../../../test/renderApp';
+import { pressControl, renderApp } from '../../../test/renderApp';
 import { designTokens } from '../../constants/designTokens';
 
 const route = { name: 'Comfort' };
 
 it('applies the dark scheme to other screens at once', async () => {
   await renderApp({ route: { name: 'Settings' } });
-  await press(/^Conforto/);
+  await pressControl(/^Conforto/);
 
-  await press('Escuro', 'radio');
-  await press('Voltar');
+  await pressControl('Escuro', 'radio');
+  await pressControl('Voltar');
 
   expect(screen.getByText('Apelido')).toHaveStyle({ color: designTokens.dark.text });
 });
@@ -19,7 +19,7 @@ it('raises the text size up to 200% and announces each step', async () => {
   const { services, repositories } = await renderApp({ route });
   expect(screen.getByRole('button', { name: 'Diminuir o texto' })).toBeDisabled();
 
-  for (let stepCount = 0; stepCount < 4; stepCount += 1) await press('Aumentar o texto');
+  for (let stepCount = 0; stepCount < 4; stepCount += 1) await pressControl('Aumentar o texto');
 
   expect(services.accessibility.announcements).toEqual(['125%', '150%', '175%', '200%']);
   expect(screen.getByRole('button', { name: 'Aumentar o texto' })).toBeDisabled();
@@ -35,7 +35,7 @@ it.each([
 ])('stores the switch %s', async (name, expected) => {
   const { repositories } = await renderApp({ route });
 
-  await press(name, 'switch');
+  await pressControl(name, 'switch');
 
   expect(await repositories.settings.read()).toEqual(expected);
 });
@@ -43,8 +43,8 @@ it.each([
 it('says that breathing vibration needs the vibration switch', async () => {
   await renderApp({ route });
 
-  await press('Vibrar na respiração', 'switch');
-  await press('Vibração', 'switch');
+  await pressControl('Vibrar na respiração', 'switch');
+  await pressControl('Vibração', 'switch');
 
   expect(screen.getByText(/só vibra com a opção Vibração ligada/)).toBeOnTheScreen();
 });
@@ -53,7 +53,7 @@ it('leaves a switch unchanged and says so when the write fails', async () => {
   const { services } = await renderApp({ route });
   services.storage.isFull = true;
 
-  await press('Som', 'switch');
+  await pressControl('Som', 'switch');
 
   expect(screen.getByRole('switch', { name: 'Som' })).toBeChecked();
   expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();

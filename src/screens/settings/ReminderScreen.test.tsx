@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { advanceTime, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 
 const route = { name: 'Reminder' };
 const SWITCH_NAME = 'Lembrete da missão';
@@ -26,7 +26,7 @@ it('is off by default and asks for no permission', async () => {
 it('asks for permission on enabling and schedules neutral text', async () => {
   const { services } = await renderApp({ route });
 
-  await press(SWITCH_NAME, 'switch');
+  await pressControl(SWITCH_NAME, 'switch');
 
   expect(services.reminders.permissionRequestCount).toBe(1);
   expect(services.reminders.scheduled).toMatchObject({
@@ -38,9 +38,9 @@ it('asks for permission on enabling and schedules neutral text', async () => {
 it('schedules the chosen time', async () => {
   const { services } = await renderApp({ route, setUp: seedEnabledReminder });
 
-  await press('Tarde', 'radio');
-  await press('Diminuir a hora');
-  await press('Aumentar os minutos');
+  await pressControl('Tarde', 'radio');
+  await pressControl('Diminuir a hora');
+  await pressControl('Aumentar os minutos');
 
   expect(screen.getByText('Todo dia, por volta das 13:05')).toBeOnTheScreen();
   expect(services.reminders.scheduled.time).toEqual({ hour: 13, minute: 5 });
@@ -49,7 +49,7 @@ it('schedules the chosen time', async () => {
 it('cancels the reminder on disabling', async () => {
   const { services } = await renderApp({ route, setUp: seedEnabledReminder });
 
-  await press(SWITCH_NAME, 'switch');
+  await pressControl(SWITCH_NAME, 'switch');
 
   expect(services.reminders.scheduled).toBeNull();
 });
@@ -58,7 +58,7 @@ it('schedules nothing when the setting cannot be stored', async () => {
   const { services } = await renderApp({ route });
   services.storage.isFull = true;
 
-  await press(SWITCH_NAME, 'switch');
+  await pressControl(SWITCH_NAME, 'switch');
 
   expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();
   expect(services.reminders.scheduled).toBeNull();
@@ -68,7 +68,7 @@ describe('a denied permission', () => {
   async function denyPermission() {
     const { services } = await renderApp({ route });
     services.reminders.isPermissionGranted = false;
-    await press(SWITCH_NAME, 'switch');
+    await pressControl(SWITCH_NAME, 'switch');
     return services;
   }
 
@@ -76,7 +76,7 @@ describe('a denied permission', () => {
     const services = await denyPermission();
     await returnToForeground(services);
 
-    await press('Abrir os ajustes do celular');
+    await pressControl('Abrir os ajustes do celular');
 
     expect(screen.getByRole('switch', { name: SWITCH_NAME })).not.toBeChecked();
     expect(services.dialer.requests).toEqual([{ kind: 'settings' }]);
@@ -101,11 +101,11 @@ it('reports a restored reminder that lacks permission, and prompts only after a 
       return seedEnabledReminder(context);
     },
   });
-  await press(/Ligado, mas não vai aparecer/);
+  await pressControl(/Ligado, mas não vai aparecer/);
   expect(services.reminders.permissionRequestCount).toBe(0);
 
   services.reminders.isPermissionGranted = true;
-  await press('Permitir notificações');
+  await pressControl('Permitir notificações');
 
   expect(services.reminders.scheduled.time).toEqual(reminderTime);
 });
@@ -113,10 +113,10 @@ it('reports a restored reminder that lacks permission, and prompts only after a 
 it('reports a failed schedule and retries it', async () => {
   const { services } = await renderApp({ route });
   services.reminders.isFailing = true;
-  await press(SWITCH_NAME, 'switch');
+  await pressControl(SWITCH_NAME, 'switch');
 
   services.reminders.isFailing = false;
-  await press('Tentar de novo');
+  await pressControl('Tentar de novo');
 
   expect(services.reminders.scheduled).not.toBeNull();
   expect(screen.queryByText(/não conseguiu atualizar/)).toBeNull();

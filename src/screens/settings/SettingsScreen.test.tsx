@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { fill, press, renderApp } from '../../../test/renderApp';
+import { fillField, pressControl, renderApp } from '../../../test/renderApp';
 import { getScreenerCredit } from '../../repositories/screenerContent';
 
 const route = { name: 'Settings' };
@@ -17,10 +17,10 @@ it.each([
 ])('opens a screen from the row %s and returns', async (name) => {
   await renderApp({ route });
 
-  await press(name);
+  await pressControl(name);
   expect(screen.queryByRole('heading', { name: 'Ajustes' })).toBeNull();
 
-  await press('Voltar');
+  await pressControl('Voltar');
   expect(screen.getByRole('heading', { name: 'Ajustes' })).toBeOnTheScreen();
 });
 
@@ -34,9 +34,9 @@ describe('the nickname', () => {
       setUp: (context) => context.repositories.settings.write({ nickname: 'Ana' }),
     });
 
-    await press('Apelido. Ana');
-    await fill('Apelido (opcional)', nickname);
-    await press('Salvar');
+    await pressControl('Apelido. Ana');
+    await fillField('Apelido (opcional)', nickname);
+    await pressControl('Salvar');
 
     expect(screen.getByRole('button', { name: rowName })).toBeOnTheScreen();
     expect(await repositories.settings.read()).toEqual({ nickname });
@@ -46,8 +46,8 @@ describe('the nickname', () => {
     const { services } = await renderApp({ route: { name: 'Nickname' } });
     services.storage.isFull = true;
 
-    await fill('Apelido (opcional)', 'Bia');
-    await press('Salvar');
+    await fillField('Apelido (opcional)', 'Bia');
+    await pressControl('Salvar');
 
     expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Apelido (opcional)')).toHaveDisplayValue('Bia');
@@ -57,7 +57,7 @@ describe('the nickname', () => {
 it('states the limits, the retention, the authorship and the credits', async () => {
   await renderApp({ route });
 
-  await press(/^Sobre e privacidade/);
+  await pressControl(/^Sobre e privacidade/);
 
   for (const text of [
     'não substitui atendimento profissional',

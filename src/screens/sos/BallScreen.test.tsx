@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import { advanceTime, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 import { advanceFrames, renderProfiledApp } from '../../../test/renderProfiledApp';
 import { CompanionFigure } from '../../components/companion/artwork/CompanionFigure';
 
@@ -34,7 +34,7 @@ describe('the ball', () => {
   it('rises on a tap, then rests after a light impact for each landing', async () => {
     const { services } = await renderBall();
 
-    await press(BOUNCE);
+    await pressControl(BOUNCE);
     expect(getBallHeight()).toBeGreaterThan(200);
     expect(services.haptics.impacts).toEqual([]);
     await advanceTime(FLIGHT_MAX_MS);
@@ -46,7 +46,7 @@ describe('the ball', () => {
   it('is followed by the gaze of the companion', async () => {
     await renderBall();
 
-    await press(BOUNCE);
+    await pressControl(BOUNCE);
     expect(getGaze()).toBe('up');
     await advanceTime(FLIGHT_MAX_MS);
 
@@ -56,18 +56,18 @@ describe('the ball', () => {
   it('does not vibrate with the vibration switch off', async () => {
     const { services } = await renderBall({ isVibrationEnabled: false });
 
-    await press(BOUNCE);
+    await pressControl(BOUNCE);
     await advanceTime(FLIGHT_MAX_MS);
 
     expect(services.haptics.impacts).toEqual([]);
   });
 
   it.each([
-    ['blur', () => press(/CVV 188/)],
+    ['blur', () => pressControl(/CVV 188/)],
     ['background', ({ lifecycle }) => act(() => lifecycle.setForeground(false))],
   ])('does not vibrate after %s', async (_name, hideScreen) => {
     const { services } = await renderBall();
-    await press(BOUNCE);
+    await pressControl(BOUNCE);
 
     await hideScreen(services);
     await advanceTime(FLIGHT_MAX_MS);
@@ -79,11 +79,11 @@ describe('the ball', () => {
     await renderBall({ isMotionEnabled: false });
     const heights = new Set();
 
-    await press('Subir a bola');
+    await pressControl('Subir a bola');
     await advanceFrames(1000, () => heights.add(getBallHeight()));
     expect(heights.size).toBe(1);
     expect(getBallHeight()).toBeGreaterThan(200);
-    await press('Descer a bola');
+    await pressControl('Descer a bola');
 
     expect(getBallHeight()).toBeCloseTo(0);
   });

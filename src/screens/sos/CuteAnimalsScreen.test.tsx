@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { failReads } from '../../../dev/simulateFailures';
-import { press, renderApp } from '../../../test/renderApp';
+import { pressControl, renderApp } from '../../../test/renderApp';
 
 const route = { name: 'CuteAnimals' };
 const ADD = 'Adicionar fotos';
@@ -25,9 +25,9 @@ function getPhotoImages() {
 }
 
 async function removeFirstPhoto() {
-  await press('Sua foto 1', 'radio');
-  await press('Remover esta foto');
-  await press('Remover');
+  await pressControl('Sua foto 1', 'radio');
+  await pressControl('Remover esta foto');
+  await pressControl('Remover');
 }
 
 describe('the illustrations', () => {
@@ -41,9 +41,9 @@ describe('the illustrations', () => {
   it('wrap around in both directions', async () => {
     await renderGallery();
 
-    await press('Anterior');
+    await pressControl('Anterior');
     expect(screen.getByText('10 de 10')).toBeOnTheScreen();
-    await press('Próxima');
+    await pressControl('Próxima');
 
     expect(screen.getByText('1 de 10')).toBeOnTheScreen();
   });
@@ -51,7 +51,7 @@ describe('the illustrations', () => {
   it('open from a thumbnail, are announced and cannot be removed', async () => {
     const { services } = await renderGallery();
 
-    await press('Raposa', 'radio');
+    await pressControl('Raposa', 'radio');
 
     expect(screen.getByRole('img', { name: /^Uma raposa/ })).toBeOnTheScreen();
     expect(services.accessibility.announcements.at(-1)).toMatch(/^Uma raposa/);
@@ -64,7 +64,7 @@ describe('the illustrations', () => {
       setUp: failReads(/galleryPhotos/),
     });
 
-    await press('Próxima');
+    await pressControl('Próxima');
 
     expect(screen.getByText('2 de 10')).toBeOnTheScreen();
     expect(screen.getByText(/não conseguiu ler/)).toBeOnTheScreen();
@@ -77,7 +77,7 @@ describe('adding photos', () => {
     const { services, repositories } = await renderGallery();
     services.photoPicker.result = ['file:///a.jpg', 'file:///b.jpg'];
 
-    await press(ADD);
+    await pressControl(ADD);
 
     const expectedRecords = [...services.mediaStore.urisById.keys()].map((id) => ({ id }));
     expect(await repositories.galleryPhotos.readAll()).toEqual(expectedRecords);
@@ -88,7 +88,7 @@ describe('adding photos', () => {
   it('says nothing on cancel', async () => {
     await renderGallery();
 
-    await press(ADD);
+    await pressControl(ADD);
 
     expect(screen.queryByText(/adicionada|Não foi/)).toBeNull();
   });
@@ -98,7 +98,7 @@ describe('adding photos', () => {
     services.photoPicker.result = ['file:///a.jpg', 'file:///b.jpg'];
     jest.spyOn(services.mediaStore, 'save').mockRejectedValueOnce(new Error('Disk is full'));
 
-    await press(ADD);
+    await pressControl(ADD);
 
     expect(await repositories.galleryPhotos.readAll()).toHaveLength(1);
     expect(screen.getByText('Uma foto foi adicionada.')).toBeOnTheScreen();
@@ -110,7 +110,7 @@ describe('adding photos', () => {
     services.photoPicker.result = ['file:///a.jpg'];
     services.storage.isFull = true;
 
-    await press(ADD);
+    await pressControl(ADD);
 
     expect(services.mediaStore.urisById.size).toBe(0);
     expect(screen.getByText(/^Não foi possível salvar/)).toBeOnTheScreen();
@@ -120,7 +120,7 @@ describe('adding photos', () => {
     const { services } = await renderGallery();
     services.photoPicker.result = new Error('No picker activity');
 
-    await press(ADD);
+    await pressControl(ADD);
 
     expect(screen.getByText(/^Não foi possível abrir as fotos/)).toBeOnTheScreen();
   });
@@ -129,7 +129,7 @@ describe('adding photos', () => {
     const { services, repositories } = await renderGallery(49);
     services.photoPicker.result = ['file:///a.jpg', 'file:///b.jpg'];
 
-    await press(ADD);
+    await pressControl(ADD);
 
     expect(await repositories.galleryPhotos.readAll()).toHaveLength(50);
     expect(screen.getByText(/que é o limite/)).toBeOnTheScreen();
@@ -152,7 +152,7 @@ describe('a stored photo', () => {
   it('is cached neither as a thumbnail nor in the viewer', async () => {
     await renderGallery(1);
 
-    await press('Sua foto 1', 'radio');
+    await pressControl('Sua foto 1', 'radio');
 
     expect(getPhotoImages().map(({ props }) => props.cachePolicy)).toEqual(['none', 'none']);
   });
@@ -163,14 +163,14 @@ describe('a stored photo', () => {
       setUp: ({ repositories }) => repositories.galleryPhotos.save({ id: 'missing' }),
     });
 
-    await press('Sua foto 1', 'radio');
+    await pressControl('Sua foto 1', 'radio');
 
     expect(screen.getByText(MISSING)).toBeOnTheScreen();
   });
 
   it('gets a notice when its file cannot be decoded', async () => {
     await renderGallery(1);
-    await press('Sua foto 1', 'radio');
+    await pressControl('Sua foto 1', 'radio');
 
     act(() => getPhotoImages()[0].props.onError());
 
@@ -189,10 +189,10 @@ describe('a stored photo', () => {
 
   it('is kept when the removal is cancelled', async () => {
     const { services } = await renderGallery(1);
-    await press('Sua foto 1', 'radio');
+    await pressControl('Sua foto 1', 'radio');
 
-    await press('Remover esta foto');
-    await press('Cancelar');
+    await pressControl('Remover esta foto');
+    await pressControl('Cancelar');
 
     expect(services.mediaStore.urisById.size).toBe(1);
   });

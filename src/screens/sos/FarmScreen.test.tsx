@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import { advanceTime, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 
 // Jest gives every asset the same id.
 jest.mock('../../../assets/sounds/birdsong.wav', () => 'birdsong');
@@ -28,8 +28,8 @@ function getPlayingIds({ audio }) {
 
 async function renderFarmWithSounds() {
   const { services } = await renderFarm();
-  await press(BIRDSONG, 'switch');
-  await press('Vaca');
+  await pressControl(BIRDSONG, 'switch');
+  await pressControl('Vaca');
   expect(getPlayingIds(services)).toEqual(['birdsong', 'cow']);
   return services;
 }
@@ -57,7 +57,7 @@ describe('the farm', () => {
   ])('plays and captions the call of %s', async (name, assetId, caption) => {
     const { services } = await renderFarm();
 
-    await press(name);
+    await pressControl(name);
 
     expect(services.audio.playbacks).toEqual([{ assetId, isLooping: false, isStopped: false }]);
     expect(screen.getByText(caption)).toBeOnTheScreen();
@@ -66,7 +66,7 @@ describe('the farm', () => {
   it('plays one call at a time', async () => {
     const services = await renderFarmWithSounds();
 
-    await press('Pato');
+    await pressControl('Pato');
 
     expect(getPlayingIds(services)).toEqual(['birdsong', 'duck']);
   });
@@ -74,8 +74,8 @@ describe('the farm', () => {
   it('loops the birdsong until its switch is turned off', async () => {
     const { services } = await renderFarm();
 
-    await press(BIRDSONG, 'switch');
-    await press(BIRDSONG, 'switch');
+    await pressControl(BIRDSONG, 'switch');
+    await pressControl(BIRDSONG, 'switch');
 
     expect(services.audio.playbacks).toEqual([
       { assetId: 'birdsong', isLooping: true, isStopped: true },
@@ -85,7 +85,7 @@ describe('the farm', () => {
   it('moves a tapped animal, which then rests', async () => {
     await renderFarm();
 
-    await press('Vaca');
+    await pressControl('Vaca');
     expect(getCowScale()).toBeGreaterThan(1.05);
     await advanceTime(1000);
 
@@ -95,7 +95,7 @@ describe('the farm', () => {
   it('mirrors a tapped animal without animation under reduced motion', async () => {
     await renderFarm({ isMotionEnabled: false });
 
-    await press('Vaca');
+    await pressControl('Vaca');
 
     expect(getCowScale()).toBe(1);
     expect(screen.getByTestId('farm-cow-direction', HIDDEN)).toHaveStyle({
@@ -108,7 +108,7 @@ describe('the end of playback', () => {
   it('follows Back', async () => {
     const services = await renderFarmWithSounds();
 
-    await press('Voltar');
+    await pressControl('Voltar');
 
     expect(getPlayingIds(services)).toEqual([]);
   });
@@ -116,9 +116,9 @@ describe('the end of playback', () => {
   it('follows blur and lasts after the return', async () => {
     const services = await renderFarmWithSounds();
 
-    await press(/CVV 188/);
+    await pressControl(/CVV 188/);
     expect(getPlayingIds(services)).toEqual([]);
-    await press('Voltar');
+    await pressControl('Voltar');
 
     expect(getPlayingIds(services)).toEqual([]);
     expect(screen.getByRole('switch', { name: BIRDSONG })).not.toBeChecked();
@@ -141,7 +141,7 @@ describe('with the sound switch off', () => {
   it('says so, and answers a tap in words', async () => {
     const { services } = await renderFarm({ isSoundEnabled: false });
 
-    await press('Vaca');
+    await pressControl('Vaca');
 
     expect(screen.getByText('O som do app está desligado.')).toBeOnTheScreen();
     expect(services.audio.playbacks).toEqual([]);
@@ -151,7 +151,7 @@ describe('with the sound switch off', () => {
   it('enables sound on request, and still waits for a tap', async () => {
     const { services, repositories } = await renderFarm({ isSoundEnabled: false });
 
-    await press('Ligar o som');
+    await pressControl('Ligar o som');
 
     expect(await repositories.settings.read()).toMatchObject({ isSoundEnabled: true });
     expect(services.audio.playbacks).toEqual([]);
@@ -161,7 +161,7 @@ describe('with the sound switch off', () => {
     const { services } = await renderFarm({ isSoundEnabled: false });
     services.storage.isFull = true;
 
-    await press('Ligar o som');
+    await pressControl('Ligar o som');
 
     expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();
   });

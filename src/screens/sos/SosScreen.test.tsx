@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 import { FARM_ANIMALS } from '../../constants/farm';
 import { sosRoutes } from '../../navigation/routes/sosRoutes';
 
@@ -9,7 +9,7 @@ const CARDS = /^Não consigo falar agora\. Mostre/;
 
 async function openOptions() {
   await advanceTime(10_000);
-  await press(SKIP);
+  await pressControl(SKIP);
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -53,7 +53,7 @@ describe('the breathing step', () => {
   it('opens the cards at once', async () => {
     await renderApp({ tab: 'Sos' });
 
-    await press(CARDS);
+    await pressControl(CARDS);
 
     expect(screen.queryByText(/Passo 1 de 2/)).toBeNull();
     expect(screen.getByRole('button', { name: 'Voltar' })).toBeOnTheScreen();
@@ -62,9 +62,9 @@ describe('the breathing step', () => {
   it('keeps its time while Crisis is open', async () => {
     await renderApp({ tab: 'Sos' });
 
-    await press(/CVV 188/);
+    await pressControl(/CVV 188/);
     await advanceTime(10_000);
-    await press('Voltar');
+    await pressControl('Voltar');
 
     expect(screen.getByRole('button', { name: SKIP })).toBeEnabled();
   });
@@ -77,8 +77,8 @@ describe('the options step', () => {
       await renderApp({ tab: 'Sos' });
       await openOptions();
 
-      await press(name);
-      await press('Voltar');
+      await pressControl(name);
+      await pressControl('Voltar');
 
       expect(screen.getByText(/Passo 2 de 2/)).toBeOnTheScreen();
     },
@@ -88,9 +88,9 @@ describe('the options step', () => {
     await renderApp({ tab: 'Sos' });
     await openOptions();
 
-    await press('Praticar', 'tab');
+    await pressControl('Praticar', 'tab');
     await advanceTime(5000);
-    await press('SOS', 'tab');
+    await pressControl('SOS', 'tab');
 
     expect(screen.getByText('Inspire')).toBeOnTheScreen();
     expect(screen.getByText('4')).toBeOnTheScreen();
@@ -105,9 +105,9 @@ describe('the options step', () => {
       await renderApp({ tab: 'Sos' });
       await openOptions();
 
-      await press('Praticar', 'tab');
+      await pressControl('Praticar', 'tab');
       await advanceTime(absenceMs);
-      await press('SOS', 'tab');
+      await pressControl('SOS', 'tab');
 
       expect(screen.getByRole('button', { name: SKIP, disabled })).toBeOnTheScreen();
     },
@@ -117,7 +117,7 @@ describe('the options step', () => {
     await renderApp({ tab: 'Sos' });
     await openOptions();
 
-    await press('Respirar de novo');
+    await pressControl('Respirar de novo');
 
     expect(screen.getByText('Inspire')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: SKIP })).toBeEnabled();
@@ -162,23 +162,23 @@ it('runs breathing, farm, ball and animals with every network call failing', asy
     },
   });
 
-  await press('SOS', 'tab');
+  await pressControl('SOS', 'tab');
   expect(screen.getByText('Inspire')).toBeOnTheScreen();
   await openOptions();
 
-  await press(/^Fazenda/);
-  await press('Vaca');
+  await pressControl(/^Fazenda/);
+  await pressControl('Vaca');
   expect(services.audio.playbacks).toMatchObject([{ assetId: FARM_ANIMALS.cow.sound }]);
-  await press('Voltar');
+  await pressControl('Voltar');
 
-  await press(/^Bola/);
-  await press('Quicar a bola');
+  await pressControl(/^Bola/);
+  await pressControl('Quicar a bola');
   await advanceTime(1500);
   expect(services.haptics.impacts).toContain('light');
-  await press('Voltar');
+  await pressControl('Voltar');
 
-  await press(/^Animais fofos/);
-  await press('Próxima');
+  await pressControl(/^Animais fofos/);
+  await pressControl('Próxima');
   expect(screen.getByRole('img', { name: /bicho-preguiça/ })).toBeOnTheScreen();
   expect(fetchSpy).not.toHaveBeenCalled();
 });

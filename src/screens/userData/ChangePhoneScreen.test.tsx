@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderApp } from '../../../test/renderApp';
+import { pressControl, renderApp } from '../../../test/renderApp';
 
 const route = { name: 'ChangePhone' };
 
@@ -24,7 +24,7 @@ it.each([
 ])('opens %s', async (linkName, expectedButtonName) => {
   await renderApp({ route });
 
-  await press(linkName);
+  await pressControl(linkName);
 
   expect(screen.getByRole('button', { name: expectedButtonName })).toBeOnTheScreen();
 });

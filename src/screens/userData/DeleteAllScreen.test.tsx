@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeFriend, createFakeProfile } from '../../../dev/fakeFriendsApi';
 import { seedHistory } from '../../../dev/generateHistory';
-import { advanceTime, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 import { DELETION_RETRY_INTERVAL_MS } from '../../hooks/usePendingDeletion';
 
 const ALL_ERASED = 'Seus dados foram apagados deste celular e do servidor.';
@@ -30,8 +30,8 @@ async function renderUsedApp() {
 }
 
 async function deleteAll() {
-  await press('Apagar tudo');
-  await press('Sim, apagar tudo');
+  await pressControl('Apagar tudo');
+  await pressControl('Sim, apagar tudo');
   await advanceTime();
 }
 
@@ -41,9 +41,9 @@ async function setOnline({ network }, isOnline) {
 }
 
 async function finishFirstRun() {
-  await press('Começar');
-  await press('Continuar');
-  await press('Ir para o Início');
+  await pressControl('Começar');
+  await pressControl('Continuar');
+  await pressControl('Ir para o Início');
 }
 
 function expectErasedPhone(services, expectedKeys = []) {
@@ -119,7 +119,7 @@ describe('offline', () => {
     await setOnline(services, true);
 
     await finishFirstRun();
-    await press(/Amigos/, 'tab');
+    await pressControl(/Amigos/, 'tab');
 
     expect(services.friendsApi.calls).toEqual([{ name: 'deleteAccount' }]);
   });
@@ -143,8 +143,8 @@ describe('the confirmation', () => {
   it('erases nothing on cancel', async () => {
     const { repositories } = await renderUsedApp();
 
-    await press('Apagar tudo');
-    await press('Cancelar');
+    await pressControl('Apagar tudo');
+    await pressControl('Cancelar');
 
     expect(await repositories.moodEntries.readAll()).toHaveLength(120);
   });
@@ -224,10 +224,10 @@ it('leaves Crisis open when the user opens it during the erase', async () => {
   services.mediaStore.removeAll = () => new Promise((resolve) => setTimeout(resolve, 2000));
   await deleteAll();
 
-  await press('Linha de apoio em crise, CVV 188');
+  await pressControl('Linha de apoio em crise, CVV 188');
   await advanceTime(2000);
   await advanceTime();
 
-  await press('Agora não');
+  await pressControl('Agora não');
   expect(screen.getByRole('button', { name: 'Começar' })).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { generateHistory, seedHistory } from '../../../dev/generateHistory';
-import { advanceTime, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 
 function renderExport() {
   return renderApp({
@@ -22,7 +22,7 @@ it('shares one versioned file with every record and no photo id', async () => {
   const { services, repositories } = await renderExport();
   await repositories.favoritePerson.update((person) => ({ ...person, photoId: 'photo-1' }));
 
-  await press('Exportar arquivo');
+  await pressControl('Exportar arquivo');
 
   const [{ fileName, content }] = services.files.cachedFiles;
   expect(fileName).toBe('ao-lado-2027-01-11.json');
@@ -38,7 +38,7 @@ it('shares one versioned file with every record and no photo id', async () => {
 it('does not claim that the file was kept', async () => {
   await renderExport();
 
-  await press('Exportar arquivo');
+  await pressControl('Exportar arquivo');
 
   expect(screen.getByText(/O app não sabe se o arquivo foi guardado/)).toBeOnTheScreen();
 });
@@ -58,11 +58,11 @@ it('asks before it omits damaged data, and marks the file as incomplete', async 
   const { services } = await renderExport();
   services.storage.values.set('aolado:moodEntries:2026-03', '{');
 
-  await press('Exportar arquivo');
+  await pressControl('Exportar arquivo');
   expect(screen.getByText(/está danificada e não pode ir no arquivo/)).toBeOnTheScreen();
   expect(services.files.cachedFiles).toEqual([]);
 
-  await press('Exportar sem essa parte');
+  await pressControl('Exportar sem essa parte');
   expect(JSON.parse(services.files.cachedFiles[0].content).isComplete).toBe(false);
 });
 
@@ -70,7 +70,7 @@ it('creates no file after a failed read', async () => {
   const { services } = await renderExport();
   services.storage.failingReadKeys = /screeners/;
 
-  await press('Exportar arquivo');
+  await pressControl('Exportar arquivo');
 
   expect(screen.getByText(/O arquivo não foi criado/)).toBeOnTheScreen();
   expect(services.files.cachedFiles).toEqual([]);
@@ -80,7 +80,7 @@ it('reports a file that could not be written', async () => {
   const { services } = await renderExport();
   services.files.isFailing = true;
 
-  await press('Exportar arquivo');
+  await pressControl('Exportar arquivo');
 
   expect(screen.getByText(/Não foi possível criar ou enviar o arquivo/)).toBeOnTheScreen();
 });

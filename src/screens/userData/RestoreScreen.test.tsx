@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createPickedFile } from '../../../dev/fakeFiles';
 import fixture from '../../../test/fixtures/export-v1.json';
-import { advanceTime, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 import { getDefaultCompanion } from '../../domain/companion';
 import { readUserData } from '../../repositories/userDataRepository';
 
@@ -12,7 +12,7 @@ async function pickFile(pickedFile = createPickedFile(text), setup = {}) {
   const app = await renderApp({ route: { name: 'Restore' }, ...setup });
   const initialValues = new Map(app.services.storage.values);
   app.services.files.pickedFile = pickedFile;
-  await press('Escolher arquivo');
+  await pressControl('Escolher arquivo');
   return { ...app, initialValues };
 }
 
@@ -21,9 +21,9 @@ describe('on first run', () => {
     const { services, repositories } = await renderApp({ isFirstRun: true });
     services.files.pickedFile = createPickedFile(text);
 
-    await press('Restaurar dados de outro celular');
-    await press('Escolher arquivo');
-    await press('Restaurar');
+    await pressControl('Restaurar dados de outro celular');
+    await pressControl('Escolher arquivo');
+    await pressControl('Restaurar');
 
     expect(screen.getByText('Olá, Ana.')).toBeOnTheScreen();
     expect(screen.getByText('Paçoca está aqui com você.')).toBeOnTheScreen();
@@ -39,12 +39,12 @@ describe('on first run', () => {
       await setItem(key, value);
     });
 
-    await press('Restaurar');
-    await press(/Linha de apoio em crise/);
+    await pressControl('Restaurar');
+    await pressControl(/Linha de apoio em crise/);
     await advanceTime(5000);
     expect(screen.queryByText('Olá, Ana.')).toBeNull();
 
-    await press('Voltar');
+    await pressControl('Voltar');
     expect(screen.getByText('Olá, Ana.')).toBeOnTheScreen();
   });
 
@@ -53,7 +53,7 @@ describe('on first run', () => {
     const { repositories } = await pickFile(undefined, { isFirstRun: true, setUp });
     expect(screen.getByText(/precisa de permissão neste celular/)).toBeOnTheScreen();
 
-    await press('Restaurar');
+    await pressControl('Restaurar');
 
     expect(await repositories.settings.read()).toEqual({
       ...fixture.data.settings,
@@ -77,9 +77,9 @@ describe('in Ajustes', () => {
     await pickFile(undefined, { setUp });
     expect(screen.getByText(/Seu companheiro passa a ser Paçoca/)).toBeOnTheScreen();
 
-    await press('Restaurar');
+    await pressControl('Restaurar');
     expect(screen.getByText('Os dados foram restaurados.')).toBeOnTheScreen();
-    await press('Ir para o Início');
+    await pressControl('Ir para o Início');
 
     expect(screen.getByText('Paçoca está aqui com você.')).toBeOnTheScreen();
   });
@@ -93,7 +93,7 @@ describe('in Ajustes', () => {
   it('returns to the first step on Back', async () => {
     await pickFile();
 
-    await press('Voltar');
+    await pressControl('Voltar');
 
     expect(screen.getByRole('button', { name: 'Escolher arquivo' })).toBeOnTheScreen();
   });
@@ -101,11 +101,11 @@ describe('in Ajustes', () => {
   it('reports a failed write and finishes on a second attempt', async () => {
     const { services } = await pickFile();
     services.storage.isFull = true;
-    await press('Restaurar');
+    await pressControl('Restaurar');
     expect(screen.getByText(/A restauração não terminou/)).toBeOnTheScreen();
 
     services.storage.isFull = false;
-    await press('Restaurar');
+    await pressControl('Restaurar');
 
     expect((await readUserData(services.storage)).data).toEqual(fixture.data);
   });
