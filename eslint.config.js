@@ -9,9 +9,11 @@ const LAYERS = [
   ['navigation'],
   ['screens'],
   ['components', 'hooks', 'stores'],
-  ['repositories'],
+  ['documents'],
+  ['repositories', 'content'],
   ['services'],
-  ['domain', 'schemas', 'constants', 'i18n'],
+  ['i18n'],
+  ['domain', 'schemas', 'constants'],
 ];
 
 const toSourcePaths = (directories) => directories.map((directory) => `./src/${directory}`);
@@ -55,6 +57,39 @@ const MISSING_IN_HERMES = [
   { object: 'Intl', property: 'RelativeTimeFormat' },
 ].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
 
+/** One-word names that the specification, a library or the language fixes. */
+const FIXED_FUNCTION_NAMES = [
+  // `MediaStore` and `PushService`.
+  'save',
+  'get',
+  'remove',
+  'register',
+  // React, React Navigation, MiniSearch, Testing Library and i18n-js.
+  'constructor',
+  'render',
+  'children',
+  'inject',
+  'layout',
+  'tokenize',
+  'wrapper',
+  'translate',
+  // Expo's native objects.
+  'create',
+  'delete',
+  'list',
+  'move',
+  'release',
+];
+
+const ONE_WORD_NAME = `/^(?!(${FIXED_FUNCTION_NAMES.join('|')})$)[a-z]+$/`;
+
+const ONE_WORD_FUNCTIONS = [
+  `FunctionDeclaration[id.name=${ONE_WORD_NAME}] > .id`,
+  `VariableDeclarator[init.type=/FunctionExpression$/][id.name=${ONE_WORD_NAME}] > .id`,
+  `:matches(MethodDefinition[kind="method"], TSMethodSignature)[key.name=${ONE_WORD_NAME}] > .key`,
+  `TSPropertySignature[typeAnnotation.typeAnnotation.type="TSFunctionType"][key.name=${ONE_WORD_NAME}] > .key`,
+].map((selector) => ({ selector, message: 'Name a function with a verb and a noun.' }));
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'functions/lib', 'test-results']),
   expoConfig,
@@ -64,6 +99,7 @@ module.exports = defineConfig([
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      'no-restricted-syntax': ['error', ...ONE_WORD_FUNCTIONS],
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
@@ -97,6 +133,7 @@ module.exports = defineConfig([
       'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
       'no-restricted-syntax': [
         'error',
+        ...ONE_WORD_FUNCTIONS,
         {
           selector: 'Literal[value="web"]',
           message: 'Code for the browser preview belongs in dev/.',

@@ -9,5 +9,5 @@ import { createProductionFriendsApi } from './src/services/productionFriendsApi'
 
 const services = createDeviceServices(createProductionFriendsApi());
 
-services.launchScreen.hold();
+services.launchScreen.keepSplashVisible();
 registerRootComponent(() => createElement(App, { services }));

@@ -11,14 +11,23 @@ const ES_MODULE_PACKAGES = [
   'd3-',
   'lucide-react-native',
   'nativewind',
+  'p-timeout',
   'standard-navigation',
 ];
 
-function createProject(platform) {
+/** The code whose behaviour depends on the platform. Only its tests also run as iOS. */
+const PLATFORM_TESTS = [
+  '<rootDir>/src/services/**/*.test.ts?(x)',
+  '<rootDir>/src/navigation/**/*.test.ts?(x)',
+  '<rootDir>/**/*.platform.test.ts?(x)',
+  '<rootDir>/src/nativeStyles.test.tsx',
+];
+
+function createProject(platform, testMatch) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/**/*.test.ts?(x)'],
+    testMatch,
     testPathIgnorePatterns: ['/node_modules/', '\\.emulator\\.test\\.ts$'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     transform: { '\\.mjs$': 'babel-jest' },
@@ -27,7 +36,10 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: ['ios', 'android'].map(createProject),
+  projects: [
+    createProject('android', ['<rootDir>/**/*.test.ts?(x)']),
+    createProject('ios', PLATFORM_TESTS),
+  ],
   maxWorkers: '100%',
   testTimeout: 60_000,
 };

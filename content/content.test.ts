@@ -1,12 +1,7 @@
 import { PRESET_COUNT } from '../contract/limits';
-import { isSensitive } from '../src/domain/practice';
-import { foldText } from '../src/domain/text';
-import {
-  getMissions,
-  getPresets,
-  getSituations,
-  getThemes,
-} from '../src/repositories/contentRepository';
+import { isSensitive } from '../src/domain/practice/practice';
+import { foldText } from '../src/domain/common/text';
+import { getMissions, getPresets, getSituations, getThemes } from '../src/content/bundledContent';
 import { MISSION_LEVELS, THEME_IDS, TOPIC_TAGS } from '../src/schemas/content';
 
 const BANNED_PHRASES = [

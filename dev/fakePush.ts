@@ -1,6 +1,6 @@
 import type { Signal } from '../contract/models';
 import type { PushService } from '../src/services/push';
-import { createEmitter } from './createEmitter';
+import { createEmitter } from './fakes/createEmitter';
 
 export interface FakePush extends PushService {
   registrationCount: number;
@@ -16,9 +16,9 @@ export function createFakePush(): FakePush {
     isEnabled: true,
     register: () => void (push.registrationCount += 1),
     setEnabled: (isEnabled) => void (push.isEnabled = isEnabled),
-    onSignal: emitter.subscribe,
+    onSignal: emitter.addListener,
     emitSignal(signal) {
-      if (push.registrationCount > 0 && push.isEnabled) emitter.emit(signal);
+      if (push.registrationCount > 0 && push.isEnabled) emitter.emitEvent(signal);
     },
   };
   return push;

@@ -6,7 +6,7 @@ import { createElement } from 'react';
 import { Platform } from 'react-native';
 
 import { App } from '../src/App';
-import { createBrowserAppProps } from './createBrowserAppProps';
+import { createBrowserAppProps } from './browser/createBrowserAppProps';
 import { createPhoneServices } from './createPhoneServices';
 
 if (Platform.OS === 'web') {
@@ -15,6 +15,6 @@ if (Platform.OS === 'web') {
   );
 } else {
   const services = createPhoneServices();
-  services.launchScreen.hold();
+  services.launchScreen.keepSplashVisible();
   registerRootComponent(() => createElement(App, { services }));
 }

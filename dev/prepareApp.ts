@@ -2,7 +2,7 @@ import type { InitialState } from '@react-navigation/native';
 
 import type { StackParamList, TabParamList } from '../src/navigation/routes';
 import { createRepositories, type Repositories } from '../src/repositories/createRepositories';
-import { createFakeServices, type FakeServices } from './createFakeServices';
+import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
 
 type StackRoute = {
   [Name in keyof StackParamList]: { name: Name; params?: StackParamList[Name] };
@@ -38,8 +38,8 @@ export async function prepareApp({
 }: AppSetup): Promise<AppContext & { initialState: InitialState }> {
   const services = earlierServices ?? createFakeServices();
   const repositories = createRepositories(services.storage, () => undefined);
-  if (!isFirstRun && !earlierServices) await repositories.firstRunCompleted.update(() => true);
-  if (textScale !== 1) await repositories.settings.write({ textScale });
+  if (!isFirstRun && !earlierServices) await repositories.firstRunCompleted.updateValue(() => true);
+  if (textScale !== 1) await repositories.settings.writeFields({ textScale });
   await setUp?.({ services, repositories });
 
   const firstRoute = isFirstRun ? { name: 'Welcome' } : { name: 'Tabs', params: { screen: tab } };

@@ -11,7 +11,7 @@ export const test = baseTest.extend<object, { previewUrl: string }>({
     async ({}, provide) => {
       const server = await startPreviewServer();
       await provide(server.url);
-      server.close();
+      server.closeServer();
     },
     { scope: 'worker' },
   ],

@@ -10,7 +10,7 @@ const PREVIEW_DIRECTORY = path.join(__dirname, '../dev/dist');
 
 interface PreviewServer {
   url: string;
-  close(): void;
+  closeServer(): void;
 }
 
 /** Serves the browser preview on a free loopback port. */
@@ -19,6 +19,6 @@ export async function startPreviewServer(): Promise<PreviewServer> {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-    close: () => server.close().closeAllConnections(),
+    closeServer: () => server.close().closeAllConnections(),
   };
 }

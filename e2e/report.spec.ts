@@ -5,11 +5,11 @@ import {
   createMoodEntries,
   createResult,
   SAMPLE_TODAY,
-} from '../dev/sampleDiary';
-import { addDays } from '../src/domain/dates';
-import { DEFAULT_REPORT_OPTIONS } from '../src/domain/report';
-import { buildReportHtml } from '../src/domain/reportHtml/buildReportHtml';
-import * as wording from '../src/repositories/screenerContent';
+} from '../dev/seeds/sampleDiary';
+import { addDays } from '../src/domain/common/dates';
+import { DEFAULT_REPORT_OPTIONS } from '../src/domain/report/report';
+import { buildReportHtml } from '../src/documents/report/buildReportHtml';
+import * as wording from '../src/content/screenerContent';
 import { completeFirstRun, expect, test } from './fixtures';
 
 /** Android lays A4 out 794 CSS pixels wide. WebKit uses 1.25 pixels a point, which is 744. */

@@ -23,6 +23,12 @@ export const DEVICES: Device[] = [
     insets: { top: 47, bottom: 34 },
   },
   {
+    name: 'common',
+    viewport: { width: 360, height: 740 },
+    textScale: 1,
+    insets: { top: 24, bottom: 16 },
+  },
+  {
     name: 'small-200',
     viewport: { width: 320, height: 568 },
     textScale: 2,

@@ -1,7 +1,7 @@
 /**
  * Renders the scenarios of dev/scenarios to screenshots/, for each device and colour scheme. A
  * screen that scrolls also gets a `-full` screenshot of its whole height.
- * Usage: npm run screenshots [-- <regular expression for scenario names>]
+ * Usage: npm run screenshots [-- <scenario name pattern> [<device name pattern>]]
  */
 import path from 'node:path';
 
@@ -73,20 +73,22 @@ async function captureDevice(
   }
 }
 
-async function takeScreenshots(namePattern: RegExp): Promise<void> {
+async function takeScreenshots(namePattern: RegExp, devicePattern: RegExp): Promise<void> {
   const server = await startPreviewServer();
   const browser = await chromium.launch(LAUNCH_OPTIONS);
   try {
     const allScenarios = await listScenarios(await browser.newPage(), server.url);
     const scenarios = allScenarios.filter(({ name }) => namePattern.test(name));
     await Promise.all(
-      DEVICES.map((device) => captureDevice(browser, server.url, scenarios, device)),
+      DEVICES.filter(({ name }) => devicePattern.test(name)).map((device) =>
+        captureDevice(browser, server.url, scenarios, device),
+      ),
     );
     console.log(`Rendered ${scenarios.length} scenarios to ${OUTPUT_DIRECTORY}`);
   } finally {
     await browser.close();
-    server.close();
+    server.closeServer();
   }
 }
 
-void takeScreenshots(new RegExp(process.argv[2] ?? ''));
+void takeScreenshots(new RegExp(process.argv[2] ?? ''), new RegExp(process.argv[3] ?? ''));

@@ -4,7 +4,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { AppearanceProvider } from './components/layout/AppearanceProvider';
 import { ErrorBoundary } from './components/layout/ErrorBoundary';
-import type { Tap } from './domain/doubleTap';
+import type { Tap } from './domain/interaction/doubleTap';
 import { LastTapContext } from './hooks/useDoubleTapFilter';
 import { ServicesContext } from './hooks/useServices';
 import { StoresContext } from './hooks/useStores';
@@ -88,7 +88,7 @@ function Session({
   const [stores] = useState(() => createStores(services, onRestart, eraseOutcome));
 
   useEffect(() => {
-    void stores.session.getState().start().finally(services.launchScreen.hide);
+    void stores.session.getState().startSession().finally(services.launchScreen.hideSplash);
   }, [services, stores]);
 
   return (

@@ -1,5 +1,5 @@
 import type { AppContext, AppSetup } from '../prepareApp';
-import { failReads, failWrites } from '../simulateFailures';
+import { failReads, failWrites } from '../fakes/simulateFailures';
 import type { Scenario } from './scenario';
 
 const LIST_ROUTE: AppSetup['route'] = { name: 'Cards' };
@@ -9,7 +9,7 @@ const LONG_TEXT =
   'Tenho consulta com a Dra. Helena às 14h. A sala de espera tem barulho demais para mim. Vou esperar no corredor, perto do elevador. Por favor, venha me chamar pessoalmente quando for a minha vez.';
 
 function seedCards({ repositories }: AppContext): Promise<void> {
-  return repositories.communicationCards.merge([
+  return repositories.communicationCards.mergeRecords([
     { id: 'short', text: SHORT_TEXT },
     { id: 'long', text: LONG_TEXT },
   ]);

@@ -1,4 +1,4 @@
-import { failReads, failWrites } from '../simulateFailures';
+import { failReads, failWrites } from '../fakes/simulateFailures';
 import type { Scenario } from './scenario';
 
 const route = { name: 'CompanionEditor' } as const;
@@ -10,7 +10,7 @@ export const companionScenarios: Scenario[] = [
     name: 'companion-long-name',
     route,
     setUp: ({ repositories }) =>
-      repositories.companion.write({ species: 'duck', fur: 5, name: 'Bartolomeu Magalhães' }),
+      repositories.companion.writeFields({ species: 'duck', fur: 5, name: 'Bartolomeu Magalhães' }),
     steps: [{ press: 'Acessório' }],
   },
   {

@@ -22,6 +22,6 @@ export const crisisScenarios: Scenario[] = [
   {
     name: 'error-screen',
     route: { name: 'Breathing' },
-    setUp: ({ services }) => (services.keepAwake.activate = throwError),
+    setUp: ({ services }) => (services.keepAwake.keepScreenAwake = throwError),
   },
 ];

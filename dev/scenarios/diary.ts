@@ -1,5 +1,5 @@
-import { createMoodEntries, createMoodEntry, seedMoodEntries } from '../sampleDiary';
-import { failReads, failWrites } from '../simulateFailures';
+import { createMoodEntries, createMoodEntry, seedMoodEntries } from '../seeds/sampleDiary';
+import { failReads, failWrites } from '../fakes/simulateFailures';
 import type { Scenario } from './scenario';
 
 const seedYear = seedMoodEntries(createMoodEntries(365));

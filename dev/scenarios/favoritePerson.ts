@@ -1,7 +1,7 @@
 import type { FavoritePerson } from '../../src/schemas/favoritePerson';
 import type { AppContext } from '../prepareApp';
-import { LONG_PERSON_NAME, seedFavoritePerson } from '../seedFavoritePerson';
-import { failReads } from '../simulateFailures';
+import { LONG_PERSON_NAME, seedFavoritePerson } from '../seeds/seedFavoritePerson';
+import { failReads } from '../fakes/simulateFailures';
 import type { Scenario } from './scenario';
 
 const PHOTO_URI = `data:image/svg+xml,${encodeURIComponent(

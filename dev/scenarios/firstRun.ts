@@ -1,4 +1,4 @@
-import { failWrites } from '../simulateFailures';
+import { failWrites } from '../fakes/simulateFailures';
 import type { Scenario } from './scenario';
 
 export const firstRunScenarios: Scenario[] = [

@@ -1,7 +1,7 @@
 import { createRefreshPush } from '../../src/services/push';
-import { createFakeFriend, createFakeSignal, type FakeFriendsState } from '../fakeFriendsApi';
+import { createFakeFriend, createFakeSignal, type FakeFriendsState } from '../fakes/fakeFriendsApi';
 import type { AppContext } from '../prepareApp';
-import { createFullFriendList, seedFriends } from '../seedFriends';
+import { createFullFriendList, seedFriends } from '../seeds/seedFriends';
 import type { Scenario } from './scenario';
 
 const rafa = createFakeFriend();
@@ -67,7 +67,7 @@ export const friendsScenarios: Scenario[] = [
     ...listScreen,
     async setUp({ services, repositories }) {
       services.friendsApi.state.failure = 'unreachable';
-      await repositories.pendingDeletion.update(() => 'server');
+      await repositories.pendingDeletion.updateValue(() => 'server');
     },
   },
   { name: 'friends-reset', ...listScreen, setUp: seedFriends({ profile: null, friends: [] }) },

@@ -1,13 +1,16 @@
-import { failReads } from '../simulateFailures';
+import { failReads } from '../fakes/simulateFailures';
 import type { Scenario } from './scenario';
 
 export const homeScenarios: Scenario[] = [
-  { name: 'home', setUp: ({ repositories }) => repositories.settings.write({ nickname: 'Ana' }) },
+  {
+    name: 'home',
+    setUp: ({ repositories }) => repositories.settings.writeFields({ nickname: 'Ana' }),
+  },
   {
     name: 'home-long-names',
     async setUp({ repositories }) {
-      await repositories.settings.write({ nickname: 'Maria Aparecida Lima' });
-      await repositories.companion.write({ species: 'duck', name: 'Senhor Pato da Silva' });
+      await repositories.settings.writeFields({ nickname: 'Maria Aparecida Lima' });
+      await repositories.companion.writeFields({ species: 'duck', name: 'Senhor Pato da Silva' });
     },
   },
   {

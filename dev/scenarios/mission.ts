@@ -1,8 +1,8 @@
-import { getLocalDate } from '../../src/domain/dates';
-import { getMissions } from '../../src/repositories/contentRepository';
+import { getLocalDate } from '../../src/domain/common/dates';
+import { getMissions } from '../../src/content/bundledContent';
 import type { DailyMission } from '../../src/schemas/dailyMission';
 import type { AppSetup } from '../prepareApp';
-import { failReads, failWrites } from '../simulateFailures';
+import { failReads, failWrites } from '../fakes/simulateFailures';
 import type { Scenario } from './scenario';
 
 const LONG_CUSTOM_TEXT =
@@ -17,7 +17,7 @@ const longestMission = getMissions().reduce((longest, mission) =>
 
 function seedToday(fields: Partial<DailyMission>): AppSetup['setUp'] {
   return ({ services, repositories }) =>
-    repositories.dailyMissions.save({
+    repositories.dailyMissions.saveRecord({
       date: getLocalDate(services.clock.getNow()),
       missionId: null,
       customText: null,

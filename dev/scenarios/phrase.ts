@@ -1,7 +1,7 @@
-import { findSituation } from '../../src/repositories/contentRepository';
+import { findSituation } from '../../src/content/bundledContent';
 import type { SavedPhrase } from '../../src/schemas/savedPhrase';
-import { PHRASES, seedPhrases } from '../seedPhrases';
-import { failReads, failWrites } from '../simulateFailures';
+import { PHRASES, seedPhrases } from '../seeds/seedPhrases';
+import { failReads, failWrites } from '../fakes/simulateFailures';
 import type { Scenario, ScenarioStep } from './scenario';
 
 const listRoute = { name: 'Phrases' } as const;

@@ -1,8 +1,8 @@
-import { isSensitive } from '../../src/domain/practice';
-import { getSituations } from '../../src/repositories/contentRepository';
+import { isSensitive } from '../../src/domain/practice/practice';
+import { getSituations } from '../../src/content/bundledContent';
 import { THEME_IDS, type Situation } from '../../src/schemas/content';
 import type { AppContext, AppSetup } from '../prepareApp';
-import { failWrites } from '../simulateFailures';
+import { failWrites } from '../fakes/simulateFailures';
 import type { Scenario } from './scenario';
 
 function getTextLength({ text, options }: Situation): number {
@@ -23,7 +23,7 @@ function seedSeenSituations({ repositories }: AppContext, count: number): Promis
     ...getSituations('street').slice(0, 6),
     ...getSituations('work').slice(0, count),
   ];
-  return repositories.seenSituationIds.update(() => situations.map(({ id }) => id));
+  return repositories.seenSituationIds.updateValue(() => situations.map(({ id }) => id));
 }
 
 const allSituations = THEME_IDS.flatMap(getSituations);

@@ -1,7 +1,7 @@
 import type { Screener } from '../../src/schemas/screener';
 import type { AppContext } from '../prepareApp';
-import { createDailyResults, createMoodEntries, createResult } from '../sampleDiary';
-import { failReads } from '../simulateFailures';
+import { createDailyResults, createMoodEntries, createResult } from '../seeds/sampleDiary';
+import { failReads } from '../fakes/simulateFailures';
 import type { Scenario } from './scenario';
 
 const route = { name: 'Report' } as const;
@@ -9,9 +9,9 @@ const results = [createResult(3, 'PHQ9', '111010100'), createResult(3, 'GAD7', '
 const flaggedResults = [...results, createResult(17, 'PHQ9', '110000001')];
 
 async function seedReport({ repositories }: AppContext, screeners: Screener[]): Promise<void> {
-  await repositories.settings.write({ nickname: 'Maria Aparecida Lima' });
-  await repositories.moodEntries.merge(createMoodEntries(90));
-  await repositories.screeners.merge(screeners);
+  await repositories.settings.writeFields({ nickname: 'Maria Aparecida Lima' });
+  await repositories.moodEntries.mergeRecords(createMoodEntries(90));
+  await repositories.screeners.mergeRecords(screeners);
 }
 
 export const reportScenarios: Scenario[] = [

@@ -1,7 +1,7 @@
-import { getScreenerContent } from '../../src/repositories/screenerContent';
+import { getScreenerContent } from '../../src/content/screenerContent';
 import type { AppContext, AppSetup } from '../prepareApp';
-import { createResult } from '../sampleDiary';
-import { failWrites } from '../simulateFailures';
+import { createResult } from '../seeds/sampleDiary';
+import { failWrites } from '../fakes/simulateFailures';
 import type { Scenario, ScenarioStep } from './scenario';
 
 const PHQ9_ROUTE: AppSetup['route'] = { name: 'Screener', params: { type: 'PHQ9' } };
@@ -18,7 +18,7 @@ function createAnswerSteps(answers: number[]): ScenarioStep[] {
 }
 
 function seedResults({ repositories }: AppContext): Promise<void> {
-  return repositories.screeners.merge([
+  return repositories.screeners.mergeRecords([
     createResult(83, 'PHQ9', '333323220'),
     createResult(49, 'PHQ9', '110100001'),
     createResult(28, 'GAD7', '1121010'),

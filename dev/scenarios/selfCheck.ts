@@ -1,13 +1,13 @@
-import { getThemeId } from '../../src/domain/practice';
-import { selectTopThemes } from '../../src/domain/selfCheck';
-import { createSeed } from '../../src/domain/selfCheckSeed';
-import { getSeedSituationIds } from '../../src/repositories/selfCheckPoolRepository';
+import { getThemeId } from '../../src/domain/practice/practice';
+import { selectTopThemes } from '../../src/domain/selfCheck/selfCheck';
+import { createSeed } from '../../src/domain/selfCheck/selfCheckSeed';
+import { getSeedSituationIds } from '../../src/content/selfCheckPools';
 import type { ThemeId } from '../../src/schemas/content';
 import type { SelfCheckResult } from '../../src/schemas/selfCheck';
 import { createDatedRecord } from '../../src/stores/createDatedRecord';
-import { createFakeRandom } from '../fakeRandom';
+import { createFakeRandom } from '../fakes/fakeRandom';
 import type { AppContext } from '../prepareApp';
-import { failWrites } from '../simulateFailures';
+import { failWrites } from '../fakes/simulateFailures';
 import type { Scenario } from './scenario';
 
 const seed = createSeed(1, createFakeRandom().getFraction);
@@ -21,7 +21,7 @@ function createResult(answersByTheme: Partial<Record<ThemeId, number>>): SelfChe
 const result = createResult({ work: 2, family: 1, phone: 1 });
 
 function seedResult({ services, repositories }: AppContext): Promise<void> {
-  return repositories.selfChecks.save({ ...createDatedRecord(services), ...result });
+  return repositories.selfChecks.saveRecord({ ...createDatedRecord(services), ...result });
 }
 
 const introductionRoute = { name: 'SelfCheck' } as const;

@@ -1,5 +1,5 @@
-import { LONG_PERSON_NAME, seedFavoritePerson } from '../seedFavoritePerson';
-import { failWrites } from '../simulateFailures';
+import { LONG_PERSON_NAME, seedFavoritePerson } from '../seeds/seedFavoritePerson';
+import { failWrites } from '../fakes/simulateFailures';
 import type { Scenario } from './scenario';
 
 const reminderRoute = { name: 'Reminder' } as const;
@@ -11,7 +11,7 @@ export const settingsScenarios: Scenario[] = [
     route: { name: 'Settings' },
     async setUp(context) {
       const nickname = 'Ana Carolina Machado';
-      await context.repositories.settings.write({ nickname, isReminderEnabled: true });
+      await context.repositories.settings.writeFields({ nickname, isReminderEnabled: true });
       await seedFavoritePerson(context, { name: LONG_PERSON_NAME });
     },
   },

@@ -1,7 +1,7 @@
 import { GALLERY_PHOTO_MAX_COUNT } from '../../src/constants/limits';
 import type { AppContext } from '../prepareApp';
-import { LONG_PERSON_NAME, seedFavoritePerson } from '../seedFavoritePerson';
-import { failReads } from '../simulateFailures';
+import { LONG_PERSON_NAME, seedFavoritePerson } from '../seeds/seedFavoritePerson';
+import { failReads } from '../fakes/simulateFailures';
 import type { Scenario, ScenarioStep } from './scenario';
 
 const OPEN_OPTIONS: ScenarioStep[] = [{ waitMs: 9500 }, { press: 'Ver outras opções' }];
@@ -17,7 +17,7 @@ function createPhotoUri(index: number): string {
 async function seedPhotos({ services, repositories }: AppContext, count: number): Promise<void> {
   for (let index = 0; index < count; index++) {
     const id = await services.mediaStore.save(createPhotoUri(index));
-    await repositories.galleryPhotos.save({ id });
+    await repositories.galleryPhotos.saveRecord({ id });
   }
 }
 
@@ -41,7 +41,7 @@ export const sosScenarios: Scenario[] = [
     name: 'sos-farm-silent-still',
     route: { name: 'Farm' },
     setUp: ({ repositories }) =>
-      repositories.settings.write({ isSoundEnabled: false, isMotionEnabled: false }),
+      repositories.settings.writeFields({ isSoundEnabled: false, isMotionEnabled: false }),
     steps: [{ press: 'Vaca' }],
   },
   { name: 'sos-ball', route: { name: 'Ball' } },
@@ -49,7 +49,7 @@ export const sosScenarios: Scenario[] = [
   {
     name: 'sos-ball-still',
     route: { name: 'Ball' },
-    setUp: ({ repositories }) => repositories.settings.write({ isMotionEnabled: false }),
+    setUp: ({ repositories }) => repositories.settings.writeFields({ isMotionEnabled: false }),
     steps: [{ press: 'Subir a bola' }],
   },
   { name: 'sos-animals', route: GALLERY_ROUTE },
@@ -62,7 +62,7 @@ export const sosScenarios: Scenario[] = [
   {
     name: 'sos-animals-photo-missing',
     route: GALLERY_ROUTE,
-    setUp: ({ repositories }) => repositories.galleryPhotos.save({ id: 'missing' }),
+    setUp: ({ repositories }) => repositories.galleryPhotos.saveRecord({ id: 'missing' }),
     steps: [{ press: 'Sua foto 1' }],
   },
   {

@@ -1,7 +1,7 @@
-import { createExportFile, serializeExportFile } from '../../src/domain/exportFile';
+import { createExportFile, serializeExportFile } from '../../src/domain/userData/exportFile';
 import type { UserData } from '../../src/schemas/exportFile';
-import { createPickedFile } from '../fakeFiles';
-import { generateHistory } from '../generateHistory';
+import { createPickedFile } from '../fakes/fakeFiles';
+import { generateHistory } from '../seeds/generateHistory';
 import type { AppContext } from '../prepareApp';
 import type { Scenario } from './scenario';
 

@@ -88,7 +88,7 @@ it('lets a removed friend change nothing', async () => {
   const { ana } = await createFriendPair();
   const clients = await createSignedInClients();
   expect(await getHttpOutcome(clients, 'redeemCode', { code: ana.inviteCode })).toBe('ok');
-  await ana.call('removeFriend', { friendId: clients.userId });
+  await ana.callFunction('removeFriend', { friendId: clients.userId });
   const { removeFriend, sendPaw, sendPreset, setDuoDone } = createRequests(ana, clients.userId);
   const requests = { removeFriend, sendPaw, sendPreset, setDuoDone };
 

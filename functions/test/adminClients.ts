@@ -2,7 +2,7 @@ import { getApps, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { EMULATOR_PROJECT_ID } from '../../dev/emulators';
+import { EMULATOR_PROJECT_ID } from '../../dev/emulators/emulators';
 
 if (!process.env.FIRESTORE_EMULATOR_HOST || !process.env.FIREBASE_AUTH_EMULATOR_HOST) {
   throw new Error('emulator tests must run inside `firebase emulators:exec`');

@@ -1,5 +1,5 @@
 import { CALLABLE_NAMES } from '../../contract/callables';
-import { createResponder } from '../../dev/testFriendResponder';
+import { createResponder } from '../../dev/emulators/testFriendResponder';
 import type { FirebaseClients } from '../../src/services/firebaseClients';
 import { createFirebaseFriendsApi } from '../../src/services/firebaseFriendsApi';
 import type { FriendsApi } from '../../src/services/friendsApi';
@@ -16,8 +16,8 @@ async function createClientWithProfile(): Promise<
   ReturnType<typeof createClient> & { userId: string; inviteCode: string }
 > {
   const client = createClient();
-  await client.api.call('createProfile', { nickname: 'Ana' });
-  const { profile } = await client.api.call('listFriends', {});
+  await client.api.callFunction('createProfile', { nickname: 'Ana' });
+  const { profile } = await client.api.callFunction('listFriends', {});
   return { ...client, ...profile };
 }
 
@@ -34,17 +34,17 @@ beforeAll(async () => {
 it('exchanges a paw, a preset and a duo mission with the test friend', async () => {
   const { api } = await createClientWithProfile();
   const testFriend = await createClientWithProfile();
-  const { friend } = await api.call('redeemCode', { code: testFriend.inviteCode });
+  const { friend } = await api.callFunction('redeemCode', { code: testFriend.inviteCode });
 
-  await api.call('sendPaw', { friendId: friend.id, requestId: undefined });
-  await api.call('sendPreset', { friendId: friend.id, presetId: 12 });
-  await api.call('setDuoDone', { duoId: friend.duo.id });
+  await api.callFunction('sendPaw', { friendId: friend.id, requestId: undefined });
+  await api.callFunction('sendPreset', { friendId: friend.id, presetId: 12 });
+  await api.callFunction('setDuoDone', { duoId: friend.duo.id });
   await createResponder(testFriend.api)();
 
-  const { friends, signals } = await api.call('listFriends', {});
+  const { friends, signals } = await api.callFunction('listFriends', {});
   expect(signals.map(({ kind }) => kind).sort()).toEqual(['paw', 'preset']);
   expect(friends).toMatchObject([{ duo: { isDoneBySelf: true, isDoneByFriend: true } }]);
-  await expect(api.call('sendPaw', { friendId: friend.id })).rejects.toMatchObject({
+  await expect(api.callFunction('sendPaw', { friendId: friend.id })).rejects.toMatchObject({
     name: 'FriendsApiError',
     code: 'rate_limited',
   });
@@ -53,13 +53,13 @@ it('exchanges a paw, a preset and a duo mission with the test friend', async () 
 it('updates the profile, regenerates the code and removes a friend', async () => {
   const { api, inviteCode } = await createClientWithProfile();
   const other = await createClientWithProfile();
-  await other.api.call('redeemCode', { code: inviteCode });
+  await other.api.callFunction('redeemCode', { code: inviteCode });
 
-  await api.call('updateProfile', { nickname: ' Bia ' });
-  await api.call('regenerateCode', {});
-  const removal = await api.call('removeFriend', { friendId: other.userId });
+  await api.callFunction('updateProfile', { nickname: ' Bia ' });
+  await api.callFunction('regenerateCode', {});
+  const removal = await api.callFunction('removeFriend', { friendId: other.userId });
 
-  expect(await api.call('listFriends', {})).toMatchObject({
+  expect(await api.callFunction('listFriends', {})).toMatchObject({
     profile: { nickname: 'Bia', inviteCode: removal.inviteCode },
     friends: [],
   });
@@ -69,7 +69,11 @@ it('creates one auth user for concurrent sign-ins', async () => {
   const { api } = createClient();
   const initialCount = await countAuthUsers();
 
-  await Promise.all([api.signIn(), api.signIn(), api.call('createProfile', { nickname: '' })]);
+  await Promise.all([
+    api.signIn(),
+    api.signIn(),
+    api.callFunction('createProfile', { nickname: '' }),
+  ]);
 
   expect(await countAuthUsers()).toBe(initialCount + 1);
 });
@@ -98,10 +102,10 @@ it('replaces a session whose auth user was deleted while its token is valid', as
   const { api, clients, userId } = await createClientWithProfile();
   await getHttpOutcome(clients, 'deleteAll', {});
 
-  await expect(api.call('listFriends', {})).rejects.toMatchObject({ code: 'no_profile' });
-  await api.call('createProfile', { nickname: '' });
+  await expect(api.callFunction('listFriends', {})).rejects.toMatchObject({ code: 'no_profile' });
+  await api.callFunction('createProfile', { nickname: '' });
 
-  expect((await api.call('listFriends', {})).profile.userId).not.toBe(userId);
+  expect((await api.callFunction('listFriends', {})).profile.userId).not.toBe(userId);
 });
 
 it('replaces a session whose token cannot be refreshed', async () => {
@@ -115,5 +119,7 @@ it('replaces a session whose token cannot be refreshed', async () => {
   await api.signIn();
 
   expect(clients.auth.currentUser?.uid).toEqual(expect.not.stringMatching(userId));
-  await expect(api.call('createProfile', { nickname: '' })).resolves.toHaveProperty('inviteCode');
+  await expect(api.callFunction('createProfile', { nickname: '' })).resolves.toHaveProperty(
+    'inviteCode',
+  );
 });

@@ -16,32 +16,32 @@ it('leaves no document that mentions the uid, and no auth user', async () => {
   const { ana, bia } = await createFriendPair();
   await createSharedHistory(ana, bia);
   await createFriendsOf(ana, 2);
-  await ana.call('regenerateCode', {});
+  await ana.callFunction('regenerateCode', {});
   const collectionNames = (await findPathsMentioning(ana.id)).map((path) => path.split('/')[0]);
   expect(new Set(collectionNames)).toEqual(new Set(COLLECTION_NAMES));
 
-  await ana.call('deleteAll', {});
+  await ana.callFunction('deleteAll', {});
 
   expect(await findPathsMentioning(ana.id)).toEqual([]);
   await expect(auth.getUser(ana.id)).rejects.toMatchObject(USER_NOT_FOUND);
-  expect(await bia.call('listFriends', {})).toMatchObject({ friends: [], signals: [] });
+  expect(await bia.callFunction('listFriends', {})).toMatchObject({ friends: [], signals: [] });
 });
 
 it('works without a profile, and when repeated', async () => {
   const user = await createUserWithoutProfile();
 
-  await user.call('deleteAll', {});
+  await user.callFunction('deleteAll', {});
 
   await expect(auth.getUser(user.id)).rejects.toMatchObject(USER_NOT_FOUND);
-  await expect(user.call('deleteAll', {})).resolves.toEqual({});
+  await expect(user.callFunction('deleteAll', {})).resolves.toEqual({});
 });
 
 it('resumes after an interruption before the auth user is deleted', async () => {
   const { ana } = await createFriendPair();
   jest.spyOn(auth, 'deleteUser').mockRejectedValueOnce(new Error('interrupted'));
-  await expect(ana.call('deleteAll', {})).rejects.toThrow('interrupted');
+  await expect(ana.callFunction('deleteAll', {})).rejects.toThrow('interrupted');
 
-  await ana.call('deleteAll', {});
+  await ana.callFunction('deleteAll', {});
 
   expect(await findPathsMentioning(ana.id)).toEqual([]);
   await expect(auth.getUser(ana.id)).rejects.toMatchObject(USER_NOT_FOUND);
@@ -51,11 +51,11 @@ it('deletes a profile that is created while it runs', async () => {
   const user = await createUserWithoutProfile();
   const deleteUser = auth.deleteUser.bind(auth);
   jest.spyOn(auth, 'deleteUser').mockImplementationOnce(async (userId) => {
-    await user.call('createProfile', { nickname: '' });
+    await user.callFunction('createProfile', { nickname: '' });
     await deleteUser(userId);
   });
 
-  await user.call('deleteAll', {});
+  await user.callFunction('deleteAll', {});
 
   expect(await findPathsMentioning(user.id)).toEqual([]);
 });

@@ -7,8 +7,9 @@ const SAO_PAULO_MIDNIGHT_MS = Date.parse('2027-03-11T03:00:00Z');
 it('gives both friends the same mission until midnight in São Paulo', async () => {
   const { ana, bia } = await createFriendPair();
 
-  const [atNoon] = (await ana.call('listFriends', {})).friends;
-  const [beforeMidnight] = (await bia.call('listFriends', {}, SAO_PAULO_MIDNIGHT_MS - 1)).friends;
+  const [atNoon] = (await ana.callFunction('listFriends', {})).friends;
+  const [beforeMidnight] = (await bia.callFunction('listFriends', {}, SAO_PAULO_MIDNIGHT_MS - 1))
+    .friends;
 
   expect(atNoon?.duo.date).toBe('2027-03-10');
   expect(beforeMidnight?.duo).toEqual(atNoon?.duo);
@@ -18,14 +19,14 @@ it("sets and clears only the caller's flag", async () => {
   const { ana, bia } = await createFriendPair();
   const duoId = await getDuoIdOf(ana);
 
-  const first = await ana.call('setDuoDone', { duoId });
-  const second = await bia.call('setDuoDone', { duoId });
-  const cleared = await bia.call('setDuoDone', { duoId, done: false });
+  const first = await ana.callFunction('setDuoDone', { duoId });
+  const second = await bia.callFunction('setDuoDone', { duoId });
+  const cleared = await bia.callFunction('setDuoDone', { duoId, done: false });
 
   expect(first.duo).toMatchObject({ isDoneBySelf: true, isDoneByFriend: false });
   expect(second.duo).toMatchObject({ isDoneBySelf: true, isDoneByFriend: true });
   expect(cleared.duo).toMatchObject({ isDoneBySelf: false, isDoneByFriend: true });
-  expect(await ana.call('setDuoDone', { duoId })).toEqual(first);
+  expect(await ana.callFunction('setDuoDone', { duoId })).toEqual(first);
 });
 
 it('stores nothing for a mission that nobody has done', async () => {
@@ -33,8 +34,8 @@ it('stores nothing for a mission that nobody has done', async () => {
   const initialPaths = await findPathsMentioning(ana.id);
   const duoId = await getDuoIdOf(ana);
 
-  await ana.call('setDuoDone', { duoId });
-  await ana.call('setDuoDone', { duoId, done: false });
+  await ana.callFunction('setDuoDone', { duoId });
+  await ana.callFunction('setDuoDone', { duoId, done: false });
 
   expect(await findPathsMentioning(ana.id)).toEqual(initialPaths);
 });
@@ -42,10 +43,12 @@ it('stores nothing for a mission that nobody has done', async () => {
 it('starts a new mission at midnight and rejects the previous duoId', async () => {
   const { ana, bia } = await createFriendPair();
   const duoId = await getDuoIdOf(ana);
-  await ana.call('setDuoDone', { duoId });
+  await ana.callFunction('setDuoDone', { duoId });
 
-  const { friends } = await bia.call('listFriends', {}, SAO_PAULO_MIDNIGHT_MS);
-  const outcome = await getOutcome(bia.call('setDuoDone', { duoId }, SAO_PAULO_MIDNIGHT_MS));
+  const { friends } = await bia.callFunction('listFriends', {}, SAO_PAULO_MIDNIGHT_MS);
+  const outcome = await getOutcome(
+    bia.callFunction('setDuoDone', { duoId }, SAO_PAULO_MIDNIGHT_MS),
+  );
 
   expect(friends).toMatchObject([
     { duo: { date: '2027-03-11', isDoneBySelf: false, isDoneByFriend: false } },

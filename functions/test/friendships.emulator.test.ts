@@ -19,11 +19,11 @@ describe('redeemCode', () => {
     const [ana, bia] = await Promise.all([createUser('Ana'), createUser('Bia')]);
     const code = ` ${bia.inviteCode.slice(0, 3)} ${bia.inviteCode.slice(3)}`.toLowerCase();
 
-    const { friend } = await ana.call('redeemCode', { code });
+    const { friend } = await ana.callFunction('redeemCode', { code });
 
     expect(friend).toMatchObject({ id: bia.id, nickname: 'Bia', isAddedBySelf: true });
-    expect((await ana.call('listFriends', {})).friends).toEqual([friend]);
-    expect((await bia.call('listFriends', {})).friends).toMatchObject([
+    expect((await ana.callFunction('listFriends', {})).friends).toEqual([friend]);
+    expect((await bia.callFunction('listFriends', {})).friends).toMatchObject([
       { id: ana.id, nickname: 'Ana', isAddedBySelf: false },
     ]);
   });
@@ -32,8 +32,8 @@ describe('redeemCode', () => {
     const { ana, bia } = await createFriendPair();
 
     const responses = [
-      await ana.call('redeemCode', { code: bia.inviteCode }),
-      await ana.call('listFriends', {}),
+      await ana.callFunction('redeemCode', { code: bia.inviteCode }),
+      await ana.callFunction('listFriends', {}),
     ];
 
     expect(JSON.stringify(responses)).not.toContain(bia.inviteCode);
@@ -42,15 +42,21 @@ describe('redeemCode', () => {
   it("rejects the caller's own code", async () => {
     const ana = await createUser();
 
-    expect(await getOutcome(ana.call('redeemCode', { code: ana.inviteCode }))).toBe('own_code');
+    expect(await getOutcome(ana.callFunction('redeemCode', { code: ana.inviteCode }))).toBe(
+      'own_code',
+    );
   });
 
   it('rejects an eleventh friend from both sides and creates no friendship', async () => {
     const [ana, bia] = await Promise.all([createUser(), createUser()]);
     await createFriendsOf(ana, 10);
 
-    expect(await getOutcome(ana.call('redeemCode', { code: bia.inviteCode }))).toBe('self_full');
-    expect(await getOutcome(bia.call('redeemCode', { code: ana.inviteCode }))).toBe('other_full');
+    expect(await getOutcome(ana.callFunction('redeemCode', { code: bia.inviteCode }))).toBe(
+      'self_full',
+    );
+    expect(await getOutcome(bia.callFunction('redeemCode', { code: ana.inviteCode }))).toBe(
+      'other_full',
+    );
     expect(await findPathsMentioning(ana.id, bia.id)).toEqual([]);
   });
 
@@ -58,9 +64,11 @@ describe('redeemCode', () => {
     const [ana, bia] = await Promise.all([createUser(), createUser()]);
     await createFriendsOf(ana, 9);
 
-    const first = await ana.call('redeemCode', { code: bia.inviteCode });
+    const first = await ana.callFunction('redeemCode', { code: bia.inviteCode });
 
-    expect(await ana.call('redeemCode', { code: bia.inviteCode }, NOW_MS + 1000)).toEqual(first);
+    expect(await ana.callFunction('redeemCode', { code: bia.inviteCode }, NOW_MS + 1000)).toEqual(
+      first,
+    );
   });
 
   it('leaves exactly ten friends when five users race for the tenth slot', async () => {
@@ -69,11 +77,13 @@ describe('redeemCode', () => {
     const callers = await Promise.all(Array.from({ length: 5 }, () => createUser()));
 
     const outcomes = await Promise.all(
-      callers.map((caller) => getOutcome(caller.call('redeemCode', { code: ana.inviteCode }))),
+      callers.map((caller) =>
+        getOutcome(caller.callFunction('redeemCode', { code: ana.inviteCode })),
+      ),
     );
 
     expect(outcomes.sort()).toEqual(['ok', ...Array<string>(4).fill('other_full')]);
-    expect((await ana.call('listFriends', {})).friends).toHaveLength(10);
+    expect((await ana.callFunction('listFriends', {})).friends).toHaveLength(10);
     expect(await countFriendships(ana.id)).toBe(10);
   });
 
@@ -81,25 +91,27 @@ describe('redeemCode', () => {
     const [ana, bia] = await Promise.all([createUser(), createUser()]);
 
     const responses = await Promise.all([
-      ana.call('redeemCode', { code: bia.inviteCode }),
-      bia.call('redeemCode', { code: ana.inviteCode }),
+      ana.callFunction('redeemCode', { code: bia.inviteCode }),
+      bia.callFunction('redeemCode', { code: ana.inviteCode }),
     ]);
 
     expect(responses.map(({ friend }) => friend.id)).toEqual([bia.id, ana.id]);
-    expect((await ana.call('listFriends', {})).friends).toHaveLength(1);
+    expect((await ana.callFunction('listFriends', {})).friends).toHaveLength(1);
     expect(await countFriendships(ana.id)).toBe(1);
   });
 
   it('refuses even a valid code for an hour after ten failed guesses', async () => {
     const [ana, bia] = await Promise.all([createUser(), createUser()]);
     for (const code of ['', 'a/b', ...Array<string>(8).fill('222222')]) {
-      expect(await getOutcome(ana.call('redeemCode', { code }))).toBe('not_found');
+      expect(await getOutcome(ana.callFunction('redeemCode', { code }))).toBe('not_found');
     }
     const request = { code: bia.inviteCode };
     const windowEndMs = NOW_MS + FAILED_GUESS_RATE_LIMIT.windowMs;
 
-    expect(await getOutcome(ana.call('redeemCode', request, windowEndMs - 1))).toBe('rate_limited');
-    expect(await getOutcome(ana.call('redeemCode', request, windowEndMs))).toBe('ok');
+    expect(await getOutcome(ana.callFunction('redeemCode', request, windowEndMs - 1))).toBe(
+      'rate_limited',
+    );
+    expect(await getOutcome(ana.callFunction('redeemCode', request, windowEndMs))).toBe('ok');
   });
 });
 
@@ -108,30 +120,34 @@ describe('removeFriend', () => {
     const { ana, bia } = await createFriendPair();
     await createSharedHistory(ana, bia);
 
-    await ana.call('removeFriend', { friendId: bia.id });
+    await ana.callFunction('removeFriend', { friendId: bia.id });
 
     expect(await findPathsMentioning(ana.id, bia.id)).toEqual([]);
-    expect(await bia.call('listFriends', {})).toMatchObject({ friends: [], signals: [] });
-    expect(await getOutcome(bia.call('redeemCode', { code: ana.inviteCode }))).toBe('not_found');
+    expect(await bia.callFunction('listFriends', {})).toMatchObject({ friends: [], signals: [] });
+    expect(await getOutcome(bia.callFunction('redeemCode', { code: ana.inviteCode }))).toBe(
+      'not_found',
+    );
   });
 
   it('replaces the code once when the other side has already ended the friendship', async () => {
     const { ana, bia } = await createFriendPair();
-    await bia.call('removeFriend', { friendId: ana.id });
+    await bia.callFunction('removeFriend', { friendId: ana.id });
     const request = { friendId: bia.id, requestId: 'removal-1' };
 
-    const first = await ana.call('removeFriend', request);
+    const first = await ana.callFunction('removeFriend', request);
 
-    expect(await ana.call('removeFriend', request)).toEqual(first);
-    expect(await getOutcome(bia.call('redeemCode', { code: ana.inviteCode }))).toBe('not_found');
+    expect(await ana.callFunction('removeFriend', request)).toEqual(first);
+    expect(await getOutcome(bia.callFunction('redeemCode', { code: ana.inviteCode }))).toBe(
+      'not_found',
+    );
   });
 
   it('returns the same new code when retried', async () => {
     const { ana, bia } = await createFriendPair();
 
-    const first = await ana.call('removeFriend', { friendId: bia.id });
+    const first = await ana.callFunction('removeFriend', { friendId: bia.id });
 
-    expect(await ana.call('removeFriend', { friendId: bia.id })).toEqual(first);
-    expect((await ana.call('listFriends', {})).profile).toMatchObject(first);
+    expect(await ana.callFunction('removeFriend', { friendId: bia.id })).toEqual(first);
+    expect((await ana.callFunction('listFriends', {})).profile).toMatchObject(first);
   });
 });

@@ -42,17 +42,21 @@ async function countOperations(call: () => Promise<unknown>): Promise<[number, n
 
 it('reads as many documents in listFriends after a year of daily signals', async () => {
   const { ana, bia } = await createFriendPair();
-  const initialCounts = await countOperations(() => ana.call('listFriends', {}));
+  const initialCounts = await countOperations(() => ana.callFunction('listFriends', {}));
 
   let nowMs = NOW_MS;
   for (let dayIndex = 0; dayIndex < 365; dayIndex += 1) {
     nowMs += DAY_MS;
-    if (dayIndex % 2 === 0) await bia.call('sendPaw', { friendId: ana.id }, nowMs);
-    else await bia.call('sendPreset', { friendId: ana.id, presetId: 1 }, nowMs);
+    if (dayIndex % 2 === 0) await bia.callFunction('sendPaw', { friendId: ana.id }, nowMs);
+    else await bia.callFunction('sendPreset', { friendId: ana.id, presetId: 1 }, nowMs);
   }
 
-  expect(await countOperations(() => ana.call('listFriends', {}, nowMs))).toEqual(initialCounts);
-  expect((await ana.call('listFriends', {}, nowMs)).signals).toHaveLength(2 * SIGNAL_MAX_COUNT);
+  expect(await countOperations(() => ana.callFunction('listFriends', {}, nowMs))).toEqual(
+    initialCounts,
+  );
+  expect((await ana.callFunction('listFriends', {}, nowMs)).signals).toHaveLength(
+    2 * SIGNAL_MAX_COUNT,
+  );
 });
 
 it('performs the [reads, writes] that docs/server.md lists', async () => {
@@ -63,21 +67,27 @@ it('performs the [reads, writes] that docs/server.md lists', async () => {
   const code = bia.inviteCode;
 
   const counts = {
-    createProfile: await countOperations(() => ana.call('createProfile', { nickname: '' })),
-    updateProfile: await countOperations(() => ana.call('updateProfile', { nickname: 'Ana' })),
-    regenerateCode: await countOperations(() => ana.call('regenerateCode', {})),
-    redeemUnknownCode: await countOperations(() => ana.call('redeemCode', { code: '222222' })),
-    redeemCode: await countOperations(() => ana.call('redeemCode', { code })),
-    listOneFriend: await countOperations(() => ana.call('listFriends', {})),
-    listTenFriends: await countOperations(() => caio.call('listFriends', {})),
-    sendPaw: await countOperations(() => ana.call('sendPaw', { friendId })),
-    sendPreset: await countOperations(() => ana.call('sendPreset', { friendId, presetId: 1 })),
-    setDuoDone: await getDuoIdOf(bia).then((duoId) =>
-      countOperations(() => ana.call('setDuoDone', { duoId })),
+    createProfile: await countOperations(() => ana.callFunction('createProfile', { nickname: '' })),
+    updateProfile: await countOperations(() =>
+      ana.callFunction('updateProfile', { nickname: 'Ana' }),
     ),
-    removeFriend: await countOperations(() => ana.call('removeFriend', { friendId })),
-    deleteWithoutFriends: await countOperations(() => ana.call('deleteAll', {})),
-    deleteWithTenFriends: await countOperations(() => caio.call('deleteAll', {})),
+    regenerateCode: await countOperations(() => ana.callFunction('regenerateCode', {})),
+    redeemUnknownCode: await countOperations(() =>
+      ana.callFunction('redeemCode', { code: '222222' }),
+    ),
+    redeemCode: await countOperations(() => ana.callFunction('redeemCode', { code })),
+    listOneFriend: await countOperations(() => ana.callFunction('listFriends', {})),
+    listTenFriends: await countOperations(() => caio.callFunction('listFriends', {})),
+    sendPaw: await countOperations(() => ana.callFunction('sendPaw', { friendId })),
+    sendPreset: await countOperations(() =>
+      ana.callFunction('sendPreset', { friendId, presetId: 1 }),
+    ),
+    setDuoDone: await getDuoIdOf(bia).then((duoId) =>
+      countOperations(() => ana.callFunction('setDuoDone', { duoId })),
+    ),
+    removeFriend: await countOperations(() => ana.callFunction('removeFriend', { friendId })),
+    deleteWithoutFriends: await countOperations(() => ana.callFunction('deleteAll', {})),
+    deleteWithTenFriends: await countOperations(() => caio.callFunction('deleteAll', {})),
   };
 
   expect(counts).toEqual({

@@ -9,11 +9,11 @@ describe('createProfile', () => {
   it('returns the same valid code and keeps the profile when retried', async () => {
     const ana = await createUser('Ana');
 
-    const retry = await ana.call('createProfile', { nickname: 'Outra' });
+    const retry = await ana.callFunction('createProfile', { nickname: 'Outra' });
 
     expect(isValidInviteCode(ana.inviteCode)).toBe(true);
     expect(retry).toEqual({ inviteCode: ana.inviteCode });
-    expect(await ana.call('listFriends', {})).toEqual({
+    expect(await ana.callFunction('listFriends', {})).toEqual({
       profile: { userId: ana.id, nickname: 'Ana', inviteCode: ana.inviteCode, pushEnabled: true },
       friends: [],
       signals: [],
@@ -39,11 +39,11 @@ describe('updateProfile', () => {
   it('changes only the given fields, and friends see the new nickname', async () => {
     const { ana, bia } = await createFriendPair();
 
-    await ana.call('updateProfile', { pushEnabled: false });
-    const { profile } = await ana.call('updateProfile', { nickname: '' });
+    await ana.callFunction('updateProfile', { pushEnabled: false });
+    const { profile } = await ana.callFunction('updateProfile', { nickname: '' });
 
     expect(profile).toMatchObject({ nickname: '', pushEnabled: false });
-    expect((await bia.call('listFriends', {})).friends).toMatchObject([{ nickname: '' }]);
+    expect((await bia.callFunction('listFriends', {})).friends).toMatchObject([{ nickname: '' }]);
   });
 });
 
@@ -51,18 +51,20 @@ describe('regenerateCode', () => {
   it('invalidates the old code and activates the new one', async () => {
     const [ana, bia] = await Promise.all([createUser(), createUser()]);
 
-    const { inviteCode } = await ana.call('regenerateCode', {});
+    const { inviteCode } = await ana.callFunction('regenerateCode', {});
 
-    expect(await getOutcome(bia.call('redeemCode', { code: ana.inviteCode }))).toBe('not_found');
-    expect(await getOutcome(bia.call('redeemCode', { code: inviteCode }))).toBe('ok');
+    expect(await getOutcome(bia.callFunction('redeemCode', { code: ana.inviteCode }))).toBe(
+      'not_found',
+    );
+    expect(await getOutcome(bia.callFunction('redeemCode', { code: inviteCode }))).toBe('ok');
   });
 
   it('issues one code for each requestId', async () => {
     const ana = await createUser();
 
-    const first = await ana.call('regenerateCode', { requestId: 'a' });
+    const first = await ana.callFunction('regenerateCode', { requestId: 'a' });
 
-    expect(await ana.call('regenerateCode', { requestId: 'a' })).toEqual(first);
-    expect(await ana.call('regenerateCode', { requestId: 'b' })).not.toEqual(first);
+    expect(await ana.callFunction('regenerateCode', { requestId: 'a' })).toEqual(first);
+    expect(await ana.callFunction('regenerateCode', { requestId: 'b' })).not.toEqual(first);
   });
 });

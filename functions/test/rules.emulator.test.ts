@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
 
-import { EMULATOR_PROJECT_ID } from '../../dev/emulators';
+import { EMULATOR_PROJECT_ID } from '../../dev/emulators/emulators';
 import { COLLECTION_NAMES } from '../src/documents';
 import { findPathsMentioning } from './database';
 import { createFriendPair, createSharedHistory } from './testUsers';

@@ -5,41 +5,49 @@ import { createFriendPair, createUser, NOW_MS } from './testUsers';
 it('delivers signals to the recipient only, newest first', async () => {
   const { ana, bia } = await createFriendPair();
 
-  const paw = await ana.call('sendPaw', { friendId: bia.id });
-  const preset = await ana.call('sendPreset', { friendId: bia.id, presetId: 3 }, NOW_MS + 1);
+  const paw = await ana.callFunction('sendPaw', { friendId: bia.id });
+  const preset = await ana.callFunction(
+    'sendPreset',
+    { friendId: bia.id, presetId: 3 },
+    NOW_MS + 1,
+  );
 
-  expect((await bia.call('listFriends', {})).signals).toEqual([
+  expect((await bia.callFunction('listFriends', {})).signals).toEqual([
     { id: preset.signalId, friendId: ana.id, kind: 'preset', presetId: 3, at: preset.at },
     { id: paw.signalId, friendId: ana.id, kind: 'paw', presetId: null, at: paw.at },
   ]);
-  expect((await ana.call('listFriends', {})).signals).toEqual([]);
+  expect((await ana.callFunction('listFriends', {})).signals).toEqual([]);
 });
 
 it('rejects a second paw within a minute', async () => {
   const { ana, bia } = await createFriendPair();
   const request = { friendId: bia.id };
   const windowEndMs = NOW_MS + PAW_RATE_LIMIT.windowMs;
-  await ana.call('sendPaw', request);
+  await ana.callFunction('sendPaw', request);
 
-  expect(await getOutcome(ana.call('sendPaw', request, windowEndMs - 1))).toBe('rate_limited');
-  expect(await getOutcome(ana.call('sendPaw', request, windowEndMs))).toBe('ok');
+  expect(await getOutcome(ana.callFunction('sendPaw', request, windowEndMs - 1))).toBe(
+    'rate_limited',
+  );
+  expect(await getOutcome(ana.callFunction('sendPaw', request, windowEndMs))).toBe('ok');
 });
 
 it('limits paws separately for each sender and recipient', async () => {
   const { ana, bia } = await createFriendPair();
   const caio = await createUser();
-  await caio.call('redeemCode', { code: ana.inviteCode });
-  await ana.call('sendPaw', { friendId: bia.id });
+  await caio.callFunction('redeemCode', { code: ana.inviteCode });
+  await ana.callFunction('sendPaw', { friendId: bia.id });
 
-  expect(await getOutcome(ana.call('sendPaw', { friendId: caio.id }))).toBe('ok');
-  expect(await getOutcome(bia.call('sendPaw', { friendId: ana.id }))).toBe('ok');
+  expect(await getOutcome(ana.callFunction('sendPaw', { friendId: caio.id }))).toBe('ok');
+  expect(await getOutcome(bia.callFunction('sendPaw', { friendId: ana.id }))).toBe('ok');
 });
 
 it('accepts one of two concurrent paws', async () => {
   const { ana, bia } = await createFriendPair();
 
   const outcomes = await Promise.all(
-    ['a', 'b'].map((requestId) => getOutcome(ana.call('sendPaw', { friendId: bia.id, requestId }))),
+    ['a', 'b'].map((requestId) =>
+      getOutcome(ana.callFunction('sendPaw', { friendId: bia.id, requestId })),
+    ),
   );
 
   expect(outcomes.sort()).toEqual(['ok', 'rate_limited']);
@@ -49,28 +57,32 @@ it('rejects the eleventh preset to one friend within an hour', async () => {
   const { ana, bia } = await createFriendPair();
   const request = { friendId: bia.id, presetId: 1 };
   const windowEndMs = NOW_MS + PRESET_RATE_LIMIT.windowMs;
-  for (let index = 0; index < 10; index += 1) await ana.call('sendPreset', request);
+  for (let index = 0; index < 10; index += 1) await ana.callFunction('sendPreset', request);
 
-  expect(await getOutcome(ana.call('sendPreset', request, windowEndMs - 1))).toBe('rate_limited');
-  expect(await getOutcome(ana.call('sendPreset', request, windowEndMs))).toBe('ok');
+  expect(await getOutcome(ana.callFunction('sendPreset', request, windowEndMs - 1))).toBe(
+    'rate_limited',
+  );
+  expect(await getOutcome(ana.callFunction('sendPreset', request, windowEndMs))).toBe('ok');
 });
 
 it('stores one signal for each requestId', async () => {
   const { ana, bia } = await createFriendPair();
   const pawRequest = { friendId: bia.id, requestId: 'a' };
   const presetRequest = { friendId: bia.id, presetId: 2, requestId: 'b' };
-  const paw = await ana.call('sendPaw', pawRequest);
-  const preset = await ana.call('sendPreset', presetRequest);
+  const paw = await ana.callFunction('sendPaw', pawRequest);
+  const preset = await ana.callFunction('sendPreset', presetRequest);
 
-  expect(await ana.call('sendPaw', pawRequest, NOW_MS + 1000)).toEqual(paw);
-  expect(await ana.call('sendPreset', presetRequest, NOW_MS + 1000)).toEqual(preset);
-  expect((await bia.call('listFriends', {})).signals).toHaveLength(2);
+  expect(await ana.callFunction('sendPaw', pawRequest, NOW_MS + 1000)).toEqual(paw);
+  expect(await ana.callFunction('sendPreset', presetRequest, NOW_MS + 1000)).toEqual(preset);
+  expect((await bia.callFunction('listFriends', {})).signals).toHaveLength(2);
 });
 
 it('omits a signal after 30 days', async () => {
   const { ana, bia } = await createFriendPair();
-  await ana.call('sendPaw', { friendId: bia.id });
+  await ana.callFunction('sendPaw', { friendId: bia.id });
 
-  expect((await bia.call('listFriends', {}, NOW_MS + RETENTION_MS - 1)).signals).toHaveLength(1);
-  expect((await bia.call('listFriends', {}, NOW_MS + RETENTION_MS)).signals).toEqual([]);
+  expect(
+    (await bia.callFunction('listFriends', {}, NOW_MS + RETENTION_MS - 1)).signals,
+  ).toHaveLength(1);
+  expect((await bia.callFunction('listFriends', {}, NOW_MS + RETENTION_MS)).signals).toEqual([]);
 });

@@ -6,7 +6,7 @@ import { inMemoryPersistence, signInAnonymously } from 'firebase/auth';
 import { httpsCallable } from 'firebase/functions';
 
 import type { CallableName } from '../../contract/callables';
-import { createEmulatorClients, EMULATOR_LOOPBACK_HOST } from '../../dev/emulators';
+import { createEmulatorClients, EMULATOR_LOOPBACK_HOST } from '../../dev/emulators/emulators';
 import type { FirebaseClients } from '../../src/services/firebaseClients';
 import { getOutcome } from './outcomes';
 

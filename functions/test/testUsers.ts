@@ -16,7 +16,7 @@ export interface TestUser {
   id: string;
   /** The code at creation. */
   inviteCode: string;
-  call<Name extends CallableName>(
+  callFunction<Name extends CallableName>(
     name: Name,
     request: CallableRequest<Name>,
     nowMs?: number,
@@ -27,14 +27,14 @@ export async function createUserWithoutProfile(): Promise<Omit<TestUser, 'invite
   const { uid: userId } = await auth.createUser({ uid: randomUUID() });
   return {
     id: userId,
-    call: (name, request, nowMs = NOW_MS) =>
+    callFunction: (name, request, nowMs = NOW_MS) =>
       HANDLERS[name]({ firestore, auth, userId, nowMs }, request),
   };
 }
 
 export async function createUser(nickname = ''): Promise<TestUser> {
   const user = await createUserWithoutProfile();
-  return { ...user, ...(await user.call('createProfile', { nickname })) };
+  return { ...user, ...(await user.callFunction('createProfile', { nickname })) };
 }
 
 /** Creates `count` users, each of whom redeems `inviteCode`. */
@@ -43,25 +43,25 @@ export async function createFriendsOf(
   count: number,
 ): Promise<TestUser[]> {
   const friends = await Promise.all(Array.from({ length: count }, () => createUser()));
-  for (const friend of friends) await friend.call('redeemCode', { code: inviteCode });
+  for (const friend of friends) await friend.callFunction('redeemCode', { code: inviteCode });
   return friends;
 }
 
 export async function createFriendPair(): Promise<{ ana: TestUser; bia: TestUser }> {
   const [ana, bia] = await Promise.all([createUser('Ana'), createUser('Bia')]);
-  await ana.call('redeemCode', { code: bia.inviteCode });
+  await ana.callFunction('redeemCode', { code: bia.inviteCode });
   return { ana, bia };
 }
 
 export async function getDuoIdOf(user: TestUser, nowMs?: number): Promise<string> {
-  const [friend] = (await user.call('listFriends', {}, nowMs)).friends;
+  const [friend] = (await user.callFunction('listFriends', {}, nowMs)).friends;
   if (!friend) throw new Error(`user ${user.id} has no friend`);
   return friend.duo.id;
 }
 
 /** Stores a document in every shared collection of `user` and their first friend, `friend`. */
 export async function createSharedHistory(user: TestUser, friend: TestUser): Promise<void> {
-  await user.call('sendPaw', { friendId: friend.id });
-  await friend.call('sendPreset', { friendId: user.id, presetId: 1 });
-  await user.call('setDuoDone', { duoId: await getDuoIdOf(user) });
+  await user.callFunction('sendPaw', { friendId: friend.id });
+  await friend.callFunction('sendPreset', { friendId: user.id, presetId: 1 });
+  await user.callFunction('setDuoDone', { duoId: await getDuoIdOf(user) });
 }

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 interface Action<Args extends unknown[]> {
   /** Never rejects. A call made while an earlier one is pending is ignored. */
-  run(...args: Args): Promise<void>;
+  runAction(...args: Args): Promise<void>;
   isPending: boolean;
   /** The rejection of the latest run, or null. */
   error: Error | null;
@@ -16,7 +16,7 @@ export function useAction<Args extends unknown[]>(
   const [isPending, setIsPending] = useState(false);
   const [error, setError] = useState<Error | null>(null);
 
-  async function run(...args: Args): Promise<void> {
+  async function runAction(...args: Args): Promise<void> {
     if (isPendingRef.current) return;
     isPendingRef.current = true;
     setIsPending(true);
@@ -30,5 +30,5 @@ export function useAction<Args extends unknown[]>(
     setIsPending(false);
   }
 
-  return { run, isPending, error };
+  return { runAction, isPending, error };
 }

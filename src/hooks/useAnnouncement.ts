@@ -7,6 +7,6 @@ export function useAnnouncement(message: string | null | undefined): void {
   const { accessibility } = useServices();
 
   useEffect(() => {
-    if (message) accessibility.announce(message);
+    if (message) accessibility.announceMessage(message);
   }, [accessibility, message]);
 }

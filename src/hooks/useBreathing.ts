@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { type BreathingState, getBreathingState } from '../domain/breathing';
+import { type BreathingState, getBreathingState } from '../domain/sos/breathing';
 import { useIsActive } from './useIsActive';
 import { useServices } from './useServices';
 

@@ -1,7 +1,7 @@
 import { createContext, type RefObject, useContext, useId } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 
-import { isDoubleTap, type Tap } from '../domain/doubleTap';
+import { isDoubleTap, type Tap } from '../domain/interaction/doubleTap';
 import { useServices } from './useServices';
 
 /** The last accepted tap on any control, because a second tap can land on a new screen. */

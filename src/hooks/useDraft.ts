@@ -4,7 +4,7 @@ interface Draft<Value> {
   value: Value;
   setValue(value: Value): void;
   /** Returns to `initialValue`. */
-  discard(): void;
+  discardDraft(): void;
 }
 
 /** Like `useState`, but the value under `key` outlives the screen, until the app closes. */
@@ -14,6 +14,6 @@ export function useDraft<Value>(key: string, initialValue: Value): Draft<Value> 
   return {
     value: value === undefined ? initialValue : value,
     setValue: (nextValue) => setDraft(key, nextValue),
-    discard: () => setDraft(key, undefined),
+    discardDraft: () => setDraft(key, undefined),
   };
 }

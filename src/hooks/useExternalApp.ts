@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 interface ExternalApp<Args extends unknown[]> {
-  run(...args: Args): Promise<void>;
+  openApp(...args: Args): Promise<void>;
   hasFailed: boolean;
 }
 
@@ -15,7 +15,7 @@ export function useExternalApp<Args extends unknown[]>(
   const [hasFailed, setHasFailed] = useState(false);
   return {
     hasFailed,
-    run(...args) {
+    openApp(...args) {
       setHasFailed(false);
       return open(...args).catch(() => setHasFailed(true));
     },

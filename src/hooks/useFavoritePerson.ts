@@ -10,6 +10,6 @@ interface LoadedFavoritePerson {
 
 /** Returns the favourite person, read again each time the screen gains focus. */
 export function useFavoritePerson(): LoadedFavoritePerson {
-  const { person, photoUri, load } = useFavoritePersonStore((state) => state);
-  return { person, photoUri, loadStatus: useLoadOnFocus(load) };
+  const { person, photoUri, loadPerson } = useFavoritePersonStore((state) => state);
+  return { person, photoUri, loadStatus: useLoadOnFocus(loadPerson) };
 }

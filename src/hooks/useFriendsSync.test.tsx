@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createFakeFriend, createFakeSignal } from '../../dev/fakeFriendsApi';
-import { seedFriends } from '../../dev/seedFriends';
+import { createFakeFriend, createFakeSignal } from '../../dev/fakes/fakeFriendsApi';
+import { seedFriends } from '../../dev/seeds/seedFriends';
 import { getCallableNames, getRequests } from '../../test/friendsCalls';
 import { advanceTime, pressControl, renderApp } from '../../test/renderApp';
 import { createRefreshPush } from '../services/push';

@@ -11,7 +11,7 @@ export function useFriendsSync(): void {
   const isOnline = useFriendsStore((state) => state.isOnline);
   const setOnline = useFriendsStore((state) => state.setOnline);
   const receiveSignal = useFriendsStore((state) => state.receiveSignal);
-  const refresh = useFriendsStore((state) => state.refresh);
+  const refresh = useFriendsStore((state) => state.refreshFriends);
   const syncProfile = useFriendsStore((state) => state.syncProfile);
   const nickname = useSettingsStore(({ settings }) => settings.nickname);
   const pushEnabled = useSettingsStore(({ settings }) => settings.pushEnabled);

@@ -11,7 +11,7 @@ export function useKeepAwake(): void {
 
   useEffect(() => {
     if (!isActive) return;
-    keepAwake.activate(tag);
-    return () => keepAwake.deactivate(tag);
+    keepAwake.keepScreenAwake(tag);
+    return () => keepAwake.allowScreenSleep(tag);
   }, [isActive, keepAwake, tag]);
 }

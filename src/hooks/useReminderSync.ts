@@ -13,7 +13,7 @@ export function useReminderSync(): void {
   const navigation = useNavigation();
   const { reminders } = useServices();
   const isForeground = useIsForeground();
-  const sync = useReminderStore((state) => state.sync);
+  const sync = useReminderStore((state) => state.rescheduleReminder);
   const isEnabled = useSettingsStore(({ settings }) => settings.isReminderEnabled);
   const time = useSettingsStore(({ settings }) => settings.reminderTime);
 

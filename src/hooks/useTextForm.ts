@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { detectCrisisText } from '../domain/crisisText';
-import { cleanText, findTextProblem, type TextProblem } from '../domain/text';
+import { detectCrisisText } from '../domain/crisis/crisisText';
+import { cleanText, findTextProblem, type TextProblem } from '../domain/common/text';
 import { translate } from '../i18n/translate';
 import { useAction } from './useAction';
 import { useAppearance } from './useAppearance';
@@ -28,8 +28,8 @@ export interface TextForm {
     onChangeText(text: string): void;
     onSubmitEditing(): void;
   };
-  submit(): void;
-  discard(): void;
+  submitForm(): void;
+  discardDraft(): void;
   saveError: Error | null;
 }
 
@@ -53,24 +53,24 @@ export function useTextForm({
   const blockingProblem: TextProblem | null = isOptional && problem === 'blank' ? null : problem;
   const isProblemShown = blockingProblem === 'tooLong' || hasSubmitted;
 
-  function discard(): void {
-    draft.discard();
+  function discardDraft(): void {
+    draft.discardDraft();
     setHasSubmitted(false);
   }
 
   const save = useAction(async () => {
     await onSubmit(cleanText(draft.value));
-    discard();
+    discardDraft();
   });
 
-  function submit(): void {
+  function submitForm(): void {
     setHasSubmitted(true);
     if (detectCrisisText(draft.value)) {
       const reason = isCrisisTextSaved ? 'text' : 'unsavedText';
       navigation.navigate('Crisis', { reason, isDark: colorScheme === 'dark' });
       if (!isCrisisTextSaved) return;
     }
-    if (!blockingProblem) void save.run();
+    if (!blockingProblem) void save.runAction();
   }
 
   return {
@@ -82,10 +82,10 @@ export function useTextForm({
           ? translate(`common.textProblem.${blockingProblem}`, { maxLength })
           : undefined,
       onChangeText: draft.setValue,
-      onSubmitEditing: submit,
+      onSubmitEditing: submitForm,
     },
-    submit,
-    discard,
+    submitForm,
+    discardDraft,
     saveError: save.error,
   };
 }

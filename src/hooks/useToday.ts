@@ -1,6 +1,6 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
-import { getLocalDate, getMsUntilMidnight } from '../domain/dates';
+import { getLocalDate, getMsUntilMidnight } from '../domain/common/dates';
 import type { LocalDate } from '../schemas/datedRecord';
 import { useServices } from './useServices';
 

@@ -1,4 +1,4 @@
-import { getLocalNoon } from '../domain/dates';
+import { getLocalNoon } from '../domain/common/dates';
 import type { LocalDate } from '../schemas/datedRecord';
 import { calendar } from './ptBR/calendar';
 
@@ -36,4 +36,9 @@ export function formatLongDate(date: LocalDate): string {
 /** "11/01/2027" */
 export function formatNumericDate(date: LocalDate): string {
   return date.split('-').reverse().join('/');
+}
+
+/** "11/01" with one point a day, "jan" with one point a week. */
+export function formatTickDate(date: LocalDate, pointUnit: 'day' | 'week'): string {
+  return pointUnit === 'day' ? formatNumericDate(date).slice(0, 5) : formatMonth(date).slice(0, 3);
 }

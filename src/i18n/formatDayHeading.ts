@@ -1,4 +1,4 @@
-import { addDays } from '../domain/dates';
+import { addDays } from '../domain/common/dates';
 import type { LocalDate } from '../schemas/datedRecord';
 import { formatDayAndMonth, formatLongDate, formatWeekday } from './formatDate';
 import { translate } from './translate';

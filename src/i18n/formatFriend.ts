@@ -1,6 +1,6 @@
 import type { Friend } from '../../contract/models';
-import { countDaysBetween, getLocalDate } from '../domain/dates';
-import { foldText } from '../domain/text';
+import { countDaysBetween, getLocalDate } from '../domain/common/dates';
+import { foldText } from '../domain/common/text';
 import type { LocalDate } from '../schemas/datedRecord';
 import { formatDayAndMonth, formatTime } from './formatDate';
 import { translate } from './translate';

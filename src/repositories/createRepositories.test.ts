@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createFakeStorage } from '../../dev/fakeStorage';
+import { createFakeStorage } from '../../dev/fakes/fakeStorage';
 import { createRepositories } from './createRepositories';
 
 const JANUARY_KEY = 'aolado:moodEntries:2027-01';
@@ -24,8 +24,8 @@ describe('a log', () => {
   it('stores each month under its own versioned key', async () => {
     const { storage, moodEntries } = setUpRepositories();
 
-    await moodEntries.save(createEntry('a'));
-    await moodEntries.save(createEntry('b', '2027-02-01'));
+    await moodEntries.saveRecord(createEntry('a'));
+    await moodEntries.saveRecord(createEntry('b', '2027-02-01'));
 
     expect(Object.fromEntries(storage.values)).toEqual({
       [JANUARY_KEY]: encodeValue([createEntry('a')]),
@@ -36,7 +36,7 @@ describe('a log', () => {
   it('reads only the months of a range', async () => {
     const { storage, moodEntries } = setUpRepositories();
     const dates = ['2026-11-30', '2026-12-30', '2026-12-31', '2027-01-01', '2027-01-02'];
-    await moodEntries.merge(dates.map((date) => createEntry(date, date)));
+    await moodEntries.mergeRecords(dates.map((date) => createEntry(date, date)));
     storage.failingReadKeys = /2026-11/;
 
     const entries = await moodEntries.readRange('2026-12-31', '2027-01-01');
@@ -46,7 +46,7 @@ describe('a log', () => {
 
   it('reads only the newest month for readLatest', async () => {
     const { storage, moodEntries } = setUpRepositories();
-    await moodEntries.merge([createEntry('newest'), createEntry('older', '2026-12-31')]);
+    await moodEntries.mergeRecords([createEntry('newest'), createEntry('older', '2026-12-31')]);
     storage.failingReadKeys = /2026-12/;
 
     expect((await moodEntries.readLatest(1)).items).toEqual([createEntry('newest')]);
@@ -54,16 +54,16 @@ describe('a log', () => {
 
   it('skips a damaged newest month for readLatest', async () => {
     const { moodEntries } = setUpRepositories({ 'aolado:moodEntries:2027-02': '{' });
-    await moodEntries.save(createEntry('a'));
+    await moodEntries.saveRecord(createEntry('a'));
 
     expect((await moodEntries.readLatest(1)).items).toEqual([createEntry('a')]);
   });
 
   it('keeps no data of a removed record', async () => {
     const { storage, moodEntries } = setUpRepositories();
-    await moodEntries.save(createEntry('a'));
+    await moodEntries.saveRecord(createEntry('a'));
 
-    await moodEntries.remove(createEntry('a'));
+    await moodEntries.removeRecord(createEntry('a'));
 
     expect(storage.values.size).toBe(0);
   });
@@ -75,7 +75,7 @@ describe('a log', () => {
         storage.getItem = scheduler.scheduleFunction(storage.getItem);
         storage.setItem = scheduler.scheduleFunction(storage.setItem);
 
-        const saves = Promise.all(ids.map((id) => moodEntries.save(createEntry(id))));
+        const saves = Promise.all(ids.map((id) => moodEntries.saveRecord(createEntry(id))));
         const entries = await scheduler.waitFor(saves.then(moodEntries.readAll));
 
         expect(entries.map(({ id }) => id)).toEqual(ids);
@@ -87,7 +87,7 @@ describe('a log', () => {
   it('refuses an invalid record before it writes', async () => {
     const { storage, moodEntries } = setUpRepositories();
 
-    await expect(moodEntries.save({ ...createEntry('a'), mood: 6 })).rejects.toThrow();
+    await expect(moodEntries.saveRecord({ ...createEntry('a'), mood: 6 })).rejects.toThrow();
 
     expect(storage.values.size).toBe(0);
   });
@@ -99,7 +99,9 @@ describe('a rejected read', () => {
     const { storage, problems, moodEntries } = setUpRepositories({ [JANUARY_KEY]: storedText });
     storage.failingReadKeys = /moodEntries/;
 
-    await expect(moodEntries.save(createEntry('b'))).rejects.toMatchObject({ code: 'read_failed' });
+    await expect(moodEntries.saveRecord(createEntry('b'))).rejects.toMatchObject({
+      code: 'read_failed',
+    });
 
     expect(storage.values.get(JANUARY_KEY)).toBe(storedText);
     expect(problems).toEqual(['read_failed']);
@@ -111,7 +113,7 @@ describe('truncated JSON', () => {
 
   it('is reported while the other months load', async () => {
     const { problems, moodEntries } = setUpRepositories({ [JANUARY_KEY]: truncatedText });
-    await moodEntries.save(createEntry('b', '2026-12-01'));
+    await moodEntries.saveRecord(createEntry('b', '2026-12-01'));
 
     expect(await moodEntries.readAll()).toEqual([createEntry('b', '2026-12-01')]);
     expect(problems).toEqual(['damaged']);
@@ -120,7 +122,7 @@ describe('truncated JSON', () => {
   it('is copied to its own key before a write replaces it', async () => {
     const { storage, moodEntries } = setUpRepositories({ [JANUARY_KEY]: truncatedText });
 
-    await moodEntries.save(createEntry('b'));
+    await moodEntries.saveRecord(createEntry('b'));
 
     expect(storage.values.get('aolado:damaged:moodEntries:2027-01:0')).toBe(truncatedText);
     expect(await moodEntries.readAll()).toEqual([createEntry('b')]);
@@ -128,10 +130,10 @@ describe('truncated JSON', () => {
 
   it('does not replace an earlier damaged copy', async () => {
     const { storage, moodEntries } = setUpRepositories({ [JANUARY_KEY]: truncatedText });
-    await moodEntries.save(createEntry('b'));
+    await moodEntries.saveRecord(createEntry('b'));
     storage.values.set(JANUARY_KEY, '{');
 
-    await moodEntries.save(createEntry('c'));
+    await moodEntries.saveRecord(createEntry('c'));
 
     expect([...storage.values.values()]).toEqual(expect.arrayContaining([truncatedText, '{']));
   });
@@ -151,8 +153,8 @@ describe('one invalid record', () => {
   it('survives a save and a removal', async () => {
     const { storage, moodEntries } = setUpRepositories(values);
 
-    await moodEntries.save(createEntry('b'));
-    await moodEntries.remove(createEntry('a'));
+    await moodEntries.saveRecord(createEntry('b'));
+    await moodEntries.removeRecord(createEntry('a'));
 
     expect(storage.values.get(JANUARY_KEY)).toBe(
       encodeValue([invalidEntry, null, createEntry('b')]),
@@ -164,13 +166,13 @@ describe('one invalid setting', () => {
   const values = { 'aolado:settings': encodeValue({ nickname: 'Ana', textScale: 'huge' }) };
 
   it('affects no other setting', async () => {
-    expect(await setUpRepositories(values).settings.read()).toEqual({ nickname: 'Ana' });
+    expect(await setUpRepositories(values).settings.readFields()).toEqual({ nickname: 'Ana' });
   });
 
   it('survives a change of another setting', async () => {
     const { storage, settings } = setUpRepositories(values);
 
-    await settings.write({ nickname: 'Bia' });
+    await settings.writeFields({ nickname: 'Bia' });
 
     expect(storage.values.get('aolado:settings')).toBe(
       encodeValue({ nickname: 'Bia', textScale: 'huge' }),
@@ -183,7 +185,7 @@ describe('a newer format', () => {
     const newerText = encodeValue({ rows: [] }, 2);
     const { storage, moodEntries } = setUpRepositories({ [JANUARY_KEY]: newerText });
 
-    await expect(moodEntries.save(createEntry('a'))).rejects.toMatchObject({
+    await expect(moodEntries.saveRecord(createEntry('a'))).rejects.toMatchObject({
       code: 'newer_format',
     });
 
@@ -194,10 +196,10 @@ describe('a newer format', () => {
 describe('a full disk', () => {
   it('rejects the save and keeps the stored records', async () => {
     const { storage, moodEntries } = setUpRepositories();
-    await moodEntries.save(createEntry('a'));
+    await moodEntries.saveRecord(createEntry('a'));
     storage.isFull = true;
 
-    await expect(moodEntries.save(createEntry('b'))).rejects.toMatchObject({
+    await expect(moodEntries.saveRecord(createEntry('b'))).rejects.toMatchObject({
       code: 'write_failed',
     });
 
@@ -208,7 +210,7 @@ describe('a full disk', () => {
 describe('eraseAndClose', () => {
   it('keeps the keys of other libraries', async () => {
     const { storage, moodEntries, eraseAndClose } = setUpRepositories({ 'firebase:user': 'x' });
-    await moodEntries.save(createEntry('a'));
+    await moodEntries.saveRecord(createEntry('a'));
 
     await eraseAndClose();
 
@@ -218,7 +220,7 @@ describe('eraseAndClose', () => {
   it('lets no write in flight restore a record', async () => {
     const { storage, moodEntries, eraseAndClose } = setUpRepositories();
 
-    await Promise.allSettled([moodEntries.save(createEntry('a')), eraseAndClose()]);
+    await Promise.allSettled([moodEntries.saveRecord(createEntry('a')), eraseAndClose()]);
 
     expect(storage.values.size).toBe(0);
   });

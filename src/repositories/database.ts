@@ -41,7 +41,7 @@ export class Database {
 
   /** Returns whether `key` holds any value, readable or not. */
   hasKey(key: string): Promise<boolean> {
-    return this.enqueue(key, async () => (await this.readText(key)) !== null);
+    return this.enqueueOperation(key, async () => (await this.readText(key)) !== null);
   }
 
   /** Returns the keys that start with `prefix`, in ascending order. */
@@ -55,8 +55,8 @@ export class Database {
   }
 
   /** Returns null for a missing value, and for a damaged or newer one, which it also reports. */
-  read<Data>(key: string, schema: z.ZodType<Data>): Promise<Data | null> {
-    return this.enqueue(key, async () => {
+  readValue<Data>(key: string, schema: z.ZodType<Data>): Promise<Data | null> {
+    return this.enqueueOperation(key, async () => {
       const stored = decodeValue(await this.readText(key), schema);
       if (stored.status === 'valid') return stored.data;
       if (stored.status !== 'missing') this.reportProblem(stored.status);
@@ -69,12 +69,12 @@ export class Database {
    * Nothing is written after a failed read or over a newer format. A damaged value is copied to
    * its own key first.
    */
-  update<Data, Result extends Data | null>(
+  updateValue<Data, Result extends Data | null>(
     key: string,
     schema: z.ZodType<Data>,
     change: (current: Data | null) => Result,
   ): Promise<Result> {
-    return this.enqueue(key, async () => {
+    return this.enqueueOperation(key, async () => {
       const stored = decodeValue(await this.readText(key), schema);
       if (stored.status === 'newer_format') throw new StorageError('newer_format', key);
 
@@ -104,7 +104,7 @@ export class Database {
     );
   }
 
-  private enqueue<Result>(key: string, operation: () => Promise<Result>): Promise<Result> {
+  private enqueueOperation<Result>(key: string, operation: () => Promise<Result>): Promise<Result> {
     const result = (this.queues.get(key) ?? Promise.resolve()).then(operation);
     this.queues.set(
       key,

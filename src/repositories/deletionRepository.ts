@@ -26,8 +26,8 @@ export function createDeletionRepository(storage: KeyValueStorage): DeletionRepo
 
   async function readMarker(): Promise<PendingDeletion | null> {
     // A damaged marker does not show that the phone part is unfinished, so it erases nothing.
-    const marker = (await pendingDeletion.exists())
-      ? ((await pendingDeletion.read()) ?? 'server')
+    const marker = (await pendingDeletion.hasValue())
+      ? ((await pendingDeletion.readValue()) ?? 'server')
       : null;
     isWritable = marker !== 'phoneAndServer';
     return marker;
@@ -37,12 +37,12 @@ export function createDeletionRepository(storage: KeyValueStorage): DeletionRepo
     readMarker,
     tryWriteMarker: (marker) =>
       pendingDeletion
-        .update(() => marker)
+        .updateValue(() => marker)
         .then(
           () => true,
           () => false,
         ),
-    removeMarker: pendingDeletion.remove,
+    removeMarker: pendingDeletion.removeValue,
     freeSpace: () =>
       new Database(storage, ignoreProblem).eraseAndClose(['pendingDeletion', 'firstRunCompleted']),
     guardedStorage: {

@@ -5,9 +5,9 @@ import type { Database } from './database';
 /** An object whose fields are validated one by one, so an invalid field does not affect the others. */
 export interface FieldsRepository<Fields> {
   /** Returns the fields that are set and valid. */
-  read(): Promise<Partial<Fields>>;
+  readFields(): Promise<Partial<Fields>>;
   /** Sets the fields of `patch` and leaves the others as stored. */
-  write(patch: Partial<Fields>): Promise<void>;
+  writeFields(patch: Partial<Fields>): Promise<void>;
   /** Sets only the fields of `patch` that have no stored value. */
   writeUnset(patch: Partial<Fields>): Promise<void>;
 }
@@ -23,22 +23,22 @@ export function createFieldsRepository<Shape extends z.ZodRawShape>(
   const parsePatch = (patch: unknown): Patch => schema.partial().parse(patch) as Patch;
 
   return {
-    async read() {
-      const entries = Object.entries((await database.read(key, storedFieldsSchema)) ?? {});
+    async readFields() {
+      const entries = Object.entries((await database.readValue(key, storedFieldsSchema)) ?? {});
       const validEntries = entries.filter(
         ([name, value]) => schema.shape[name]?.safeParse(value).success !== false,
       );
       if (validEntries.length < entries.length) database.reportProblem('damaged');
       return parsePatch(Object.fromEntries(validEntries));
     },
-    async write(patch) {
-      await database.update(key, storedFieldsSchema, (stored) => ({
+    async writeFields(patch) {
+      await database.updateValue(key, storedFieldsSchema, (stored) => ({
         ...stored,
         ...parsePatch(patch),
       }));
     },
     async writeUnset(patch) {
-      await database.update(key, storedFieldsSchema, (stored) => ({
+      await database.updateValue(key, storedFieldsSchema, (stored) => ({
         ...parsePatch(patch),
         ...stored,
       }));

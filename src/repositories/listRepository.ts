@@ -9,10 +9,10 @@ type ConflictResolver<Item> = (stored: Item, incoming: Item) => Item;
 export interface ListRepository<Item> {
   readAll(): Promise<Item[]>;
   /** Appends `item`, or replaces the record that has its identity. */
-  save(item: Item): Promise<void>;
+  saveRecord(item: Item): Promise<void>;
   /** Appends the new `items` in one write. By default the stored record takes precedence. */
-  merge(items: readonly Item[], resolveConflict?: ConflictResolver<Item>): Promise<void>;
-  remove(item: Item): Promise<void>;
+  mergeRecords(items: readonly Item[], resolveConflict?: ConflictResolver<Item>): Promise<void>;
+  removeRecord(item: Item): Promise<void>;
 }
 
 export interface ListOptions<Item> {
@@ -37,7 +37,7 @@ export function createListRepository<Item>(
     items: readonly Item[],
     resolveConflict: ConflictResolver<Item> = (stored) => stored,
   ): Promise<void> {
-    await database.update(key, storedListSchema, (stored) => {
+    await database.updateValue(key, storedListSchema, (stored) => {
       const records = stored ?? [];
       const identities = records.map(getIdentity);
       for (const item of items.map((unparsedItem) => schema.parse(unparsedItem))) {
@@ -57,7 +57,7 @@ export function createListRepository<Item>(
 
   return {
     async readAll() {
-      const records = (await database.read(key, storedListSchema)) ?? [];
+      const records = (await database.readValue(key, storedListSchema)) ?? [];
       const items = records.flatMap((record) => {
         const result = schema.safeParse(record);
         return result.success ? [result.data] : [];
@@ -65,10 +65,10 @@ export function createListRepository<Item>(
       if (items.length < records.length) database.reportProblem('damaged');
       return items;
     },
-    save: (item) => mergeItems([item], (_stored, incoming) => incoming),
-    merge: mergeItems,
-    async remove(item) {
-      await database.update(key, storedListSchema, (stored) => {
+    saveRecord: (item) => mergeItems([item], (_stored, incoming) => incoming),
+    mergeRecords: mergeItems,
+    async removeRecord(item) {
+      await database.updateValue(key, storedListSchema, (stored) => {
         const records = (stored ?? []).filter(
           (record) => getIdentity(record) !== getIdentity(item),
         );

@@ -1,4 +1,4 @@
-import { getMonth, listMonths } from '../domain/dates';
+import { getMonth, listMonths } from '../domain/common/dates';
 import type { LocalDate } from '../schemas/datedRecord';
 import type { Database } from './database';
 import { createListRepository, type ListOptions, type ListRepository } from './listRepository';
@@ -44,9 +44,9 @@ export function createLogRepository<Item extends { date: LocalDate }>(
       const items = await readMonths(listMonths(firstDate, lastDate));
       return items.filter(({ date }) => date >= firstDate && date <= lastDate);
     },
-    save: (item) => getShard(getMonth(item.date)).save(item),
-    remove: (item) => getShard(getMonth(item.date)).remove(item),
-    async merge(items, resolveConflict) {
+    saveRecord: (item) => getShard(getMonth(item.date)).saveRecord(item),
+    removeRecord: (item) => getShard(getMonth(item.date)).removeRecord(item),
+    async mergeRecords(items, resolveConflict) {
       const itemsByMonth = new Map<string, Item[]>();
       for (const item of items) {
         const month = getMonth(item.date);
@@ -55,7 +55,7 @@ export function createLogRepository<Item extends { date: LocalDate }>(
         itemsByMonth.set(month, monthItems);
       }
       for (const [month, monthItems] of itemsByMonth) {
-        await getShard(month).merge(monthItems, resolveConflict);
+        await getShard(month).mergeRecords(monthItems, resolveConflict);
       }
     },
   };

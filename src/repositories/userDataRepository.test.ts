@@ -1,8 +1,8 @@
-import { createFakeStorage } from '../../dev/fakeStorage';
-import { generateHistory, seedHistory } from '../../dev/generateHistory';
+import { createFakeStorage } from '../../dev/fakes/fakeStorage';
+import { generateHistory, seedHistory } from '../../dev/seeds/generateHistory';
 import exportFixture from '../../test/fixtures/export-v1.json';
 import storedFixture from '../../test/fixtures/stored-data-v1.json';
-import { getDefaultCompanion } from '../domain/companion';
+import { getDefaultCompanion } from '../domain/companion/companion';
 import { createRepositories } from './createRepositories';
 import { mergeUserData, readUserData } from './userDataRepository';
 
@@ -13,9 +13,9 @@ function createPhone(storedValues = {}) {
   for (const [key, value] of Object.entries(storedValues))
     storage.values.set(key, JSON.stringify(value));
   const repositories = createRepositories(storage, () => undefined);
-  const restore = (incoming = data, isFirstRun = false) =>
+  const restoreFile = (incoming = data, isFirstRun = false) =>
     mergeUserData(repositories, incoming, { isFirstRun });
-  return { storage, repositories, restore };
+  return { storage, repositories, restoreFile };
 }
 
 describe('the version 1 stored-data fixture', () => {
@@ -26,11 +26,11 @@ describe('the version 1 stored-data fixture', () => {
   it('opens the values that an export omits', async () => {
     const { repositories } = createPhone(storedFixture);
 
-    expect(await repositories.firstRunCompleted.read()).toBe(true);
-    expect(await repositories.favoritePerson.read()).toMatchObject({ photoId: 'photo-1' });
+    expect(await repositories.firstRunCompleted.readValue()).toBe(true);
+    expect(await repositories.favoritePerson.readValue()).toMatchObject({ photoId: 'photo-1' });
     expect(await repositories.galleryPhotos.readAll()).toEqual([{ id: 'photo-2' }]);
-    expect(await repositories.friendsActivity.read()).toMatchObject({ userId: 'user-1' });
-    expect(await repositories.seenSituationIds.read()).toHaveLength(2);
+    expect(await repositories.friendsActivity.readValue()).toMatchObject({ userId: 'user-1' });
+    expect(await repositories.seenSituationIds.readValue()).toHaveLength(2);
   });
 });
 
@@ -49,10 +49,10 @@ describe('readUserData', () => {
 
 describe('mergeUserData', () => {
   it('keeps the records of both the phone and the file', async () => {
-    const { repositories, restore } = createPhone();
+    const { repositories, restoreFile } = createPhone();
     const { moodEntries } = await seedHistory(repositories, 40, { seed: 99 });
 
-    await restore();
+    await restoreFile();
 
     expect(new Set(await repositories.moodEntries.readAll())).toEqual(
       new Set([...moodEntries, ...data.moodEntries]),
@@ -67,15 +67,15 @@ describe('mergeUserData', () => {
   ])(
     'resolves a mission that is %s on the phone and %s in the file to the %s',
     async (phoneStatus, fileStatus, expectedText) => {
-      const { repositories, restore } = createPhone();
+      const { repositories, restoreFile } = createPhone();
       const mission = data.dailyMissions[0];
-      await repositories.dailyMissions.save({
+      await repositories.dailyMissions.saveRecord({
         ...mission,
         status: phoneStatus,
         customText: 'phone',
       });
 
-      await restore({
+      await restoreFile({
         ...data,
         dailyMissions: [{ ...mission, status: fileStatus, customText: 'file' }],
       });
@@ -90,10 +90,14 @@ describe('mergeUserData', () => {
     ['Minha frase', 'Minha frase'],
     [null, 'ação 🐕'],
   ])('joins a phrase that the phone saved with customText %s', async (customText, expectedText) => {
-    const { repositories, restore } = createPhone();
-    await repositories.savedPhrases.save({ ...data.savedPhrases[0], id: 'phone-1', customText });
+    const { repositories, restoreFile } = createPhone();
+    await repositories.savedPhrases.saveRecord({
+      ...data.savedPhrases[0],
+      id: 'phone-1',
+      customText,
+    });
 
-    await restore();
+    await restoreFile();
 
     expect(await repositories.savedPhrases.readAll()).toMatchObject([
       { id: 'phone-1', customText: expectedText },
@@ -102,47 +106,53 @@ describe('mergeUserData', () => {
   });
 
   it('does not repeat a card that the user typed again', async () => {
-    const { repositories, restore } = createPhone();
-    await repositories.communicationCards.save({ ...data.communicationCards[0], id: 'phone-1' });
+    const { repositories, restoreFile } = createPhone();
+    await repositories.communicationCards.saveRecord({
+      ...data.communicationCards[0],
+      id: 'phone-1',
+    });
 
-    await restore();
+    await restoreFile();
 
     expect(await repositories.communicationCards.readAll()).toMatchObject([{ id: 'phone-1' }]);
   });
 
   it('marks the situations of both logs as seen when the phone has no seen ids', async () => {
-    const { repositories, restore } = createPhone();
-    await repositories.practiceLogs.save({
+    const { repositories, restoreFile } = createPhone();
+    await repositories.practiceLogs.saveRecord({
       ...data.practiceLogs[0],
       id: 'phone-1',
       situationId: 'work-001',
     });
 
-    await restore();
+    await restoreFile();
 
-    expect(await repositories.seenSituationIds.read()).toEqual([
+    expect(await repositories.seenSituationIds.readValue()).toEqual([
       'work-001',
       ...data.practiceLogs.map(({ situationId }) => situationId),
     ]);
   });
 
   it('fills only the settings that the phone has not set', async () => {
-    const { repositories, restore } = createPhone();
-    await repositories.settings.write({ colorScheme: 'light' });
+    const { repositories, restoreFile } = createPhone();
+    await repositories.settings.writeFields({ colorScheme: 'light' });
 
-    await restore();
+    await restoreFile();
 
-    expect(await repositories.settings.read()).toEqual({ ...data.settings, colorScheme: 'light' });
+    expect(await repositories.settings.readFields()).toEqual({
+      ...data.settings,
+      colorScheme: 'light',
+    });
   });
 
   it("keeps the phone's favourite person and photo", async () => {
-    const { repositories, restore } = createPhone();
+    const { repositories, restoreFile } = createPhone();
     const person = { name: 'Bia', phone: '+5521987654321', photoId: 'photo-9' };
-    await repositories.favoritePerson.update(() => person);
+    await repositories.favoritePerson.updateValue(() => person);
 
-    await restore();
+    await restoreFile();
 
-    expect(await repositories.favoritePerson.read()).toEqual(person);
+    expect(await repositories.favoritePerson.readValue()).toEqual(person);
   });
 
   it.each([
@@ -151,48 +161,50 @@ describe('mergeUserData', () => {
     ['keeps another species that the user chose', getDefaultCompanion('duck'), false],
     ['keeps an edited companion', { ...getDefaultCompanion('dog'), name: 'Thor' }, false],
   ])('%s', async (_name, companion, isReplaced) => {
-    const { repositories, restore } = createPhone();
-    await repositories.companion.write(companion);
+    const { repositories, restoreFile } = createPhone();
+    await repositories.companion.writeFields(companion);
 
-    await restore();
+    await restoreFile();
 
-    expect(await repositories.companion.read()).toEqual(isReplaced ? data.companion : companion);
+    expect(await repositories.companion.readFields()).toEqual(
+      isReplaced ? data.companion : companion,
+    );
   });
 
   it('changes nothing when it is repeated', async () => {
-    const { storage, restore } = createPhone();
-    await restore();
+    const { storage, restoreFile } = createPhone();
+    await restoreFile();
     const expectedValues = new Map(storage.values);
 
-    await restore();
+    await restoreFile();
 
     expect(storage.values).toEqual(expectedValues);
   });
 
   it('completes after an interruption at any write, and ends first run only then', async () => {
     const reference = createPhone();
-    await reference.restore(data, true);
+    await reference.restoreFile(data, true);
 
     for (let writeCount = 0; writeCount < reference.storage.values.size; writeCount += 1) {
-      const { storage, repositories, restore } = createPhone();
+      const { storage, repositories, restoreFile } = createPhone();
       Object.defineProperty(storage, 'isFull', {
         get: () => storage.values.size >= writeCount,
         configurable: true,
       });
-      await expect(restore(data, true)).rejects.toMatchObject({ code: 'write_failed' });
-      expect(await repositories.firstRunCompleted.exists()).toBe(false);
+      await expect(restoreFile(data, true)).rejects.toMatchObject({ code: 'write_failed' });
+      expect(await repositories.firstRunCompleted.hasValue()).toBe(false);
 
       delete storage.isFull;
-      await restore(data, true);
+      await restoreFile(data, true);
       expect(storage.values).toEqual(reference.storage.values);
     }
   });
 
   it('writes each key of a ten-year history once', async () => {
-    const { storage, restore } = createPhone();
+    const { storage, restoreFile } = createPhone();
     const setItem = jest.spyOn(storage, 'setItem');
 
-    await restore(generateHistory(3650));
+    await restoreFile(generateHistory(3650));
 
     expect(setItem).toHaveBeenCalledTimes(storage.values.size);
   });

@@ -1,11 +1,11 @@
-import { completeCompanion } from '../domain/companion';
+import { completeCompanion } from '../domain/companion/companion';
 import {
   alignPhraseIds,
   canReplaceCompanion,
   resolveMissionConflict,
   resolvePhraseConflict,
   selectNewCards,
-} from '../domain/restore';
+} from '../domain/userData/restore';
 import type { UserData } from '../schemas/exportFile';
 import type { PracticeLog } from '../schemas/practiceLog';
 import type { KeyValueStorage } from '../services/keyValueStorage';
@@ -29,10 +29,10 @@ export async function readUserData(storage: KeyValueStorage): Promise<UserDataSn
   const damagedKeys = await new Database(storage, reportProblem).listKeys(DAMAGED_KEY_PREFIX);
   if (damagedKeys.length > 0) reportProblem('damaged');
 
-  const person = await repositories.favoritePerson.read();
+  const person = await repositories.favoritePerson.readValue();
   const data: UserData = {
-    settings: await repositories.settings.read(),
-    companion: await repositories.companion.read(),
+    settings: await repositories.settings.readFields(),
+    companion: await repositories.companion.readFields(),
     favoritePerson: person && { name: person.name, phone: person.phone },
     communicationCards: await repositories.communicationCards.readAll(),
     savedPhrases: await repositories.savedPhrases.readAll(),
@@ -51,10 +51,10 @@ async function mergePracticeLogs(
 ): Promise<void> {
   if (logs.length === 0) return;
   // Without stored ids, the phone's own log is the only record of what it has seen.
-  const phoneLogs = (await seenSituationIds.read()) ? [] : await practiceLogs.readAll();
-  await practiceLogs.merge(logs);
+  const phoneLogs = (await seenSituationIds.readValue()) ? [] : await practiceLogs.readAll();
+  await practiceLogs.mergeRecords(logs);
   const loggedIds = [...phoneLogs, ...logs].map(({ situationId }) => situationId);
-  await seenSituationIds.update((stored) => [...new Set([...(stored ?? []), ...loggedIds])]);
+  await seenSituationIds.updateValue((stored) => [...new Set([...(stored ?? []), ...loggedIds])]);
 }
 
 async function mergePreferences(
@@ -62,17 +62,17 @@ async function mergePreferences(
   { settings, companion, favoritePerson }: UserData,
   isFirstRun: boolean,
 ): Promise<void> {
-  if (isFirstRun) await repositories.settings.write(settings);
+  if (isFirstRun) await repositories.settings.writeFields(settings);
   else await repositories.settings.writeUnset(settings);
 
   const isCompanionUnset =
-    isFirstRun || canReplaceCompanion(await repositories.companion.read(), companion);
+    isFirstRun || canReplaceCompanion(await repositories.companion.readFields(), companion);
   if (isCompanionUnset && Object.keys(companion).length > 0) {
-    await repositories.companion.write(completeCompanion(companion));
+    await repositories.companion.writeFields(completeCompanion(companion));
   }
 
   if (favoritePerson) {
-    await repositories.favoritePerson.update((stored) =>
+    await repositories.favoritePerson.updateValue((stored) =>
       stored && !isFirstRun ? stored : { ...favoritePerson, photoId: null },
     );
   }
@@ -86,19 +86,19 @@ export async function mergeUserData(
 ): Promise<void> {
   const { communicationCards, savedPhrases } = repositories;
 
-  await repositories.moodEntries.merge(data.moodEntries);
-  await repositories.screeners.merge(data.screeners);
-  await repositories.dailyMissions.merge(data.dailyMissions, resolveMissionConflict);
-  await repositories.selfChecks.merge(data.selfChecks);
+  await repositories.moodEntries.mergeRecords(data.moodEntries);
+  await repositories.screeners.mergeRecords(data.screeners);
+  await repositories.dailyMissions.mergeRecords(data.dailyMissions, resolveMissionConflict);
+  await repositories.selfChecks.mergeRecords(data.selfChecks);
   await mergePracticeLogs(repositories, data.practiceLogs);
-  await savedPhrases.merge(
+  await savedPhrases.mergeRecords(
     alignPhraseIds(await savedPhrases.readAll(), data.savedPhrases),
     resolvePhraseConflict,
   );
-  await communicationCards.merge(
+  await communicationCards.mergeRecords(
     selectNewCards(await communicationCards.readAll(), data.communicationCards),
   );
   await mergePreferences(repositories, data, isFirstRun);
   // Written last, so that an interrupted restore returns to the welcome, which offers it again.
-  if (isFirstRun) await repositories.firstRunCompleted.update(() => true);
+  if (isFirstRun) await repositories.firstRunCompleted.updateValue(() => true);
 }

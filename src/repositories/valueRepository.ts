@@ -4,11 +4,11 @@ import type { Database } from './database';
 
 /** One validated value under one key. */
 export interface ValueRepository<Value> {
-  exists(): Promise<boolean>;
-  read(): Promise<Value | null>;
+  hasValue(): Promise<boolean>;
+  readValue(): Promise<Value | null>;
   /** `change` receives the stored value, so an update never builds on stale state. */
-  update(change: (current: Value | null) => Value): Promise<Value>;
-  remove(): Promise<void>;
+  updateValue(change: (current: Value | null) => Value): Promise<Value>;
+  removeValue(): Promise<void>;
 }
 
 export function createValueRepository<Value>(
@@ -17,11 +17,12 @@ export function createValueRepository<Value>(
   schema: z.ZodType<Value>,
 ): ValueRepository<Value> {
   return {
-    exists: () => database.hasKey(key),
-    read: () => database.read(key, schema),
-    update: (change) => database.update(key, schema, (current) => schema.parse(change(current))),
-    async remove() {
-      await database.update(key, schema, () => null);
+    hasValue: () => database.hasKey(key),
+    readValue: () => database.readValue(key, schema),
+    updateValue: (change) =>
+      database.updateValue(key, schema, (current) => schema.parse(change(current))),
+    async removeValue() {
+      await database.updateValue(key, schema, () => null);
     },
   };
 }

@@ -37,11 +37,21 @@ export const themeSchema = z.object({
   order: z.number().int(),
 });
 
+const optionSchema = z.object({
+  text: contentTextSchema,
+  outcome: contentTextSchema,
+  /** What the other person may say next, and a reply to it. */
+  followUp: z.object({ prompt: contentTextSchema, reply: contentTextSchema }).optional(),
+});
+
 export const situationSchema = z.object({
   id: situationIdSchema,
   themeId: themeIdSchema,
+  title: contentTextSchema,
+  /** Names the subject of a `sensitive` situation before it opens. */
+  notice: contentTextSchema.optional(),
   text: contentTextSchema,
-  options: z.array(z.object({ text: contentTextSchema, outcome: contentTextSchema })).length(3),
+  options: z.array(optionSchema).length(3),
   tags: z.array(z.enum([...TOPIC_TAGS, 'sensitive'])),
 });
 

@@ -3,14 +3,14 @@ import { AccessibilityInfo } from 'react-native';
 import type { Unsubscribe } from './subscription';
 
 export interface Accessibility {
-  announce(message: string): void;
+  announceMessage(message: string): void;
   /** Calls `handler` with the phone's current setting, then on each change. */
   watchReducedMotion(handler: (isReduced: boolean) => void): Unsubscribe;
 }
 
 export const deviceAccessibility: Accessibility = {
   // Without the queue, iOS cuts off the announcement that it is speaking.
-  announce: (message) =>
+  announceMessage: (message) =>
     AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
   watchReducedMotion(handler) {
     AccessibilityInfo.isReduceMotionEnabled().then(handler, () => handler(true));

@@ -11,7 +11,7 @@ const AUDIO_MODE: Partial<AudioMode> = {
 
 export interface Audio {
   /** Starts the bundled sound `assetId`. The returned function stops and releases it. */
-  play(assetId: number, options?: { isLooping: boolean }): Unsubscribe;
+  playSound(assetId: number, options?: { isLooping: boolean }): Unsubscribe;
 }
 
 export function createDeviceAudio(): Audio {
@@ -49,5 +49,5 @@ export function createDeviceAudio(): Audio {
     return stopPlayback;
   }
 
-  return { play: playSound };
+  return { playSound: playSound };
 }

@@ -82,7 +82,7 @@ describe('call', () => {
   it('creates the clients once, on first use', async () => {
     expect(getClients).not.toHaveBeenCalled();
 
-    await runToCompletion(api.signIn(), api.call('regenerateCode', {}));
+    await runToCompletion(api.signIn(), api.callFunction('regenerateCode', {}));
 
     expect(getClients).toHaveBeenCalledTimes(1);
   });
@@ -92,7 +92,7 @@ describe('call', () => {
     getIdToken.mockImplementation(() => waitForDuration(4000).then(() => 'token'));
     sendRequest.mockImplementation(() => waitForDuration(4000));
     const onSettled = jest.fn();
-    void getOutcome(api.call('regenerateCode', {})).then(onSettled);
+    void getOutcome(api.callFunction('regenerateCode', {})).then(onSettled);
 
     await jest.advanceTimersByTimeAsync(FRIENDS_API_TIMEOUT_MS - 1);
     expect(onSettled).not.toHaveBeenCalled();
@@ -105,7 +105,7 @@ describe('call', () => {
       waitForDuration(FRIENDS_API_TIMEOUT_MS + 1).then(() => 'token'),
     );
 
-    expect(await runToCompletion(api.call('regenerateCode', {}))).toEqual(['timeout']);
+    expect(await runToCompletion(api.callFunction('regenerateCode', {}))).toEqual(['timeout']);
     expect(sendRequest).not.toHaveBeenCalled();
   });
 
@@ -125,20 +125,20 @@ describe('call', () => {
   ])('rejects with %s and keeps the session (case %#)', async (expectedCode, error) => {
     sendRequest.mockRejectedValue(error);
 
-    expect(await runToCompletion(api.call('regenerateCode', {}))).toEqual([expectedCode]);
+    expect(await runToCompletion(api.callFunction('regenerateCode', {}))).toEqual([expectedCode]);
     expect(auth.currentUser?.uid).toBe('stored');
   });
 
   it('rejects an invalid response', async () => {
     sendRequest.mockResolvedValue({ inviteCode: 7, addedField: true });
 
-    expect(await runToCompletion(api.call('regenerateCode', {}))).toEqual(['unreachable']);
+    expect(await runToCompletion(api.callFunction('regenerateCode', {}))).toEqual(['unreachable']);
   });
 
   it('accepts a response with an added field', async () => {
     sendRequest.mockResolvedValue({ inviteCode: 'K7M2QX', addedField: true });
 
-    expect(await runToCompletion(api.call('regenerateCode', {}))).toEqual(['ok']);
+    expect(await runToCompletion(api.callFunction('regenerateCode', {}))).toEqual(['ok']);
   });
 });
 
@@ -169,7 +169,7 @@ describe('deleteAccount', () => {
 
   it('waits for a pending sign-in, cancels its call and deletes its user', async () => {
     auth.currentUser = null;
-    const creation = getOutcome(api.call('createProfile', { nickname: '' }));
+    const creation = getOutcome(api.callFunction('createProfile', { nickname: '' }));
     await jest.advanceTimersByTimeAsync(SIGN_UP_DURATION_MS / 2);
 
     expect(await runToCompletion(api.deleteAccount())).toEqual(['ok']);
@@ -183,7 +183,7 @@ describe('deleteAccount', () => {
       await waitForDuration(2000);
       throw createCallableError('account_deleted');
     });
-    const creation = getOutcome(api.call('createProfile', { nickname: '' }));
+    const creation = getOutcome(api.callFunction('createProfile', { nickname: '' }));
     await jest.advanceTimersByTimeAsync(1000);
 
     const outcomes = await runToCompletion(api.deleteAccount(), api.signIn());

@@ -95,7 +95,7 @@ export function createFirebaseFriendsApi(getClients: () => FirebaseClients): Fri
 
   return {
     signIn: () => runInSession(() => Promise.resolve()),
-    call: (name, request) =>
+    callFunction: (name, request) =>
       runInSession(() => invokeCallable(loadClients().functions, name, request)),
     deleteAccount: () => {
       deletionCount += 1;

@@ -4,7 +4,9 @@ it('rejects sign-in and calls with not_configured', async () => {
   const api = createUnconfiguredFriendsApi();
 
   await expect(api.signIn()).rejects.toMatchObject({ code: 'not_configured' });
-  await expect(api.call('listFriends', {})).rejects.toMatchObject({ code: 'not_configured' });
+  await expect(api.callFunction('listFriends', {})).rejects.toMatchObject({
+    code: 'not_configured',
+  });
 });
 
 it('counts deleteAccount as finished, because no account can exist', async () => {

@@ -23,7 +23,7 @@ export interface FriendsApi {
    * Signs in if necessary, then invokes the callable `name`. A session whose auth user no longer
    * exists is replaced; the caller sees `no_profile`, and `createProfile` then succeeds.
    */
-  call<Name extends CallableName>(
+  callFunction<Name extends CallableName>(
     name: Name,
     request: CallableRequest<Name>,
   ): Promise<CallableResponse<Name>>;
@@ -43,7 +43,7 @@ export function createUnconfiguredFriendsApi(): FriendsApi {
 
   return {
     signIn: rejectAsUnconfigured,
-    call: rejectAsUnconfigured,
+    callFunction: rejectAsUnconfigured,
     deleteAccount: () => Promise.resolve(),
   };
 }

@@ -9,13 +9,13 @@ import { FONT_FAMILIES } from '../constants/typography';
 
 export interface LaunchScreen {
   /** Keeps the splash screen visible until `hide`. */
-  hold(): void;
+  keepSplashVisible(): void;
   loadFonts(): Promise<void>;
-  hide(): void;
+  hideSplash(): void;
 }
 
 export const deviceLaunchScreen: LaunchScreen = {
-  hold: () => void preventAutoHideAsync(),
+  keepSplashVisible: () => void preventAutoHideAsync(),
   loadFonts: () =>
     loadAsync({
       [FONT_FAMILIES.regular]: Inter_400Regular,
@@ -23,5 +23,5 @@ export const deviceLaunchScreen: LaunchScreen = {
       [FONT_FAMILIES.bold]: Inter_700Bold,
       [FONT_FAMILIES.extraBold]: Inter_800ExtraBold,
     }),
-  hide: () => hide(),
+  hideSplash: () => hide(),
 };

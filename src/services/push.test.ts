@@ -2,7 +2,7 @@ import {
   createFakeFriendsApi,
   createFakeProfile,
   createFakeSignal,
-} from '../../dev/fakeFriendsApi';
+} from '../../dev/fakes/fakeFriendsApi';
 import { createRefreshPush } from './push';
 
 function createSubscribedPush() {
@@ -13,7 +13,7 @@ function createSubscribedPush() {
   const { push, friendsApi } = createRefreshPush(baseApi);
   const emittedIds = [];
   const unsubscribe = push.onSignal(({ id }) => emittedIds.push(id));
-  const listFriends = () => friendsApi.call('listFriends', {});
+  const listFriends = () => friendsApi.callFunction('listFriends', {});
   return { baseApi, push, emittedIds, unsubscribe, listFriends };
 }
 

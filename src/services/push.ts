@@ -46,8 +46,8 @@ export function createRefreshPush(baseApi: FriendsApi): {
     },
     friendsApi: {
       ...baseApi,
-      async call(name, request) {
-        const response = await baseApi.call(name, request);
+      async callFunction(name, request) {
+        const response = await baseApi.callFunction(name, request);
         if (name === 'listFriends') {
           emitNewSignals((response as CallableResponse<'listFriends'>).signals);
         }

@@ -35,7 +35,7 @@ it('creates the Android channel before the permission prompt', async () => {
 });
 
 it('schedules a silent daily notification on a silent channel', async () => {
-  await deviceReminders.schedule({ hour: 19, minute: 5 }, text);
+  await deviceReminders.scheduleReminder({ hour: 19, minute: 5 }, text);
 
   const [channelId, channel] = notifications.setNotificationChannelAsync.mock.calls[0];
   expect(channel).toMatchObject({ sound: null, enableVibrate: false, showBadge: false });
@@ -46,8 +46,8 @@ it('schedules a silent daily notification on a silent channel', async () => {
 });
 
 it('reuses one identifier, so that a schedule replaces the previous one', async () => {
-  await deviceReminders.schedule({ hour: 9, minute: 0 }, text);
-  await deviceReminders.schedule({ hour: 10, minute: 0 }, text);
+  await deviceReminders.scheduleReminder({ hour: 9, minute: 0 }, text);
+  await deviceReminders.scheduleReminder({ hour: 10, minute: 0 }, text);
 
   const [[first], [second]] = notifications.scheduleNotificationAsync.mock.calls;
   expect(first.identifier).toEqual(expect.any(String));
@@ -55,7 +55,7 @@ it('reuses one identifier, so that a schedule replaces the previous one', async 
 });
 
 it('removes the scheduled and the delivered notification on cancel', async () => {
-  await deviceReminders.cancel();
+  await deviceReminders.cancelReminder();
 
   expect(notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
   expect(notifications.dismissAllNotificationsAsync).toHaveBeenCalled();

@@ -16,9 +16,9 @@ export interface Reminders {
   hasPermission(): Promise<boolean>;
   requestPermission(text: ReminderText): Promise<boolean>;
   /** Replaces the scheduled reminder. */
-  schedule(time: ReminderTime, text: ReminderText): Promise<void>;
+  scheduleReminder(time: ReminderTime, text: ReminderText): Promise<void>;
   /** Cancels the reminder and dismisses a delivered one. */
-  cancel(): Promise<void>;
+  cancelReminder(): Promise<void>;
   /** Calls `handler` on each tap, including the tap that launched the app. */
   onOpen(handler: () => void): Unsubscribe;
 }
@@ -40,7 +40,7 @@ export const deviceReminders: Reminders = {
     await createChannel(text);
     return (await Notifications.requestPermissionsAsync({ ios: { allowAlert: true } })).granted;
   },
-  async schedule(time, text) {
+  async scheduleReminder(time, text) {
     await createChannel(text);
     await Notifications.scheduleNotificationAsync({
       identifier: REMINDER_ID,
@@ -52,7 +52,7 @@ export const deviceReminders: Reminders = {
       },
     });
   },
-  async cancel() {
+  async cancelReminder() {
     await Notifications.cancelAllScheduledNotificationsAsync();
     await Notifications.dismissAllNotificationsAsync();
   },

@@ -6,27 +6,27 @@ import type { StoreContext } from './storeContext';
 /** The user's own cards. The built-in cards are interface strings and need no storage. */
 export interface CardState {
   cards: CommunicationCard[];
-  load(): Promise<void>;
+  loadCards(): Promise<void>;
   /** Replaces the text of the card `id`, or appends a card when `id` is absent. */
-  save(text: string, id?: string): Promise<void>;
-  remove(card: CommunicationCard): Promise<void>;
+  saveCard(text: string, id?: string): Promise<void>;
+  removeCard(card: CommunicationCard): Promise<void>;
 }
 
 export function createCardStore({ services, repositories }: StoreContext): StoreApi<CardState> {
   return createStore((set) => ({
     cards: [],
-    load: async () => set({ cards: await repositories.communicationCards.readAll() }),
-    async save(text, id = services.random.createId()) {
+    loadCards: async () => set({ cards: await repositories.communicationCards.readAll() }),
+    async saveCard(text, id = services.random.createId()) {
       const savedCard = { id, text };
-      await repositories.communicationCards.save(savedCard);
+      await repositories.communicationCards.saveRecord(savedCard);
       set(({ cards }) => ({
         cards: cards.some((card) => card.id === id)
           ? cards.map((card) => (card.id === id ? savedCard : card))
           : [...cards, savedCard],
       }));
     },
-    async remove(card) {
-      await repositories.communicationCards.remove(card);
+    async removeCard(card) {
+      await repositories.communicationCards.removeRecord(card);
       set(({ cards }) => ({ cards: cards.filter(({ id }) => id !== card.id) }));
     },
   }));

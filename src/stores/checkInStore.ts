@@ -6,7 +6,7 @@ import {
   sortNewestFirst,
   type MoodHistory,
   type Period,
-} from '../domain/moodHistory';
+} from '../domain/diary/moodHistory';
 import type { LocalDate } from '../schemas/datedRecord';
 import type { MoodEntry } from '../schemas/moodEntry';
 import type { StoreContext } from './storeContext';
@@ -17,7 +17,7 @@ export interface CheckInState {
   /** Null until Diário opens: Home only writes. */
   history: MoodHistory | null;
   setPeriod(period: Period): void;
-  load(period: Period, today: LocalDate): Promise<void>;
+  loadHistory(period: Period, today: LocalDate): Promise<void>;
   /** Adds `entry`, or replaces the entry that has its id. */
   saveEntry(entry: MoodEntry): Promise<void>;
   removeEntry(entry: MoodEntry): Promise<void>;
@@ -51,17 +51,17 @@ export function createCheckInStore({ repositories }: StoreContext): StoreApi<Che
       period: 7,
       history: null,
       setPeriod: (period) => set({ period }),
-      async load(period, today) {
+      async loadHistory(period, today) {
         const loadNumber = ++loadCount;
         const history = await readHistory(period, today);
         if (loadNumber === loadCount) set({ history });
       },
       async saveEntry(entry) {
-        await repositories.moodEntries.save(entry);
+        await repositories.moodEntries.saveRecord(entry);
         replaceEntry(entry.id, [entry]);
       },
       async removeEntry(entry) {
-        await repositories.moodEntries.remove(entry);
+        await repositories.moodEntries.removeRecord(entry);
         replaceEntry(entry.id, []);
       },
     };

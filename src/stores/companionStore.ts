@@ -1,23 +1,23 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { completeCompanion, getDefaultCompanion } from '../domain/companion';
+import { completeCompanion, getDefaultCompanion } from '../domain/companion/companion';
 import type { Companion } from '../schemas/companion';
 import type { StoreContext } from './storeContext';
 
 export interface CompanionState {
   companion: Companion;
-  load(): Promise<void>;
-  update(patch: Partial<Companion>): Promise<void>;
+  loadCompanion(): Promise<void>;
+  updateCompanion(patch: Partial<Companion>): Promise<void>;
 }
 
 export function createCompanionStore({ repositories }: StoreContext): StoreApi<CompanionState> {
   return createStore((set) => ({
     companion: getDefaultCompanion(),
-    async load() {
-      set({ companion: completeCompanion(await repositories.companion.read()) });
+    async loadCompanion() {
+      set({ companion: completeCompanion(await repositories.companion.readFields()) });
     },
-    async update(patch) {
-      await repositories.companion.write(patch);
+    async updateCompanion(patch) {
+      await repositories.companion.writeFields(patch);
       set(({ companion }) => ({ companion: { ...companion, ...patch } }));
     },
   }));

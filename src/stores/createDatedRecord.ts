@@ -1,4 +1,4 @@
-import { getLocalDate } from '../domain/dates';
+import { getLocalDate } from '../domain/common/dates';
 import type { DatedRecord } from '../schemas/datedRecord';
 import type { AppServices } from '../services/appServices';
 

@@ -54,7 +54,10 @@ export function createStores(
 ): Stores {
   const readProblem = createReadProblemStore();
   const deletion = createDeletionRepository(services.storage);
-  const repositories = createRepositories(deletion.guardedStorage, readProblem.getState().report);
+  const repositories = createRepositories(
+    deletion.guardedStorage,
+    readProblem.getState().reportReadProblem,
+  );
   const context = { services, repositories };
   const settings = createSettingsStore(context);
   const companion = createCompanionStore(context);

@@ -31,7 +31,7 @@ export async function erasePhone(
   }
 
   const isErased = await runSteps(repositories.eraseAndClose, ...removeFiles, () =>
-    services.reminders.cancel(),
+    services.reminders.cancelReminder(),
   );
 
   // The marker must stop ordering an erase before the user can create data, also after a failure.

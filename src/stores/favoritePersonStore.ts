@@ -12,10 +12,10 @@ export interface FavoritePersonState {
   person: FavoritePerson | null;
   /** Null when there is no photo or its file is missing. */
   photoUri: string | null;
-  load(): Promise<void>;
+  loadPerson(): Promise<void>;
   /** A photo that cannot be stored does not fail the save: the previous photo stays. */
-  save(input: FavoritePersonInput): Promise<{ hasPhotoFailed: boolean }>;
-  remove(): Promise<void>;
+  savePerson(input: FavoritePersonInput): Promise<{ hasPhotoFailed: boolean }>;
+  removePerson(): Promise<void>;
 }
 
 export function createFavoritePersonStore({
@@ -36,14 +36,14 @@ export function createFavoritePersonStore({
     return {
       person: null,
       photoUri: null,
-      load: async () => setPerson(await repositories.favoritePerson.read()),
-      async save({ name, phone, newPhotoUri }) {
+      loadPerson: async () => setPerson(await repositories.favoritePerson.readValue()),
+      async savePerson({ name, phone, newPhotoUri }) {
         const newPhotoId = newPhotoUri
           ? await mediaStore.save(newPhotoUri).catch(() => undefined)
           : newPhotoUri;
         let previousPhotoId: string | null = null;
         const person = await repositories.favoritePerson
-          .update((stored) => {
+          .updateValue((stored) => {
             previousPhotoId = stored?.photoId ?? null;
             return {
               name,
@@ -59,9 +59,9 @@ export function createFavoritePersonStore({
         await setPerson(person);
         return { hasPhotoFailed: Boolean(newPhotoUri) && !newPhotoId };
       },
-      async remove() {
-        const stored = await repositories.favoritePerson.read();
-        await repositories.favoritePerson.remove();
+      async removePerson() {
+        const stored = await repositories.favoritePerson.readValue();
+        await repositories.favoritePerson.removeValue();
         await removePhoto(stored?.photoId);
         await setPerson(null);
       },

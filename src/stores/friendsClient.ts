@@ -8,9 +8,9 @@ export const RETRY_WINDOW_MS = 60 * 60_000;
 type IdempotentName = 'sendPaw' | 'sendPreset' | 'regenerateCode' | 'removeFriend';
 
 export interface FriendsClient {
-  call: FriendsApi['call'];
+  callServer: FriendsApi['callFunction'];
   /** Adds a `requestId`, which an equal request reuses until one of them succeeds. */
-  callOnce<Name extends IdempotentName>(
+  callIdempotently<Name extends IdempotentName>(
     name: Name,
     request: CallableRequest<Name>,
   ): Promise<CallableResponse<Name>>;
@@ -20,22 +20,22 @@ export interface FriendsClient {
 export function createFriendsClient({ services, repositories }: StoreContext): FriendsClient {
   const unconfirmedRequests = new Map<string, { requestId: string; sentAtMs: number }>();
 
-  async function call<Name extends CallableName>(
+  async function callServer<Name extends CallableName>(
     name: Name,
     request: CallableRequest<Name>,
   ): Promise<CallableResponse<Name>> {
     // Read before each call: "delete all" can run between two steps of one operation.
     const [hasAccepted, isDeletionPending] = await Promise.all([
-      repositories.friendsActivity.exists(),
-      repositories.pendingDeletion.exists(),
+      repositories.friendsActivity.hasValue(),
+      repositories.pendingDeletion.hasValue(),
     ]);
     if (!hasAccepted || isDeletionPending) throw new FriendsApiError('account_deleted');
-    return services.friendsApi.call(name, request);
+    return services.friendsApi.callFunction(name, request);
   }
 
   return {
-    call,
-    async callOnce(name, request) {
+    callServer,
+    async callIdempotently(name, request) {
       const key = JSON.stringify([name, request]);
       const sentAtMs = services.clock.getNow().getTime();
       const earlier = unconfirmedRequests.get(key);
@@ -43,7 +43,7 @@ export function createFriendsClient({ services, repositories }: StoreContext): F
       const requestId = isRetry ? earlier.requestId : services.random.createId();
 
       unconfirmedRequests.set(key, { requestId, sentAtMs });
-      const response = await call(name, { ...request, requestId });
+      const response = await callServer(name, { ...request, requestId });
       unconfirmedRequests.delete(key);
       return response;
     },

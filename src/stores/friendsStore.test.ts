@@ -1,6 +1,6 @@
-import { createFakeFriend, createFakeProfile } from '../../dev/fakeFriendsApi';
+import { createFakeFriend, createFakeProfile } from '../../dev/fakes/fakeFriendsApi';
 import { prepareApp } from '../../dev/prepareApp';
-import { seedFriends } from '../../dev/seedFriends';
+import { seedFriends } from '../../dev/seeds/seedFriends';
 import { delayNextResponse, getCallableNames, getRequests } from '../../test/friendsCalls';
 import { createFriendsStore } from './friendsStore';
 import { createSettingsStore } from './settingsStore';
@@ -17,9 +17,9 @@ async function createSeededStores(state = {}) {
 describe('the nickname', () => {
   it('is sent once when it changes', async () => {
     const { services, settings, friends } = await createSeededStores();
-    await friends.refresh();
+    await friends.refreshFriends();
 
-    await settings.update({ nickname: 'Ana' });
+    await settings.updateSettings({ nickname: 'Ana' });
     await Promise.all([friends.syncProfile(), friends.syncProfile()]);
 
     expect(getRequests(services, 'updateProfile')).toEqual([
@@ -31,12 +31,12 @@ describe('the nickname', () => {
     const { services, settings, friends } = await createSeededStores({
       failuresByName: { updateProfile: 'timeout' },
     });
-    await settings.update({ nickname: 'Ana' });
-    await friends.refresh();
+    await settings.updateSettings({ nickname: 'Ana' });
+    await friends.refreshFriends();
     await flushPromises();
     services.friendsApi.state.failuresByName = {};
 
-    await friends.refresh();
+    await friends.refreshFriends();
     await flushPromises();
 
     expect(services.friendsApi.state.profile.nickname).toBe('Ana');
@@ -47,7 +47,7 @@ describe('the nickname', () => {
     const { services, friends } = await createSeededStores({ profile });
     services.storage.failingReadKeys = /settings/;
 
-    await friends.refresh();
+    await friends.refreshFriends();
     await flushPromises();
 
     expect(getCallableNames(services)).toEqual(['listFriends']);
@@ -58,7 +58,7 @@ it('applies an addition and a removal to an older listFriends response', async (
   const friendsByCode = { B4N9TZ: createFakeFriend({ id: 'bia' }) };
   const { services, store, friends } = await createSeededStores({ friendsByCode });
   const releaseResponse = delayNextResponse(services, 'listFriends');
-  const refreshed = friends.refresh();
+  const refreshed = friends.refreshFriends();
   await flushPromises();
 
   await friends.redeemCode('B4N9TZ');
@@ -74,13 +74,13 @@ it('applies an addition and a removal to an older listFriends response', async (
 
 it('creates no profile when "delete all" finishes during a refresh', async () => {
   const { services, repositories, friends } = await createSeededStores({ profile: null });
-  const originalCall = services.friendsApi.call;
-  services.friendsApi.call = async (name, request) => {
+  const originalCall = services.friendsApi.callFunction;
+  services.friendsApi.callFunction = async (name, request) => {
     await repositories.eraseAndClose();
     return originalCall(name, request);
   };
 
-  await friends.refresh();
+  await friends.refreshFriends();
 
   expect(getCallableNames(services)).toEqual(['listFriends']);
   expect(services.storage.values.size).toBe(0);
@@ -88,12 +88,12 @@ it('creates no profile when "delete all" finishes during a refresh', async () =>
 
 it('keeps no seen entry of a person who has left the list', async () => {
   const { services, repositories, friends } = await createSeededStores();
-  await friends.refresh();
+  await friends.refreshFriends();
   friends.markSeen('rafa', '2027-01-11T11:12:00.000Z');
-  expect((await repositories.friendsActivity.read()).seenAtByFriendId).toHaveProperty('rafa');
+  expect((await repositories.friendsActivity.readValue()).seenAtByFriendId).toHaveProperty('rafa');
   services.friendsApi.state.friends = [];
 
-  await friends.refresh();
+  await friends.refreshFriends();
 
-  expect((await repositories.friendsActivity.read()).seenAtByFriendId).toEqual({});
+  expect((await repositories.friendsActivity.readValue()).seenAtByFriendId).toEqual({});
 });

@@ -7,7 +7,7 @@ import {
   createDuoPatch,
   createProfilePatch,
   createRemovalPatch,
-} from '../domain/friends';
+} from '../domain/friends/friends';
 import { INITIAL_FRIENDS_ACTIVITY } from '../schemas/friendsActivity';
 import { FriendsApiError, type FriendsApiErrorCode } from '../services/friendsApi';
 import { createFriendsClient } from './friendsClient';
@@ -18,7 +18,8 @@ import type { StoreContext } from './storeContext';
 /** Refusals which show that the list in memory is out of date. */
 const STALE_LIST_ERROR_CODES: FriendsApiErrorCode[] = ['no_profile', 'not_friends', 'duo_expired'];
 
-export interface FriendsState extends FriendsData, Pick<FriendsSync, 'refresh' | 'syncProfile'> {
+export interface FriendsState
+  extends FriendsData, Pick<FriendsSync, 'refreshFriends' | 'syncProfile'> {
   setOnline(isOnline: boolean): void;
   receiveSignal(signal: Signal): void;
   /** Stores the consent, then creates the profile. It rejects only if the write fails. */
@@ -43,7 +44,7 @@ export function createFriendsStore(
   const client = createFriendsClient(context);
 
   return createStore<FriendsState>((set, _get, store) => {
-    const { refresh, syncProfile, applyPatch, updateActivity } = createFriendsSync(
+    const { refreshFriends, syncProfile, applyPatch, updateActivity } = createFriendsSync(
       context,
       client,
       settings,
@@ -52,7 +53,7 @@ export function createFriendsStore(
 
     function refreshIfStale(error: unknown): never {
       if (error instanceof FriendsApiError && STALE_LIST_ERROR_CODES.includes(error.code)) {
-        void refresh();
+        void refreshFriends();
       }
       throw error;
     }
@@ -64,15 +65,15 @@ export function createFriendsStore(
       list: null,
       error: null,
       pushedSignals: [],
-      refresh,
+      refreshFriends,
       syncProfile,
       setOnline: (isOnline) => set({ isOnline }),
       receiveSignal: (signal) =>
         set(({ pushedSignals }) => ({ pushedSignals: addPushedSignal(pushedSignals, signal) })),
       async acceptIntroduction() {
         const { friendsActivity } = context.repositories;
-        await friendsActivity.update((stored) => stored ?? INITIAL_FRIENDS_ACTIVITY);
-        await refresh();
+        await friendsActivity.updateValue((stored) => stored ?? INITIAL_FRIENDS_ACTIVITY);
+        await refreshFriends();
       },
       markSeen: (friendId, seenAt) =>
         updateActivity((activity) => ({
@@ -81,26 +82,34 @@ export function createFriendsStore(
         })),
       dismissListReset: () => updateActivity((activity) => ({ ...activity, isListReset: false })),
       async regenerateCode() {
-        const { inviteCode } = await client.callOnce('regenerateCode', {}).catch(refreshIfStale);
+        const { inviteCode } = await client
+          .callIdempotently('regenerateCode', {})
+          .catch(refreshIfStale);
         applyPatch(createProfilePatch({ inviteCode }));
       },
       async redeemCode(code) {
-        const { friend } = await client.call('redeemCode', { code }).catch(refreshIfStale);
+        const { friend } = await client.callServer('redeemCode', { code }).catch(refreshIfStale);
         applyPatch(createAdditionPatch(friend));
         return friend.id;
       },
       async removeFriend(friendId) {
         const request = { friendId };
-        const { inviteCode } = await client.callOnce('removeFriend', request).catch(refreshIfStale);
+        const { inviteCode } = await client
+          .callIdempotently('removeFriend', request)
+          .catch(refreshIfStale);
         applyPatch(createRemovalPatch(friendId));
         applyPatch(createProfilePatch({ inviteCode }));
       },
       sendPaw: (friendId) =>
-        client.callOnce('sendPaw', { friendId }).then(({ at }) => at, refreshIfStale),
+        client.callIdempotently('sendPaw', { friendId }).then(({ at }) => at, refreshIfStale),
       sendPreset: (friendId, presetId) =>
-        client.callOnce('sendPreset', { friendId, presetId }).then(({ at }) => at, refreshIfStale),
+        client
+          .callIdempotently('sendPreset', { friendId, presetId })
+          .then(({ at }) => at, refreshIfStale),
       async setDuoDone(duoId, done) {
-        const { duo } = await client.call('setDuoDone', { duoId, done }).catch(refreshIfStale);
+        const { duo } = await client
+          .callServer('setDuoDone', { duoId, done })
+          .catch(refreshIfStale);
         applyPatch(createDuoPatch(duo));
       },
     };

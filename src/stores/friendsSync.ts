@@ -6,7 +6,7 @@ import {
   reconcileActivity,
   type FriendsList,
   type ListPatch,
-} from '../domain/friends';
+} from '../domain/friends/friends';
 import { INITIAL_FRIENDS_ACTIVITY, type FriendsActivity } from '../schemas/friendsActivity';
 import { FriendsApiError } from '../services/friendsApi';
 import type { FriendsClient } from './friendsClient';
@@ -27,7 +27,7 @@ export interface FriendsData {
 
 export interface FriendsSync {
   /** Never rejects. Concurrent callers share one `listFriends` call. */
-  refresh(): Promise<void>;
+  refreshFriends(): Promise<void>;
   /** Sends the nickname and `pushEnabled` if they differ from the server's. Never rejects. */
   syncProfile(): Promise<void>;
   /** Applies `patch` to the list, and to the response of a refresh that is in flight. */
@@ -51,7 +51,7 @@ export function createFriendsSync(
     if (JSON.stringify(activity) === JSON.stringify(getState().activity)) return;
     setState({ activity });
     // A failed write only means that a notice appears again after the next launch.
-    repositories.friendsActivity.update(() => activity).catch(() => undefined);
+    repositories.friendsActivity.updateValue(() => activity).catch(() => undefined);
   }
 
   function applyPatch(patch: ListPatch): void {
@@ -75,9 +75,9 @@ export function createFriendsSync(
   async function sendProfile(): Promise<void> {
     if (!isProfileOutdated()) return;
     // After a failed read the store holds defaults, which must not replace the server's values.
-    await settings.getState().load();
+    await settings.getState().loadSettings();
     if (!isProfileOutdated()) return;
-    const { profile } = await client.call('updateProfile', getProfileFields());
+    const { profile } = await client.callServer('updateProfile', getProfileFields());
     applyPatch(
       createProfilePatch({ nickname: profile.nickname, pushEnabled: profile.pushEnabled }),
     );
@@ -90,11 +90,11 @@ export function createFriendsSync(
   }
 
   async function loadAccess(): Promise<void> {
-    if (await repositories.pendingDeletion.exists()) {
+    if (await repositories.pendingDeletion.hasValue()) {
       return setState({ access: 'deletionPending', list: null });
     }
     if (getState().access === 'open') return;
-    const activity = await repositories.friendsActivity.read();
+    const activity = await repositories.friendsActivity.readValue();
     if (activity) services.push.register();
     setState({
       access: activity ? 'open' : 'introduction',
@@ -104,10 +104,10 @@ export function createFriendsSync(
 
   async function fetchList(): Promise<FriendsList> {
     const isNewProfile = getState().activity.userId === null;
-    if (isNewProfile) await client.call('createProfile', getProfileFields());
+    if (isNewProfile) await client.callServer('createProfile', getProfileFields());
     try {
       patchesSinceRequest = [];
-      return await client.call('listFriends', {});
+      return await client.callServer('listFriends', {});
     } catch (error) {
       const isProfileLost = error instanceof FriendsApiError && error.code === 'no_profile';
       if (!isProfileLost || isNewProfile) throw error;
@@ -130,7 +130,7 @@ export function createFriendsSync(
   }
 
   return {
-    refresh: () =>
+    refreshFriends: () =>
       (pendingRefresh ??= loadList()
         .catch((error: Error) => setState({ error }))
         .finally(() => (pendingRefresh = undefined))),

@@ -11,7 +11,7 @@ export interface ResolvedPhoto extends GalleryPhoto {
 
 export interface GalleryState {
   photos: ResolvedPhoto[];
-  load(): Promise<void>;
+  loadPhotos(): Promise<void>;
   /** Stores a copy of the image at `sourceUri`. Rejects at `GALLERY_PHOTO_MAX_COUNT` photos. */
   addPhoto(sourceUri: string): Promise<void>;
   removePhoto(id: string): Promise<void>;
@@ -29,7 +29,7 @@ export function createGalleryStore({
 
   return createStore((set, get) => ({
     photos: [],
-    async load() {
+    async loadPhotos() {
       set({ photos: await Promise.all((await galleryPhotos.readAll()).map(resolvePhoto)) });
     },
     async addPhoto(sourceUri) {
@@ -38,7 +38,7 @@ export function createGalleryStore({
       }
       const id = await mediaStore.save(sourceUri);
       try {
-        await galleryPhotos.save({ id });
+        await galleryPhotos.saveRecord({ id });
       } catch (error) {
         await mediaStore.remove(id);
         throw error;
@@ -50,7 +50,7 @@ export function createGalleryStore({
     async removePhoto(id) {
       // The file goes first, so that no photo stays on the phone without a record that shows it.
       await mediaStore.remove(id);
-      await galleryPhotos.remove({ id }).catch((error: unknown) => {
+      await galleryPhotos.removeRecord({ id }).catch((error: unknown) => {
         get().markUnreadable(id);
         throw error;
       });

@@ -6,8 +6,8 @@ import {
   reopenMission,
   selectLevel,
   swapMission,
-} from '../domain/mission';
-import { getMissions } from '../repositories/contentRepository';
+} from '../domain/mission/mission';
+import { getMissions } from '../content/bundledContent';
 import type { Mission, MissionLevel } from '../schemas/content';
 import type { DailyMission } from '../schemas/dailyMission';
 import type { LocalDate } from '../schemas/datedRecord';
@@ -16,13 +16,13 @@ import type { StoreContext } from './storeContext';
 export interface MissionState {
   /** A date is absent until it is loaded, and null when it has no record. */
   recordsByDate: Partial<Record<LocalDate, DailyMission | null>>;
-  load(date: LocalDate): Promise<void>;
+  loadMission(date: LocalDate): Promise<void>;
   /** Loads `date` and stores its first mission if it has none, so that Home shows it. */
-  open(date: LocalDate): Promise<void>;
+  createTodayMission(date: LocalDate): Promise<void>;
   selectLevel(date: LocalDate, level: MissionLevel): Promise<void>;
-  swap(date: LocalDate): Promise<void>;
-  complete(date: LocalDate, customText?: string): Promise<void>;
-  reopen(date: LocalDate): Promise<void>;
+  swapMission(date: LocalDate): Promise<void>;
+  completeMission(date: LocalDate, customText?: string): Promise<void>;
+  reopenMission(date: LocalDate): Promise<void>;
 }
 
 type MissionChange = (missions: Mission[], record: DailyMission) => DailyMission;
@@ -37,7 +37,7 @@ export function createMissionStore({ repositories }: StoreContext): StoreApi<Mis
     async function updateRecord(date: LocalDate, change: MissionChange): Promise<void> {
       const missions = getMissions();
       let record = change(missions, createDailyMission(missions, date));
-      await repositories.dailyMissions.merge([record], (stored) => {
+      await repositories.dailyMissions.mergeRecords([record], (stored) => {
         record = change(missions, stored);
         return record;
       });
@@ -46,24 +46,24 @@ export function createMissionStore({ repositories }: StoreContext): StoreApi<Mis
 
     return {
       recordsByDate: {},
-      async load(date) {
+      async loadMission(date) {
         const records = await repositories.dailyMissions.readRange(date, date);
         setRecord(date, records.at(-1) ?? null);
       },
-      async open(date) {
-        await get().load(date);
+      async createTodayMission(date) {
+        await get().loadMission(date);
         if (get().recordsByDate[date]) return;
         // The date determines the first mission, so a failed write loses nothing.
         await updateRecord(date, (_missions, record) => record).catch(() => undefined);
       },
       selectLevel: (date, level) =>
         updateRecord(date, (missions, record) => selectLevel(missions, record, level)),
-      swap: (date) => updateRecord(date, swapMission),
-      complete: (date, customText) =>
+      swapMission: (date) => updateRecord(date, swapMission),
+      completeMission: (date, customText) =>
         updateRecord(date, (missions, record) =>
           completeMission(missions, record, customText ?? null),
         ),
-      reopen: (date) => updateRecord(date, reopenMission),
+      reopenMission: (date) => updateRecord(date, reopenMission),
     };
   });
 }

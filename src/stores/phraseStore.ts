@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { createPhraseId, sortPhrasesNewestFirst } from '../domain/phrases';
+import { createPhraseId, sortPhrasesNewestFirst } from '../domain/practice/phrases';
 import type { SavedPhrase } from '../schemas/savedPhrase';
 import { createDatedRecord } from './createDatedRecord';
 import type { StoreContext } from './storeContext';
@@ -8,12 +8,12 @@ import type { StoreContext } from './storeContext';
 export interface PhraseState {
   /** Newest first. */
   phrases: readonly SavedPhrase[];
-  load(): Promise<void>;
+  loadPhrases(): Promise<void>;
   /** A response that is already stored keeps its record, rewrite included. */
-  save(situationId: string, optionIndex: number): Promise<void>;
+  savePhrase(situationId: string, optionIndex: number): Promise<void>;
   /** A null `customText` restores the bundled words. */
-  rewrite(phrase: SavedPhrase, customText: string | null): Promise<void>;
-  remove(phrase: SavedPhrase): Promise<void>;
+  rewritePhrase(phrase: SavedPhrase, customText: string | null): Promise<void>;
+  removePhrase(phrase: SavedPhrase): Promise<void>;
 }
 
 export function createPhraseStore({ services, repositories }: StoreContext): StoreApi<PhraseState> {
@@ -21,22 +21,24 @@ export function createPhraseStore({ services, repositories }: StoreContext): Sto
 
   return createStore((set, get) => ({
     phrases: [],
-    async load() {
+    async loadPhrases() {
       set({ phrases: sortPhrasesNewestFirst(await savedPhrases.readAll()) });
     },
-    async save(situationId, optionIndex) {
+    async savePhrase(situationId, optionIndex) {
       const id = createPhraseId(situationId, optionIndex);
       const record = createDatedRecord(services);
-      await savedPhrases.merge([{ ...record, id, situationId, optionIndex, customText: null }]);
-      await get().load();
+      await savedPhrases.mergeRecords([
+        { ...record, id, situationId, optionIndex, customText: null },
+      ]);
+      await get().loadPhrases();
     },
-    async rewrite(phrase, customText) {
+    async rewritePhrase(phrase, customText) {
       const rewritten = { ...phrase, customText };
-      await savedPhrases.save(rewritten);
+      await savedPhrases.saveRecord(rewritten);
       set({ phrases: get().phrases.map((item) => (item.id === phrase.id ? rewritten : item)) });
     },
-    async remove(phrase) {
-      await savedPhrases.remove(phrase);
+    async removePhrase(phrase) {
+      await savedPhrases.removeRecord(phrase);
       set({ phrases: get().phrases.filter(({ id }) => id !== phrase.id) });
     },
   }));

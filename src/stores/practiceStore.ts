@@ -6,7 +6,7 @@ import type { StoreContext } from './storeContext';
 export interface PracticeState {
   seenIds: ReadonlySet<string>;
   /** Reads the seen ids, and rebuilds them from the log when their key is missing or damaged. */
-  load(): Promise<void>;
+  loadSeenIds(): Promise<void>;
   /** `chosenIndex` is null for a skip. */
   logChoice(situationId: string, chosenIndex: number | null): Promise<void>;
 }
@@ -16,13 +16,13 @@ export function createPracticeStore({
   repositories,
 }: StoreContext): StoreApi<PracticeState> {
   async function storeSeenIds(ids: string[]): Promise<void> {
-    await repositories.seenSituationIds.update((stored) => [
+    await repositories.seenSituationIds.updateValue((stored) => [
       ...new Set([...(stored ?? []), ...ids]),
     ]);
   }
 
   async function readSeenIds(): Promise<string[]> {
-    const storedIds = await repositories.seenSituationIds.read();
+    const storedIds = await repositories.seenSituationIds.readValue();
     if (storedIds) return storedIds;
 
     const loggedIds = (await repositories.practiceLogs.readAll()).map((log) => log.situationId);
@@ -38,12 +38,12 @@ export function createPracticeStore({
 
     return {
       seenIds: new Set(),
-      load: async () => addSeenIds(await readSeenIds()),
+      loadSeenIds: async () => addSeenIds(await readSeenIds()),
       async logChoice(situationId, chosenIndex) {
         // The situation counts as seen at once, so practice continues on a full disk.
         addSeenIds([situationId]);
         const log = { ...createDatedRecord(services), situationId, chosenIndex };
-        await repositories.practiceLogs.save(log);
+        await repositories.practiceLogs.saveRecord(log);
         if (!(await readSeenIds()).includes(situationId)) await storeSeenIds([situationId]);
       },
     };

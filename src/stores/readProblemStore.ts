@@ -7,10 +7,10 @@ export interface ReadProblemState {
   /** Each increase makes `useLoadOnFocus` load again. */
   retryCount: number;
   /** Ignores a problem that the user has dismissed since launch. */
-  report(problem: ReadProblem): void;
-  dismiss(): void;
+  reportReadProblem(problem: ReadProblem): void;
+  dismissReadProblem(): void;
   /** Clears `problem`. A read that fails again reports it again. */
-  retry(): void;
+  clearReadProblem(): void;
 }
 
 export function createReadProblemStore(): StoreApi<ReadProblemState> {
@@ -18,13 +18,14 @@ export function createReadProblemStore(): StoreApi<ReadProblemState> {
   return createStore((set, get) => ({
     problem: null,
     retryCount: 0,
-    report(problem) {
+    reportReadProblem(problem) {
       if (!dismissedProblems.has(problem)) set({ problem });
     },
-    dismiss() {
+    dismissReadProblem() {
       dismissedProblems.add(get().problem);
       set({ problem: null });
     },
-    retry: () => set(({ retryCount }) => ({ problem: null, retryCount: retryCount + 1 })),
+    clearReadProblem: () =>
+      set(({ retryCount }) => ({ problem: null, retryCount: retryCount + 1 })),
   }));
 }

@@ -17,7 +17,7 @@ export interface ReminderState {
   /** Enabling asks for permission, and stores nothing when it is denied. */
   setEnabled(isEnabled: boolean): Promise<void>;
   /** Makes the phone's schedule match the stored settings. It never prompts and never rejects. */
-  sync(): Promise<void>;
+  rescheduleReminder(): Promise<void>;
 }
 
 export function getReminderText(): ReminderText {
@@ -37,13 +37,13 @@ export function createReminderStore(
   return createStore((set, get) => {
     async function applyStoredSettings(): Promise<void> {
       // After a failed read the settings store holds defaults, which would cancel the reminder.
-      const stored = await repositories.settings.read().catch(() => null);
+      const stored = await repositories.settings.readFields().catch(() => null);
       if (!stored) return;
 
       const { isReminderEnabled, reminderTime } = { ...DEFAULT_SETTINGS, ...stored };
       const hasPermission = await reminders.hasPermission();
-      if (!isReminderEnabled) await reminders.cancel();
-      else if (hasPermission) await reminders.schedule(reminderTime, getReminderText());
+      if (!isReminderEnabled) await reminders.cancelReminder();
+      else if (hasPermission) await reminders.scheduleReminder(reminderTime, getReminderText());
 
       if (hasPermission) set({ problem: null });
       else if (get().problem !== 'permissionDenied') {
@@ -58,11 +58,11 @@ export function createReminderStore(
           const isGranted = await reminders.requestPermission(getReminderText()).catch(() => false);
           if (!isGranted) return set({ problem: 'permissionDenied' });
         }
-        await settings.getState().update({ isReminderEnabled: isEnabled });
+        await settings.getState().updateSettings({ isReminderEnabled: isEnabled });
         set({ problem: null });
-        await get().sync();
+        await get().rescheduleReminder();
       },
-      sync() {
+      rescheduleReminder() {
         syncQueue = syncQueue
           .then(applyStoredSettings)
           .catch(() => set({ problem: 'scheduleFailed' }));

@@ -1,18 +1,23 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { createMoodHistory, getLastDate, getReadRange, type Period } from '../domain/moodHistory';
-import type { ReportData, ReportOptions } from '../domain/report';
-import { buildReportHtml } from '../domain/reportHtml/buildReportHtml';
+import {
+  createMoodHistory,
+  getLastDate,
+  getReadRange,
+  type Period,
+} from '../domain/diary/moodHistory';
+import type { ReportData, ReportOptions } from '../domain/report/report';
+import { buildReportHtml } from '../documents/report/buildReportHtml';
 import { translate } from '../i18n/translate';
-import * as wording from '../repositories/screenerContent';
+import * as wording from '../content/screenerContent';
 import type { LocalDate } from '../schemas/datedRecord';
 import type { StoreContext } from './storeContext';
 
 export interface ReportState {
   data: ReportData | null;
-  load(period: Period, today: LocalDate): Promise<void>;
+  loadReport(period: Period, today: LocalDate): Promise<void>;
   /** Opens the share sheet with the PDF. It also resolves when the user cancels. */
-  share(data: ReportData, options: ReportOptions, nickname: string): Promise<void>;
+  shareReport(data: ReportData, options: ReportOptions, nickname: string): Promise<void>;
 }
 
 export function createReportStore({ services, repositories }: StoreContext): StoreApi<ReportState> {
@@ -20,7 +25,7 @@ export function createReportStore({ services, repositories }: StoreContext): Sto
 
   return createStore((set) => ({
     data: null,
-    async load(period, today) {
+    async loadReport(period, today) {
       const loadNumber = ++loadCount;
       const { firstDate, lastDate } = getReadRange(period, today);
       const [entries, screeners] = await Promise.all([
@@ -31,7 +36,7 @@ export function createReportStore({ services, repositories }: StoreContext): Sto
       const history = createMoodHistory(period, today, entries);
       set({ data: { ...history, lastDate: getLastDate(history.lastDate, screeners), screeners } });
     },
-    async share(data, options, nickname) {
+    async shareReport(data, options, nickname) {
       await services.files.sharePdf(
         translate('report.fileName', { date: data.lastDate }),
         buildReportHtml({ data, options, nickname, wording }),

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { compareNewestFirst } from '../domain/dates';
-import { replaceAnswer, scoreScreener } from '../domain/screeners';
+import { compareNewestFirst } from '../domain/common/dates';
+import { replaceAnswer, scoreScreener } from '../domain/screeners/screeners';
 import type { Screener, ScreenerType } from '../schemas/screener';
 import { createDatedRecord } from './createDatedRecord';
 import type { StoreContext } from './storeContext';
@@ -26,11 +26,11 @@ export interface ScreenerState {
   /** Once the attempt has a result, each change is also submitted. */
   setAnswer(type: ScreenerType, itemIndex: number, answer: number): void;
   /** Scores the attempt and starts its write. A failure is reported in `saveError`. */
-  submit(type: ScreenerType): void;
+  submitAttempt(type: ScreenerType): void;
   resetAttempt(type: ScreenerType): void;
   /** Resets the attempt if its result is stored. */
   closeAttempt(type: ScreenerType): void;
-  remove(screener: Screener): Promise<void>;
+  removeScreener(screener: Screener): Promise<void>;
 }
 
 const EMPTY_ATTEMPT: ScreenerAttempt = { answers: [] };
@@ -47,7 +47,7 @@ export function createScreenerStore({
     }
 
     async function saveResult(result: Screener): Promise<void> {
-      const outcome = await repositories.screeners.save(result).then(
+      const outcome = await repositories.screeners.saveRecord(result).then(
         () => ({ storedResult: result, saveError: undefined }),
         (saveError: Error) => ({ saveError }),
       );
@@ -65,9 +65,9 @@ export function createScreenerStore({
       setAnswer(type, itemIndex, answer) {
         const { answers, result } = get().attempts[type];
         updateAttempt(type, { answers: replaceAnswer(answers, itemIndex, answer) });
-        if (result) get().submit(type);
+        if (result) get().submitAttempt(type);
       },
-      submit(type) {
+      submitAttempt(type) {
         const attempt = get().attempts[type];
         const result = {
           ...(attempt.result ?? createDatedRecord(services)),
@@ -82,12 +82,12 @@ export function createScreenerStore({
         const { result, storedResult } = get().attempts[type];
         if (result && result === storedResult) get().resetAttempt(type);
       },
-      async remove(screener) {
+      async removeScreener(screener) {
         const { result, storedResult, saveError } = get().attempts[screener.type];
         const isOpenAttempt = result?.id === screener.id;
         // A result that no write has stored can be discarded while storage still fails.
         const isMemoryOnly = isOpenAttempt && saveError && !storedResult;
-        if (!isMemoryOnly) await repositories.screeners.remove(screener);
+        if (!isMemoryOnly) await repositories.screeners.removeRecord(screener);
         if (isOpenAttempt) get().resetAttempt(screener.type);
         set(({ results }) => ({ results: results.filter(({ id }) => id !== screener.id) }));
       },

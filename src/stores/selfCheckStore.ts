@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { findLatestSelfCheck } from '../domain/selfCheck';
+import { findLatestSelfCheck } from '../domain/selfCheck/selfCheck';
 import type { SelfCheck, SelfCheckResult } from '../schemas/selfCheck';
 import { createDatedRecord } from './createDatedRecord';
 import type { StoreContext } from './storeContext';
@@ -9,12 +9,12 @@ export interface SelfCheckState {
   latest: SelfCheck | null;
   /** The unfinished self-check. It is kept in memory only. */
   attempt: Pick<SelfCheck, 'seed' | 'answers'> | null;
-  load(): Promise<void>;
+  loadLatestSelfCheck(): Promise<void>;
   /** The first answer for another `seed` replaces the attempt. */
   setAnswer(seed: string, index: number, answer: number): void;
   discardAttempt(): void;
   /** Ends the attempt once the write has succeeded. */
-  save(result: SelfCheckResult): Promise<void>;
+  saveSelfCheck(result: SelfCheckResult): Promise<void>;
 }
 
 export function createSelfCheckStore({
@@ -24,7 +24,7 @@ export function createSelfCheckStore({
   return createStore((set, get) => ({
     latest: null,
     attempt: null,
-    load: async () =>
+    loadLatestSelfCheck: async () =>
       set({ latest: findLatestSelfCheck((await repositories.selfChecks.readLatest(1)).items) }),
     setAnswer(seed, index, answer) {
       const { attempt } = get();
@@ -33,9 +33,9 @@ export function createSelfCheckStore({
       set({ attempt: { seed, answers } });
     },
     discardAttempt: () => set({ attempt: null }),
-    async save(result) {
+    async saveSelfCheck(result) {
       const selfCheck = { ...createDatedRecord(services), ...result };
-      await repositories.selfChecks.save(selfCheck);
+      await repositories.selfChecks.saveRecord(selfCheck);
       set({ latest: selfCheck, attempt: null });
     },
   }));

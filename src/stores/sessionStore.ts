@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { completeCompanion } from '../domain/companion';
-import { changeSpecies, listCustomTraits } from '../domain/companionEditing';
+import { completeCompanion } from '../domain/companion/companion';
+import { changeSpecies, listCustomTraits } from '../domain/companion/companionEditing';
 import type { Species } from '../schemas/companion';
 import type { CompanionState } from './companionStore';
 import type { SettingsState } from './settingsStore';
@@ -13,9 +13,9 @@ export const STARTUP_TIMEOUT_MS = 2500;
 
 export interface SessionState {
   phase: 'starting' | 'firstRun' | 'ready';
-  start(): Promise<void>;
+  startSession(): Promise<void>;
   /** Reads the data that Home shows again, as after a failed read or a restore. */
-  reload(): Promise<void>;
+  reloadSession(): Promise<void>;
   saveFirstRun(nickname: string, species: Species): Promise<void>;
   enterApp(): void;
 }
@@ -31,14 +31,17 @@ export function createSessionStore(
   { settings, companion, userData }: SessionDependencies,
 ): StoreApi<SessionState> {
   async function loadHomeData(): Promise<void> {
-    await Promise.allSettled([settings.getState().load(), companion.getState().load()]);
+    await Promise.allSettled([
+      settings.getState().loadSettings(),
+      companion.getState().loadCompanion(),
+    ]);
   }
 
   /** A failure is silent: the next launch, or the first use of Friends, signs in again. */
   async function signInSilently(): Promise<void> {
     if (userData.getState().isServerDeletionPending) return;
     try {
-      if (!(await repositories.pendingDeletion.exists())) await services.friendsApi.signIn();
+      if (!(await repositories.pendingDeletion.hasValue())) await services.friendsApi.signIn();
     } catch {
       // Only Friends needs the identity, and it reports its own errors.
     }
@@ -46,14 +49,14 @@ export function createSessionStore(
 
   return createStore((set, get) => ({
     phase: 'starting',
-    async start() {
+    async startSession() {
       // Only a successful read that finds nothing leads to first run, which writes the companion.
       let isFirstRun = false;
       const reads = Promise.allSettled([
-        repositories.firstRunCompleted.exists().then((exists) => (isFirstRun = !exists)),
+        repositories.firstRunCompleted.hasValue().then((exists) => (isFirstRun = !exists)),
         services.launchScreen.loadFonts(),
         loadHomeData(),
-        userData.getState().load(),
+        userData.getState().resumeDeletion(),
       ]);
       await new Promise<void>((resolve) => {
         const timeoutId = setTimeout(resolve, STARTUP_TIMEOUT_MS);
@@ -65,13 +68,15 @@ export function createSessionStore(
       if (isFirstRun) set({ phase: 'firstRun' });
       else get().enterApp();
     },
-    reload: loadHomeData,
+    reloadSession: loadHomeData,
     async saveFirstRun(nickname, species) {
-      if (nickname) await settings.getState().update({ nickname });
+      if (nickname) await settings.getState().updateSettings({ nickname });
       // First run repeats if its marker was never written, and the user may have edited since.
-      const stored = completeCompanion(await repositories.companion.read());
-      await companion.getState().update(changeSpecies(stored, species, listCustomTraits(stored)));
-      await repositories.firstRunCompleted.update(() => true);
+      const stored = completeCompanion(await repositories.companion.readFields());
+      await companion
+        .getState()
+        .updateCompanion(changeSpecies(stored, species, listCustomTraits(stored)));
+      await repositories.firstRunCompleted.updateValue(() => true);
     },
     enterApp() {
       set({ phase: 'ready' });

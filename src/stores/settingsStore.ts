@@ -5,18 +5,18 @@ import type { StoreContext } from './storeContext';
 
 export interface SettingsState {
   settings: Settings;
-  load(): Promise<void>;
-  update(patch: Partial<Settings>): Promise<void>;
+  loadSettings(): Promise<void>;
+  updateSettings(patch: Partial<Settings>): Promise<void>;
 }
 
 export function createSettingsStore({ repositories }: StoreContext): StoreApi<SettingsState> {
   return createStore((set) => ({
     settings: DEFAULT_SETTINGS,
-    async load() {
-      set({ settings: { ...DEFAULT_SETTINGS, ...(await repositories.settings.read()) } });
+    async loadSettings() {
+      set({ settings: { ...DEFAULT_SETTINGS, ...(await repositories.settings.readFields()) } });
     },
-    async update(patch) {
-      await repositories.settings.write(patch);
+    async updateSettings(patch) {
+      await repositories.settings.writeFields(patch);
       set(({ settings }) => ({ settings: { ...settings, ...patch } }));
     },
   }));

@@ -4,8 +4,8 @@ import {
   parseExportFile,
   type RefusalCause,
   serializeExportFile,
-} from '../domain/exportFile';
-import { canReplaceCompanion } from '../domain/restore';
+} from '../domain/userData/exportFile';
+import { canReplaceCompanion } from '../domain/userData/restore';
 import type { ReadProblem } from '../repositories/database';
 import { mergeUserData, readUserData } from '../repositories/userDataRepository';
 import { EXPORT_MAX_SIZE_BYTES, type ExportFile } from '../schemas/exportFile';
@@ -36,7 +36,10 @@ export function createTransferActions({ services, repositories }: StoreContext):
     const { companion, settings } = file.data;
     return {
       file,
-      isCompanionReplaceable: canReplaceCompanion(await repositories.companion.read(), companion),
+      isCompanionReplaceable: canReplaceCompanion(
+        await repositories.companion.readFields(),
+        companion,
+      ),
       isReminderBlocked:
         settings.isReminderEnabled === true &&
         !(await services.reminders.hasPermission().catch(() => false)),

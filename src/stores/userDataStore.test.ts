@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { createFakeServices } from '../../dev/createFakeServices';
-import { createPickedFile } from '../../dev/fakeFiles';
-import { generateHistory, seedHistory } from '../../dev/generateHistory';
+import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { createPickedFile } from '../../dev/fakes/fakeFiles';
+import { generateHistory, seedHistory } from '../../dev/seeds/generateHistory';
 import { createRepositories } from '../repositories/createRepositories';
 import { mergeUserData, readUserData } from '../repositories/userDataRepository';
 import { createStores } from './createStores';
@@ -122,7 +122,9 @@ describe('delete all', () => {
 
         await app.saveNickname('Bia');
         await launchApp(services);
-        expect(await openRepositories(services).settings.read()).toMatchObject({ nickname: 'Bia' });
+        expect(await openRepositories(services).settings.readFields()).toMatchObject({
+          nickname: 'Bia',
+        });
       }
 
       expect(stepCount).toBeGreaterThan(10);
@@ -131,7 +133,7 @@ describe('delete all', () => {
 
   it('keeps later data when the marker could not be rewritten', async () => {
     const services = await createUsedPhone();
-    await openRepositories(services).pendingDeletion.update(() => 'phoneAndServer');
+    await openRepositories(services).pendingDeletion.updateValue(() => 'phoneAndServer');
     services.storage.isFull = true;
     const app = await launchApp(services);
     services.storage.isFull = false;
@@ -139,12 +141,12 @@ describe('delete all', () => {
     await app.saveNickname('Bia');
     await launchApp(services);
 
-    expect(await openRepositories(services).settings.read()).toEqual({ nickname: 'Bia' });
+    expect(await openRepositories(services).settings.readFields()).toEqual({ nickname: 'Bia' });
   });
 
   it('refuses new data while an unread marker may require an erase', async () => {
     const services = await createUsedPhone();
-    await openRepositories(services).pendingDeletion.update(() => 'phoneAndServer');
+    await openRepositories(services).pendingDeletion.updateValue(() => 'phoneAndServer');
     services.storage.failingReadKeys = /pendingDeletion/;
     const app = await launchApp(services);
     services.storage.failingReadKeys = null;
@@ -171,7 +173,7 @@ describe('delete all', () => {
 
     await app.getUserData().resumeServerDeletion({ isOnline: false });
 
-    expect(await openRepositories(services).pendingDeletion.read()).toBe('server');
+    expect(await openRepositories(services).pendingDeletion.readValue()).toBe('server');
   });
 
   it('erases a write that is in flight, and refuses a later one', async () => {

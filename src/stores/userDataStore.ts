@@ -14,7 +14,7 @@ export interface UserDataState extends TransferActions {
   /** The result of the erase that led to these stores, or null after a normal launch. */
   eraseOutcome: EraseOutcome | null;
   /** Purges cached copies, and finishes an erase that was interrupted. */
-  load(): Promise<void>;
+  resumeDeletion(): Promise<void>;
   /** Erases the phone and restarts the app, whose new stores perform the server part. */
   deleteAll(): Promise<void>;
   /** Never rejects: after a failure the deletion stays pending. */
@@ -57,7 +57,7 @@ export function createUserDataStore(
       isServerDeletionPending: eraseOutcome !== null,
       isServerDeletionFinished: false,
       eraseOutcome,
-      async load() {
+      async resumeDeletion() {
         if (eraseOutcome) return;
         // The next launch repeats a failed purge.
         services.files.purgeCachedCopies().catch(() => undefined);

@@ -123,7 +123,7 @@ describe('phase cues', () => {
   ])('with the settings %j plays the impacts %j', async (settings, expectedImpacts) => {
     const { services } = await renderApp({
       route,
-      setUp: ({ repositories }) => repositories.settings.write(settings),
+      setUp: ({ repositories }) => repositories.settings.writeFields(settings),
     });
 
     await advanceTime(4000);

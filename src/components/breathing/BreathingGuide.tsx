@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import type { BreathingPhase, BreathingState } from '../../domain/breathing';
+import type { BreathingPhase, BreathingState } from '../../domain/sos/breathing';
 import { useAppearance } from '../../hooks/useAppearance';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useIsActive } from '../../hooks/useIsActive';
@@ -31,7 +31,7 @@ export function BreathingGuide({ state }: { state: BreathingState }): ReactEleme
 
   const markPhase = useEffectEvent((phase: BreathingPhase) => {
     if (!isActive) return;
-    accessibility.announce(translate(`breathing.phase.${phase}`));
+    accessibility.announceMessage(translate(`breathing.phase.${phase}`));
     if (isVibrating) playImpact(phase === 'inhale' ? 'medium' : 'light');
   });
   useEffect(() => markPhase(state.phase), [state.phase]);

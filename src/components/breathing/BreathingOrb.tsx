@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import type { BreathingState } from '../../domain/breathing';
+import type { BreathingState } from '../../domain/sos/breathing';
 import { useAppearance, useColors } from '../../hooks/useAppearance';
 import { translate } from '../../i18n/translate';
 import { AppText } from '../ui/AppText';

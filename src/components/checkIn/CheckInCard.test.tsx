@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
-import { CHECK_IN_TIMEOUT_MS } from '../../domain/checkIn';
+import { CHECK_IN_TIMEOUT_MS } from '../../domain/diary/checkIn';
 
 async function selectValues(...names) {
   for (const name of names) await pressControl(name, 'radio');

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { SCALE_NAMES } from '../../domain/checkIn';
+import { SCALE_NAMES } from '../../domain/diary/checkIn';
 import { translate } from '../../i18n/translate';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -22,7 +22,7 @@ export function CheckInCard(): ReactElement {
           key={scale}
           scale={scale}
           value={checkIn.draft[scale]}
-          onChange={(value) => checkIn.select(scale, value)}
+          onChange={(value) => checkIn.selectValue(scale, value)}
         />
       ))}
       <CheckInStatus checkIn={checkIn} />

@@ -13,7 +13,7 @@ import type { CheckIn } from './useCheckIn';
 
 /** Says which tap is missing, or what was written. It keeps one height from tap to tap. */
 export function CheckInStatus({ checkIn }: { checkIn: CheckIn }): ReactElement | null {
-  const { draft, outcome, saveError, hasUndoFailed, retrySave, undo } = checkIn;
+  const { draft, outcome, saveError, hasUndoFailed, retrySave, undoCheckIn } = checkIn;
   const hasSelection = Boolean(draft.mood ?? draft.energy);
   const hint =
     hasSelection && !draft.record
@@ -45,7 +45,7 @@ export function CheckInStatus({ checkIn }: { checkIn: CheckIn }): ReactElement |
           />
         )}
         {outcome && outcome.kind !== 'undone' && (
-          <TextLink label={translate('common.undo')} onPress={() => undo(outcome.entry)} />
+          <TextLink label={translate('common.undo')} onPress={() => undoCheckIn(outcome.entry)} />
         )}
       </View>
     </>

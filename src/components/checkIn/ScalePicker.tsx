@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getScaleLabel, getValueLabel, type ScaleName } from '../../domain/checkIn';
+import { type ScaleName } from '../../domain/diary/checkIn';
+import { getScaleLabel, getValueLabel } from '../../i18n/formatScale';
 import { useAppearance } from '../../hooks/useAppearance';
 import { SCALE_VALUES, type ScaleValue } from '../../schemas/moodEntry';
 import { AppText } from '../ui/AppText';

@@ -6,7 +6,7 @@ import {
   isDraftExpired,
   type ScaleName,
   selectScaleValue,
-} from '../../domain/checkIn';
+} from '../../domain/diary/checkIn';
 import { useAction } from '../../hooks/useAction';
 import { useIsActive } from '../../hooks/useIsActive';
 import { useServices } from '../../hooks/useServices';
@@ -26,9 +26,9 @@ export interface CheckIn {
   saveError: Error | null;
   hasUndoFailed: boolean;
   /** Saves once both scales have a value. A later tap corrects the same entry. */
-  select(scale: ScaleName, value: ScaleValue): void;
+  selectValue(scale: ScaleName, value: ScaleValue): void;
   retrySave(): void;
-  undo(entry: MoodEntry): void;
+  undoCheckIn(entry: MoodEntry): void;
 }
 
 /** One check-in. It ends when the user leaves the screen after a save. */
@@ -77,13 +77,13 @@ export function useCheckIn(): CheckIn {
     outcome,
     saveError: isUndoLatest ? null : write.error,
     hasUndoFailed: isUndoLatest && write.error !== null && outcome !== null,
-    select(scale, value) {
+    selectValue(scale, value) {
       const nextDraft = selectScaleValue(draft, scale, value, createDatedRecord(services));
       const isRepeatedTap = draft[scale] === value && nextDraft.record?.id === outcome?.entry.id;
       if (isRepeatedTap && nextDraft.record && !write.error) return;
-      void write.run(() => saveDraft(nextDraft));
+      void write.runAction(() => saveDraft(nextDraft));
     },
-    retrySave: () => void write.run(() => saveDraft(draft)),
-    undo: (entry) => void write.run(() => undoEntry(entry)),
+    retrySave: () => void write.runAction(() => saveDraft(draft)),
+    undoCheckIn: (entry) => void write.runAction(() => undoEntry(entry)),
   };
 }

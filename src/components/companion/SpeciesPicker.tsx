@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getDefaultCompanion } from '../../domain/companion';
+import { getDefaultCompanion } from '../../domain/companion/companion';
 import { useAppearance } from '../../hooks/useAppearance';
 import { translate } from '../../i18n/translate';
 import { SPECIES, type Species } from '../../schemas/companion';

@@ -1,4 +1,8 @@
-import { changeSpecies, listCustomTraits, type Trait } from '../../domain/companionEditing';
+import {
+  changeSpecies,
+  listCustomTraits,
+  type Trait,
+} from '../../domain/companion/companionEditing';
 import { useDraft } from '../../hooks/useDraft';
 import { useCompanionStore } from '../../hooks/useStores';
 import type { Companion, Species } from '../../schemas/companion';
@@ -11,7 +15,7 @@ interface CompanionEditor {
 }
 
 export function useCompanionEditor(): CompanionEditor {
-  const { companion, update } = useCompanionStore((state) => state);
+  const { companion, updateCompanion } = useCompanionStore((state) => state);
   // A chosen value can equal a default, so the stored values alone do not identify every choice.
   const draftTraits = useDraft<Trait[]>('companion.chosenTraits', []);
   const chosenTraits = [...new Set([...draftTraits.value, ...listCustomTraits(companion)])];
@@ -19,11 +23,11 @@ export function useCompanionEditor(): CompanionEditor {
   return {
     companion,
     async saveTrait(trait, value) {
-      await update({ [trait]: value });
+      await updateCompanion({ [trait]: value });
       draftTraits.setValue([...chosenTraits, trait]);
     },
     async saveSpecies(species) {
-      await update(changeSpecies(companion, species, chosenTraits));
+      await updateCompanion(changeSpecies(companion, species, chosenTraits));
       draftTraits.setValue(chosenTraits);
     },
   };

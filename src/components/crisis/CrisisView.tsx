@@ -5,7 +5,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CRISIS_CHAT_URL, CRISIS_LINE_NUMBER, EMERGENCY_NUMBER } from '../../constants/crisisLine';
-import type { ScreenerCrisisReason } from '../../domain/screeners';
+import type { ScreenerCrisisReason } from '../../domain/screeners/screeners';
 import { useExternalApp } from '../../hooks/useExternalApp';
 import { useAppearance } from '../../hooks/useAppearance';
 import { useMountDelay } from '../../hooks/useMountDelay';
@@ -74,7 +74,7 @@ export function CrisisView({
       </AppText>
       {/* Under large text the explanation would push the call button off the screen. */}
       {!isLargeText && explanation}
-      <CrisisCallButton onPress={crisisCall.run} />
+      <CrisisCallButton onPress={crisisCall.openApp} />
       {crisisCall.hasFailed && (
         <Notice message={translate('crisis.callFailed', { number: CRISIS_LINE_NUMBER })} />
       )}
@@ -91,7 +91,7 @@ export function CrisisView({
           icon={MessageCircle}
           title={translate('crisis.chat')}
           subtitle={translate('crisis.chatDetail')}
-          onPress={chat.run}
+          onPress={chat.openApp}
         />
         <ListRow
           variant="grouped"
@@ -99,7 +99,7 @@ export function CrisisView({
           tone="crisis"
           title={translate('crisis.emergency')}
           subtitle={translate('crisis.emergencyDetail')}
-          onPress={emergencyCall.run}
+          onPress={emergencyCall.openApp}
         />
       </RowGroup>
       {chat.hasFailed && <Notice message={translate('crisis.chatFailed')} />}

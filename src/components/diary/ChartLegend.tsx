@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { getScaleLabel, SCALE_NAMES } from '../../domain/checkIn';
-import { buildLegendSeries, LEGEND_SIZE, SERIES_COLOR_TOKENS } from '../../domain/moodChart';
+import { SCALE_NAMES } from '../../domain/diary/checkIn';
+import { getScaleLabel } from '../../i18n/formatScale';
+import { buildLegendSeries, LEGEND_SIZE, SERIES_COLOR_TOKENS } from '../../domain/diary/moodChart';
 import { AppText } from '../ui/AppText';
 import { SeriesPaths } from './SeriesPaths';
 

@@ -2,11 +2,11 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { countDaysBetween } from '../../domain/dates';
-import { buildChartGeometry, formatTickDate } from '../../domain/moodChart';
-import type { MoodHistory } from '../../domain/moodHistory';
+import { countDaysBetween } from '../../domain/common/dates';
+import { buildChartGeometry } from '../../domain/diary/moodChart';
+import { formatTickDate, formatWeekday } from '../../i18n/formatDate';
+import type { MoodHistory } from '../../domain/diary/moodHistory';
 import { useColors } from '../../hooks/useAppearance';
-import { formatWeekday } from '../../i18n/formatDate';
 import { translate } from '../../i18n/translate';
 import { MoodFace } from '../checkIn/MoodFace';
 import { AppText } from '../ui/AppText';

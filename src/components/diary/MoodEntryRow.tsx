@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getScaleLabel } from '../../domain/checkIn';
+import { getScaleLabel } from '../../i18n/formatScale';
 import { useAppearance } from '../../hooks/useAppearance';
 import { formatLongDate, formatTime } from '../../i18n/formatDate';
 import { translate } from '../../i18n/translate';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Period } from '../../domain/moodHistory';
+import type { Period } from '../../domain/diary/moodHistory';
 import { translate } from '../../i18n/translate';
 import { SegmentedControl } from '../ui/SegmentedControl';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 
-import { type ChartSeries, SERIES_COLOR_TOKENS } from '../../domain/moodChart';
+import { type ChartSeries, SERIES_COLOR_TOKENS } from '../../domain/diary/moodChart';
 import { useColors } from '../../hooks/useAppearance';
 
 interface SeriesPathsProps {

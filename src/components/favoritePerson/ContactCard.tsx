@@ -2,7 +2,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatPhoneNumber } from '../../domain/phoneNumber';
+import { formatPhoneNumber } from '../../domain/common/phoneNumber';
 import { useExternalApp } from '../../hooks/useExternalApp';
 import { useAppearance } from '../../hooks/useAppearance';
 import { useServices } from '../../hooks/useServices';
@@ -48,7 +48,7 @@ export function ContactCard({ person: { name, phone }, photoUri }: ContactCardPr
         icon={Phone}
         label={translate('favoritePerson.call')}
         accessibleName={translate('favoritePerson.callLabel', { name })}
-        onPress={call.run}
+        onPress={call.openApp}
       />
       {call.hasFailed && <Notice message={translate('favoritePerson.callFailed', { number })} />}
     </Card>

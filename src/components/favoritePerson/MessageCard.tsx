@@ -3,7 +3,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatPhoneNumber } from '../../domain/phoneNumber';
+import { formatPhoneNumber } from '../../domain/common/phoneNumber';
 import { useExternalApp } from '../../hooks/useExternalApp';
 import { useServices } from '../../hooks/useServices';
 import { translate } from '../../i18n/translate';
@@ -36,7 +36,7 @@ export function MessageCard({ title, phoneNumber }: MessageCardProps): ReactElem
           variant="secondary"
           icon={Share2}
           label={translate('favoritePerson.message.share')}
-          onPress={share.run}
+          onPress={share.openApp}
         />
         {share.hasFailed && <Notice message={translate('favoritePerson.message.shareFailed')} />}
         {phoneNumber && (
@@ -44,7 +44,7 @@ export function MessageCard({ title, phoneNumber }: MessageCardProps): ReactElem
             variant="secondary"
             icon={MessageSquareText}
             label={translate('favoritePerson.message.sms')}
-            onPress={() => sms.run(phoneNumber)}
+            onPress={() => sms.openApp(phoneNumber)}
           />
         )}
         {phoneNumber && sms.hasFailed && (

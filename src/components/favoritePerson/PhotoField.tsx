@@ -3,7 +3,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { cleanText } from '../../domain/text';
+import { cleanText } from '../../domain/common/text';
 import { useAction } from '../../hooks/useAction';
 import { useAppearance } from '../../hooks/useAppearance';
 import { useServices } from '../../hooks/useServices';
@@ -36,7 +36,7 @@ export function PhotoField({ name, photoUri, onChange }: PhotoFieldProps): React
           <TextLink
             icon={ImagePlus}
             label={translate(`favoritePerson.editor.${photoUri ? 'changePhoto' : 'addPhoto'}`)}
-            onPress={pick.run}
+            onPress={pick.runAction}
           />
           {photoUri ? (
             <TextLink

@@ -12,7 +12,7 @@ interface RemovePersonButtonProps {
 }
 
 export function RemovePersonButton({ name, onRemoved }: RemovePersonButtonProps): ReactElement {
-  const remove = useFavoritePersonStore((state) => state.remove);
+  const remove = useFavoritePersonStore((state) => state.removePerson);
 
   return (
     <ConfirmedAction

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { PERSON_NAME_MAX_LENGTH } from '../../constants/limits';
-import { formatPhoneNumber, parsePhoneInput } from '../../domain/phoneNumber';
+import { formatPhoneNumber, parsePhoneInput } from '../../domain/common/phoneNumber';
 import { useDraft } from '../../hooks/useDraft';
 import { useFavoritePersonStore } from '../../hooks/useStores';
 import { type TextForm, useTextForm } from '../../hooks/useTextForm';
@@ -22,7 +22,7 @@ interface FavoritePersonForm extends Omit<TextForm, 'field'> {
 
 /** Keeps the name, phone and photo as drafts. `onSaved` runs once all three are stored. */
 export function useFavoritePersonForm(onSaved: () => void): FavoritePersonForm {
-  const { person, photoUri, save } = useFavoritePersonStore((state) => state);
+  const { person, photoUri, savePerson } = useFavoritePersonStore((state) => state);
   const storedPhoneText = person ? formatPhoneNumber(person.phone) : '';
   const phone = useDraft('favoritePerson.phone', storedPhoneText);
   const newPhotoUri = useDraft<string | null | undefined>('favoritePerson.photo', undefined);
@@ -37,16 +37,16 @@ export function useFavoritePersonForm(onSaved: () => void): FavoritePersonForm {
     maxLength: PERSON_NAME_MAX_LENGTH,
     async onSubmit(name) {
       if (!phoneNumber) throw new PhoneInputError(`The phone input has problem ${problem}`);
-      const result = await save({ name, phone: phoneNumber, newPhotoUri: newPhotoUri.value });
-      phone.discard();
-      newPhotoUri.discard();
+      const result = await savePerson({ name, phone: phoneNumber, newPhotoUri: newPhotoUri.value });
+      phone.discardDraft();
+      newPhotoUri.discardDraft();
       setHasPhotoFailed(result.hasPhotoFailed);
       if (!result.hasPhotoFailed) onSaved();
     },
   });
   const { onSubmitEditing: submitName, ...nameField } = nameForm.field;
 
-  function submit(): void {
+  function submitForm(): void {
     setHasSubmitted(true);
     setHasPhotoFailed(false);
     submitName();
@@ -65,7 +65,7 @@ export function useFavoritePersonForm(onSaved: () => void): FavoritePersonForm {
         setHasSubmitted(false);
         phone.setValue(text);
       },
-      onSubmitEditing: submit,
+      onSubmitEditing: submitForm,
     },
     photoUri: isPhotoUnchanged ? photoUri : (newPhotoUri.value ?? null),
     setPhotoUri: newPhotoUri.setValue,
@@ -75,12 +75,12 @@ export function useFavoritePersonForm(onSaved: () => void): FavoritePersonForm {
       !isPhotoUnchanged ||
       phone.value !== storedPhoneText ||
       nameField.value !== (person?.name ?? ''),
-    submit,
-    discard() {
+    submitForm,
+    discardDraft() {
       setHasSubmitted(false);
-      nameForm.discard();
-      phone.discard();
-      newPhotoUri.discard();
+      nameForm.discardDraft();
+      phone.discardDraft();
+      newPhotoUri.discardDraft();
     },
     saveError: nameForm.saveError instanceof PhoneInputError ? null : nameForm.saveError,
   };

@@ -2,7 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { renderHook } from '@testing-library/react-native';
 
 import { prepareApp } from '../../../dev/prepareApp';
-import { seedFavoritePerson } from '../../../dev/seedFavoritePerson';
+import { seedFavoritePerson } from '../../../dev/seeds/seedFavoritePerson';
 import { advanceTime } from '../../../test/renderApp';
 import { StoresContext } from '../../hooks/useStores';
 import { createStores } from '../../stores/createStores';

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { translate } from '../../i18n/translate';
-import { getDefaultCompanion } from '../../domain/companion';
+import { getDefaultCompanion } from '../../domain/companion/companion';
 import type { Species } from '../../schemas/companion';
 import { CompanionFigure } from '../companion/artwork/CompanionFigure';
 import { Screen } from '../layout/Screen';

@@ -20,7 +20,7 @@ export function DuoMissionCard({ duo, name }: { duo: DuoMission; name: string })
 
   function toggleDone(): void {
     setRequest({ duoId: duo.id, done: !duo.isDoneBySelf });
-    void save.run(duo.id, !duo.isDoneBySelf);
+    void save.runAction(duo.id, !duo.isDoneBySelf);
   }
 
   return (
@@ -44,7 +44,7 @@ export function DuoMissionCard({ duo, name }: { duo: DuoMission; name: string })
       </View>
       <FriendsErrorNotice
         error={save.error}
-        onRetry={() => save.run(request.duoId, request.done)}
+        onRetry={() => save.runAction(request.duoId, request.done)}
       />
     </Card>
   );

@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 
-import type { FriendsList } from '../../domain/friends';
+import type { FriendsList } from '../../domain/friends/friends';
 import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
 import { useFriendsStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
@@ -18,15 +18,15 @@ export function FriendsGate({
 }: {
   children(list: FriendsList): ReactNode;
 }): ReactElement {
-  const { access, list, error, isOnline, refresh } = useFriendsStore((state) => state);
-  useLoadOnFocus(refresh);
+  const { access, list, error, isOnline, refreshFriends } = useFriendsStore((state) => state);
+  useLoadOnFocus(refreshFriends);
 
   function renderNotice(): ReactElement {
     if (access === 'deletionPending') {
       return <Notice icon={CloudOff} message={translate('friends.deletionPending')} />;
     }
     if (!isOnline) return <Notice icon={WifiOff} message={translate('friends.offline')} />;
-    return <FriendsErrorNotice error={error} onRetry={refresh} />;
+    return <FriendsErrorNotice error={error} onRetry={refreshFriends} />;
   }
 
   function renderContent(): ReactNode {

@@ -20,7 +20,7 @@ export function FriendsIntroduction(): ReactElement {
       <ServerButton
         label={translate('friends.introduction.accept')}
         isPending={accept.isPending}
-        onPress={accept.run}
+        onPress={accept.runAction}
       />
       <SaveErrorNotice error={accept.error} />
       <FriendsFacts />

@@ -13,7 +13,7 @@ export function FriendsTile(): ReactElement {
   const navigation = useNavigation();
   const friends = useFriendsStore(({ list }) => list?.friends);
   const [notice] = useFriendNotices();
-  useLoadOnFocus(useFriendsStore((state) => state.refresh));
+  useLoadOnFocus(useFriendsStore((state) => state.refreshFriends));
   return (
     <HomeTile
       icon={Users}

@@ -21,14 +21,14 @@ export function PawButton({ friendId }: { friendId: string }): ReactElement {
         icon={PawPrint}
         label={translate('friends.paw.send')}
         isPending={send.isPending}
-        onPress={send.run}
+        onPress={send.runAction}
       />
       {sentAt && (
         <StatusLine
           message={translate('friends.paw.sent', { time: formatSignalTime(sentAt, today) })}
         />
       )}
-      <FriendsErrorNotice error={send.error} rateLimit="paw" onRetry={send.run} />
+      <FriendsErrorNotice error={send.error} rateLimit="paw" onRetry={send.runAction} />
     </>
   );
 }

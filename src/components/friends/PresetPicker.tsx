@@ -7,7 +7,7 @@ import { useFriendsStore } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';
 import { formatSignalTime } from '../../i18n/formatFriend';
 import { translate } from '../../i18n/translate';
-import { getPresets } from '../../repositories/contentRepository';
+import { getPresets } from '../../content/bundledContent';
 import { ChoiceList } from '../ui/ChoiceList';
 import { SectionHeading } from '../ui/SectionHeading';
 import { StatusLine } from '../ui/StatusLine';
@@ -32,7 +32,7 @@ export function PresetPicker({ friendId, name }: { friendId: string; name: strin
     if (!selectedPreset) return;
     setSent(null);
     setSent({ text: selectedPreset.text, at: await sendPreset(friendId, selectedPreset.id) });
-    selection.discard();
+    selection.discardDraft();
   });
 
   const visiblePresets = isExpanded ? presets : presets.slice(0, COLLAPSED_PRESET_COUNT);
@@ -60,7 +60,7 @@ export function PresetPicker({ friendId, name }: { friendId: string; name: strin
         label={translate('friends.presets.send')}
         isDisabled={!selectedPreset}
         isPending={send.isPending}
-        onPress={send.run}
+        onPress={send.runAction}
       />
       {sent && (
         <StatusLine
@@ -70,7 +70,7 @@ export function PresetPicker({ friendId, name }: { friendId: string; name: strin
           })}
         />
       )}
-      <FriendsErrorNotice error={send.error} rateLimit="preset" onRetry={send.run} />
+      <FriendsErrorNotice error={send.error} rateLimit="preset" onRetry={send.runAction} />
     </>
   );
 }

@@ -8,7 +8,7 @@ import { useAppearance } from '../../hooks/useAppearance';
 import { useToday } from '../../hooks/useToday';
 import { formatSignalTime } from '../../i18n/formatFriend';
 import { translate } from '../../i18n/translate';
-import { getPresets } from '../../repositories/contentRepository';
+import { getPresets } from '../../content/bundledContent';
 import { AppText } from '../ui/AppText';
 import { IconTile } from '../ui/IconTile';
 import { RowGroup } from '../ui/RowGroup';

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { Friend } from '../../../contract/models';
-import { parseInviteCode } from '../../domain/friends';
+import { parseInviteCode } from '../../domain/friends/friends';
 import { useAction } from '../../hooks/useAction';
 import { useDraft } from '../../hooks/useDraft';
 import { useFriendsStore } from '../../hooks/useStores';
@@ -35,7 +35,7 @@ export function RedeemCodeForm({ friends }: { friends: Friend[] }): ReactElement
     if (!code) return;
     Keyboard.dismiss();
     setAddedFriendId(await redeemCode(code));
-    draft.discard();
+    draft.discardDraft();
   });
 
   return (
@@ -48,19 +48,19 @@ export function RedeemCodeForm({ friends }: { friends: Friend[] }): ReactElement
           error={isSubmitted && !code ? translate('friends.redeem.invalid') : undefined}
           value={draft.value}
           onChangeText={draft.setValue}
-          onSubmitEditing={() => redeem.run()}
+          onSubmitEditing={() => redeem.runAction()}
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
         />
         {isSubmitted && (
-          <FriendsErrorNotice error={redeem.error} rateLimit="guess" onRetry={redeem.run} />
+          <FriendsErrorNotice error={redeem.error} rateLimit="guess" onRetry={redeem.runAction} />
         )}
         <ServerButton
           icon={UserPlus}
           label={translate('friends.redeem.submit')}
           isPending={redeem.isPending}
-          onPress={redeem.run}
+          onPress={redeem.runAction}
         />
       </Card>
       {addedFriend && (

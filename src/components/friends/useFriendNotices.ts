@@ -1,4 +1,4 @@
-import { listFriendNotices, type FriendNotice } from '../../domain/friends';
+import { listFriendNotices, type FriendNotice } from '../../domain/friends/friends';
 import { useFriendsStore, useSettingsStore } from '../../hooks/useStores';
 
 /** Returns the unseen events, newest first. `pushEnabled` governs signals, not new friends. */

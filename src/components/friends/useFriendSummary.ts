@@ -1,5 +1,5 @@
 import type { Friend } from '../../../contract/models';
-import { getLocalDate } from '../../domain/dates';
+import { getLocalDate } from '../../domain/common/dates';
 import { useFriendsStore } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';
 import { formatNumericDate } from '../../i18n/formatDate';

@@ -2,7 +2,7 @@ import { type PropsWithChildren, type ReactElement, useEffect, useMemo, useState
 import { useColorScheme, useWindowDimensions } from 'react-native';
 
 import { LARGE_TEXT_SCALE } from '../../constants/typography';
-import { combineTextScales } from '../../domain/textScale';
+import { combineTextScales } from '../../domain/interaction/textScale';
 import { type Appearance, AppearanceContext } from '../../hooks/useAppearance';
 import { useServices } from '../../hooks/useServices';
 import { useSettingsStore } from '../../hooks/useStores';

@@ -7,7 +7,7 @@ import {
 } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { getRevealOffset, type Span } from '../../domain/scrollOffset';
+import { getRevealOffset, type Span } from '../../domain/interaction/scrollOffset';
 import { useAppearance } from '../../hooks/useAppearance';
 import { ScrollToViewContext, type ScrollToView } from '../../hooks/useScrollToView';
 import { OverflowTitle } from './OverflowTitle';

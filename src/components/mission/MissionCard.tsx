@@ -3,16 +3,16 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 
-import { findMissionText } from '../../domain/mission';
+import { findMissionText } from '../../domain/mission/mission';
 import { translate } from '../../i18n/translate';
-import { getMissions } from '../../repositories/contentRepository';
+import { getMissions } from '../../content/bundledContent';
 import { HeroCard } from '../ui/HeroCard';
 import { Skeleton } from '../ui/Skeleton';
 import { useDailyMission } from './useDailyMission';
 
 export function MissionCard(): ReactElement {
   const navigation = useNavigation();
-  const { record, loadStatus } = useDailyMission('load');
+  const { record, loadStatus } = useDailyMission('loadMission');
 
   if (loadStatus === 'loading') return <Skeleton rowCount={1} />;
 

@@ -1,12 +1,12 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { findMissionText } from '../../domain/mission';
+import { findMissionText } from '../../domain/mission/mission';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsScreenFocused } from '../../hooks/useIsActive';
 import { useScrollToView } from '../../hooks/useScrollToView';
 import { translate } from '../../i18n/translate';
-import { getMissions } from '../../repositories/contentRepository';
+import { getMissions } from '../../content/bundledContent';
 import type { Mission } from '../../schemas/content';
 import type { DailyMission } from '../../schemas/dailyMission';
 import { CompanionCard } from '../companion/CompanionCard';

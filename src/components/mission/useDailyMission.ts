@@ -16,7 +16,9 @@ interface DailyMissionState {
 }
 
 /** Runs the store action `actionName` for today, on focus and when the date changes. */
-export function useDailyMission(actionName: 'load' | 'open'): DailyMissionState {
+export function useDailyMission(
+  actionName: 'loadMission' | 'createTodayMission',
+): DailyMissionState {
   const today = useToday();
   const loadDate = useMissionStore((state) => state[actionName]);
   const record = useMissionStore(({ recordsByDate }) => recordsByDate[today]);

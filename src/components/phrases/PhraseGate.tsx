@@ -15,7 +15,7 @@ interface PhraseGateProps {
 
 /** Renders the phrase `phraseId`, or a screen that says why it is not available. */
 export function PhraseGate({ phraseId, renderPhrase }: PhraseGateProps): ReactElement {
-  const loadStatus = useLoadOnFocus(usePhraseStore((state) => state.load));
+  const loadStatus = useLoadOnFocus(usePhraseStore((state) => state.loadPhrases));
   const phrase = usePhraseStore(({ phrases }) => phrases.find(({ id }) => id === phraseId));
   if (phrase) return renderPhrase(phrase);
   return (

@@ -47,7 +47,7 @@ export function PhrasePartCard({ text, partLabel }: PhrasePartCardProps): ReactE
           icon={Copy}
           label={copyLabel}
           accessibleName={joinLabels(copyLabel, partLabel)}
-          onPress={copy.run}
+          onPress={copy.runAction}
         />
         <Button
           icon={Maximize}

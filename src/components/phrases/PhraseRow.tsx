@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { isSensitive } from '../../domain/practice';
+import { isSensitive } from '../../domain/practice/practice';
 import { formatDayAndMonth } from '../../i18n/formatDate';
 import { translate } from '../../i18n/translate';
-import { getTheme } from '../../repositories/contentRepository';
-import { getPhraseContent } from '../../repositories/phraseContent';
+import { getTheme } from '../../content/bundledContent';
+import { getPhraseContent } from '../../content/phraseContent';
 import type { SavedPhrase } from '../../schemas/savedPhrase';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';

@@ -3,7 +3,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { isSensitive } from '../../domain/practice';
+import { isSensitive } from '../../domain/practice/practice';
 import { translate } from '../../i18n/translate';
 import type { Situation } from '../../schemas/content';
 import { AppText } from '../ui/AppText';

@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
-import { getPhraseDraftKey } from '../../domain/phrases';
+import { getPhraseDraftKey } from '../../domain/practice/phrases';
 import { useDraft } from '../../hooks/useDraft';
 import { useRouteActions } from '../../hooks/useRouteActions';
 import { useServices } from '../../hooks/useServices';
@@ -16,13 +16,13 @@ import { ConfirmedAction } from '../ui/ConfirmedAction';
 export function RemovePhraseButton({ phrase }: { phrase: SavedPhrase }): ReactElement {
   const { closeScreen } = useRouteActions();
   const { accessibility } = useServices();
-  const removePhrase = usePhraseStore((state) => state.remove);
+  const removePhrase = usePhraseStore((state) => state.removePhrase);
   const draft = useDraft(getPhraseDraftKey(phrase.id), '');
 
   async function removeAndClose(): Promise<void> {
     await removePhrase(phrase);
-    draft.discard();
-    accessibility.announce(translate('phrases.remove.done'));
+    draft.discardDraft();
+    accessibility.announceMessage(translate('phrases.remove.done'));
     closeScreen();
   }
 

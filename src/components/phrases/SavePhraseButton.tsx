@@ -21,7 +21,7 @@ export function SavePhraseButton({
   optionIndex,
 }: SavePhraseButtonProps): ReactElement {
   const navigation = useNavigation();
-  const save = useAction(usePhraseStore((state) => state.save));
+  const save = useAction(usePhraseStore((state) => state.savePhrase));
   const isSaved = usePhraseStore(({ phrases }) =>
     phrases.some(
       (phrase) => phrase.situationId === situationId && phrase.optionIndex === optionIndex,
@@ -38,7 +38,7 @@ export function SavePhraseButton({
           onPress={() =>
             isSaved
               ? navigation.navigate('Phrases', undefined, { pop: true })
-              : save.run(situationId, optionIndex)
+              : save.runAction(situationId, optionIndex)
           }
         />
       </View>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { isSensitive } from '../../domain/practice';
+import { isSensitive } from '../../domain/practice/practice';
 import { usePracticeStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import type { Situation } from '../../schemas/content';

@@ -4,7 +4,7 @@ import List from 'lucide-react-native/icons/list';
 import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { getTopicTags, isSensitive } from '../../domain/practice';
+import { getTopicTags, isSensitive } from '../../domain/practice/practice';
 import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
 import { usePhraseStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
@@ -41,7 +41,7 @@ export function SituationView({
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   const chosenIndexes = useRef(new Set<number>());
   // A failed read only leaves a saved response unmarked, and saving it again changes nothing.
-  useLoadOnFocus(usePhraseStore((state) => state.load));
+  useLoadOnFocus(usePhraseStore((state) => state.loadPhrases));
   const skipButton = (
     <Button variant="secondary" label={translate('practice.skip')} onPress={onSkip} />
   );

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 
-import { countSeenByTheme } from '../../domain/practice';
+import { countSeenByTheme } from '../../domain/practice/practice';
 import { usePracticeStore, useSelfCheckStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
-import { getThemes } from '../../repositories/contentRepository';
+import { getThemes } from '../../content/bundledContent';
 import { ThemeRow } from './ThemeRow';
 
 export const ThemeList = memo(function ThemeList(): ReactElement {

@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { hasPositiveItemNine, type ReportData, type ReportOptions } from '../../domain/report';
+import {
+  hasPositiveItemNine,
+  type ReportData,
+  type ReportOptions,
+} from '../../domain/report/report';
 import { translate } from '../../i18n/translate';
 import { SCREENER_TYPES } from '../../schemas/screener';
 import { RowGroup } from '../ui/RowGroup';

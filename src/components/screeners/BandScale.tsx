@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { BAND_RANGES } from '../../domain/screeners';
+import { BAND_RANGES } from '../../domain/screeners/screeners';
 import type { Screener } from '../../schemas/screener';
 import { AppText } from '../ui/AppText';
 

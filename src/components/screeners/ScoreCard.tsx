@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useAppearance } from '../../hooks/useAppearance';
 import { translate } from '../../i18n/translate';
-import { getScreenerContent } from '../../repositories/screenerContent';
+import { getScreenerContent } from '../../content/screenerContent';
 import type { Screener } from '../../schemas/screener';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';

@@ -5,7 +5,7 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactElement } from 'react';
 
 import { translate } from '../../i18n/translate';
-import { getScreenerCredit } from '../../repositories/screenerContent';
+import { getScreenerCredit } from '../../content/screenerContent';
 import { SCREENER_ITEM_COUNTS, type ScreenerType } from '../../schemas/screener';
 import { Screen } from '../layout/Screen';
 import { UnfinishedAnswersNotice } from '../storage/UnfinishedAnswersNotice';

@@ -2,12 +2,12 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { isSelfHarmItem } from '../../domain/screeners';
+import { isSelfHarmItem } from '../../domain/screeners/screeners';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppearance } from '../../hooks/useAppearance';
 import { screeners } from '../../i18n/ptBR/screeners';
 import { translate } from '../../i18n/translate';
-import { getScreenerContent } from '../../repositories/screenerContent';
+import { getScreenerContent } from '../../content/screenerContent';
 import type { ScreenerType } from '../../schemas/screener';
 import { Screen } from '../layout/Screen';
 import { SaveErrorNotice } from '../storage/SaveErrorNotice';

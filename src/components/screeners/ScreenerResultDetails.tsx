@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import { findFlagReason } from '../../domain/screeners';
+import { findFlagReason } from '../../domain/screeners/screeners';
 import { useScreenerStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
-import { getScreenerCredit } from '../../repositories/screenerContent';
+import { getScreenerCredit } from '../../content/screenerContent';
 import type { Screener } from '../../schemas/screener';
 import { RemoveControl } from '../storage/RemoveControl';
 import { AppText } from '../ui/AppText';
@@ -22,7 +22,7 @@ export function ScreenerResultDetails({
   onRemoved,
   children,
 }: ScreenerResultDetailsProps): ReactElement {
-  const remove = useScreenerStore((state) => state.remove);
+  const remove = useScreenerStore((state) => state.removeScreener);
   const flagReason = findFlagReason(screener);
   return (
     <>

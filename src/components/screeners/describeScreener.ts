@@ -1,7 +1,7 @@
-import { findFlagReason, getMaxTotal } from '../../domain/screeners';
+import { findFlagReason, getMaxTotal } from '../../domain/screeners/screeners';
 import { formatLongDate } from '../../i18n/formatDate';
 import { translate } from '../../i18n/translate';
-import { getBandLabel } from '../../repositories/screenerContent';
+import { getBandLabel } from '../../content/screenerContent';
 import type { Screener } from '../../schemas/screener';
 
 interface ScreenerDescription {

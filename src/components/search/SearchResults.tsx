@@ -1,11 +1,11 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, type ReactElement, useEffect } from 'react';
 
-import { RESULT_MAX_COUNT } from '../../domain/searchIndex';
+import { RESULT_MAX_COUNT } from '../../domain/search/searchIndex';
 import { useServices } from '../../hooks/useServices';
 import { translate } from '../../i18n/translate';
-import { getTheme } from '../../repositories/contentRepository';
-import { searchSituations } from '../../repositories/searchRepository';
+import { getTheme } from '../../content/bundledContent';
+import { searchSituations } from '../../content/situationSearch';
 import { SituationRow } from '../practice/SituationRow';
 import { ThemeList } from '../practice/ThemeList';
 import { AppText } from '../ui/AppText';
@@ -32,7 +32,10 @@ export const SearchResults = memo(function SearchResults({
   const summary = getSummary(situations.length);
 
   useEffect(() => {
-    const timeoutId = setTimeout(() => accessibility.announce(summary), ANNOUNCEMENT_DELAY_MS);
+    const timeoutId = setTimeout(
+      () => accessibility.announceMessage(summary),
+      ANNOUNCEMENT_DELAY_MS,
+    );
     return () => clearTimeout(timeoutId);
   }, [accessibility, query, summary]);
 

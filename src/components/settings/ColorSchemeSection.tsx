@@ -10,7 +10,7 @@ import { SectionHeading } from '../ui/SectionHeading';
 import { SegmentedControl } from '../ui/SegmentedControl';
 
 export function ColorSchemeSection(): ReactElement {
-  const { value, save, saveError } = useSetting('colorScheme');
+  const { value, saveValue, saveError } = useSetting('colorScheme');
   const title = translate('settings.comfort.colorScheme');
   const choices = COLOR_SCHEME_PREFERENCES.map((preference) => ({
     value: preference,
@@ -21,7 +21,7 @@ export function ColorSchemeSection(): ReactElement {
     <>
       <SectionHeading title={title} />
       <Card className="gap-3">
-        <SegmentedControl label={title} choices={choices} value={value} onChange={save} />
+        <SegmentedControl label={title} choices={choices} value={value} onChange={saveValue} />
         <SaveErrorNotice error={saveError} />
         <AppText variant="caption" color="textMuted">
           {translate('settings.comfort.colorSchemeHint')}

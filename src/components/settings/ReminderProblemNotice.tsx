@@ -13,14 +13,14 @@ export function ReminderProblemNotice({
   onRequestPermission(): void;
 }): ReactElement | null {
   const { dialer } = useServices();
-  const { problem, sync } = useReminderStore((state) => state);
+  const { problem, rescheduleReminder } = useReminderStore((state) => state);
   const systemSettings = useAction(() => dialer.openSystemSettings());
   if (!problem) return null;
 
   const actions = {
     permissionMissing: onRequestPermission,
-    permissionDenied: systemSettings.run,
-    scheduleFailed: sync,
+    permissionDenied: systemSettings.runAction,
+    scheduleFailed: rescheduleReminder,
   };
   return (
     <>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { stepReminderTime } from '../../domain/settingSteps';
+import { stepReminderTime } from '../../domain/settings/settingSteps';
 import { useAppearance } from '../../hooks/useAppearance';
 import { useSetting } from '../../hooks/useSetting';
 import { formatReminderSummary } from '../../i18n/formatReminder';
@@ -24,11 +24,11 @@ const UNITS = ['hour', 'minute'] as const;
 
 /** Inline, because the system's time dialog would cover the crisis button. */
 export function ReminderTimePicker(): ReactElement {
-  const { value: time, save, saveError } = useSetting('reminderTime');
+  const { value: time, saveValue, saveError } = useSetting('reminderTime');
   const { isLargeText } = useAppearance();
 
   function saveTime(nextTime: ReminderTime): void {
-    void save(nextTime, formatReminderSummary(nextTime));
+    void saveValue(nextTime, formatReminderSummary(nextTime));
   }
 
   return (

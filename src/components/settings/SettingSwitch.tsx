@@ -14,11 +14,11 @@ interface SettingSwitchProps {
 
 /** A row of a `RowGroup` that stores the setting `name` at once. */
 export function SettingSwitch({ name, title, subtitle }: SettingSwitchProps): ReactElement {
-  const { value, save, saveError } = useSetting(name);
+  const { value, saveValue, saveError } = useSetting(name);
 
   return (
     <>
-      <SwitchRow title={title} subtitle={subtitle} isOn={value} onChange={save} />
+      <SwitchRow title={title} subtitle={subtitle} isOn={value} onChange={saveValue} />
       {saveError && (
         <View className="px-3 pb-3">
           <SaveErrorNotice error={saveError} />

@@ -24,7 +24,7 @@ export function SingleFieldForm({
   picture,
 }: SingleFieldFormProps): ReactElement {
   return (
-    <Screen footer={<Button label={translate('common.save')} onPress={form.submit} />}>
+    <Screen footer={<Button label={translate('common.save')} onPress={form.submitForm} />}>
       <View className="items-center py-2">{picture}</View>
       <AppText color="textMuted">{body}</AppText>
       <TextField {...form.field} label={label} autoCapitalize="words" autoCorrect={false} />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { stepTextScale, type StepDirection } from '../../domain/settingSteps';
+import { stepTextScale, type StepDirection } from '../../domain/settings/settingSteps';
 import { useSetting } from '../../hooks/useSetting';
 import { translate } from '../../i18n/translate';
 import { SaveErrorNotice } from '../storage/SaveErrorNotice';
@@ -14,11 +14,11 @@ function formatScale(textScale: number): string {
 }
 
 export function TextScaleSection(): ReactElement {
-  const { value, save, saveError } = useSetting('textScale');
+  const { value, saveValue, saveError } = useSetting('textScale');
 
   function saveStep(direction: StepDirection): void {
     const nextScale = stepTextScale(value, direction);
-    void save(nextScale, formatScale(nextScale));
+    void saveValue(nextScale, formatScale(nextScale));
   }
 
   return (

@@ -48,13 +48,13 @@ export function CodeCard({ code, shareMessage }: CodeCardProps): ReactElement {
           variant="secondary"
           icon={Copy}
           label={translate('common.sharing.copy')}
-          onPress={() => sharing.run(copyCode)}
+          onPress={() => sharing.runAction(copyCode)}
         />
         <Button
           variant="secondary"
           icon={Share2}
           label={translate('common.sharing.share')}
-          onPress={() => sharing.run(() => textSharing.shareText(shareMessage))}
+          onPress={() => sharing.runAction(() => textSharing.shareText(shareMessage))}
         />
       </ButtonRow>
       {copiedCode === code && <StatusLine message={translate('common.sharing.copied')} />}

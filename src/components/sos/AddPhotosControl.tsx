@@ -60,7 +60,7 @@ export function AddPhotosControl(): ReactElement {
           icon={ImagePlus}
           label={translate(isSaving ? 'sos.gallery.adding' : 'sos.gallery.add')}
           isDisabled={isSaving}
-          onPress={photoImport.run}
+          onPress={photoImport.runAction}
         />
       ) : (
         <Notice

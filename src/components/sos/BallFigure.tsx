@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { BALL_IMAGE } from '../../constants/illustrations';
-import { BALL_MAX_HEIGHT, BALL_RADIUS, type BallPose } from '../../domain/ball';
+import { BALL_MAX_HEIGHT, BALL_RADIUS, type BallPose } from '../../domain/sos/ball';
 import { Artwork } from './Artwork';
 
 const SHADOW_FLATNESS = 0.24;

@@ -6,7 +6,7 @@ import {
   BALL_GROUND_Y,
   BALL_SCENE_SIZE,
 } from '../../constants/illustrations';
-import { BALL_MAX_HEIGHT, BALL_RADIUS } from '../../domain/ball';
+import { BALL_MAX_HEIGHT, BALL_RADIUS } from '../../domain/sos/ball';
 import { useAppearance } from '../../hooks/useAppearance';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { useCompanionStore } from '../../hooks/useStores';

@@ -31,7 +31,8 @@ export function FarmScene({ isCallAnnounced, onAnimalPress }: FarmSceneProps): R
   function handlePress(animalId: FarmAnimalId): void {
     setLastAnimalId(animalId);
     onAnimalPress(animalId);
-    if (isCallAnnounced) accessibility.announce(translate(`sos.farm.animals.${animalId}.call`));
+    if (isCallAnnounced)
+      accessibility.announceMessage(translate(`sos.farm.animals.${animalId}.call`));
   }
 
   return (

@@ -21,7 +21,7 @@ import { ThumbnailGrid } from './ThumbnailGrid';
 /** The illustrations and the user's photos. The illustrations never wait for storage. */
 export function Gallery(): ReactElement {
   const { accessibility } = useServices();
-  const loadStatus = useLoadOnFocus(useGalleryStore((state) => state.load));
+  const loadStatus = useLoadOnFocus(useGalleryStore((state) => state.loadPhotos));
   const photoItems = getPhotoItems(useGalleryStore((state) => state.photos));
   const [illustrationItems] = useState(getIllustrationItems);
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -38,7 +38,7 @@ export function Gallery(): ReactElement {
   function selectIndex(nextIndex: number): void {
     setSelectedIndex(nextIndex);
     setIsRemovalShown(false);
-    accessibility.announce((items[nextIndex] as GalleryItem).description);
+    accessibility.announceMessage((items[nextIndex] as GalleryItem).description);
   }
 
   function selectThumbnail(thumbnailItem: GalleryItem): void {

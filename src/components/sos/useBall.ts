@@ -16,7 +16,7 @@ import {
   INITIAL_BALL_POSE,
   type BallFlight,
   type BallPose,
-} from '../../domain/ball';
+} from '../../domain/sos/ball';
 import { useAppearance } from '../../hooks/useAppearance';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useIsActive } from '../../hooks/useIsActive';

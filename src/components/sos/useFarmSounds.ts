@@ -24,14 +24,14 @@ export function useFarmSounds(): FarmSounds {
   if (isBirdsongOn && !canPlay) setIsBirdsongOn(false);
 
   useEffect(() => {
-    if (isBirdsongOn) return audio.play(FARM_BIRDSONG_SOUND, { isLooping: true });
+    if (isBirdsongOn) return audio.playSound(FARM_BIRDSONG_SOUND, { isLooping: true });
   }, [audio, isBirdsongOn]);
 
   useEffect(() => () => stopCall.current?.(), [canPlay]);
 
   function playCall(animalId: FarmAnimalId): void {
     stopCall.current?.();
-    if (canPlay) stopCall.current = audio.play(FARM_ANIMALS[animalId].sound);
+    if (canPlay) stopCall.current = audio.playSound(FARM_ANIMALS[animalId].sound);
   }
 
   return { isSoundEnabled, isBirdsongOn, setIsBirdsongOn, playCall };

@@ -6,8 +6,8 @@ import { Notice } from '../ui/Notice';
 
 /** Says that a read failed. Its link repeats the reads of the session and of the visible screen. */
 export function ReadFailureNotice(): ReactElement {
-  const retry = useReadProblemStore((state) => state.retry);
-  const reloadSession = useSessionStore((state) => state.reload);
+  const retry = useReadProblemStore((state) => state.clearReadProblem);
+  const reloadSession = useSessionStore((state) => state.reloadSession);
 
   function retryReads(): void {
     retry();

@@ -7,14 +7,14 @@ import { ReadFailureNotice } from './ReadFailureNotice';
 
 /** Says that some stored data could not be read. On a screen with a `LoadGate`, it goes inside. */
 export function ReadProblemNotice(): ReactElement | null {
-  const { problem, dismiss } = useReadProblemStore((state) => state);
+  const { problem, dismissReadProblem } = useReadProblemStore((state) => state);
   if (!problem) return null;
   if (problem === 'read_failed') return <ReadFailureNotice />;
 
   return (
     <Notice
       message={translate(`common.readProblem.${problem}`)}
-      action={{ label: translate('common.readProblem.dismiss'), onPress: dismiss }}
+      action={{ label: translate('common.readProblem.dismiss'), onPress: dismissReadProblem }}
     />
   );
 }

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getInitials } from '../../domain/text';
+import { getInitials } from '../../domain/common/text';
 import { AppText } from './AppText';
 import { TINT_CLASSES, type Tone } from './tones';
 

@@ -28,7 +28,7 @@ export function ConfirmedAction({
 
   function confirmAction(): void {
     if (isClosedOnConfirm) setIsConfirming(false);
-    void action.run();
+    void action.runAction();
   }
 
   const errorNotice = action.error && renderError?.(action.error, confirmAction);

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { Keyboard, TextInput, type TextInputProps, View } from 'react-native';
 
-import { cleanText } from '../../domain/text';
+import { cleanText } from '../../domain/common/text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppearance, useColors } from '../../hooks/useAppearance';
 import { useScrollToView } from '../../hooks/useScrollToView';

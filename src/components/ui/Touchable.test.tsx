@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, renderApp } from '../../../test/renderApp';
-import { DOUBLE_TAP_MS } from '../../domain/doubleTap';
+import { DOUBLE_TAP_MS } from '../../domain/interaction/doubleTap';
 
 async function tapAt(name, pageY) {
   fireEvent.press(screen.getByRole('button', { name }), { nativeEvent: { pageX: 200, pageY } });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { completeCompanion } from '../../domain/companion';
-import { getLocalDate } from '../../domain/dates';
+import { completeCompanion } from '../../domain/companion/companion';
+import { getLocalDate } from '../../domain/common/dates';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppearance } from '../../hooks/useAppearance';
 import { formatLongDate } from '../../i18n/formatDate';

@@ -43,7 +43,7 @@ export function RestoreReview({
   const { file, isCompanionReplaceable, isReminderBlocked } = preview;
   const { name } = file.data.companion;
   const restoreData = useUserDataStore((state) => state.restoreData);
-  const reloadSession = useSessionStore((state) => state.reload);
+  const reloadSession = useSessionStore((state) => state.reloadSession);
   const restore = useAction(async () => {
     await restoreData(preview, { isFirstRun }).finally(reloadSession);
     onRestored();
@@ -58,7 +58,7 @@ export function RestoreReview({
           <Button
             label={translate(`userData.restore.${restore.isPending ? 'pending' : 'start'}`)}
             isDisabled={restore.isPending}
-            onPress={restore.run}
+            onPress={restore.runAction}
           />
         </>
       }

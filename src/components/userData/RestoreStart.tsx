@@ -5,7 +5,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactElement } from 'react';
 
-import type { RefusalCause } from '../../domain/exportFile';
+import type { RefusalCause } from '../../domain/userData/exportFile';
 import { useAction } from '../../hooks/useAction';
 import { useUserDataStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
@@ -51,7 +51,7 @@ export function RestoreStart({
           <Button
             label={translate(`userData.restore.${pick.isPending ? 'reading' : 'pick'}`)}
             isDisabled={pick.isPending}
-            onPress={pick.run}
+            onPress={pick.runAction}
           />
         </>
       }

@@ -1,4 +1,4 @@
-import { getTheme } from '../../repositories/contentRepository';
+import { getTheme } from '../../content/bundledContent';
 import { PhraseEditorScreen } from '../../screens/phrases/PhraseEditorScreen';
 import { PhraseScreen } from '../../screens/phrases/PhraseScreen';
 import { PhrasesScreen } from '../../screens/phrases/PhrasesScreen';

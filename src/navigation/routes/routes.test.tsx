@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { SCENARIOS } from '../../../dev/scenarios';
-import { createResult } from '../../../dev/sampleDiary';
+import { createResult } from '../../../dev/seeds/sampleDiary';
 import { pressControl, renderApp } from '../../../test/renderApp';
 import { stackRoutes } from '.';
 import { firstRunRoutes } from './firstRunRoutes';

@@ -5,7 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '../../components/layout/Screen';
 import { AppText } from '../../components/ui/AppText';
-import { CARD_LINE_HEIGHT_RATIO, getCardFontSize, splitSentences } from '../../domain/cardLayout';
+import {
+  CARD_LINE_HEIGHT_RATIO,
+  getCardFontSize,
+  splitSentences,
+} from '../../domain/cards/cardLayout';
 import { useColors } from '../../hooks/useAppearance';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { useKeepAwake } from '../../hooks/useKeepAwake';

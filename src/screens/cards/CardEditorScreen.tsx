@@ -27,7 +27,7 @@ export function CardEditorScreen({ route }: StaticScreenProps<CardEditorParams>)
   const navigation = useNavigation();
   const { closeScreen } = useRouteActions();
   const { accessibility } = useServices();
-  const { save, remove } = useCardStore((state) => state);
+  const { saveCard, removeCard } = useCardStore((state) => state);
   const savedText = card?.text ?? '';
   const form = useTextForm({
     draftKey: `cards.${card?.id ?? 'new'}`,
@@ -35,8 +35,8 @@ export function CardEditorScreen({ route }: StaticScreenProps<CardEditorParams>)
     maxLength: CARD_TEXT_MAX_LENGTH,
     isCrisisTextSaved: true,
     async onSubmit(text) {
-      await save(text, card?.id);
-      if (navigation.isFocused()) accessibility.announce(translate('cards.editor.saved'));
+      await saveCard(text, card?.id);
+      if (navigation.isFocused()) accessibility.announceMessage(translate('cards.editor.saved'));
       closeScreen();
     },
   });
@@ -48,9 +48,13 @@ export function CardEditorScreen({ route }: StaticScreenProps<CardEditorParams>)
       </AppText>
       <TextField {...form.field} multiline label={translate('cards.editor.label')} />
       <SaveErrorNotice error={form.saveError} />
-      <Button label={translate('common.save')} onPress={form.submit} />
+      <Button label={translate('common.save')} onPress={form.submitForm} />
       {form.field.value !== savedText && (
-        <TextLink icon={Undo2} label={translate('cards.editor.discard')} onPress={form.discard} />
+        <TextLink
+          icon={Undo2}
+          label={translate('cards.editor.discard')}
+          onPress={form.discardDraft}
+        />
       )}
       {card && (
         <RemoveControl
@@ -58,7 +62,7 @@ export function CardEditorScreen({ route }: StaticScreenProps<CardEditorParams>)
           question={translate('cards.editor.removeQuestion')}
           confirmLabel={translate('cards.editor.removeConfirm')}
           failureMessage={translate('cards.editor.removeFailed')}
-          onRemove={() => remove(card).then(form.discard).then(closeScreen)}
+          onRemove={() => removeCard(card).then(form.discardDraft).then(closeScreen)}
         />
       )}
     </Screen>

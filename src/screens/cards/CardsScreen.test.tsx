@@ -12,7 +12,7 @@ const FIELD = 'Texto do cartão';
 function renderOwnCard() {
   return renderApp({
     route,
-    setUp: ({ repositories }) => repositories.communicationCards.save(ownCard),
+    setUp: ({ repositories }) => repositories.communicationCards.saveRecord(ownCard),
   });
 }
 
@@ -69,7 +69,7 @@ describe('the display', () => {
   it('is dark in the light scheme', async () => {
     await renderApp({
       route: { name: 'CardDisplay', params: { text: ownCard.text } },
-      setUp: ({ repositories }) => repositories.settings.write({ colorScheme: 'light' }),
+      setUp: ({ repositories }) => repositories.settings.writeFields({ colorScheme: 'light' }),
     });
 
     expect(screen.getByText(ownCard.text)).toHaveStyle({ color: designTokens.dark.text });
@@ -174,7 +174,7 @@ describe('an own card', () => {
   it('appears on the next focus after a restore', async () => {
     const { repositories } = await renderApp({ route });
     await pressControl('Sair daqui');
-    await repositories.communicationCards.merge([ownCard]);
+    await repositories.communicationCards.mergeRecords([ownCard]);
 
     await pressControl('Voltar');
 

@@ -18,7 +18,7 @@ import { translate } from '../../i18n/translate';
 export function CardsScreen(): ReactElement {
   const navigation = useNavigation();
   const cards = useCardStore((state) => state.cards);
-  const loadStatus = useLoadOnFocus(useCardStore((state) => state.load));
+  const loadStatus = useLoadOnFocus(useCardStore((state) => state.loadCards));
   const isEmpty = loadStatus === 'ready' && cards.length === 0;
 
   return (

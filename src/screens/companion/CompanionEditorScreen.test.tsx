@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { fillField, pressControl, renderApp } from '../../../test/renderApp';
-import { getDefaultCompanion } from '../../domain/companion';
+import { getDefaultCompanion } from '../../domain/companion/companion';
 import { ACCESSORY_IDS, FUR_IDS } from '../../schemas/companion';
 
 const route = { name: 'CompanionEditor' };
@@ -30,7 +30,7 @@ it('stores a colour and an accessory at once', async () => {
   await pressControl('Cordão de girassol', 'radio');
 
   expect(screen.getByRole('radio', { name: 'Cordão de girassol' })).toBeChecked();
-  expect(await repositories.companion.read()).toEqual({
+  expect(await repositories.companion.readFields()).toEqual({
     fur: FUR_IDS.indexOf('caramel'),
     accessory: ACCESSORY_IDS.indexOf('sunflowerLanyard'),
   });
@@ -42,19 +42,19 @@ describe('a change of species', () => {
 
     await pressControl('Gato', 'radio');
 
-    expect(await repositories.companion.read()).toEqual(getDefaultCompanion('cat'));
+    expect(await repositories.companion.readFields()).toEqual(getDefaultCompanion('cat'));
   });
 
   it('keeps a name, colour and accessory chosen in an earlier launch', async () => {
     const traits = { name: 'Luna', fur: 7, accessory: 3 };
     const { repositories } = await renderApp({
       route,
-      setUp: (context) => context.repositories.companion.write(traits),
+      setUp: (context) => context.repositories.companion.writeFields(traits),
     });
 
     await pressControl('Pato', 'radio');
 
-    expect(await repositories.companion.read()).toEqual({ species: 'duck', ...traits });
+    expect(await repositories.companion.readFields()).toEqual({ species: 'duck', ...traits });
   });
 
   it("keeps a chosen colour that is another species' default", async () => {
@@ -77,7 +77,7 @@ it('renames the companion', async () => {
   await pressControl('Salvar');
 
   expect(screen.getByRole('heading', { name: 'Luna' })).toBeOnTheScreen();
-  expect(await repositories.companion.read()).toEqual({ name: 'Luna' });
+  expect(await repositories.companion.readFields()).toEqual({ name: 'Luna' });
 });
 
 it('refuses a blank name', async () => {
@@ -103,7 +103,7 @@ it('offers no edit until the stored companion is read', async () => {
   const { services } = await renderApp({
     route,
     async setUp(context) {
-      await context.repositories.companion.write({ name: 'Luna' });
+      await context.repositories.companion.writeFields({ name: 'Luna' });
       context.services.storage.failingReadKeys = /companion/;
     },
   });

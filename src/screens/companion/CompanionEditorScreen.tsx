@@ -28,7 +28,7 @@ export function CompanionEditorScreen(): ReactElement {
   const navigation = useNavigation();
   const { height } = useWindowDimensions();
   // After a failed read the store holds defaults, which an edit would write over the user's choices.
-  const loadStatus = useLoadOnFocus(useCompanionStore((state) => state.load));
+  const loadStatus = useLoadOnFocus(useCompanionStore((state) => state.loadCompanion));
   const { companion, saveSpecies, saveTrait } = useCompanionEditor();
   const [trait, setTrait] = useState<VisualTrait>('fur');
   const save = useAction((write: () => Promise<void>) => write());
@@ -52,7 +52,7 @@ export function CompanionEditorScreen(): ReactElement {
           </View>
           <SpeciesPicker
             value={companion.species}
-            onChange={(species) => save.run(() => saveSpecies(species))}
+            onChange={(species) => save.runAction(() => saveSpecies(species))}
           />
           <SegmentedControl<VisualTrait>
             label={translate('companionEditor.partLabel')}
@@ -66,7 +66,7 @@ export function CompanionEditorScreen(): ReactElement {
           <TraitPicker
             trait={trait}
             appearance={companion}
-            onChange={(index) => save.run(() => saveTrait(trait, index))}
+            onChange={(index) => save.runAction(() => saveTrait(trait, index))}
           />
           {save.error ? (
             <ScrollTarget>

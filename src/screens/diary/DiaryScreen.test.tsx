@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createMoodEntry, seedMoodEntries } from '../../../dev/sampleDiary';
+import { createMoodEntry, seedMoodEntries } from '../../../dev/seeds/sampleDiary';
 import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 
 const entries = [0, 6, 7, 29, 30, 364, 365].map((daysAgo) => createMoodEntry(daysAgo, 4, 2));
@@ -40,7 +40,7 @@ describe('the chart', () => {
     const { repositories } = await renderApp({ tab: 'Diary' });
     await pressControl('Início', 'tab');
 
-    await repositories.moodEntries.merge(entries);
+    await repositories.moodEntries.mergeRecords(entries);
     await pressControl('Diário', 'tab');
 
     expect(getChart(2)).toBeOnTheScreen();

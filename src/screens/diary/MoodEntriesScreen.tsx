@@ -32,7 +32,7 @@ export function MoodEntriesScreen(): ReactElement {
   const removal = useAction(async (entry: MoodEntry) => {
     setAttemptedId(entry.id);
     await removeEntry(entry);
-    accessibility.announce(translate('diary.removed'));
+    accessibility.announceMessage(translate('diary.removed'));
   });
 
   const rows = entries.map((entry, index) => ({
@@ -52,7 +52,7 @@ export function MoodEntriesScreen(): ReactElement {
             <InlineConfirmation
               message={translate('diary.removeQuestion')}
               confirmLabel={translate('diary.removeConfirm')}
-              onConfirm={() => void removal.run(entry)}
+              onConfirm={() => void removal.runAction(entry)}
               onCancel={() => setConfirmingId(null)}
             />
           )}

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { seedFavoritePerson } from '../../../dev/seedFavoritePerson';
+import { seedFavoritePerson } from '../../../dev/seeds/seedFavoritePerson';
 import { advanceTime, fillField, pressControl, renderApp } from '../../../test/renderApp';
 
 const OLD_PHOTO_URI = 'file:///old.jpg';
@@ -39,7 +39,7 @@ it('stores the name, the E.164 number and the photo id, and returns to Ajustes',
   await pressControl('Escolher foto');
   await pressControl('Salvar');
 
-  const person = await repositories.favoritePerson.read();
+  const person = await repositories.favoritePerson.readValue();
   expect(person).toMatchObject({ name: 'Mari Costa', phone: '+5511912345678' });
   expect(await services.mediaStore.get(person.photoId)).toBe(NEW_PHOTO_URI);
   expect(screen.getByRole('button', { name: 'Pessoa favorita. Mari Costa' })).toBeOnTheScreen();
@@ -54,7 +54,7 @@ it('reports a missing area code and keeps the typed name', async () => {
   expect(screen.getByText(/^Falta o DDD/)).toBeOnTheScreen();
   expect(screen.queryByText(/Não foi possível salvar/)).toBeNull();
   expect(screen.getByLabelText('Nome')).toHaveDisplayValue('Mari Costa');
-  expect(await repositories.favoritePerson.read()).toBeNull();
+  expect(await repositories.favoritePerson.readValue()).toBeNull();
 });
 
 it('reports both blank fields at once', async () => {
@@ -130,7 +130,7 @@ describe('the photo', () => {
 
     expect(screen.getByText(/foram salvos, mas a foto nova não/)).toBeOnTheScreen();
     expect(queryInitials()).not.toHaveLength(0);
-    expect(await repositories.favoritePerson.read()).toMatchObject({ photoId: null });
+    expect(await repositories.favoritePerson.readValue()).toMatchObject({ photoId: null });
   });
 
   it('falls back to initials when its file is missing', async () => {
@@ -179,11 +179,11 @@ describe('the photo', () => {
 it('removes the person and the photo after a confirmation', async () => {
   const { services, repositories } = await openEditor(seedPersonWithPhoto);
   await pressControl('Remover pessoa favorita');
-  expect(await repositories.favoritePerson.read()).not.toBeNull();
+  expect(await repositories.favoritePerson.readValue()).not.toBeNull();
 
   await pressControl('Remover');
 
-  expect(await repositories.favoritePerson.read()).toBeNull();
+  expect(await repositories.favoritePerson.readValue()).toBeNull();
   expect(listPhotoUris(services)).toEqual([]);
   expect(screen.getByRole('button', { name: 'Pessoa favorita. Ninguém ainda' })).toBeOnTheScreen();
 });

@@ -25,7 +25,7 @@ export function FavoritePersonEditorScreen(_props: StaticScreenProps<EditorParam
   const form = useFavoritePersonForm(closeScreen);
 
   function handleRemoved(): void {
-    form.discard();
+    form.discardDraft();
     closeScreen();
   }
 
@@ -38,7 +38,7 @@ export function FavoritePersonEditorScreen(_props: StaticScreenProps<EditorParam
           {translate('favoritePerson.editor.unsaved')}
         </AppText>
       )}
-      <Button label={translate('common.save')} onPress={form.submit} />
+      <Button label={translate('common.save')} onPress={form.submitForm} />
     </>
   );
 

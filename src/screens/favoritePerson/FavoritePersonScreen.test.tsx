@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { seedFavoritePerson } from '../../../dev/seedFavoritePerson';
+import { seedFavoritePerson } from '../../../dev/seeds/seedFavoritePerson';
 import { pressControl, renderApp } from '../../../test/renderApp';
 import { designTokens } from '../../constants/designTokens';
 import { favoritePerson } from '../../i18n/ptBR/favoritePerson';

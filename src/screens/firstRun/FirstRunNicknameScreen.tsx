@@ -28,7 +28,7 @@ export function FirstRunNicknameScreen(): ReactElement {
       step={2}
       title={translate('firstRun.nickname.title')}
       body={translate('firstRun.nickname.body')}
-      footer={<Button label={translate('common.continue')} onPress={form.submit} />}
+      footer={<Button label={translate('common.continue')} onPress={form.submitForm} />}
     >
       <TextField
         {...form.field}

@@ -39,7 +39,7 @@ export function FirstRunSpeciesScreen({
               onPress={enterApp}
             />
           )}
-          <Button label={translate('firstRun.species.finish')} onPress={finish.run} />
+          <Button label={translate('firstRun.species.finish')} onPress={finish.runAction} />
         </>
       }
     >

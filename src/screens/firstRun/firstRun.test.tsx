@@ -94,11 +94,11 @@ it('opens Home on a full disk', async () => {
 it('keeps an edited companion when first run repeats', async () => {
   const { repositories } = await renderApp({
     isFirstRun: true,
-    setUp: ({ repositories }) => repositories.companion.write({ name: 'Thor', fur: 3 }),
+    setUp: ({ repositories }) => repositories.companion.writeFields({ name: 'Thor', fur: 3 }),
   });
   await goToSpecies();
 
   await pressControl('Ir para o Início');
 
-  expect(await repositories.companion.read()).toMatchObject({ name: 'Thor', fur: 3 });
+  expect(await repositories.companion.readFields()).toMatchObject({ name: 'Thor', fur: 3 });
 });

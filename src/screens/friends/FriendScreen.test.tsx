@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createFakeFriend, createFakeSignal } from '../../../dev/fakeFriendsApi';
-import { seedFriends } from '../../../dev/seedFriends';
+import { createFakeFriend, createFakeSignal } from '../../../dev/fakes/fakeFriendsApi';
+import { seedFriends } from '../../../dev/seeds/seedFriends';
 import { delayNextResponse, getRequests } from '../../../test/friendsCalls';
 import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
-import { getPresets } from '../../repositories/contentRepository';
+import { getPresets } from '../../content/bundledContent';
 import { RETRY_WINDOW_MS } from '../../stores/friendsClient';
 
 const PAW_BUTTON = 'Mandar um toque de pata';

@@ -7,7 +7,7 @@ import { FriendsGate } from '../../components/friends/FriendsGate';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { type FriendsList, getSignalsFrom } from '../../domain/friends';
+import { type FriendsList, getSignalsFrom } from '../../domain/friends/friends';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { translate } from '../../i18n/translate';
 

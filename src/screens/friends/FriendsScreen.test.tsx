@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createFakeFriend, createFakeProfile } from '../../../dev/fakeFriendsApi';
-import { createFullFriendList, seedFriends } from '../../../dev/seedFriends';
-import { failReads } from '../../../dev/simulateFailures';
+import { createFakeFriend, createFakeProfile } from '../../../dev/fakes/fakeFriendsApi';
+import { createFullFriendList, seedFriends } from '../../../dev/seeds/seedFriends';
+import { failReads } from '../../../dev/fakes/simulateFailures';
 import { getCallableNames, getRequests } from '../../../test/friendsCalls';
 import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 import { FRIENDS_API_TIMEOUT_MS, runWithDeadline } from '../../services/friendsApiDeadline';
@@ -28,7 +28,7 @@ describe('the introduction', () => {
     const { services } = await renderApp({
       tab,
       setUp: ({ repositories }) =>
-        repositories.settings.write({ nickname: 'Ana', pushEnabled: false }),
+        repositories.settings.writeFields({ nickname: 'Ana', pushEnabled: false }),
     });
 
     await pressControl('Usar Amigos');
@@ -91,8 +91,8 @@ describe('the list', () => {
       tab,
       async setUp(context) {
         await seedFriends({ failure: 'hang' })(context);
-        originalCall = context.services.friendsApi.call;
-        context.services.friendsApi.call = (name, request) =>
+        originalCall = context.services.friendsApi.callFunction;
+        context.services.friendsApi.callFunction = (name, request) =>
           runWithDeadline(() => originalCall(name, request));
       },
     });

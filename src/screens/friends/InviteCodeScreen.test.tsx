@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { seedFriends } from '../../../dev/seedFriends';
+import { seedFriends } from '../../../dev/seeds/seedFriends';
 import { getRequests } from '../../../test/friendsCalls';
 import { pressControl, renderApp } from '../../../test/renderApp';
-import { parseInviteCode } from '../../domain/friends';
+import { parseInviteCode } from '../../domain/friends/friends';
 
 const setup = { tab: 'Friends', route: { name: 'InviteCode' }, setUp: seedFriends() };
 

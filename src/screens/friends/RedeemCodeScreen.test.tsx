@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeFriend } from '../../../dev/fakeFriendsApi';
-import { createFullFriendList, seedFriends } from '../../../dev/seedFriends';
+import { createFakeFriend } from '../../../dev/fakes/fakeFriendsApi';
+import { createFullFriendList, seedFriends } from '../../../dev/seeds/seedFriends';
 import { getRequests } from '../../../test/friendsCalls';
 import { fillField, pressControl, renderApp } from '../../../test/renderApp';
 

@@ -19,7 +19,7 @@ import { translate } from '../../i18n/translate';
 export function CustomMissionScreen(): ReactElement {
   const { closeScreen } = useRouteActions();
   const today = useToday();
-  const complete = useMissionStore((state) => state.complete);
+  const complete = useMissionStore((state) => state.completeMission);
   const playImpact = useHaptics();
   const form = useTextForm({
     draftKey: CUSTOM_MISSION_DRAFT_KEY,
@@ -41,7 +41,7 @@ export function CustomMissionScreen(): ReactElement {
       </AppText>
       <TextField multiline label={translate('mission.custom.label')} {...form.field} />
       <SaveErrorNotice error={form.saveError} />
-      <Button label={translate('mission.custom.save')} onPress={form.submit} className="mb-1" />
+      <Button label={translate('mission.custom.save')} onPress={form.submitForm} className="mb-1" />
       <FactRow icon={Lock} text={translate('mission.custom.privacy')} />
     </Screen>
   );

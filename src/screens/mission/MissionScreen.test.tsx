@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { failReads, failWrites } from '../../../dev/simulateFailures';
+import { failReads, failWrites } from '../../../dev/fakes/simulateFailures';
 import { advanceTime, fillField, pressControl, renderApp } from '../../../test/renderApp';
-import { getMissions } from '../../repositories/contentRepository';
+import { getMissions } from '../../content/bundledContent';
 
 const route = { name: 'Mission' };
 const EMPTY_PROMPT = 'Missão de hoje. Escolha uma missão pequena, se você quiser.';
@@ -58,7 +58,7 @@ describe('the mission card', () => {
   it('shows a restored record on the next focus', async () => {
     const { repositories } = await renderApp({ route });
     const [record] = await repositories.dailyMissions.readAll();
-    await repositories.dailyMissions.save({ ...record, customText: 'Ler', status: 'done' });
+    await repositories.dailyMissions.saveRecord({ ...record, customText: 'Ler', status: 'done' });
 
     await pressControl('Voltar');
 

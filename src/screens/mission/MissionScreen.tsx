@@ -12,13 +12,13 @@ import { LoadGate } from '../../components/storage/LoadGate';
 import { SaveErrorNotice } from '../../components/storage/SaveErrorNotice';
 import { Button } from '../../components/ui/Button';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
-import { createDailyMission, getOfferedMission } from '../../domain/mission';
+import { createDailyMission, getOfferedMission } from '../../domain/mission/mission';
 import { useAction } from '../../hooks/useAction';
 import { useDraft } from '../../hooks/useDraft';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useMissionStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
-import { getMissions } from '../../repositories/contentRepository';
+import { getMissions } from '../../content/bundledContent';
 import { MISSION_LEVELS } from '../../schemas/content';
 
 const LEVEL_CHOICES = MISSION_LEVELS.map((level) => ({
@@ -28,8 +28,10 @@ const LEVEL_CHOICES = MISSION_LEVELS.map((level) => ({
 
 export function MissionScreen(): ReactElement {
   const navigation = useNavigation();
-  const { today, record: storedRecord, loadStatus } = useDailyMission('open');
-  const { selectLevel, swap, complete, reopen } = useMissionStore((state) => state);
+  const { today, record: storedRecord, loadStatus } = useDailyMission('createTodayMission');
+  const { selectLevel, swapMission, completeMission, reopenMission } = useMissionStore(
+    (state) => state,
+  );
   const customDraft = useDraft(CUSTOM_MISSION_DRAFT_KEY, '');
   const write = useAction((perform: () => Promise<void>) => perform());
   const playImpact = useHaptics();
@@ -38,19 +40,19 @@ export function MissionScreen(): ReactElement {
   const isDone = record.status === 'done';
 
   async function markDone(): Promise<void> {
-    await complete(today);
+    await completeMission(today);
     playImpact('light');
   }
 
   async function undoDone(): Promise<void> {
-    await reopen(today);
+    await reopenMission(today);
     if (record.customText) customDraft.setValue(record.customText);
   }
 
   const openButtons = (
     <OpenMissionButtons
-      onComplete={() => write.run(markDone)}
-      onSwap={() => write.run(() => swap(today))}
+      onComplete={() => write.runAction(markDone)}
+      onSwap={() => write.runAction(() => swapMission(today))}
       onOpenCustom={() => navigation.navigate('CustomMission')}
     />
   );
@@ -63,7 +65,7 @@ export function MissionScreen(): ReactElement {
       <Button
         variant="secondary"
         label={translate('common.undo')}
-        onPress={() => write.run(undoDone)}
+        onPress={() => write.runAction(undoDone)}
       />
     </>
   );
@@ -85,7 +87,7 @@ export function MissionScreen(): ReactElement {
             label={translate('mission.levelGroup')}
             choices={LEVEL_CHOICES}
             value={offeredMission.level}
-            onChange={(level) => write.run(() => selectLevel(today, level))}
+            onChange={(level) => write.runAction(() => selectLevel(today, level))}
           />
         )}
         <MissionDetails record={record} offeredMission={offeredMission} />

@@ -10,12 +10,12 @@ import { ButtonRow } from '../../components/ui/ButtonRow';
 import { TextField } from '../../components/ui/TextField';
 import { TextLink } from '../../components/ui/TextLink';
 import { PHRASE_TEXT_MAX_LENGTH } from '../../constants/limits';
-import { getPhraseDraftKey, getPhraseWords } from '../../domain/phrases';
+import { getPhraseDraftKey, getPhraseWords } from '../../domain/practice/phrases';
 import { useRouteActions } from '../../hooks/useRouteActions';
 import { usePhraseStore } from '../../hooks/useStores';
 import { useTextForm } from '../../hooks/useTextForm';
 import { translate } from '../../i18n/translate';
-import { getPhraseContent } from '../../repositories/phraseContent';
+import { getPhraseContent } from '../../content/phraseContent';
 import type { SavedPhrase } from '../../schemas/savedPhrase';
 
 export function PhraseEditorScreen({
@@ -31,7 +31,7 @@ export function PhraseEditorScreen({
 
 function PhraseForm({ phrase }: { phrase: SavedPhrase }): ReactElement {
   const { closeScreen } = useRouteActions();
-  const rewrite = usePhraseStore((state) => state.rewrite);
+  const rewrite = usePhraseStore((state) => state.rewritePhrase);
   const { responseText } = getPhraseContent(phrase);
   const originalText = responseText && getPhraseWords(responseText, null).parts.join(' ');
   const form = useTextForm({
@@ -46,7 +46,7 @@ function PhraseForm({ phrase }: { phrase: SavedPhrase }): ReactElement {
   });
 
   function cancelEditing(): void {
-    form.discard();
+    form.discardDraft();
     closeScreen();
   }
 
@@ -61,7 +61,7 @@ function PhraseForm({ phrase }: { phrase: SavedPhrase }): ReactElement {
               label={translate('common.cancel')}
               onPress={cancelEditing}
             />
-            <Button label={translate('common.save')} onPress={form.submit} />
+            <Button label={translate('common.save')} onPress={form.submitForm} />
           </ButtonRow>
         </>
       }

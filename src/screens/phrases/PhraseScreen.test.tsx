@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { PHRASES, seedPhrases } from '../../../dev/seedPhrases';
+import { PHRASES, seedPhrases } from '../../../dev/seeds/seedPhrases';
 import { fillField, pressControl, renderApp } from '../../../test/renderApp';
-import { findSituation } from '../../repositories/contentRepository';
+import { findSituation } from '../../content/bundledContent';
 
 const QUOTED_WORDS = 'Se eu levantar a mão esquerda, você para um pouco?';
 const REWRITE = 'Reescrever com minhas palavras';

@@ -10,7 +10,7 @@ import { RemovePhraseButton } from '../../components/phrases/RemovePhraseButton'
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { translate } from '../../i18n/translate';
-import { getPhraseContent } from '../../repositories/phraseContent';
+import { getPhraseContent } from '../../content/phraseContent';
 import type { SavedPhrase } from '../../schemas/savedPhrase';
 
 export function PhraseScreen({ route }: StaticScreenProps<{ phraseId: string }>): ReactElement {

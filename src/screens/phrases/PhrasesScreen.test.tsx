@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { PHRASES, seedPhrases } from '../../../dev/seedPhrases';
+import { PHRASES, seedPhrases } from '../../../dev/seeds/seedPhrases';
 import { pressControl, renderApp } from '../../../test/renderApp';
-import { findSituation } from '../../repositories/contentRepository';
+import { findSituation } from '../../content/bundledContent';
 
 const SAVE = 'Guardar em Minhas frases';
 const route = { name: 'Phrases' };
@@ -52,7 +52,7 @@ describe('saving a response', () => {
   it('keeps a stored rewrite that the screen had not read', async () => {
     const { repositories } = await renderApp({ route: situationRoute });
     const phrase = { ...PHRASES.quoted, customText: 'Preciso de pausas.' };
-    await repositories.savedPhrases.save(phrase);
+    await repositories.savedPhrases.saveRecord(phrase);
 
     await pressControl(dentist.options[0].text);
     await pressControl(SAVE);
@@ -107,7 +107,7 @@ describe('the list', () => {
   it('shows on the next focus what a restore has merged', async () => {
     const { repositories } = await renderApp({ route, tab: 'Practice' });
     await pressControl('Voltar');
-    await repositories.savedPhrases.merge([PHRASES.rewritten]);
+    await repositories.savedPhrases.mergeRecords([PHRASES.rewritten]);
 
     await pressControl(/^Minhas frases/);
 

@@ -16,7 +16,7 @@ import { translate } from '../../i18n/translate';
 export function PhrasesScreen(): ReactElement {
   const navigation = useNavigation();
   const phrases = usePhraseStore((state) => state.phrases);
-  const loadStatus = useLoadOnFocus(usePhraseStore((state) => state.load));
+  const loadStatus = useLoadOnFocus(usePhraseStore((state) => state.loadPhrases));
 
   return (
     <ListScreen

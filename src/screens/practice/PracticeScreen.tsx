@@ -17,8 +17,8 @@ import { translate } from '../../i18n/translate';
 
 export function PracticeScreen(): ReactElement {
   const navigation = useNavigation();
-  const loadSeenIds = usePracticeStore((state) => state.load);
-  const loadSelfCheck = useSelfCheckStore((state) => state.load);
+  const loadSeenIds = usePracticeStore((state) => state.loadSeenIds);
+  const loadSelfCheck = useSelfCheckStore((state) => state.loadLatestSelfCheck);
   const loadStatus = useLoadOnFocus(
     useCallback(
       () => Promise.allSettled([loadSeenIds(), loadSelfCheck()]),

@@ -5,7 +5,7 @@ import { ListScreen } from '../../components/layout/ListScreen';
 import { SituationRow } from '../../components/practice/SituationRow';
 import { AppText } from '../../components/ui/AppText';
 import { translate } from '../../i18n/translate';
-import { getSituations } from '../../repositories/contentRepository';
+import { getSituations } from '../../content/bundledContent';
 import type { ThemeId } from '../../schemas/content';
 
 export function SituationListScreen({

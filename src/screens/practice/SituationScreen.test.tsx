@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
-import { isSensitive } from '../../domain/practice';
-import { getSituations } from '../../repositories/contentRepository';
+import { isSensitive } from '../../domain/practice/practice';
+import { getSituations } from '../../content/bundledContent';
 
 const situations = getSituations('work');
 const [first, second, third] = situations;

@@ -5,10 +5,10 @@ import { Screen } from '../../components/layout/Screen';
 import { SituationView } from '../../components/practice/SituationView';
 import { ThemeFinishedView } from '../../components/practice/ThemeFinishedView';
 import { Skeleton } from '../../components/ui/Skeleton';
-import { findFirstUnseenSituation, findNextSituation } from '../../domain/practice';
+import { findFirstUnseenSituation, findNextSituation } from '../../domain/practice/practice';
 import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
 import { usePracticeStore } from '../../hooks/useStores';
-import { findSituation, getSituations } from '../../repositories/contentRepository';
+import { findSituation, getSituations } from '../../content/bundledContent';
 import type { ThemeId } from '../../schemas/content';
 
 type SituationParams = {
@@ -18,7 +18,7 @@ type SituationParams = {
 };
 
 export function SituationScreen({ route }: StaticScreenProps<SituationParams>): ReactElement {
-  const loadStatus = useLoadOnFocus(usePracticeStore((state) => state.load));
+  const loadStatus = useLoadOnFocus(usePracticeStore((state) => state.loadSeenIds));
   if (loadStatus === 'loading' && !route.params.situationId) {
     return (
       <Screen>

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createDailyResults, createMoodEntry, createResult } from '../../../dev/sampleDiary';
+import { createDailyResults, createMoodEntry, createResult } from '../../../dev/seeds/sampleDiary';
 import { pressControl, renderApp } from '../../../test/renderApp';
 
 const route = { name: 'Report' };
@@ -60,7 +60,7 @@ describe('the consultation report', () => {
   it('says beforehand that not every result fits', async () => {
     await renderApp({
       route,
-      setUp: ({ repositories }) => repositories.screeners.merge(createDailyResults(30)),
+      setUp: ({ repositories }) => repositories.screeners.mergeRecords(createDailyResults(30)),
     });
 
     expect(screen.getByText(/mais resultados do que cabe/)).toBeOnTheScreen();

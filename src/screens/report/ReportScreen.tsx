@@ -13,8 +13,12 @@ import { Button } from '../../components/ui/Button';
 import { FactRow } from '../../components/ui/FactRow';
 import { Notice } from '../../components/ui/Notice';
 import { SectionHeading } from '../../components/ui/SectionHeading';
-import { getReadRange, type Period } from '../../domain/moodHistory';
-import { DEFAULT_REPORT_OPTIONS, hasReportContent, layOutResults } from '../../domain/report';
+import { getReadRange, type Period } from '../../domain/diary/moodHistory';
+import {
+  DEFAULT_REPORT_OPTIONS,
+  hasReportContent,
+  layOutResults,
+} from '../../domain/report/report';
 import { useAction } from '../../hooks/useAction';
 import { useDraft } from '../../hooks/useDraft';
 import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
@@ -30,8 +34,8 @@ export function ReportScreen(): ReactElement {
   const nickname = useSettingsStore(({ settings }) => settings.nickname);
   const {
     data: reportData,
-    load: loadReport,
-    share: shareReport,
+    loadReport: loadReport,
+    shareReport: shareReport,
   } = useReportStore((state) => state);
   const { value: period, setValue: setPeriod } = useDraft<Period>('reportPeriod', 30);
   const { value: options, setValue: setOptions } = useDraft(
@@ -50,7 +54,7 @@ export function ReportScreen(): ReactElement {
   const isCurrent = data?.firstDate === firstDate;
 
   function sharePdf(): void {
-    if (isCurrent) void share.run(data, options, nickname);
+    if (isCurrent) void share.runAction(data, options, nickname);
   }
 
   return (

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressControl, renderApp } from '../../../test/renderApp';
-import { scoreScreener } from '../../domain/screeners';
+import { scoreScreener } from '../../domain/screeners/screeners';
 
 function createScreener(date, type, answers) {
   return { id: date, at: `${date}T15:00:00.000Z`, date, ...scoreScreener(type, answers) };
@@ -13,7 +13,7 @@ const unflagged = createScreener('2027-01-04', 'GAD7', [1, 1, 1, 1, 1, 0, 0]);
 function renderScreeners() {
   return renderApp({
     route: { name: 'Screeners' },
-    setUp: ({ repositories }) => repositories.screeners.merge([flagged, unflagged]),
+    setUp: ({ repositories }) => repositories.screeners.mergeRecords([flagged, unflagged]),
   });
 }
 
@@ -110,7 +110,7 @@ it('reads older months only on request', async () => {
   }));
   const { services } = await renderApp({
     route: { name: 'Screeners' },
-    setUp: ({ repositories }) => repositories.screeners.merge([flagged, ...recentResults]),
+    setUp: ({ repositories }) => repositories.screeners.mergeRecords([flagged, ...recentResults]),
   });
   const getItem = jest.spyOn(services.storage, 'getItem');
 

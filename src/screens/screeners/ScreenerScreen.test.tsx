@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 import { MOUNT_DELAY_MS } from '../../hooks/useMountDelay';
-import { getScreenerContent, getScreenerCredit } from '../../repositories/screenerContent';
+import { getScreenerContent, getScreenerCredit } from '../../content/screenerContent';
 
 const LABELS = getScreenerContent('PHQ9').options.map(({ label }) => label);
 const SUBJECTS = { PHQ9: /^Sintomas de depressão/, GAD7: /^Sintomas de ansiedade/ };

@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { AttemptResultView } from '../../components/screeners/AttemptResultView';
 import { ScreenerIntroduction } from '../../components/screeners/ScreenerIntroduction';
 import { ScreenerItemView } from '../../components/screeners/ScreenerItemView';
-import { findSelectionCrisisReason } from '../../domain/screeners';
+import { findSelectionCrisisReason } from '../../domain/screeners/screeners';
 import { useBackInterceptor } from '../../hooks/useBackInterceptor';
 import { useScreenerStore } from '../../hooks/useStores';
 import { SCREENER_ITEM_COUNTS, type ScreenerType } from '../../schemas/screener';
@@ -15,7 +15,7 @@ const INTRODUCTION_INDEX = -1;
 export function ScreenerScreen({ route }: StaticScreenProps<{ type: ScreenerType }>): ReactElement {
   const { type } = route.params;
   const navigation = useNavigation();
-  const { attempts, setAnswer, submit, resetAttempt, closeAttempt } = useScreenerStore(
+  const { attempts, setAnswer, submitAttempt, resetAttempt, closeAttempt } = useScreenerStore(
     (state) => state,
   );
   const { answers, result, storedResult, saveError } = attempts[type];
@@ -33,7 +33,7 @@ export function ScreenerScreen({ route }: StaticScreenProps<{ type: ScreenerType
   }
 
   function showResult(): void {
-    submit(type);
+    submitAttempt(type);
     setStepIndex(itemCount);
   }
 
@@ -63,7 +63,7 @@ export function ScreenerScreen({ route }: StaticScreenProps<{ type: ScreenerType
         screener={result}
         isSaved={result === storedResult}
         saveError={saveError}
-        onRetry={() => submit(type)}
+        onRetry={() => submitAttempt(type)}
         onCorrect={() => setStepIndex(itemCount - 1)}
         onClose={closeScreen}
       />

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { failReads } from '../../../dev/simulateFailures';
+import { failReads } from '../../../dev/fakes/simulateFailures';
 import { advanceTime, fillField, pressControl, renderApp } from '../../../test/renderApp';
-import { isSensitive } from '../../domain/practice';
+import { isSensitive } from '../../domain/practice/practice';
 import { translate } from '../../i18n/translate';
-import { findSituation } from '../../repositories/contentRepository';
-import { getTopicSituations } from '../../repositories/searchRepository';
+import { findSituation } from '../../content/bundledContent';
+import { getTopicSituations } from '../../content/situationSearch';
 import { TOPIC_TAGS } from '../../schemas/content';
 
 const FIELD = 'Buscar uma situação';

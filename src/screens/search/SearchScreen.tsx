@@ -9,13 +9,13 @@ import { SearchResults } from '../../components/search/SearchResults';
 import { TopicList } from '../../components/search/TopicList';
 import { LoadGate } from '../../components/storage/LoadGate';
 import { AppText } from '../../components/ui/AppText';
-import { detectCrisisText } from '../../domain/crisisText';
-import { isSearchable } from '../../domain/searchIndex';
+import { detectCrisisText } from '../../domain/crisis/crisisText';
+import { isSearchable } from '../../domain/search/searchIndex';
 import { useAppearance } from '../../hooks/useAppearance';
 import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
 import { usePracticeStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
-import { buildSearchIndex } from '../../repositories/searchRepository';
+import { buildSearchIndex } from '../../content/situationSearch';
 
 /** The query exists only in this component's state: not in a draft, a route param or storage. */
 export function SearchScreen(): ReactElement {
@@ -24,7 +24,7 @@ export function SearchScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const loadStatus = useLoadOnFocus(buildSearchIndex);
-  useLoadOnFocus(usePracticeStore((state) => state.load));
+  useLoadOnFocus(usePracticeStore((state) => state.loadSeenIds));
 
   function openCrisis(): void {
     Keyboard.dismiss();

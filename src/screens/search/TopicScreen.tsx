@@ -6,8 +6,8 @@ import { SituationRow } from '../../components/practice/SituationRow';
 import { AppText } from '../../components/ui/AppText';
 import { SectionHeading } from '../../components/ui/SectionHeading';
 import { translate } from '../../i18n/translate';
-import { getTheme } from '../../repositories/contentRepository';
-import { getTopicSituations } from '../../repositories/searchRepository';
+import { getTheme } from '../../content/bundledContent';
+import { getTopicSituations } from '../../content/situationSearch';
 import type { TopicTag } from '../../schemas/content';
 
 export function TopicScreen({ route }: StaticScreenProps<{ tag: TopicTag }>): ReactElement {

@@ -10,15 +10,15 @@ import { Button } from '../../components/ui/Button';
 import { ChoiceList } from '../../components/ui/ChoiceList';
 import { SectionHeading } from '../../components/ui/SectionHeading';
 import { TextLink } from '../../components/ui/TextLink';
-import { selectTopThemes } from '../../domain/selfCheck';
+import { selectTopThemes } from '../../domain/selfCheck/selfCheck';
 import { useAction } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackInterceptor } from '../../hooks/useBackInterceptor';
 import { useRouteActions } from '../../hooks/useRouteActions';
 import { useSelfCheckStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
-import { findSituation } from '../../repositories/contentRepository';
-import { getSeedSituationIds } from '../../repositories/selfCheckPoolRepository';
+import { findSituation } from '../../content/bundledContent';
+import { getSeedSituationIds } from '../../content/selfCheckPools';
 import { SELF_CHECK_ANSWERS, type SelfCheckResult } from '../../schemas/selfCheck';
 
 const ANSWER_CHOICES = SELF_CHECK_ANSWERS.map((answer, value) => ({
@@ -32,7 +32,7 @@ export function SelfCheckQuestionsScreen({
   const { seed } = route.params;
   const navigation = useNavigation();
   const { replaceScreen } = useRouteActions();
-  const { attempt, setAnswer, save } = useSelfCheckStore((state) => state);
+  const { attempt, setAnswer, saveSelfCheck } = useSelfCheckStore((state) => state);
   const situationIds = useMemo(() => getSeedSituationIds(seed), [seed]);
   const answers = attempt?.seed === seed ? attempt.answers : [];
   const lastIndex = situationIds.length - 1;
@@ -49,7 +49,7 @@ export function SelfCheckQuestionsScreen({
 
   const finish = useAction(async () => {
     const result = createResult();
-    await save(result);
+    await saveSelfCheck(result);
     replaceScreen('SelfCheckResult', { result });
   });
 
@@ -76,7 +76,7 @@ export function SelfCheckQuestionsScreen({
           <Button
             label={translate(`selfCheck.question.${isLast ? 'finish' : 'next'}`)}
             isDisabled={answers[index] === undefined}
-            onPress={() => (isLast ? finish.run() : setIndex(index + 1))}
+            onPress={() => (isLast ? finish.runAction() : setIndex(index + 1))}
           />
         </>
       }

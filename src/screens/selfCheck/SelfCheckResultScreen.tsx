@@ -7,9 +7,9 @@ import { ThemeRow } from '../../components/practice/ThemeRow';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
-import { getThemeAnswer } from '../../domain/selfCheck';
+import { getThemeAnswer } from '../../domain/selfCheck/selfCheck';
 import { translate } from '../../i18n/translate';
-import { getTheme } from '../../repositories/contentRepository';
+import { getTheme } from '../../content/bundledContent';
 import type { SelfCheckResult } from '../../schemas/selfCheck';
 
 type SelfCheckResultParams = { result: SelfCheckResult; isUnsaved?: boolean };

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, fillField, pressControl, renderApp } from '../../../test/renderApp';
-import { getThemeId } from '../../domain/practice';
-import { findSituation } from '../../repositories/contentRepository';
-import { getSeedSituationIds } from '../../repositories/selfCheckPoolRepository';
+import { getThemeId } from '../../domain/practice/practice';
+import { findSituation } from '../../content/bundledContent';
+import { getSeedSituationIds } from '../../content/selfCheckPools';
 
 const KNOW = 'Eu saberia o que fazer';
 const UNSURE = 'Eu teria dúvida';
@@ -48,7 +48,7 @@ describe('the introduction', () => {
     await renderApp({
       route: introductionRoute,
       async setUp({ services, repositories }) {
-        await repositories.selfChecks.save(
+        await repositories.selfChecks.saveRecord(
           createSelfCheck('2027-01-10', ['work', 'family', 'phone']),
         );
         services.storage.failingReadKeys = /selfChecks/;
@@ -173,7 +173,7 @@ describe('the result', () => {
     await renderApp({
       route: introductionRoute,
       setUp: ({ repositories }) =>
-        repositories.selfChecks.merge([
+        repositories.selfChecks.mergeRecords([
           createSelfCheck(date, ['family', 'money', 'noise']),
           createSelfCheck('2020-01-01', ['street', 'friends', 'work']),
         ]),
@@ -187,7 +187,9 @@ describe('the result', () => {
   it('of a restore is marked in the list on the next focus', async () => {
     const { repositories } = await renderApp({ tab: 'Practice' });
     await pressControl(/^Por onde começar/);
-    await repositories.selfChecks.save(createSelfCheck('2026-12-01', ['family', 'money', 'noise']));
+    await repositories.selfChecks.saveRecord(
+      createSelfCheck('2026-12-01', ['family', 'money', 'noise']),
+    );
 
     await pressControl('Voltar');
 

@@ -9,18 +9,20 @@ import { ReadFailureNotice } from '../../components/storage/ReadFailureNotice';
 import { UnfinishedAnswersNotice } from '../../components/storage/UnfinishedAnswersNotice';
 import { Button } from '../../components/ui/Button';
 import { ListRow } from '../../components/ui/ListRow';
-import { createSeed } from '../../domain/selfCheckSeed';
+import { createSeed } from '../../domain/selfCheck/selfCheckSeed';
 import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
 import { useServices } from '../../hooks/useServices';
 import { useSelfCheckStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
-import { LATEST_POOL_VERSION } from '../../repositories/selfCheckPoolRepository';
+import { LATEST_POOL_VERSION } from '../../content/selfCheckPools';
 
 export function SelfCheckScreen(): ReactElement {
   const navigation = useNavigation();
   const { random } = useServices();
-  const { latest, attempt, load, discardAttempt } = useSelfCheckStore((state) => state);
-  const loadStatus = useLoadOnFocus(load);
+  const { latest, attempt, loadLatestSelfCheck, discardAttempt } = useSelfCheckStore(
+    (state) => state,
+  );
+  const loadStatus = useLoadOnFocus(loadLatestSelfCheck);
 
   function openQuestions(seed = createSeed(LATEST_POOL_VERSION, random.getFraction)): void {
     navigation.navigate('SelfCheckQuestions', { seed });

@@ -5,12 +5,16 @@ import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { TextField } from '../../components/ui/TextField';
-import { extractSeed, findSeedProblem, type SeedProblem } from '../../domain/selfCheckSeed';
+import {
+  extractSeed,
+  findSeedProblem,
+  type SeedProblem,
+} from '../../domain/selfCheck/selfCheckSeed';
 import { useDraft } from '../../hooks/useDraft';
 import { useRouteActions } from '../../hooks/useRouteActions';
 import { useSelfCheckStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
-import { LATEST_POOL_VERSION } from '../../repositories/selfCheckPoolRepository';
+import { LATEST_POOL_VERSION } from '../../content/selfCheckPools';
 import { THEME_IDS } from '../../schemas/content';
 
 export function SelfCheckSeedEntryScreen(): ReactElement {
@@ -30,7 +34,7 @@ export function SelfCheckSeedEntryScreen(): ReactElement {
     setProblem(seedProblem);
     if (seedProblem) return;
     replaceScreen('SelfCheckQuestions', { seed });
-    draft.discard();
+    draft.discardDraft();
   }
 
   return (

@@ -12,7 +12,7 @@ import { Screen } from '../../components/layout/Screen';
 import { AboutSection } from '../../components/settings/AboutSection';
 import { AppText } from '../../components/ui/AppText';
 import { translate, type TranslationKey } from '../../i18n/translate';
-import { getScreenerCredit } from '../../repositories/screenerContent';
+import { getScreenerCredit } from '../../content/screenerContent';
 
 function translateAll(...keys: TranslationKey[]): string[] {
   return keys.map((key) => translate(key));

@@ -24,7 +24,7 @@ it('raises the text size up to 200% and announces each step', async () => {
   expect(services.accessibility.announcements).toEqual(['125%', '150%', '175%', '200%']);
   expect(screen.getByRole('button', { name: 'Aumentar o texto' })).toBeDisabled();
   expect(screen.getByText('Som')).toHaveStyle({ fontSize: 32 });
-  expect(await repositories.settings.read()).toEqual({ textScale: 2 });
+  expect(await repositories.settings.readFields()).toEqual({ textScale: 2 });
 });
 
 it.each([
@@ -37,7 +37,7 @@ it.each([
 
   await pressControl(name, 'switch');
 
-  expect(await repositories.settings.read()).toEqual(expected);
+  expect(await repositories.settings.readFields()).toEqual(expected);
 });
 
 it('says that breathing vibration needs the vibration switch', async () => {

@@ -3,21 +3,21 @@ import type { ReactElement } from 'react';
 import { NICKNAME_MAX_LENGTH } from '../../../contract/limits';
 import { PersonPicture } from '../../components/favoritePerson/PersonPicture';
 import { SingleFieldForm } from '../../components/settings/SingleFieldForm';
-import { cleanText } from '../../domain/text';
+import { cleanText } from '../../domain/common/text';
 import { useRouteActions } from '../../hooks/useRouteActions';
 import { useSettingsStore } from '../../hooks/useStores';
 import { useTextForm } from '../../hooks/useTextForm';
 import { translate } from '../../i18n/translate';
 
 export function NicknameScreen(): ReactElement {
-  const { settings, update } = useSettingsStore((state) => state);
+  const { settings, updateSettings } = useSettingsStore((state) => state);
   const { closeScreen } = useRouteActions();
   const form = useTextForm({
     draftKey: 'settings.nickname',
     initialValue: settings.nickname,
     maxLength: NICKNAME_MAX_LENGTH,
     isOptional: true,
-    onSubmit: (nickname) => update({ nickname }).then(closeScreen),
+    onSubmit: (nickname) => updateSettings({ nickname }).then(closeScreen),
   });
 
   return (

@@ -30,11 +30,11 @@ export function ReminderScreen(): ReactElement {
           title={translate('reminder.switchTitle')}
           subtitle={translate('reminder.switchSubtitle')}
           isOn={isEnabled}
-          onChange={toggle.run}
+          onChange={toggle.runAction}
         />
       </RowGroup>
       <SaveErrorNotice error={toggle.error} />
-      <ReminderProblemNotice onRequestPermission={() => toggle.run(true)} />
+      <ReminderProblemNotice onRequestPermission={() => toggle.runAction(true)} />
       {isEnabled && <ReminderTimePicker />}
       <SectionHeading
         title={translate('reminder.previewTitle')}

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { fillField, pressControl, renderApp } from '../../../test/renderApp';
-import { getScreenerCredit } from '../../repositories/screenerContent';
+import { getScreenerCredit } from '../../content/screenerContent';
 
 const route = { name: 'Settings' };
 
@@ -31,7 +31,7 @@ describe('the nickname', () => {
   ])('is replaced by %j', async (nickname, rowName) => {
     const { repositories } = await renderApp({
       route,
-      setUp: (context) => context.repositories.settings.write({ nickname: 'Ana' }),
+      setUp: (context) => context.repositories.settings.writeFields({ nickname: 'Ana' }),
     });
 
     await pressControl('Apelido. Ana');
@@ -39,7 +39,7 @@ describe('the nickname', () => {
     await pressControl('Salvar');
 
     expect(screen.getByRole('button', { name: rowName })).toBeOnTheScreen();
-    expect(await repositories.settings.read()).toEqual({ nickname });
+    expect(await repositories.settings.readFields()).toEqual({ nickname });
   });
 
   it('stays in the field when the write fails', async () => {

@@ -10,7 +10,10 @@ const BOUNCE = 'Quicar a bola';
 const FLIGHT_MAX_MS = 5000;
 
 function renderBall(settings = {}) {
-  return renderApp({ route, setUp: ({ repositories }) => repositories.settings.write(settings) });
+  return renderApp({
+    route,
+    setUp: ({ repositories }) => repositories.settings.writeFields(settings),
+  });
 }
 
 function getBallHeight() {

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { failReads } from '../../../dev/simulateFailures';
+import { failReads } from '../../../dev/fakes/simulateFailures';
 import { pressControl, renderApp } from '../../../test/renderApp';
 
 const route = { name: 'CuteAnimals' };
@@ -14,7 +14,7 @@ function renderGallery(photoCount = 0) {
     async setUp({ services, repositories }) {
       for (let index = 0; index < photoCount; index++) {
         const id = await services.mediaStore.save(`file:///old/${index}.jpg`);
-        await repositories.galleryPhotos.save({ id });
+        await repositories.galleryPhotos.saveRecord({ id });
       }
     },
   });
@@ -160,7 +160,7 @@ describe('a stored photo', () => {
   it('gets a notice when its file is missing', async () => {
     await renderApp({
       route,
-      setUp: ({ repositories }) => repositories.galleryPhotos.save({ id: 'missing' }),
+      setUp: ({ repositories }) => repositories.galleryPhotos.saveRecord({ id: 'missing' }),
     });
 
     await pressControl('Sua foto 1', 'radio');

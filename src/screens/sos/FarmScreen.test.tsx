@@ -18,7 +18,7 @@ const HIDDEN = { includeHiddenElements: true };
 function renderFarm(settings = {}) {
   return renderApp({
     route: { name: 'Farm' },
-    setUp: ({ repositories }) => repositories.settings.write(settings),
+    setUp: ({ repositories }) => repositories.settings.writeFields(settings),
   });
 }
 
@@ -153,7 +153,7 @@ describe('with the sound switch off', () => {
 
     await pressControl('Ligar o som');
 
-    expect(await repositories.settings.read()).toMatchObject({ isSoundEnabled: true });
+    expect(await repositories.settings.readFields()).toMatchObject({ isSoundEnabled: true });
     expect(services.audio.playbacks).toEqual([]);
   });
 

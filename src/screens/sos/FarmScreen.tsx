@@ -15,7 +15,7 @@ import { translate } from '../../i18n/translate';
 
 export function FarmScreen(): ReactElement {
   const { isSoundEnabled, isBirdsongOn, setIsBirdsongOn, playCall } = useFarmSounds();
-  const updateSettings = useAction(useSettingsStore((state) => state.update));
+  const updateSettings = useAction(useSettingsStore((state) => state.updateSettings));
 
   return (
     <Screen>
@@ -41,7 +41,7 @@ export function FarmScreen(): ReactElement {
           message={translate('sos.farm.soundOff')}
           action={{
             label: translate('sos.farm.enableSound'),
-            onPress: () => void updateSettings.run({ isSoundEnabled: true }),
+            onPress: () => void updateSettings.runAction({ isSoundEnabled: true }),
           }}
         />
       )}

@@ -136,7 +136,7 @@ describe('the options step', () => {
   it('says on the farm tile that sound is off', async () => {
     await renderApp({
       tab: 'Sos',
-      setUp: ({ repositories }) => repositories.settings.write({ isSoundEnabled: false }),
+      setUp: ({ repositories }) => repositories.settings.writeFields({ isSoundEnabled: false }),
     });
     await openOptions();
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createFakeFriend, createFakeProfile } from '../../../dev/fakeFriendsApi';
-import { seedHistory } from '../../../dev/generateHistory';
+import { createFakeFriend, createFakeProfile } from '../../../dev/fakes/fakeFriendsApi';
+import { seedHistory } from '../../../dev/seeds/generateHistory';
 import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 import { DELETION_RETRY_INTERVAL_MS } from '../../hooks/usePendingDeletion';
 
@@ -13,8 +13,8 @@ async function renderUsedApp() {
     route: { name: 'DeleteAll' },
     async setUp({ services, repositories }) {
       await seedHistory(repositories, 40);
-      await repositories.settings.write({ isReminderEnabled: true });
-      await repositories.galleryPhotos.save({
+      await repositories.settings.writeFields({ isReminderEnabled: true });
+      await repositories.galleryPhotos.saveRecord({
         id: await services.mediaStore.save('file:///a.jpg'),
       });
       Object.assign(services.friendsApi.state, {
@@ -24,7 +24,7 @@ async function renderUsedApp() {
     },
   });
   await app.services.files.shareJson('ao-lado.json', '{}');
-  await app.services.reminders.schedule({ hour: 9, minute: 0 }, {});
+  await app.services.reminders.scheduleReminder({ hour: 9, minute: 0 }, {});
   app.services.friendsApi.calls.length = 0;
   return app;
 }
@@ -134,8 +134,8 @@ describe('offline', () => {
     await advanceTime();
 
     expect(services.friendsApi.state.profile).toBeNull();
-    expect(await repositories.pendingDeletion.exists()).toBe(false);
-    expect(await repositories.companion.read()).toMatchObject({ name: 'Bento' });
+    expect(await repositories.pendingDeletion.hasValue()).toBe(false);
+    expect(await repositories.companion.readFields()).toMatchObject({ name: 'Bento' });
   });
 });
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { generateHistory, seedHistory } from '../../../dev/generateHistory';
+import { generateHistory, seedHistory } from '../../../dev/seeds/generateHistory';
 import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 
 function renderExport() {
@@ -20,7 +20,7 @@ it('says beforehand that the file holds health data, and no photos or friends', 
 
 it('shares one versioned file with every record and no photo id', async () => {
   const { services, repositories } = await renderExport();
-  await repositories.favoritePerson.update((person) => ({ ...person, photoId: 'photo-1' }));
+  await repositories.favoritePerson.updateValue((person) => ({ ...person, photoId: 'photo-1' }));
 
   await pressControl('Exportar arquivo');
 

@@ -44,7 +44,7 @@ export function ExportScreen(): ReactElement {
           <Button
             label={translate(`userData.export.${share.isPending ? 'pending' : idleLabelKey}`)}
             isDisabled={share.isPending}
-            onPress={share.run}
+            onPress={share.runAction}
           />
         </>
       }

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createPickedFile } from '../../../dev/fakeFiles';
+import { createPickedFile } from '../../../dev/fakes/fakeFiles';
 import fixture from '../../../test/fixtures/export-v1.json';
 import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
-import { getDefaultCompanion } from '../../domain/companion';
+import { getDefaultCompanion } from '../../domain/companion/companion';
 import { readUserData } from '../../repositories/userDataRepository';
 
 const text = JSON.stringify(fixture);
@@ -28,7 +28,7 @@ describe('on first run', () => {
     expect(screen.getByText('Olá, Ana.')).toBeOnTheScreen();
     expect(screen.getByText('Paçoca está aqui com você.')).toBeOnTheScreen();
     expect((await readUserData(services.storage)).data).toEqual(fixture.data);
-    expect(await repositories.firstRunCompleted.exists()).toBe(true);
+    expect(await repositories.firstRunCompleted.hasValue()).toBe(true);
   });
 
   it('does not close Crisis when the restore ends behind it', async () => {
@@ -55,7 +55,7 @@ describe('on first run', () => {
 
     await pressControl('Restaurar');
 
-    expect(await repositories.settings.read()).toEqual({
+    expect(await repositories.settings.readFields()).toEqual({
       ...fixture.data.settings,
       isReminderEnabled: undefined,
     });

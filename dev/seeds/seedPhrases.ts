@@ -1,0 +1,27 @@
+import { createPhraseId } from '../../src/domain/practice/phrases';
+import type { SavedPhrase } from '../../src/schemas/savedPhrase';
+import type { AppContext } from '../prepareApp';
+
+function createPhrase(
+  situationId: string,
+  optionIndex: number,
+  customText: string | null = null,
+): SavedPhrase {
+  const id = createPhraseId(situationId, optionIndex);
+  const at = '2027-01-04T12:00:00.000Z';
+  return { id, at, date: '2027-01-04', situationId, optionIndex, customText };
+}
+
+/** One saved phrase of each kind. */
+export const PHRASES = {
+  quoted: createPhrase('health-002', 0),
+  rewritten: createPhrase('street-003', 0, 'Prefiro ir em silêncio hoje, tudo bem?'),
+  action: createPhrase('college-003', 1),
+  twoParts: createPhrase('family-020', 2),
+  sensitive: createPhrase('work-022', 1),
+  unknownSituation: createPhrase('work-999', 0),
+};
+
+export function seedPhrases(...phrases: SavedPhrase[]): (context: AppContext) => Promise<void> {
+  return ({ repositories }) => repositories.savedPhrases.mergeRecords(phrases);
+}

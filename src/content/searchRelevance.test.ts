@@ -1,0 +1,32 @@
+import queries from '../../test/searchQueries.json';
+import { buildSearchIndex, searchSituations } from './situationSearch';
+
+// Each query maps to its model-labelled relevant ids: scenes with the same problem, in the same
+// role. An empty list means that no scene fits, and counts as a miss. The keywords and weights were
+// written with every set but `blind` in view, so only that one estimates relevance for new queries.
+
+function findMissedQueries(relevantIdsByQuery) {
+  return Object.keys(relevantIdsByQuery).filter(
+    (query) =>
+      !searchSituations(query)
+        .slice(0, 3)
+        .some(({ id }) => relevantIdsByQuery[query].includes(id)),
+  );
+}
+
+beforeAll(buildSearchIndex);
+
+it.each([
+  ['tuning', 29, 30],
+  ['validation', 26, 30],
+  ['development', 70, 72],
+  ['blind', 27, 30],
+])(
+  'has a relevant situation in the top three of the %s set for %i of %i',
+  (name, minHitCount, queryCount) => {
+    const missedQueries = findMissedQueries(queries[name]);
+
+    expect(Object.keys(queries[name])).toHaveLength(queryCount);
+    expect(queryCount - missedQueries.length).toBeGreaterThanOrEqual(minHitCount);
+  },
+);

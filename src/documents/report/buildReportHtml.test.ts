@@ -1,0 +1,110 @@
+import {
+  createDailyResults,
+  createMoodEntries,
+  createResult,
+  SAMPLE_TODAY,
+} from '../../../dev/seeds/sampleDiary';
+import * as wording from '../../content/screenerContent';
+import { DEFAULT_REPORT_OPTIONS } from '../../domain/report/report';
+import { buildReportHtml } from './buildReportHtml';
+
+const lowBandPositive = createResult(1, 'PHQ9', '110000001');
+const highTotal = createResult(2, 'PHQ9', '333333220');
+
+function buildHtml({ screeners = [], entries = [], options = {}, nickname = '' }) {
+  return buildReportHtml({
+    data: { firstDate: '2026-01-12', lastDate: SAMPLE_TODAY, entries, screeners },
+    options: { ...DEFAULT_REPORT_OPTIONS, ...options },
+    nickname,
+    wording,
+  });
+}
+
+function listRows(html) {
+  return [...html.matchAll(/<tr>(<td.*?)<\/tr>/g)].map(([, row]) =>
+    [...row.matchAll(/<td[^>]*>(.*?)<\/td>/g)].map(([, cell]) => cell),
+  );
+}
+
+describe('buildReportHtml', () => {
+  it('prints the date, band and total of a result, with the screening note and credit', () => {
+    const html = buildHtml({ screeners: [createResult(0, 'GAD7', '2222200')] });
+
+    expect(listRows(html)).toEqual([['GAD-7', '11/01/2027', 'Moderada', '10 de 21', '']]);
+    expect(html).toContain('não são um diagnóstico');
+    expect(html).toContain(wording.getScreenerCredit());
+  });
+
+  it('prints a positive item 9 and a high total beside their totals', () => {
+    expect(listRows(buildHtml({ screeners: [highTotal, lowBandPositive] }))).toEqual([
+      ['PHQ-9', '10/01/2027', 'Mínima', '3 de 27', 'Item 9: Vários dias'],
+      ['PHQ-9', '09/01/2027', 'Grave', '22 de 27', 'Total de 20 ou mais'],
+    ]);
+  });
+
+  it('prints a positive item 9 whose stored flag is false', () => {
+    const html = buildHtml({ screeners: [{ ...lowBandPositive, crisisFlag: false }] });
+
+    expect(listRows(html)[0].at(-1)).toBe('Item 9: Vários dias');
+  });
+
+  it('never mentions item 9 when it is excluded, and prints no flagged band alone', () => {
+    const screeners = createDailyResults(365).filter(({ type }) => type === 'PHQ9');
+
+    const html = buildHtml({ screeners, options: { itemNine: false } });
+
+    expect(html).not.toMatch(/item 9|ferir/i);
+    expect(new Set(listRows(html).map((row) => row.at(-1)))).toEqual(
+      new Set(['Conversar sobre este resultado']),
+    );
+  });
+
+  it('prefers an old flagged result to newer results when the table is full', () => {
+    const newerResults = Array.from({ length: 60 }, (_, daysAgo) =>
+      createResult(daysAgo, 'PHQ9', '100000000'),
+    );
+
+    const html = buildHtml({
+      screeners: [...newerResults, createResult(300, 'PHQ9', '000000003')],
+    });
+
+    expect(listRows(html).at(-1).at(-1)).toBe('Item 9: Quase todos os dias');
+    expect(html).toContain(`PHQ-9: ${61 - listRows(html).length} resultados não couberam`);
+  });
+
+  it('counts every flagged result that does not fit, and keeps the latest GAD-7', () => {
+    const html = buildHtml({ screeners: createDailyResults(365) });
+
+    const rows = listRows(html);
+    const flaggedRowCount = rows.filter((row) => row.at(-1)).length;
+    expect(html).toContain(`com aviso de atenção: ${365 - flaggedRowCount}.`);
+    expect(html).toContain('positivo em 243 resultados');
+    expect(rows.at(-1).slice(0, 2)).toEqual(['GAD-7', '11/01/2027']);
+  });
+
+  it('leaves out the parts that are switched off', () => {
+    const html = buildHtml({
+      entries: createMoodEntries(7),
+      screeners: [lowBandPositive, createResult(0, 'GAD7', '0000000')],
+      options: { mood: false, PHQ9: false },
+      nickname: 'Ana',
+    });
+
+    expect(listRows(html).map(([name]) => name)).toEqual(['GAD-7']);
+    expect(html).not.toMatch(/<svg|Humor|item 9|\bAna\b/i);
+  });
+
+  it('escapes the nickname', () => {
+    const html = buildHtml({ nickname: `<b>"A" & 'B'`, options: { nickname: true } });
+
+    expect(html).toContain('&#60;b&#62;&#34;A&#34; &#38; &#39;B&#39;');
+    expect(html).not.toContain('<b>');
+  });
+
+  it('says that an included part has no data', () => {
+    const html = buildHtml({});
+
+    expect(html).toContain('Nenhum registro neste período.');
+    expect(html).toContain('Nenhum resultado do PHQ-9 neste período.');
+  });
+});

@@ -1,0 +1,39 @@
+import type { SavedPhrase } from '../../schemas/savedPhrase';
+import { compareNewestFirst } from '../common/dates';
+
+export interface PhraseWords {
+  /** `action` is a response without speech, whose only part is its whole text. */
+  source: 'custom' | 'quoted' | 'action';
+  /** Each part is said at a different moment, so each is copied and shown by itself. */
+  parts: string[];
+}
+
+/** Speech starts with a capital. A quotation in lower case names a label, a button or a gesture. */
+const QUOTED_SPEECH = /“[^a-zà-ú”][^”]*”/g;
+
+/** Removes the quotation marks, and adds the full stop that a quotation in mid-sentence lacks. */
+function convertToSentence(quotation: string): string {
+  return quotation.slice(1, -1).replace(/[^.?!…]$/, '$&.');
+}
+
+/** The id depends only on the response, so a repeated save or a restore adds no duplicate. */
+export function createPhraseId(situationId: string, optionIndex: number): string {
+  return `${situationId}:${optionIndex}`;
+}
+
+/** Returns the words of `responseText` without its narration, or `customText` when it is set. */
+export function getPhraseWords(responseText: string, customText: string | null): PhraseWords {
+  if (customText) return { source: 'custom', parts: [customText] };
+  const quotations = responseText.match(QUOTED_SPEECH);
+  return quotations
+    ? { source: 'quoted', parts: quotations.map(convertToSentence) }
+    : { source: 'action', parts: [responseText] };
+}
+
+export function sortPhrasesNewestFirst(phrases: readonly SavedPhrase[]): SavedPhrase[] {
+  return [...phrases].reverse().sort(compareNewestFirst);
+}
+
+export function getPhraseDraftKey(phraseId: string): string {
+  return `phrase:${phraseId}`;
+}

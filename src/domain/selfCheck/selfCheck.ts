@@ -1,0 +1,48 @@
+import { THEME_IDS, type ThemeId } from '../../schemas/content';
+import {
+  type SelfCheck,
+  SELF_CHECK_ANSWERS,
+  type SelfCheckAnswer,
+  type SelfCheckPool,
+  type SelfCheckResult,
+  SUGGESTED_THEME_COUNT,
+} from '../../schemas/selfCheck';
+import { getThemeId } from '../practice/practice';
+import { shuffleWithSeed } from '../common/shuffle';
+
+type AnsweredSituations = Pick<SelfCheckResult, 'situationIds' | 'answers'>;
+
+/** Returns one situation id for each theme of `pool`. `seed` determines the ids and their order. */
+export function selectSituationIds(pool: SelfCheckPool, seed: string): string[] {
+  const situationIds = Object.entries(pool).flatMap(([themeId, ids]) =>
+    shuffleWithSeed(ids, seed + themeId).slice(0, 1),
+  );
+  return shuffleWithSeed(situationIds, seed);
+}
+
+function getThemeWeight({ situationIds, answers }: AnsweredSituations, themeId: ThemeId): number {
+  return answers[situationIds.findIndex((id) => getThemeId(id) === themeId)] ?? 0;
+}
+
+export function getThemeAnswer(answered: AnsweredSituations, themeId: ThemeId): SelfCheckAnswer {
+  return SELF_CHECK_ANSWERS[getThemeWeight(answered, themeId)] ?? 'know';
+}
+
+/** Returns the themes with the highest weights. Theme order breaks a tie. */
+export function selectTopThemes(answered: AnsweredSituations): ThemeId[] {
+  return THEME_IDS.map((themeId, order) => ({
+    themeId,
+    order,
+    weight: getThemeWeight(answered, themeId),
+  }))
+    .sort((first, second) => second.weight - first.weight || first.order - second.order)
+    .slice(0, SUGGESTED_THEME_COUNT)
+    .map(({ themeId }) => themeId);
+}
+
+export function findLatestSelfCheck(selfChecks: readonly SelfCheck[]): SelfCheck | null {
+  return selfChecks.reduce<SelfCheck | null>(
+    (latest, item) => (latest && Date.parse(latest.at) > Date.parse(item.at) ? latest : item),
+    null,
+  );
+}
