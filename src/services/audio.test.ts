@@ -31,7 +31,7 @@ beforeEach(() => {
 
 describe('deviceAudio', () => {
   it('plays only after the audio mode is set', async () => {
-    deviceAudio.play(ASSET_ID);
+    deviceAudio.playSound(ASSET_ID);
 
     expect(setAudioModeAsync).toHaveBeenCalledWith({
       playsInSilentMode: false,
@@ -45,9 +45,9 @@ describe('deviceAudio', () => {
   });
 
   it('sets the audio mode once', async () => {
-    deviceAudio.play(ASSET_ID);
+    deviceAudio.playSound(ASSET_ID);
     await flushPromises();
-    deviceAudio.play(ASSET_ID);
+    deviceAudio.playSound(ASSET_ID);
 
     expect(setAudioModeAsync).toHaveBeenCalledTimes(1);
   });
@@ -55,21 +55,21 @@ describe('deviceAudio', () => {
   it('plays nothing when the audio mode is rejected', async () => {
     setAudioModeAsync.mockRejectedValue(new Error('Audio session is unavailable'));
 
-    deviceAudio.play(ASSET_ID);
+    deviceAudio.playSound(ASSET_ID);
     await flushPromises();
 
     expect(createAudioPlayer).not.toHaveBeenCalled();
   });
 
   it('plays nothing when stopped before the audio mode is set', async () => {
-    deviceAudio.play(ASSET_ID)();
+    deviceAudio.playSound(ASSET_ID)();
     await flushPromises();
 
     expect(createAudioPlayer).not.toHaveBeenCalled();
   });
 
   it('releases a finished player once, even when it is stopped later', async () => {
-    const stopPlayback = deviceAudio.play(ASSET_ID);
+    const stopPlayback = deviceAudio.playSound(ASSET_ID);
     await flushPromises();
 
     emitStatus({ didJustFinish: false });
@@ -82,7 +82,7 @@ describe('deviceAudio', () => {
   });
 
   it('keeps a looping player until it is stopped', async () => {
-    const stopPlayback = deviceAudio.play(ASSET_ID, { isLooping: true });
+    const stopPlayback = deviceAudio.playSound(ASSET_ID, { isLooping: true });
     await flushPromises();
 
     emitStatus({ didJustFinish: true });
@@ -99,7 +99,7 @@ describe('deviceAudio', () => {
       throw new Error('Audio session is unavailable');
     });
 
-    deviceAudio.play(ASSET_ID);
+    deviceAudio.playSound(ASSET_ID);
     await flushPromises();
 
     expect(player.release).toHaveBeenCalledTimes(1);

@@ -17,11 +17,11 @@ const openRepositories = ({ storage }) => createRepositories(storage, () => unde
 async function launchApp(services) {
   const app = {
     getUserData: () => app.stores.userData.getState(),
-    saveNickname: (nickname) => app.stores.settings.getState().update({ nickname }),
+    saveNickname: (nickname) => app.stores.settings.getState().updateSettings({ nickname }),
   };
   function startStores(eraseOutcome) {
     app.stores = createStores(services, startStores, eraseOutcome);
-    return app.stores.session.getState().start();
+    return app.stores.session.getState().startSession();
   }
   await startStores();
   await flushPromises();
@@ -186,7 +186,7 @@ describe('delete all', () => {
       await new Promise((resolve) => (finishWrite = resolve));
       await setItem(key, value);
     });
-    const write = oldSettings.update({ nickname: 'Bia' });
+    const write = oldSettings.updateSettings({ nickname: 'Bia' });
     await flushPromises();
 
     const deletion = app.getUserData().deleteAll();
@@ -194,7 +194,9 @@ describe('delete all', () => {
     finishWrite();
     await Promise.all([write, deletion]);
 
-    await expect(oldSettings.update({ nickname: 'Bia' })).rejects.toMatchObject({ code: 'closed' });
+    await expect(oldSettings.updateSettings({ nickname: 'Bia' })).rejects.toMatchObject({
+      code: 'closed',
+    });
     expect([...services.storage.values.keys()]).toEqual([MARKER_KEY]);
   });
 

@@ -10,7 +10,7 @@ const MOTION_SETUPS = {
   'full motion': () => undefined,
   'the phone reducing motion': ({ services }) => services.accessibility.setReducedMotion(true),
   'the motion switch off': ({ repositories }) =>
-    repositories.settings.write({ isMotionEnabled: false }),
+    repositories.settings.writeFields({ isMotionEnabled: false }),
 };
 
 function getOrbScale() {

@@ -174,7 +174,7 @@ describe('a pending server deletion', () => {
   async function seedPendingDeletion({ services, repositories }) {
     services.friendsApi.state.failuresByName.deleteAccount = 'unreachable';
     services.friendsApi.state.friends = [createFakeFriend()];
-    await repositories.pendingDeletion.update(() => 'server');
+    await repositories.pendingDeletion.updateValue(() => 'server');
   }
 
   it('keeps Friends closed and calls nothing', async () => {

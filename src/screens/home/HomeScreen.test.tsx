@@ -29,7 +29,7 @@ it('opens after the start-up timeout when storage never answers', async () => {
 
 describe('when every read is rejected', () => {
   async function setUp({ services, repositories }) {
-    await repositories.settings.write({ nickname: 'Ana' });
+    await repositories.settings.writeFields({ nickname: 'Ana' });
     services.storage.failingReadKeys = /./;
   }
 

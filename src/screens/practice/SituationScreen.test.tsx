@@ -10,7 +10,7 @@ const route = { name: 'Situation', params: { themeId: 'work' } };
 
 function seedSeen(seenSituations) {
   return ({ repositories }) =>
-    repositories.seenSituationIds.update(() => seenSituations.map(({ id }) => id));
+    repositories.seenSituationIds.updateValue(() => seenSituations.map(({ id }) => id));
 }
 
 describe('a situation', () => {

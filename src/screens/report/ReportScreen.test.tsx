@@ -6,9 +6,12 @@ import { pressControl, renderApp } from '../../../test/renderApp';
 const route = { name: 'Report' };
 
 async function setUp({ repositories }) {
-  await repositories.settings.write({ nickname: '<b>Ana' });
-  await repositories.moodEntries.merge([createMoodEntry(0, 4, 2), createMoodEntry(60, 2, 2)]);
-  await repositories.screeners.merge([createResult(10, 'PHQ9', '110000001')]);
+  await repositories.settings.writeFields({ nickname: '<b>Ana' });
+  await repositories.moodEntries.mergeRecords([
+    createMoodEntry(0, 4, 2),
+    createMoodEntry(60, 2, 2),
+  ]);
+  await repositories.screeners.mergeRecords([createResult(10, 'PHQ9', '110000001')]);
 }
 
 async function shareReport(services) {

@@ -7,7 +7,7 @@ const SWITCH_NAME = 'Lembrete da missão';
 const reminderTime = { hour: 20, minute: 30 };
 
 function seedEnabledReminder({ repositories }) {
-  return repositories.settings.write({ isReminderEnabled: true, reminderTime });
+  return repositories.settings.writeFields({ isReminderEnabled: true, reminderTime });
 }
 
 async function returnToForeground({ lifecycle }) {

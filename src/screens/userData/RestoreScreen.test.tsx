@@ -73,7 +73,7 @@ describe('in Ajustes', () => {
   });
 
   it('restores the companion for a user who skipped restore on first run', async () => {
-    const setUp = ({ repositories }) => repositories.companion.write(getDefaultCompanion());
+    const setUp = ({ repositories }) => repositories.companion.writeFields(getDefaultCompanion());
     await pickFile(undefined, { setUp });
     expect(screen.getByText(/Seu companheiro passa a ser Paçoca/)).toBeOnTheScreen();
 
