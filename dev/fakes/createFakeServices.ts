@@ -21,6 +21,7 @@ import { createFakePhotoPicker, type FakePhotoPicker } from './fakePhotoPicker';
 import { createFakePush, type FakePush } from '../fakePush';
 import { createFakeRandom } from './fakeRandom';
 import { createFakeReminders, type FakeReminders } from './fakeReminders';
+import { createFakeSpeech, type FakeSpeech } from './fakeSpeech';
 import { createFakeStorage, type FakeStorage } from './fakeStorage';
 import { createFakeTextSharing, type FakeTextSharing } from './fakeTextSharing';
 
@@ -39,6 +40,7 @@ export interface FakeServices extends AppServices {
   photoPicker: FakePhotoPicker;
   push: FakePush;
   reminders: FakeReminders;
+  speech: FakeSpeech;
   storage: FakeStorage;
   textSharing: FakeTextSharing;
 }
@@ -67,6 +69,7 @@ export function createFakeServices(): FakeServices {
     push: createFakePush(),
     random: createFakeRandom(),
     reminders: createFakeReminders(),
+    speech: createFakeSpeech(),
     storage: createFakeStorage(),
     textSharing: createFakeTextSharing(),
   };

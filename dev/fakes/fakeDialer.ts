@@ -1,7 +1,11 @@
 import type { Dialer } from '../../src/services/dialer';
 
 export interface FakeDialer extends Dialer {
-  requests: { kind: 'call' | 'sms' | 'webPage' | 'settings'; target?: string; message?: string }[];
+  requests: {
+    kind: 'call' | 'sms' | 'whatsApp' | 'webPage' | 'settings';
+    target?: string;
+    message?: string;
+  }[];
   isFailing: boolean;
 }
 
@@ -16,6 +20,7 @@ export function createFakeDialer(): FakeDialer {
     isFailing: false,
     openCall: (target) => recordRequest({ kind: 'call', target }),
     openSms: (target, message) => recordRequest({ kind: 'sms', target, message }),
+    openWhatsApp: (target, message) => recordRequest({ kind: 'whatsApp', target, message }),
     openWebPage: (target) => recordRequest({ kind: 'webPage', target }),
     openSystemSettings: () => recordRequest({ kind: 'settings' }),
   };

@@ -2,12 +2,12 @@ import { z } from 'zod/v3';
 
 import { PERSON_NAME_MAX_LENGTH } from '../constants/limits';
 import { idSchema } from './datedRecord';
+import { phoneNumberSchema } from './phoneNumber';
 import { createTextSchema } from './text';
 
 export const favoritePersonSchema = z.object({
   name: createTextSchema(PERSON_NAME_MAX_LENGTH),
-  /** E.164. */
-  phone: z.string().regex(/^\+\d{6,15}$/),
+  phone: phoneNumberSchema,
   /** A `MediaStore` id. A file path would not survive an iOS app update. */
   photoId: idSchema.nullable(),
 });

@@ -4,6 +4,7 @@ import { NICKNAME_MAX_LENGTH } from '../../contract/limits';
 import { createTextSchema } from './text';
 
 export const COLOR_SCHEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+export const SPEECH_RATES = ['slow', 'normal', 'fast'] as const;
 export const TEXT_SCALE_MAX = 2;
 
 export const settingsSchema = z.object({
@@ -12,6 +13,7 @@ export const settingsSchema = z.object({
   textScale: z.number().min(1).max(TEXT_SCALE_MAX),
   isMotionEnabled: z.boolean(),
   isSoundEnabled: z.boolean(),
+  speechRate: z.enum(SPEECH_RATES),
   isVibrationEnabled: z.boolean(),
   /** Vibration at each breathing phase. It also needs `isVibrationEnabled`. */
   isBreathingVibrationEnabled: z.boolean(),
@@ -24,6 +26,7 @@ export const settingsSchema = z.object({
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
+export type SpeechRate = Settings['speechRate'];
 export type ReminderTime = Settings['reminderTime'];
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -32,6 +35,7 @@ export const DEFAULT_SETTINGS: Settings = {
   textScale: 1,
   isMotionEnabled: true,
   isSoundEnabled: true,
+  speechRate: 'normal',
   isVibrationEnabled: true,
   isBreathingVibrationEnabled: false,
   isReminderEnabled: false,

@@ -15,6 +15,7 @@ import type { PhotoPicker } from './photoPicker';
 import type { PushService } from './push';
 import type { Random } from './random';
 import type { Reminders } from './reminders';
+import type { Speech } from './speech';
 import type { TextSharing } from './textSharing';
 
 /** Everything outside the app's own code. An entry point builds it and passes it to `App`. */
@@ -35,6 +36,7 @@ export interface AppServices {
   push: PushService;
   random: Random;
   reminders: Reminders;
+  speech: Speech;
   storage: KeyValueStorage;
   textSharing: TextSharing;
 }

@@ -16,6 +16,7 @@ import { devicePhotoPicker } from './photoPicker';
 import { createRefreshPush } from './push';
 import { deviceRandom } from './random';
 import { deviceReminders } from './reminders';
+import { createDeviceSpeech } from './speech';
 import { deviceTextSharing } from './textSharing';
 
 export function createDeviceServices(baseFriendsApi: FriendsApi): AppServices {
@@ -37,6 +38,7 @@ export function createDeviceServices(baseFriendsApi: FriendsApi): AppServices {
     push,
     random: deviceRandom,
     reminders: deviceReminders,
+    speech: createDeviceSpeech(),
     storage: deviceStorage,
     textSharing: deviceTextSharing,
   };

@@ -1,10 +1,20 @@
 import { openSettings, openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
-/** Opens other apps. Each method rejects when no app handles the request. */
+import { deviceTextSharing } from './textSharing';
+
+/**
+ * Opens other apps. Each method rejects when no app handles the request. On iOS, `openCall` also
+ * rejects when the user cancels the system prompt, so a notice must be true of both causes.
+ */
 export interface Dialer {
   openCall(phoneNumber: string): Promise<void>;
   openSms(phoneNumber: string, message: string): Promise<void>;
+  /**
+   * Opens the conversation with the E.164 `phoneNumber`, with `message` typed and not sent.
+   * Without WhatsApp it opens the share sheet, so it can stay pending as `shareText` does.
+   */
+  openWhatsApp(phoneNumber: string, message: string): Promise<void>;
   openWebPage(url: string): Promise<void>;
   openSystemSettings(): Promise<void>;
 }
@@ -19,6 +29,11 @@ export const deviceDialer: Dialer = {
   openSms(phoneNumber, message) {
     const separator = Platform.OS === 'ios' ? '&' : '?';
     return openUrl(`sms:${phoneNumber}${separator}body=${encodeURIComponent(message)}`);
+  },
+  openWhatsApp(phoneNumber, message) {
+    // A https://wa.me link would send `message` to a web server when WhatsApp is not installed.
+    const query = `phone=${phoneNumber.replace('+', '')}&text=${encodeURIComponent(message)}`;
+    return openUrl(`whatsapp://send?${query}`).catch(() => deviceTextSharing.shareText(message));
   },
   openWebPage: openUrl,
   openSystemSettings: () => openSettings(),

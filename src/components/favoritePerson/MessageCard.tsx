@@ -3,7 +3,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatPhoneNumber } from '../../domain/common/phoneNumber';
+import { canReceiveSms, formatPhoneNumber } from '../../domain/common/phoneNumber';
 import { useExternalApp } from '../../hooks/useExternalApp';
 import { useServices } from '../../hooks/useServices';
 import { translate } from '../../i18n/translate';
@@ -39,7 +39,7 @@ export function MessageCard({ title, phoneNumber }: MessageCardProps): ReactElem
           onPress={share.openApp}
         />
         {share.hasFailed && <Notice message={translate('favoritePerson.message.shareFailed')} />}
-        {phoneNumber && (
+        {phoneNumber && canReceiveSms(phoneNumber) && (
           <Button
             variant="secondary"
             icon={MessageSquareText}

@@ -3,7 +3,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { useAction } from '../../hooks/useAction';
+import { useExternalApp } from '../../hooks/useExternalApp';
 import { useServices } from '../../hooks/useServices';
 import { translate } from '../../i18n/translate';
 import { AppText } from '../ui/AppText';
@@ -23,7 +23,7 @@ interface CodeCardProps {
 export function CodeCard({ code, shareMessage }: CodeCardProps): ReactElement {
   const { textSharing } = useServices();
   const [copiedCode, setCopiedCode] = useState<string | null>(null);
-  const sharing = useAction((perform: () => Promise<void>) => perform());
+  const sharing = useExternalApp((perform: () => Promise<void>) => perform());
   const middleIndex = code.length / 2;
 
   async function copyCode(): Promise<void> {
@@ -48,17 +48,17 @@ export function CodeCard({ code, shareMessage }: CodeCardProps): ReactElement {
           variant="secondary"
           icon={Copy}
           label={translate('common.sharing.copy')}
-          onPress={() => sharing.runAction(copyCode)}
+          onPress={() => sharing.openApp(copyCode)}
         />
         <Button
           variant="secondary"
           icon={Share2}
           label={translate('common.sharing.share')}
-          onPress={() => sharing.runAction(() => textSharing.shareText(shareMessage))}
+          onPress={() => sharing.openApp(() => textSharing.shareText(shareMessage))}
         />
       </ButtonRow>
       {copiedCode === code && <StatusLine message={translate('common.sharing.copied')} />}
-      {sharing.error && <Notice message={translate('common.sharing.failed')} />}
+      {sharing.hasFailed && <Notice message={translate('common.sharing.failed')} />}
     </Card>
   );
 }

@@ -12,7 +12,7 @@ export const crisis = {
   },
   call: 'Ligar para %{number}',
   callHint: 'Se o botão não funcionar, disque %{number}.',
-  callFailed: 'O telefone não abriu. Abra o app de telefone e disque %{number}.',
+  callFailed: 'A ligação não começou. Para ligar, abra o app de telefone e disque %{number}.',
   firstSentenceLabel: 'Você pode começar assim',
   firstSentence: '“Não estou bem e preciso conversar. Posso demorar para responder.”',
   chat: 'Prefiro escrever',

@@ -8,7 +8,7 @@ export const favoritePerson = {
   edit: 'Mudar os dados',
   call: 'Ligar',
   callLabel: 'Ligar para %{name}',
-  callFailed: 'O telefone não abriu. Abra o app de telefone e disque %{number}.',
+  callFailed: 'A ligação não começou. Para ligar, abra o app de telefone e disque %{number}.',
   message: {
     title: 'Mensagem pronta',
     titleWithName: 'Escrever para %{name}',

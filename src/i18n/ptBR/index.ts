@@ -21,6 +21,7 @@ import { search } from './search';
 import { selfCheck } from './selfCheck';
 import { settings } from './settings';
 import { sos } from './sos';
+import { speech } from './speech';
 import { userData } from './userData';
 
 export const ptBR = {
@@ -47,5 +48,6 @@ export const ptBR = {
   selfCheck,
   settings,
   sos,
+  speech,
   userData,
 };

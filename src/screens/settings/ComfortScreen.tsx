@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Screen } from '../../components/layout/Screen';
 import { ColorSchemeSection } from '../../components/settings/ColorSchemeSection';
 import { SettingSwitch } from '../../components/settings/SettingSwitch';
+import { SpeechRateSection } from '../../components/settings/SpeechRateSection';
 import { TextScaleSection } from '../../components/settings/TextScaleSection';
 import { AppText } from '../../components/ui/AppText';
 import { Notice } from '../../components/ui/Notice';
@@ -42,6 +43,7 @@ export function ComfortScreen(): ReactElement {
       {isBreathingVibrationBlocked && (
         <Notice message={translate('settings.comfort.breathingNeedsVibration')} />
       )}
+      <SpeechRateSection />
       <AppText variant="caption" color="textMuted" className="text-center">
         {translate('settings.savedAtOnce')}
       </AppText>
