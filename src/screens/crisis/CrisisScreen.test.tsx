@@ -58,7 +58,7 @@ it('leaves 188 on screen when the dialer rejects', async () => {
   await pressControl('Ligar para 188');
 
   expect(
-    screen.getByText('O telefone não abriu. Abra o app de telefone e disque 188.'),
+    screen.getByText('A ligação não começou. Para ligar, abra o app de telefone e disque 188.'),
   ).toBeOnTheScreen();
 });
 
