@@ -5,12 +5,20 @@ export const localDateSchema = z.string().date();
 
 export const idSchema = z.string().min(1).max(64);
 
-/** `date` is the local date at the instant `at`, so a record keeps its day in any time zone. */
+/** A time of day as HH:MM. These strings sort chronologically. */
+const localTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+
+/**
+ * `date` and `time` are the local date and time at the instant `at`, so a record keeps them in any
+ * time zone. A record of format 1 has no `time`.
+ */
 export const datedRecordSchema = z.object({
   id: idSchema,
   at: z.string().datetime(),
   date: localDateSchema,
+  time: localTimeSchema.optional(),
 });
 
 export type LocalDate = z.infer<typeof localDateSchema>;
+export type LocalTime = z.infer<typeof localTimeSchema>;
 export type DatedRecord = z.infer<typeof datedRecordSchema>;
