@@ -64,7 +64,7 @@ const FIXED_FUNCTION_NAMES = [
   'get',
   'remove',
   'register',
-  // React, React Navigation, MiniSearch, Testing Library and i18n-js.
+  // React, React Navigation, MiniSearch, Testing Library and the interface strings.
   'constructor',
   'render',
   'children',

@@ -8,10 +8,13 @@ const ES_MODULE_PACKAGES = [
   '@?expo',
   '@?firebase',
   '@shopify/flash-list',
+  '@wasm-audio-decoders',
   'd3-',
   'lucide-react-native',
+  'mpg123-decoder',
   'nativewind',
   'p-timeout',
+  'simple-yenc',
   'standard-navigation',
 ];
 

@@ -7,7 +7,12 @@ declare module '*.svg' {
   export default assetId;
 }
 
-declare module '*.wav' {
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.mp3' {
   const assetId: number;
   export default assetId;
 }

@@ -5,13 +5,13 @@ import henImage from '../../assets/illustrations/farm/hen.svg';
 import horseImage from '../../assets/illustrations/farm/horse.svg';
 import pigImage from '../../assets/illustrations/farm/pig.svg';
 import sheepImage from '../../assets/illustrations/farm/sheep.svg';
-import birdsongSound from '../../assets/sounds/birdsong.wav';
-import cowSound from '../../assets/sounds/cow.wav';
-import duckSound from '../../assets/sounds/duck.wav';
-import henSound from '../../assets/sounds/hen.wav';
-import horseSound from '../../assets/sounds/horse.wav';
-import pigSound from '../../assets/sounds/pig.wav';
-import sheepSound from '../../assets/sounds/sheep.wav';
+import birdsongSound from '../../assets/sounds/birdsong.mp3';
+import cowSound from '../../assets/sounds/cow.mp3';
+import duckSound from '../../assets/sounds/duck.mp3';
+import henSound from '../../assets/sounds/hen.mp3';
+import horseSound from '../../assets/sounds/horse.mp3';
+import pigSound from '../../assets/sounds/pig.mp3';
+import sheepSound from '../../assets/sounds/sheep.mp3';
 
 /** Ordered as the scene reads: top to bottom, then left to right. */
 export const FARM_ANIMAL_IDS = ['horse', 'cow', 'sheep', 'pig', 'hen', 'duck'] as const;

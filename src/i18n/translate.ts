@@ -1,8 +1,4 @@
-import { I18n } from 'i18n-js';
-
 import { ptBR } from './ptBR';
-
-const LOCALE = 'pt-BR';
 
 /** The dotted path of each string, and of each `{ one, other }` plural, in `Tree`. */
 type KeyPath<Tree> = {
@@ -13,13 +9,28 @@ type KeyPath<Tree> = {
 
 export type TranslationKey = KeyPath<typeof ptBR>;
 
-const i18n = new I18n({ [LOCALE]: ptBR }, { locale: LOCALE, defaultLocale: LOCALE });
+type Values = Record<string, string | number>;
 
-// The default substitutes repeatedly, so it would expand a placeholder typed in a nickname.
-i18n.interpolate = (_i18n, message, values) =>
-  message.replace(/%\{(\w+)\}/g, (placeholder, name: string) => `${values[name] ?? placeholder}`);
+/** A string, a plural with optional `zero`, or a group of either. */
+type MessageNode = string | { [name: string]: MessageNode | undefined };
+
+function getChildNode(node: MessageNode | undefined, name: string): MessageNode | undefined {
+  return typeof node === 'object' ? node[name] : undefined;
+}
+
+function selectPluralForm(node: MessageNode | undefined, count: unknown): MessageNode | undefined {
+  const zeroForm = count === 0 ? getChildNode(node, 'zero') : undefined;
+  return zeroForm ?? getChildNode(node, count === 1 ? 'one' : 'other');
+}
 
 /** Returns the interface string at `key`. A `count` value selects the plural form. */
-export function translate(key: TranslationKey, values?: Record<string, string | number>): string {
-  return i18n.t(key, values);
+export function translate(key: TranslationKey, values: Values = {}): string {
+  const node = key.split('.').reduce<MessageNode | undefined>(getChildNode, ptBR);
+  const message = typeof node === 'string' ? node : selectPluralForm(node, values.count);
+  if (typeof message !== 'string') return key;
+  // A single pass never expands a placeholder that the user typed in a value.
+  return message.replace(
+    /%\{(\w+)\}/g,
+    (placeholder, name: string) => `${values[name] ?? placeholder}`,
+  );
 }

@@ -1,14 +1,14 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import { loadAsync } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 
+import regularFont from '../../assets/fonts/Inter_400Regular.ttf';
+import semiBoldFont from '../../assets/fonts/Inter_600SemiBold.ttf';
+import boldFont from '../../assets/fonts/Inter_700Bold.ttf';
+import extraBoldFont from '../../assets/fonts/Inter_800ExtraBold.ttf';
 import { FONT_FAMILIES } from '../constants/typography';
 
 export interface LaunchScreen {
-  /** Keeps the splash screen visible until `hide`. */
+  /** Keeps the splash screen visible until `hideSplash`. */
   keepSplashVisible(): void;
   loadFonts(): Promise<void>;
   hideSplash(): void;
@@ -18,10 +18,10 @@ export const deviceLaunchScreen: LaunchScreen = {
   keepSplashVisible: () => void preventAutoHideAsync(),
   loadFonts: () =>
     loadAsync({
-      [FONT_FAMILIES.regular]: Inter_400Regular,
-      [FONT_FAMILIES.semiBold]: Inter_600SemiBold,
-      [FONT_FAMILIES.bold]: Inter_700Bold,
-      [FONT_FAMILIES.extraBold]: Inter_800ExtraBold,
+      [FONT_FAMILIES.regular]: regularFont,
+      [FONT_FAMILIES.semiBold]: semiBoldFont,
+      [FONT_FAMILIES.bold]: boldFont,
+      [FONT_FAMILIES.extraBold]: extraBoldFont,
     }),
   hideSplash: () => hide(),
 };

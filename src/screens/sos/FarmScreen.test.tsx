@@ -4,13 +4,13 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 
 // Jest gives every asset the same id.
-jest.mock('../../../assets/sounds/birdsong.wav', () => 'birdsong');
-jest.mock('../../../assets/sounds/cow.wav', () => 'cow');
-jest.mock('../../../assets/sounds/duck.wav', () => 'duck');
-jest.mock('../../../assets/sounds/hen.wav', () => 'hen');
-jest.mock('../../../assets/sounds/horse.wav', () => 'horse');
-jest.mock('../../../assets/sounds/pig.wav', () => 'pig');
-jest.mock('../../../assets/sounds/sheep.wav', () => 'sheep');
+jest.mock('../../../assets/sounds/birdsong.mp3', () => 'birdsong');
+jest.mock('../../../assets/sounds/cow.mp3', () => 'cow');
+jest.mock('../../../assets/sounds/duck.mp3', () => 'duck');
+jest.mock('../../../assets/sounds/hen.mp3', () => 'hen');
+jest.mock('../../../assets/sounds/horse.mp3', () => 'horse');
+jest.mock('../../../assets/sounds/pig.mp3', () => 'pig');
+jest.mock('../../../assets/sounds/sheep.mp3', () => 'sheep');
 
 const BIRDSONG = 'Canto de pássaros';
 const HIDDEN = { includeHiddenElements: true };
