@@ -1,8 +1,9 @@
 import type { CallableResponse } from '../../../contract/callables';
-import { isValidInviteCode, normalizeCode } from '../../../contract/codes';
+import { INVITE_CODE_LENGTH, isValidInviteCode } from '../../../contract/codes';
 import type { Friend, Profile, Signal } from '../../../contract/models';
 import type { FriendsActivity } from '../../schemas/friendsActivity';
 import { compareNewestFirst } from '../common/dates';
+import { extractCode } from '../common/extractCode';
 
 export type FriendsList = CallableResponse<'listFriends'>;
 /** The result of an action. It is idempotent, so it also applies to a list that includes it. */
@@ -10,10 +11,8 @@ export type ListPatch = (list: FriendsList) => FriendsList;
 
 /** Returns the code that `input` is, or the only code in a pasted invitation, or null. */
 export function parseInviteCode(input: string): string | null {
-  const code = normalizeCode(input);
-  if (isValidInviteCode(code)) return code;
-  const [embeddedCode, otherCode] = input.split(/[\s.,:]+/).filter(isValidInviteCode);
-  return embeddedCode && !otherCode ? embeddedCode : null;
+  const code = extractCode(input, INVITE_CODE_LENGTH);
+  return isValidInviteCode(code) ? code : null;
 }
 
 export function createProfilePatch(fields: Partial<Profile>): ListPatch {

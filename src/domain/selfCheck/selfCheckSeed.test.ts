@@ -48,7 +48,7 @@ it.each([
   expect(findSeedProblem(seed, 1)).toBe(expectedProblem);
 });
 
-it.each(['3g6qwuks', ' 3G6Q WUKS ', '3g6q-WUKS', 'Ana: O código é: 3G6QWUKS\n'])(
+it.each(['3g6qwuks', ' 3G6Q WUKS ', '3g6q-WUKS', '3G6QWUKS.', 'Ana: O código é: 3G6QWUKS\n'])(
   'extracts the seed from %j',
   (input) => {
     expect(extractSeed(input)).toBe('3G6QWUKS');

@@ -1,5 +1,6 @@
-import { CODE_ALPHABET, isValidCode, normalizeCode } from '../../../contract/codes';
+import { CODE_ALPHABET, isValidCode } from '../../../contract/codes';
 import { SEED_LENGTH } from '../../schemas/selfCheck';
+import { extractCode } from '../common/extractCode';
 
 // A seed is one character for the pool version, six random characters and one check character.
 const RANDOM_LENGTH = SEED_LENGTH - 2;
@@ -30,9 +31,9 @@ export function getPoolVersion(seed: string): number {
   return CODE_ALPHABET.indexOf(seed.charAt(0));
 }
 
-/** `input` is a typed seed, or a pasted share message, which ends in a colon and the seed. */
+/** `input` is a typed seed or a message that contains one. */
 export function extractSeed(input: string): string {
-  return normalizeCode(input.slice(input.lastIndexOf(':') + 1));
+  return extractCode(input, SEED_LENGTH);
 }
 
 /** The checksum is verified before the version, so a mistyped version character is a typo. */
