@@ -4,7 +4,7 @@ import { PRESET_COUNT } from './limits';
 import {
   duoMissionSchema,
   friendSchema,
-  inviteCodeSchema,
+  invitationSchema,
   nicknameSchema,
   profileSchema,
   signalSchema,
@@ -17,7 +17,6 @@ const requestIdSchema = z
   .regex(/^[\w-]{1,64}$/)
   .nullish();
 const emptySchema = z.strictObject({});
-const inviteCodeResponseSchema = z.strictObject({ inviteCode: inviteCodeSchema });
 const sentSignalResponseSchema = z.strictObject({
   signalId: z.string(),
   at: z.string().datetime(),
@@ -26,7 +25,7 @@ const sentSignalResponseSchema = z.strictObject({
 const schemasByName = {
   createProfile: {
     request: z.strictObject({ nickname: nicknameSchema, pushEnabled: z.boolean().nullish() }),
-    response: inviteCodeResponseSchema,
+    response: invitationSchema,
   },
   updateProfile: {
     request: z.strictObject({
@@ -36,8 +35,12 @@ const schemasByName = {
     response: z.strictObject({ profile: profileSchema }),
   },
   regenerateCode: {
-    request: z.strictObject({ requestId: requestIdSchema }),
-    response: inviteCodeResponseSchema,
+    request: z.strictObject({
+      requestId: requestIdSchema,
+      /** When true, a code that has not expired is returned unchanged. */
+      onlyIfExpired: z.boolean().nullish(),
+    }),
+    response: invitationSchema,
   },
   redeemCode: {
     request: z.strictObject({ code: z.string().max(64) }),
@@ -55,7 +58,7 @@ const schemasByName = {
   },
   removeFriend: {
     request: z.strictObject({ friendId: userIdSchema, requestId: requestIdSchema }),
-    response: inviteCodeResponseSchema,
+    response: invitationSchema,
   },
   sendPaw: {
     request: z.strictObject({ friendId: userIdSchema, requestId: requestIdSchema }),

@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 const DOMAIN_ERROR_CODES = [
   /** `code` is the caller's own. */
   'own_code',
-  /** `code` belongs to nobody. */
+  /** `code` belongs to nobody or has expired. */
   'not_found',
   'self_full',
   'other_full',

@@ -12,8 +12,9 @@ export const PRESET_COUNT = 12;
 export const SIGNAL_MAX_COUNT = 10;
 /** Lifetime of a signal or a duo mission. */
 export const RETENTION_MS = 30 * DAY_MS;
+export const INVITE_CODE_LIFETIME_MS = 7 * DAY_MS;
 
-/** Allows `maxCount` events in any sliding window of `windowMs`. */
+/** Allows `maxCount` events in a window of `windowMs`. */
 export interface RateLimit {
   maxCount: number;
   windowMs: number;
@@ -22,3 +23,8 @@ export interface RateLimit {
 export const PAW_RATE_LIMIT: RateLimit = { maxCount: 1, windowMs: MINUTE_MS };
 export const PRESET_RATE_LIMIT: RateLimit = { maxCount: 10, windowMs: HOUR_MS };
 export const FAILED_GUESS_RATE_LIMIT: RateLimit = { maxCount: 10, windowMs: HOUR_MS };
+/** Failed guesses of all the accounts at one network address. */
+export const ADDRESS_GUESS_RATE_LIMIT: RateLimit = { maxCount: 100, windowMs: DAY_MS };
+/** Calls of one user to one callable, on one server instance. */
+export const FREQUENT_CALL_RATE_LIMIT: RateLimit = { maxCount: 60, windowMs: 5 * MINUTE_MS };
+export const INFREQUENT_CALL_RATE_LIMIT: RateLimit = { maxCount: 20, windowMs: 5 * MINUTE_MS };

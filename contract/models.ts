@@ -17,12 +17,15 @@ export const nicknameSchema = z
 
 /** Excludes `_`, which separates the parts of a composite document id. */
 export const userIdSchema = z.string().regex(/^[A-Za-z0-9-]{1,128}$/);
-export const inviteCodeSchema = z.string().refine(isValidInviteCode, 'invalid inviteCode');
 
-export const profileSchema = z.strictObject({
+export const invitationSchema = z.strictObject({
+  inviteCode: z.string().refine(isValidInviteCode, 'invalid inviteCode'),
+  inviteCodeExpiresAt: z.string().datetime(),
+});
+
+export const profileSchema = invitationSchema.extend({
   userId: userIdSchema,
   nickname: z.string(),
-  inviteCode: inviteCodeSchema,
   pushEnabled: z.boolean(),
 });
 
@@ -55,8 +58,13 @@ export const signalSchema = z.strictObject({
   at: z.string().datetime(),
 });
 
+export type Invitation = z.infer<typeof invitationSchema>;
 export type Profile = z.infer<typeof profileSchema>;
 export type DuoMission = z.infer<typeof duoMissionSchema>;
 export type Friend = z.infer<typeof friendSchema>;
 export type Signal = z.infer<typeof signalSchema>;
 export type SignalKind = Signal['kind'];
+
+export function isInvitationExpired({ inviteCodeExpiresAt }: Invitation, nowMs: number): boolean {
+  return nowMs >= Date.parse(inviteCodeExpiresAt);
+}

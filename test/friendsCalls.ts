@@ -13,12 +13,12 @@ export function getCallableNames(services) {
 /** Computes the next response of `name` at once, and withholds it until the result is called. */
 export function delayNextResponse(services, name: string) {
   const { friendsApi } = services;
-  const originalCall = friendsApi.call;
+  const originalCall = friendsApi.callFunction;
   let releaseResponse;
   const released = new Promise((resolve) => (releaseResponse = resolve));
-  friendsApi.call = async (callName, request) => {
+  friendsApi.callFunction = async (callName, request) => {
     if (callName !== name) return originalCall(callName, request);
-    friendsApi.call = originalCall;
+    friendsApi.callFunction = originalCall;
     const [response] = await Promise.all([originalCall(callName, request), released]);
     return response;
   };

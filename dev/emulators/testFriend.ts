@@ -6,7 +6,8 @@ import { FriendsApiError } from '../../src/services/friendsApi';
 import { createEmulatorFriendsApi, EMULATOR_LOOPBACK_HOST } from './emulators';
 import { createResponder } from './testFriendResponder';
 
-const POLL_INTERVAL_MS = 3000;
+/** Stays below the server's limit of 60 `listFriends` calls in five minutes. */
+const POLL_INTERVAL_MS = 6000;
 
 /** Runs until interrupted. Waits for the emulators, and seeds again after they restart. */
 async function runTestFriend(nickname: string): Promise<never> {

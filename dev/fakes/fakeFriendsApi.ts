@@ -5,8 +5,14 @@ import {
   type CallableResponse,
 } from '../../contract/callables';
 import { CODE_ALPHABET, normalizeCode } from '../../contract/codes';
-import { FRIEND_MAX_COUNT } from '../../contract/limits';
-import type { Friend, Profile, Signal } from '../../contract/models';
+import { FRIEND_MAX_COUNT, INVITE_CODE_LIFETIME_MS } from '../../contract/limits';
+import {
+  type Friend,
+  type Invitation,
+  isInvitationExpired,
+  type Profile,
+  type Signal,
+} from '../../contract/models';
 import { type Clock, deviceClock } from '../../src/services/clock';
 import {
   type FriendsApi,
@@ -40,7 +46,14 @@ type Handlers = {
 };
 
 export function createFakeProfile(overrides: Partial<Profile> = {}): Profile {
-  return { userId: 'self', nickname: '', inviteCode: 'K7M2QX', pushEnabled: true, ...overrides };
+  return {
+    userId: 'self',
+    nickname: '',
+    inviteCode: 'K7M2QX',
+    inviteCodeExpiresAt: '2027-01-16T17:30:00.000Z',
+    pushEnabled: true,
+    ...overrides,
+  };
 }
 
 export function createFakeFriend(overrides: Partial<Friend> = {}): Friend {
@@ -88,10 +101,21 @@ function createHandlers(state: FakeFriendsState, clock: Clock): Handlers {
     return friend;
   }
 
-  function regenerateCode(): CallableResponse<'regenerateCode'> {
-    const inviteCode = `R4T8W${CODE_ALPHABET.charAt(codeCount++ % CODE_ALPHABET.length)}`;
-    state.profile = { ...getProfile(), inviteCode };
-    return { inviteCode };
+  function replaceCode(): Invitation {
+    const invitation = {
+      inviteCode: `R4T8W${CODE_ALPHABET.charAt(codeCount++ % CODE_ALPHABET.length)}`,
+      inviteCodeExpiresAt: new Date(
+        clock.getNow().getTime() + INVITE_CODE_LIFETIME_MS,
+      ).toISOString(),
+    };
+    state.profile = { ...getProfile(), ...invitation };
+    return invitation;
+  }
+
+  function renewExpiredCode(): Invitation {
+    const { inviteCode, inviteCodeExpiresAt } = getProfile();
+    const invitation = { inviteCode, inviteCodeExpiresAt };
+    return isInvitationExpired(invitation, clock.getNow().getTime()) ? replaceCode() : invitation;
   }
 
   function sendSignal({ friendId }: { friendId: string }): CallableResponse<'sendPaw'> {
@@ -102,7 +126,7 @@ function createHandlers(state: FakeFriendsState, clock: Clock): Handlers {
   return {
     createProfile: ({ nickname, pushEnabled }) => {
       state.profile ??= createFakeProfile({ nickname, pushEnabled: pushEnabled ?? true });
-      return { inviteCode: state.profile.inviteCode };
+      return renewExpiredCode();
     },
     updateProfile: ({ nickname, pushEnabled }) => {
       const profile = getProfile();
@@ -113,7 +137,7 @@ function createHandlers(state: FakeFriendsState, clock: Clock): Handlers {
       };
       return { profile: state.profile };
     },
-    regenerateCode,
+    regenerateCode: ({ onlyIfExpired }) => (onlyIfExpired ? renewExpiredCode() : replaceCode()),
     redeemCode: ({ code }) => {
       if (normalizeCode(code) === getProfile().inviteCode) throw new FriendsApiError('own_code');
       const friend = state.friendsByCode[normalizeCode(code)];
@@ -127,7 +151,7 @@ function createHandlers(state: FakeFriendsState, clock: Clock): Handlers {
     removeFriend: ({ friendId }) => {
       state.friends = state.friends.filter(({ id }) => id !== friendId);
       state.signals = state.signals.filter((signal) => signal.friendId !== friendId);
-      return regenerateCode();
+      return replaceCode();
     },
     sendPaw: sendSignal,
     sendPreset: sendSignal,

@@ -7,4 +7,6 @@ export interface CallContext {
   /** From the verified ID token, never from the request. */
   userId: string;
   nowMs: number;
+  /** Returns the keyed hash of the caller's network address. Only `redeemCode` has the key. */
+  getAddressHash(): string;
 }

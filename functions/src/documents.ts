@@ -2,15 +2,26 @@ import type { DocumentReference, Firestore, Timestamp } from 'firebase-admin/fir
 
 import type { SignalKind } from '../../contract/models';
 
+/** A signal to a former friend, kept because it still counts against a rate limit. */
+export interface FormerFriendSignal {
+  /** From `getRecipientDigest`, so that the profile does not contain the former friend's uid. */
+  recipientDigest: string;
+  kind: SignalKind;
+  atMs: number;
+}
+
 export interface ProfileDocument {
   nickname: string;
   inviteCode: string;
+  /** Absent from a profile whose code was issued before codes had an expiry. */
+  inviteCodeExpiresAt?: Timestamp;
   pushEnabled: boolean;
   /** In order of creation. Changes only in the transaction that changes the friendship. */
   friendIds: string[];
   failedGuessTimesMs: number[];
-  /** The `requestId` of the `regenerateCode` call that issued `inviteCode`. */
+  /** The `requestId` of the call that issued `inviteCode`. */
   codeRequestId: string | null;
+  formerFriendSignals?: FormerFriendSignal[];
 }
 
 export interface InviteCodeDocument {
@@ -46,12 +57,20 @@ export interface SignalFeedDocument {
   expiresAt: Timestamp;
 }
 
+/** The failed guesses from one network address. Its id is a keyed hash, and it names no user. */
+export interface AddressGuessesDocument {
+  count: number;
+  /** The end of the window that the first failed guess started. */
+  expiresAt: Timestamp;
+}
+
 interface DocumentsByCollection {
   profiles: ProfileDocument;
   inviteCodes: InviteCodeDocument;
   friendships: FriendshipDocument;
   duoMissions: DuoMissionDocument;
   signalFeeds: SignalFeedDocument;
+  addressGuesses: AddressGuessesDocument;
 }
 
 export type CollectionName = keyof DocumentsByCollection;
@@ -62,6 +81,7 @@ export const COLLECTION_NAMES: CollectionName[] = [
   'friendships',
   'duoMissions',
   'signalFeeds',
+  'addressGuesses',
 ];
 
 /** Only these functions write the collections, so the cast needs no validation. */

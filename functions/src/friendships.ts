@@ -3,7 +3,7 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import type { Friend } from '../../contract/models';
 import type { CallContext } from './context';
 import { getFriendshipId, getSignalFeedId } from './documentIds';
-import { getDocumentRef } from './documents';
+import { getDocumentRef, type ProfileDocument } from './documents';
 import { buildDuoResponse, readDuoState } from './duoMissions';
 
 /** Returns null if the friendship does not exist. */
@@ -54,6 +54,7 @@ export function deleteFriendship(
   { firestore, userId }: CallContext,
   transaction: Transaction,
   friendId: string,
+  friendProfileChanges: Pick<ProfileDocument, 'formerFriendSignals'> = {},
 ): void {
   const friendshipId = getFriendshipId(userId, friendId);
   transaction.delete(getDocumentRef(firestore, 'friendships', friendshipId));
@@ -61,6 +62,7 @@ export function deleteFriendship(
   transaction.delete(getDocumentRef(firestore, 'signalFeeds', getSignalFeedId(userId, friendId)));
   transaction.delete(getDocumentRef(firestore, 'signalFeeds', getSignalFeedId(friendId, userId)));
   transaction.update(getDocumentRef(firestore, 'profiles', friendId), {
+    ...friendProfileChanges,
     friendIds: FieldValue.arrayRemove(userId),
   });
 }

@@ -4,6 +4,7 @@ import type { Profile } from '../../contract/models';
 import type { CallContext } from './context';
 import { getDocumentRef, type ProfileDocument } from './documents';
 import { createDomainError } from './errors';
+import { readInvitation } from './inviteCodes';
 
 /**
  * Reads the caller's profile or throws `no_profile`. This also rejects a deleted user, whose ID
@@ -18,7 +19,12 @@ export async function readOwnProfile(
   return profile;
 }
 
-export function buildProfileResponse(userId: string, profile: ProfileDocument): Profile {
-  const { nickname, inviteCode, pushEnabled } = profile;
-  return { userId, nickname, inviteCode, pushEnabled };
+export async function readProfileResponse(
+  context: CallContext,
+  transaction: Transaction,
+  profile: ProfileDocument,
+): Promise<Profile> {
+  const { nickname, pushEnabled } = profile;
+  const invitation = await readInvitation(context, transaction, profile);
+  return { userId: context.userId, nickname, pushEnabled, ...invitation };
 }

@@ -2,8 +2,8 @@ import { isValidInviteCode } from '../../contract/codes';
 import { reserveInviteCode } from '../src/inviteCodes';
 import { findPathsMentioning } from './database';
 import { getOutcome } from './outcomes';
-import { auth, firestore } from './adminClients';
-import { createFriendPair, createUser, NOW_MS } from './testUsers';
+import { firestore } from './adminClients';
+import { createContext, createFriendPair, createUser, NOW_MS } from './testUsers';
 
 describe('createProfile', () => {
   it('returns the same valid code and keeps the profile when retried', async () => {
@@ -12,9 +12,12 @@ describe('createProfile', () => {
     const retry = await ana.callFunction('createProfile', { nickname: 'Outra' });
 
     expect(isValidInviteCode(ana.inviteCode)).toBe(true);
-    expect(retry).toEqual({ inviteCode: ana.inviteCode });
+    expect(retry).toEqual({
+      inviteCode: ana.inviteCode,
+      inviteCodeExpiresAt: '2027-03-17T15:00:00.000Z',
+    });
     expect(await ana.callFunction('listFriends', {})).toEqual({
-      profile: { userId: ana.id, nickname: 'Ana', inviteCode: ana.inviteCode, pushEnabled: true },
+      profile: { userId: ana.id, nickname: 'Ana', pushEnabled: true, ...retry },
       friends: [],
       signals: [],
     });
@@ -23,10 +26,10 @@ describe('createProfile', () => {
 
   it('skips a generated code that another user holds', async () => {
     const ana = await createUser();
-    const context = { firestore, auth, userId: 'collision', nowMs: NOW_MS };
+    const context = createContext('collision', NOW_MS, 'address');
     const generateCode = jest.fn(() => 'ZZZZZZ').mockReturnValueOnce(ana.inviteCode);
 
-    const code = await firestore.runTransaction((transaction) =>
+    const { inviteCode: code } = await firestore.runTransaction((transaction) =>
       reserveInviteCode(context, transaction, generateCode),
     );
     await firestore.doc(`inviteCodes/${code}`).delete();

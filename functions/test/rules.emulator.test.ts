@@ -7,7 +7,8 @@ import { setLogLevel } from 'firebase/firestore';
 import { EMULATOR_PROJECT_ID } from '../../dev/emulators/emulators';
 import { COLLECTION_NAMES } from '../src/documents';
 import { findPathsMentioning } from './database';
-import { createFriendPair, createSharedHistory } from './testUsers';
+import { getOutcome } from './outcomes';
+import { createFriendPair, createSharedHistory, createUser } from './testUsers';
 
 const PERMISSION_DENIED = { code: 'permission-denied' };
 
@@ -25,7 +26,9 @@ beforeAll(async () => {
   const { ana, bia } = await createFriendPair();
   await createSharedHistory(ana, bia);
   ownerId = ana.id;
-  ownerPaths = await findPathsMentioning(ana.id);
+  const guesser = await createUser('', 'rules-address');
+  await getOutcome(guesser.callFunction('redeemCode', { code: '222222' }));
+  ownerPaths = [...(await findPathsMentioning(ana.id)), 'addressGuesses/rules-address'];
 });
 
 afterAll(() => environment.cleanup());

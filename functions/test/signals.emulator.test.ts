@@ -1,6 +1,6 @@
 import { PAW_RATE_LIMIT, PRESET_RATE_LIMIT, RETENTION_MS } from '../../contract/limits';
 import { getOutcome } from './outcomes';
-import { createFriendPair, createUser, NOW_MS } from './testUsers';
+import { createFriendPair, createUser, NOW_MS, type TestUser } from './testUsers';
 
 it('delivers signals to the recipient only, newest first', async () => {
   const { ana, bia } = await createFriendPair();
@@ -40,6 +40,52 @@ it('limits paws separately for each sender and recipient', async () => {
   expect(await getOutcome(ana.callFunction('sendPaw', { friendId: caio.id }))).toBe('ok');
   expect(await getOutcome(bia.callFunction('sendPaw', { friendId: ana.id }))).toBe('ok');
 });
+
+describe.each(['sender', 'recipient'])(
+  'after the %s ends the friendship and it is renewed',
+  (role) => {
+    async function renewFriendship(sender: TestUser, recipient: TestUser): Promise<void> {
+      const [remover, removed] = role === 'sender' ? [sender, recipient] : [recipient, sender];
+      const { inviteCode } = await remover.callFunction('removeFriend', { friendId: removed.id });
+      await removed.callFunction('redeemCode', { code: inviteCode });
+    }
+
+    it.each([
+      [PAW_RATE_LIMIT.windowMs - 1, 'rate_limited'],
+      [PAW_RATE_LIMIT.windowMs, 'ok'],
+    ])('answers a second paw after %d ms with %s', async (delayMs, expected) => {
+      const { ana, bia } = await createFriendPair();
+      const request = { friendId: bia.id };
+      await ana.callFunction('sendPaw', request);
+      await renewFriendship(ana, bia);
+      await renewFriendship(ana, bia);
+
+      expect(await getOutcome(ana.callFunction('sendPaw', request, NOW_MS + delayMs))).toBe(
+        expected,
+      );
+    });
+
+    it('counts the presets of both friendships', async () => {
+      const { ana, bia } = await createFriendPair();
+      const request = { friendId: bia.id, presetId: 1 };
+      for (let index = 0; index < 9; index += 1) await ana.callFunction('sendPreset', request);
+      await renewFriendship(ana, bia);
+      await ana.callFunction('sendPreset', request);
+
+      expect(await getOutcome(ana.callFunction('sendPreset', request))).toBe('rate_limited');
+    });
+
+    it('accepts a paw to another friend', async () => {
+      const { ana, bia } = await createFriendPair();
+      const caio = await createUser();
+      await ana.callFunction('redeemCode', { code: caio.inviteCode });
+      await ana.callFunction('sendPaw', { friendId: bia.id });
+      await renewFriendship(ana, bia);
+
+      expect(await getOutcome(ana.callFunction('sendPaw', { friendId: caio.id }))).toBe('ok');
+    });
+  },
+);
 
 it('accepts one of two concurrent paws', async () => {
   const { ana, bia } = await createFriendPair();

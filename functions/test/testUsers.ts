@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { afterAll } from '@jest/globals';
 
 import type { CallableName, CallableRequest, CallableResponse } from '../../contract/callables';
+import type { CallContext } from '../src/context';
 import { HANDLERS } from '../src/handlers';
 import { auth, firestore } from './adminClients';
 
@@ -23,18 +24,26 @@ export interface TestUser {
   ): Promise<CallableResponse<Name>>;
 }
 
-export async function createUserWithoutProfile(): Promise<Omit<TestUser, 'inviteCode'>> {
+export function createContext(userId: string, nowMs: number, addressHash: string): CallContext {
+  return { firestore, auth, userId, nowMs, getAddressHash: () => addressHash };
+}
+
+/** Each user has a distinct network address unless `addressHash` is given. */
+export async function createUserWithoutProfile(
+  addressHash: string = randomUUID(),
+): Promise<Omit<TestUser, 'inviteCode'>> {
   const { uid: userId } = await auth.createUser({ uid: randomUUID() });
   return {
     id: userId,
     callFunction: (name, request, nowMs = NOW_MS) =>
-      HANDLERS[name]({ firestore, auth, userId, nowMs }, request),
+      HANDLERS[name](createContext(userId, nowMs, addressHash), request),
   };
 }
 
-export async function createUser(nickname = ''): Promise<TestUser> {
-  const user = await createUserWithoutProfile();
-  return { ...user, ...(await user.callFunction('createProfile', { nickname })) };
+export async function createUser(nickname = '', addressHash?: string): Promise<TestUser> {
+  const user = await createUserWithoutProfile(addressHash);
+  const { inviteCode } = await user.callFunction('createProfile', { nickname });
+  return { ...user, inviteCode };
 }
 
 /** Creates `count` users, each of whom redeems `inviteCode`. */

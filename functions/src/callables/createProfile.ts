@@ -2,7 +2,7 @@ import type { CallableRequest, CallableResponse } from '../../../contract/callab
 import type { CallContext } from '../context';
 import { getDocumentRef } from '../documents';
 import { createDomainError, isUserNotFoundError } from '../errors';
-import { reserveInviteCode } from '../inviteCodes';
+import { buildInvitation, renewExpiredInviteCode, reserveInviteCode } from '../inviteCodes';
 
 async function assertAuthUserExists({ auth, userId }: CallContext): Promise<void> {
   try {
@@ -12,7 +12,7 @@ async function assertAuthUserExists({ auth, userId }: CallContext): Promise<void
   }
 }
 
-/** Leaves an existing profile unchanged and returns its code. */
+/** Keeps an existing profile and returns its code, renewed if it has expired. */
 export function createProfile(
   context: CallContext,
   { nickname, pushEnabled }: CallableRequest<'createProfile'>,
@@ -23,17 +23,17 @@ export function createProfile(
     const existingProfile = (await transaction.get(profileRef)).data();
     // Checked while the profile is locked, so a concurrent deleteAll cannot miss the new profile.
     await assertAuthUserExists(context);
-    if (existingProfile) return { inviteCode: existingProfile.inviteCode };
+    if (existingProfile) return renewExpiredInviteCode(context, transaction, existingProfile);
 
-    const inviteCode = await reserveInviteCode(context, transaction);
+    const storedInvitation = await reserveInviteCode(context, transaction);
     transaction.create(profileRef, {
       nickname,
-      inviteCode,
+      ...storedInvitation,
       pushEnabled: pushEnabled ?? true,
       friendIds: [],
       failedGuessTimesMs: [],
       codeRequestId: null,
     });
-    return { inviteCode };
+    return buildInvitation(storedInvitation);
   });
 }

@@ -6,7 +6,7 @@ import type { CallContext } from '../context';
 import { getSignalFeedId } from '../documentIds';
 import { getDocumentRef } from '../documents';
 import { readFriend } from '../friendships';
-import { buildProfileResponse, readOwnProfile } from '../profiles';
+import { readOwnProfile, readProfileResponse } from '../profiles';
 import { filterUnexpiredSignals } from '../signalFeeds';
 
 async function readReceivedSignals(
@@ -35,7 +35,7 @@ export function listFriends(context: CallContext): Promise<CallableResponse<'lis
         Promise.all(profile.friendIds.map((id) => readReceivedSignals(context, transaction, id))),
       ]);
       return {
-        profile: buildProfileResponse(context.userId, profile),
+        profile: await readProfileResponse(context, transaction, profile),
         friends: friends.filter((friend) => friend !== null),
         signals: signalsByFriend.flat().sort((a, b) => Date.parse(b.at) - Date.parse(a.at)),
       };

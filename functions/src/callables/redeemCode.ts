@@ -2,44 +2,43 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { CallableRequest, CallableResponse } from '../../../contract/callables';
 import { isValidInviteCode, normalizeCode } from '../../../contract/codes';
-import { FAILED_GUESS_RATE_LIMIT, FRIEND_MAX_COUNT } from '../../../contract/limits';
-import type { Friend } from '../../../contract/models';
+import { FRIEND_MAX_COUNT } from '../../../contract/limits';
+import { type Friend, isInvitationExpired } from '../../../contract/models';
 import type { CallContext } from '../context';
 import { getDocumentRef, type ProfileDocument } from '../documents';
 import { buildDuoResponse, readDuoState } from '../duoMissions';
 import { createDomainError } from '../errors';
+import { assertGuessAllowed, readFailedGuesses, recordFailedGuess } from '../failedGuesses';
 import { createFriendship, readFriend } from '../friendships';
+import { readInvitation } from '../inviteCodes';
 import { readOwnProfile } from '../profiles';
-import { assertWithinRateLimit, filterTimesInWindow } from '../rateLimits';
 
-async function readCodeOwnerId(
-  { firestore }: CallContext,
-  transaction: Transaction,
-  code: string,
-): Promise<string | undefined> {
-  if (!isValidInviteCode(code)) return undefined;
-  return (await transaction.get(getDocumentRef(firestore, 'inviteCodes', code))).data()?.userId;
+interface CodeOwner {
+  id: string;
+  profile: ProfileDocument;
 }
 
-function recordFailedGuess(
-  { firestore, userId, nowMs }: CallContext,
+/** Returns null if `code` is malformed, unassigned or expired. */
+async function readCodeOwner(
+  context: CallContext,
   transaction: Transaction,
-  profile: ProfileDocument,
-): void {
-  const timesMs = filterTimesInWindow(profile.failedGuessTimesMs, FAILED_GUESS_RATE_LIMIT, nowMs);
-  transaction.update(getDocumentRef(firestore, 'profiles', userId), {
-    failedGuessTimesMs: [...timesMs, nowMs],
-  });
+  code: string,
+): Promise<CodeOwner | null> {
+  const { firestore, nowMs } = context;
+  if (!isValidInviteCode(code)) return null;
+  const id = (await transaction.get(getDocumentRef(firestore, 'inviteCodes', code))).data()?.userId;
+  if (!id) return null;
+  const profile = (await transaction.get(getDocumentRef(firestore, 'profiles', id))).data();
+  if (!profile) return null;
+  const invitation = await readInvitation(context, transaction, profile);
+  return isInvitationExpired(invitation, nowMs) ? null : { id, profile };
 }
 
 async function addFriend(
   context: CallContext,
   transaction: Transaction,
-  friendId: string,
+  { id: friendId, profile: friendProfile }: CodeOwner,
 ): Promise<Friend> {
-  const friendRef = getDocumentRef(context.firestore, 'profiles', friendId);
-  const friendProfile = (await transaction.get(friendRef)).data();
-  if (!friendProfile) throw createDomainError('not_found');
   if (friendProfile.friendIds.length >= FRIEND_MAX_COUNT) throw createDomainError('other_full');
 
   const duoState = await readDuoState(context, transaction, friendId);
@@ -63,17 +62,18 @@ export async function redeemCode(
   const friend = await context.firestore.runTransaction(async (transaction) => {
     const profile = await readOwnProfile(context, transaction);
     if (code === profile.inviteCode) throw createDomainError('own_code');
-    assertWithinRateLimit(profile.failedGuessTimesMs, FAILED_GUESS_RATE_LIMIT, context.nowMs);
+    const failedGuesses = await readFailedGuesses(context, transaction, profile);
+    assertGuessAllowed(failedGuesses, context.nowMs);
 
-    const friendId = await readCodeOwnerId(context, transaction, code);
-    if (!friendId) {
+    const owner = await readCodeOwner(context, transaction, code);
+    if (!owner) {
       // Throwing here would roll back the recorded guess.
-      recordFailedGuess(context, transaction, profile);
+      recordFailedGuess(context, transaction, failedGuesses);
       return null;
     }
-    if (profile.friendIds.includes(friendId)) return readFriend(context, transaction, friendId);
+    if (profile.friendIds.includes(owner.id)) return readFriend(context, transaction, owner.id);
     if (profile.friendIds.length >= FRIEND_MAX_COUNT) throw createDomainError('self_full');
-    return addFriend(context, transaction, friendId);
+    return addFriend(context, transaction, owner);
   });
 
   if (!friend) throw createDomainError('not_found');

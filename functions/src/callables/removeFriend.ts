@@ -2,12 +2,13 @@ import type { CallableRequest, CallableResponse } from '../../../contract/callab
 import type { CallContext } from '../context';
 import { getDocumentRef } from '../documents';
 import { deleteFriendship } from '../friendships';
-import { replaceInviteCode } from '../inviteCodes';
+import { renewExpiredInviteCode, replaceInviteCode } from '../inviteCodes';
 import { readOwnProfile } from '../profiles';
+import { readFormerFriendSignals } from '../signalLimits';
 
 /**
  * Also replaces the caller's code. If the other side has already ended the friendship, a new
- * `requestId` still replaces the code, and a call without one changes nothing.
+ * `requestId` still replaces the code, and a call without one keeps a valid code.
  */
 export function removeFriend(
   context: CallContext,
@@ -17,17 +18,22 @@ export function removeFriend(
 
   return firestore.runTransaction(async (transaction) => {
     const profile = await readOwnProfile(context, transaction);
-    const isFriend = profile.friendIds.includes(friendId);
-    const isNewRequest = Boolean(requestId) && requestId !== profile.codeRequestId;
-    if (!isFriend && !isNewRequest) return { inviteCode: profile.inviteCode };
+    if (!profile.friendIds.includes(friendId)) {
+      return requestId && requestId !== profile.codeRequestId
+        ? replaceInviteCode(context, transaction, profile, requestId)
+        : renewExpiredInviteCode(context, transaction, profile);
+    }
 
-    const inviteCode = await replaceInviteCode(context, transaction, profile.inviteCode);
-    if (isFriend) deleteFriendship(context, transaction, friendId);
+    const [sentSignals, receivedSignals] = await Promise.all([
+      readFormerFriendSignals(context, transaction, userId, friendId),
+      readFormerFriendSignals(context, transaction, friendId, userId),
+    ]);
+    const invitation = await replaceInviteCode(context, transaction, profile, requestId);
+    deleteFriendship(context, transaction, friendId, { formerFriendSignals: receivedSignals });
     transaction.update(getDocumentRef(firestore, 'profiles', userId), {
-      inviteCode,
-      codeRequestId: requestId ?? null,
       friendIds: profile.friendIds.filter((id) => id !== friendId),
+      formerFriendSignals: sentSignals,
     });
-    return { inviteCode };
+    return invitation;
   });
 }

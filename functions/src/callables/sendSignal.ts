@@ -3,16 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import type { CallableRequest, CallableResponse } from '../../../contract/callables';
-import { PAW_RATE_LIMIT, PRESET_RATE_LIMIT, RETENTION_MS } from '../../../contract/limits';
+import { RETENTION_MS } from '../../../contract/limits';
 import type { CallContext } from '../context';
 import { getSignalFeedId } from '../documentIds';
 import { getDocumentRef, type StoredSignal } from '../documents';
 import { createDomainError } from '../errors';
 import { readOwnProfile } from '../profiles';
-import { assertWithinRateLimit } from '../rateLimits';
 import { appendSignal, filterUnexpiredSignals } from '../signalFeeds';
-
-const RATE_LIMIT_BY_KIND = { paw: PAW_RATE_LIMIT, preset: PRESET_RATE_LIMIT };
+import { assertSignalAllowed } from '../signalLimits';
 
 /** Returns the stored signal, which is the earlier one if `content.requestId` is repeated. */
 async function sendSignal(
@@ -29,14 +27,12 @@ async function sendSignal(
 
     const feed = (await transaction.get(feedRef)).data();
     const signals = filterUnexpiredSignals(feed?.signals ?? [], nowMs);
-    const sameKind = signals.filter(({ kind }) => kind === content.kind);
-    const duplicate = sameKind.find(
-      ({ requestId }) => requestId && requestId === content.requestId,
+    const duplicate = signals.find(
+      ({ kind, requestId }) =>
+        kind === content.kind && requestId && requestId === content.requestId,
     );
     if (duplicate) return duplicate;
-
-    const timesMs = sameKind.map((signal) => signal.atMs);
-    assertWithinRateLimit(timesMs, RATE_LIMIT_BY_KIND[content.kind], nowMs);
+    assertSignalAllowed(context, profile, { friendId, kind: content.kind }, signals);
 
     const signal = { ...content, id: randomUUID(), atMs: nowMs };
     transaction.set(feedRef, {

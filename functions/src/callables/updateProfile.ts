@@ -1,7 +1,7 @@
 import type { CallableRequest, CallableResponse } from '../../../contract/callables';
 import type { CallContext } from '../context';
 import { getDocumentRef } from '../documents';
-import { buildProfileResponse, readOwnProfile } from '../profiles';
+import { readOwnProfile, readProfileResponse } from '../profiles';
 
 export function updateProfile(
   context: CallContext,
@@ -15,7 +15,8 @@ export function updateProfile(
       nickname: request.nickname ?? profile.nickname,
       pushEnabled: request.pushEnabled ?? profile.pushEnabled,
     };
+    const response = await readProfileResponse(context, transaction, { ...profile, ...changes });
     transaction.update(getDocumentRef(firestore, 'profiles', userId), changes);
-    return { profile: buildProfileResponse(userId, { ...profile, ...changes }) };
+    return { profile: response };
   });
 }

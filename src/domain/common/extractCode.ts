@@ -10,7 +10,12 @@ interface Candidate {
 /** Ordinary words can spell a valid code ("Para me"), so capitals and digits rank higher. */
 function scoreCandidate(text: string, wordCount: number): number {
   const code = text.toUpperCase();
-  const criteria = [isValidCode(code, code.length), text === code, /\d/.test(text), wordCount === 1];
+  const criteria = [
+    isValidCode(code, code.length),
+    text === code,
+    /\d/.test(text),
+    wordCount === 1,
+  ];
   return criteria.reduce((score, isMet) => score * 2 + Number(isMet), 0);
 }
 
