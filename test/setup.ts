@@ -19,4 +19,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 const PHONE_SIZE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
 
+// `logError` writes to `console.info`, and many tests cause failures on purpose.
+console.info = () => undefined;
+
 setUpTests();

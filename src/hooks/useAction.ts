@@ -1,5 +1,7 @@
 import { useRef, useState } from 'react';
 
+import { logError } from '../domain/common/logError';
+
 interface Action<Args extends unknown[]> {
   /** Never rejects. A call made while an earlier one is pending is ignored. */
   runAction(...args: Args): Promise<void>;
@@ -24,6 +26,7 @@ export function useAction<Args extends unknown[]>(
     try {
       await perform(...args);
     } catch (cause) {
+      logError('User action', cause);
       setError(cause instanceof Error ? cause : new Error(String(cause)));
     }
     isPendingRef.current = false;

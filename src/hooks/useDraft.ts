@@ -1,19 +1,73 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import type { DraftEntry, DraftKind } from '../stores/draftStore';
+import { useServices } from './useServices';
 import { useDraftStore } from './useStores';
 
-interface Draft<Value> {
-  value: Value;
-  setValue(value: Value): void;
+export { defineDraft } from '../stores/draftStore';
+
+export interface DraftStatus {
+  /** The value differs from `initialValue`. */
+  isChanged: boolean;
+  /** The changes were made during an earlier visit to the form. */
+  isRestored: boolean;
   /** Returns to `initialValue`. */
   discardDraft(): void;
 }
 
-/** Like `useState`, but the value under `key` outlives the screen, until the app closes. */
-export function useDraft<Value>(key: string, initialValue: Value): Draft<Value> {
-  const value = useDraftStore(({ drafts }) => drafts[key] as Value | undefined);
-  const setDraft = useDraftStore((state) => state.setDraft);
+export interface Draft<Value> extends DraftStatus {
+  value: Value;
+  setValue(value: Value): void;
+  /** Like `setValue`, but from the latest value, which can be newer than this render's. */
+  updateValue(update: (value: Value) => Value): void;
+  /** Returns the id for the record that the draft creates. It is stable until the discard. */
+  getRecordId(): string;
+}
+
+/**
+ * Like `useState`, but the value outlives the screen, until the app closes. `draftId` separates the
+ * drafts of one `kind`, such as one for each edited record.
+ */
+export function useDraft<Value>(
+  kind: DraftKind<Value>,
+  initialValue: NoInfer<Value>,
+  draftId = '',
+): Draft<Value> {
+  const { random } = useServices();
+  const store = kind.getStore(useDraftStore(({ scope }) => scope));
+  const edit = useStore(store, (entries) => entries[draftId]?.edit);
+  const isInitialValue = (value: Value): boolean =>
+    JSON.stringify(value) === JSON.stringify(initialValue);
+  const isChanged = edit !== undefined && !isInitialValue(edit.value);
+
+  const [visit, setVisit] = useState({ draftId, hadEdit: edit !== undefined });
+  if (visit.draftId !== draftId || (visit.hadEdit && !edit)) {
+    setVisit({ draftId, hadEdit: edit !== undefined });
+  }
+
+  function updateEntry(changes: DraftEntry<Value>): void {
+    store.setState((entries) => ({ [draftId]: { ...entries[draftId], ...changes } }));
+  }
+
+  function setValue(value: Value): void {
+    updateEntry({ edit: isInitialValue(value) ? undefined : { value } });
+  }
+
   return {
-    value: value === undefined ? initialValue : value,
-    setValue: (nextValue) => setDraft(key, nextValue),
-    discardDraft: () => setDraft(key, undefined),
+    value: edit ? edit.value : initialValue,
+    isChanged,
+    isRestored: isChanged && visit.hadEdit,
+    setValue,
+    updateValue(update) {
+      const latestEdit = store.getState()[draftId]?.edit;
+      setValue(update(latestEdit ? latestEdit.value : initialValue));
+    },
+    discardDraft: () => store.setState({ [draftId]: undefined }),
+    getRecordId() {
+      const recordId = store.getState()[draftId]?.recordId ?? random.createId();
+      updateEntry({ recordId });
+      return recordId;
+    },
   };
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { logError } from '../domain/common/logError';
 import { useIsScreenFocused } from './useIsActive';
 import { useReadProblemStore } from './useStores';
 
@@ -19,7 +20,10 @@ export function useLoadOnFocus(load: () => Promise<unknown>): LoadStatus {
     let isCurrent = true;
     load().then(
       () => isCurrent && setStatus('ready'),
-      () => isCurrent && setStatus('failed'),
+      (error: unknown) => {
+        logError('Screen load', error);
+        if (isCurrent) setStatus('failed');
+      },
     );
     return () => {
       isCurrent = false;

@@ -1,12 +1,25 @@
 import { createContext, type RefObject, useContext } from 'react';
 import type { View } from 'react-native';
 
-/** By default the screen moves no more than it must. `top` puts the view at its top. */
-export type ScrollToView = (viewRef: RefObject<View | null>, alignment?: 'top') => void;
+export type ViewRef = RefObject<View | null>;
 
-export const ScrollToViewContext = createContext<ScrollToView>(() => undefined);
+/** The operations of the surrounding `Screen` or `ListScreen`. */
+export interface ScrollArea {
+  /** Scrolls by the shortest distance that makes the view visible. */
+  scrollToView(viewRef: ViewRef): void;
+  /** Returns whether the user has tapped or typed since the screen gained focus or was dragged. */
+  hasUserActed(): boolean;
+  /** Registers the focused text field, and returns a function that unregisters it. */
+  registerFocusedField(viewRef: ViewRef): () => void;
+}
 
-/** Returns a function that scrolls the surrounding `Screen` until a view is visible. */
-export function useScrollToView(): ScrollToView {
-  return useContext(ScrollToViewContext);
+export const ScrollAreaContext = createContext<ScrollArea>({
+  scrollToView: () => undefined,
+  hasUserActed: () => false,
+  registerFocusedField: () => () => undefined,
+});
+
+/** Returns a function that scrolls the surrounding screen until a view is visible. */
+export function useScrollToView(): ScrollArea['scrollToView'] {
+  return useContext(ScrollAreaContext).scrollToView;
 }

@@ -11,6 +11,7 @@ import { Platform, View } from 'react-native';
 import { useAppearance, useColors } from '../hooks/useAppearance';
 import { usePendingDeletion } from '../hooks/usePendingDeletion';
 import { useSessionStore } from '../hooks/useStores';
+import type { RouteDefinitions } from './defineRoute';
 import { getScreenProps } from './getScreenProps';
 import { stackRoutes } from './routes';
 import { firstRunRoutes } from './routes/firstRunRoutes';
@@ -20,7 +21,7 @@ const FADE_DURATION_MS = 150;
 
 const Stack = createNativeStackNavigator();
 
-function renderScreens(routes: object): ReactElement[] {
+function renderScreens(routes: RouteDefinitions): ReactElement[] {
   return getScreenProps(routes).map((props) => <Stack.Screen key={props.name} {...props} />);
 }
 

@@ -9,17 +9,16 @@ import type { HeaderOptions } from './defineRoute';
 interface RouteFrameProps extends PropsWithChildren {
   header: HeaderOptions;
   isTab: boolean;
-  hasBack: boolean;
 }
 
 /** Connects `ScreenFrame` to the navigator. The header stays mounted after an error in the screen. */
-export function RouteFrame({ header, isTab, hasBack, children }: RouteFrameProps): ReactElement {
+export function RouteFrame({ header, isTab, children }: RouteFrameProps): ReactElement {
   const navigation = useNavigation();
   return (
     <ScreenFrame
       {...header}
       isTab={isTab}
-      onBack={hasBack ? navigation.goBack : undefined}
+      onBack={isTab || header.isRoot ? undefined : navigation.goBack}
       onOpenCrisis={() =>
         navigation.navigate('Crisis', { isDark: header.isDark }, { pop: true, merge: true })
       }

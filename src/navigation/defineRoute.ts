@@ -1,25 +1,34 @@
-import type { ComponentType } from 'react';
+import { type ComponentType, createElement, type ReactElement } from 'react';
 
 import type { FrameOptions } from '../components/layout/ScreenFrame';
 import { translate, type TranslationKey } from '../i18n/translate';
 
 export interface HeaderOptions extends FrameOptions {
   title?: string;
+  /** The route is the first of its stack, so its header has no Back button. */
+  isRoot?: boolean;
 }
 
 export interface RouteDefinition<Params> {
-  /** A function, so that a screen's module is evaluated only when the screen first opens. */
-  getComponent(): ComponentType<{ route: { params: Params } }>;
+  renderScreen(params: Params): ReactElement;
   getHeader(params: Params): HeaderOptions;
 }
 
-/** Infers the route's params from the props of its screen. */
+/**
+ * Infers the route's params from the props of its screen. `getComponent` is a function, so that the
+ * screen's module is evaluated only when the screen first opens.
+ */
 export function defineRoute<Params extends object | undefined = undefined>(
   getComponent: () => ComponentType<{ route: { params: Params } }>,
   getHeader: (params: NoInfer<Params>) => HeaderOptions = () => ({}),
 ): RouteDefinition<Params> {
-  return { getComponent, getHeader };
+  return {
+    renderScreen: (params) => createElement(getComponent(), { route: { params } }),
+    getHeader,
+  };
 }
+
+export type RouteDefinitions = Record<string, RouteDefinition<object | undefined>>;
 
 export type ParamListOf<Routes> = {
   [Name in keyof Routes]: Routes[Name] extends RouteDefinition<infer Params> ? Params : never;
@@ -28,7 +37,7 @@ export type ParamListOf<Routes> = {
 /** Returns the `getHeader` of a route whose header does not depend on its params. */
 export function createHeaderGetter(
   titleKey: TranslationKey,
-  options?: FrameOptions,
+  options?: HeaderOptions,
 ): () => HeaderOptions {
   return () => ({ ...options, title: translate(titleKey) });
 }

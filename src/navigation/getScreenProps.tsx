@@ -1,28 +1,25 @@
-import type { ComponentType, ReactElement } from 'react';
+import type { FunctionComponent, ReactElement } from 'react';
 
-import type { RouteDefinition } from './defineRoute';
+import type { RouteDefinitions } from './defineRoute';
 import { RouteFrame } from './RouteFrame';
+
+interface RouteProps {
+  route: { params?: object };
+}
 
 interface ScreenProps {
   name: string;
-  getComponent(): ComponentType;
-  layout(props: { route: { params?: object }; children: ReactElement }): ReactElement;
+  component: FunctionComponent<RouteProps>;
+  layout(props: RouteProps & { children: ReactElement }): ReactElement;
 }
 
 /** Returns the props of a navigator's `Screen` for each of `routes`, inside its `RouteFrame`. */
-export function getScreenProps(routes: object, { isTab = false } = {}): ScreenProps[] {
-  // `navigate` checks params where it is called, so their types are no longer needed here.
-  const definitions = routes as Record<string, RouteDefinition<unknown>>;
-
-  return Object.entries(definitions).map(([name, { getComponent, getHeader }]) => ({
+export function getScreenProps(routes: RouteDefinitions, { isTab = false } = {}): ScreenProps[] {
+  return Object.entries(routes).map(([name, { renderScreen, getHeader }]) => ({
     name,
-    getComponent: getComponent as () => ComponentType,
+    component: ({ route }) => renderScreen(route.params),
     layout: ({ route, children }) => (
-      <RouteFrame
-        header={getHeader(route.params)}
-        isTab={isTab}
-        hasBack={!isTab && name !== 'Welcome'}
-      >
+      <RouteFrame header={getHeader(route.params)} isTab={isTab}>
         {children}
       </RouteFrame>
     ),

@@ -3,9 +3,11 @@ import {
   listCustomTraits,
   type Trait,
 } from '../../domain/companion/companionEditing';
-import { useDraft } from '../../hooks/useDraft';
+import { defineDraft, useDraft } from '../../hooks/useDraft';
 import { useCompanionStore } from '../../hooks/useStores';
 import type { Companion, Species } from '../../schemas/companion';
+
+const CHOSEN_TRAITS_DRAFT = defineDraft<Trait[]>();
 
 interface CompanionEditor {
   companion: Companion;
@@ -17,7 +19,7 @@ interface CompanionEditor {
 export function useCompanionEditor(): CompanionEditor {
   const { companion, updateCompanion } = useCompanionStore((state) => state);
   // A chosen value can equal a default, so the stored values alone do not identify every choice.
-  const draftTraits = useDraft<Trait[]>('companion.chosenTraits', []);
+  const draftTraits = useDraft(CHOSEN_TRAITS_DRAFT, []);
   const chosenTraits = [...new Set([...draftTraits.value, ...listCustomTraits(companion)])];
 
   return {

@@ -2,17 +2,21 @@ import { useState } from 'react';
 
 import { PERSON_NAME_MAX_LENGTH } from '../../constants/limits';
 import { formatPhoneNumber, parsePhoneInput } from '../../domain/common/phoneNumber';
-import { useDraft } from '../../hooks/useDraft';
+import { defineDraft, useDraft } from '../../hooks/useDraft';
 import { useFavoritePersonStore } from '../../hooks/useStores';
-import { type TextForm, useTextForm } from '../../hooks/useTextForm';
+import { defineTextDraft, type TextForm, useTextForm } from '../../hooks/useTextForm';
 import { translate } from '../../i18n/translate';
+
+const PHONE_DRAFT = defineDraft<string>();
+const PHOTO_DRAFT = defineDraft<string | null | undefined>();
+const NAME_DRAFT = defineTextDraft();
 
 /** Rejects the name form's submission, so that its draft stays. The phone field shows the cause. */
 class PhoneInputError extends Error {}
 
-interface FavoritePersonForm extends Omit<TextForm, 'field'> {
+interface FavoritePersonForm extends Pick<TextForm, 'submitForm' | 'discardDraft' | 'saveError'> {
   nameField: Omit<TextForm['field'], 'onSubmitEditing'>;
-  phoneField: Omit<TextForm['field'], 'maxLength'>;
+  phoneField: Omit<TextForm['field'], 'submitCount'>;
   photoUri: string | null;
   setPhotoUri(photoUri: string | null): void;
   isPhotoMissing: boolean;
@@ -24,15 +28,15 @@ interface FavoritePersonForm extends Omit<TextForm, 'field'> {
 export function useFavoritePersonForm(onSaved: () => void): FavoritePersonForm {
   const { person, photoUri, savePerson } = useFavoritePersonStore((state) => state);
   const storedPhoneText = person ? formatPhoneNumber(person.phone) : '';
-  const phone = useDraft('favoritePerson.phone', storedPhoneText);
-  const newPhotoUri = useDraft<string | null | undefined>('favoritePerson.photo', undefined);
+  const phone = useDraft(PHONE_DRAFT, storedPhoneText);
+  const newPhotoUri = useDraft(PHOTO_DRAFT, undefined);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [hasPhotoFailed, setHasPhotoFailed] = useState(false);
   const { phoneNumber, problem } = parsePhoneInput(phone.value);
   const isPhotoUnchanged = newPhotoUri.value === undefined;
 
   const nameForm = useTextForm({
-    draftKey: 'favoritePerson.name',
+    draft: NAME_DRAFT,
     initialValue: person?.name,
     maxLength: PERSON_NAME_MAX_LENGTH,
     async onSubmit(name) {

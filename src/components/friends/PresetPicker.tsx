@@ -2,7 +2,7 @@ import Send from 'lucide-react-native/icons/send';
 import { type ReactElement, useState } from 'react';
 
 import { useAction } from '../../hooks/useAction';
-import { useDraft } from '../../hooks/useDraft';
+import { defineDraft, useDraft } from '../../hooks/useDraft';
 import { useFriendsStore } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';
 import { formatSignalTime } from '../../i18n/formatFriend';
@@ -15,6 +15,8 @@ import { TextLink } from '../ui/TextLink';
 import { FriendsErrorNotice } from './FriendsErrorNotice';
 import { ServerButton } from './ServerButton';
 
+const PRESET_DRAFT = defineDraft<number | null>();
+
 const COLLAPSED_PRESET_COUNT = 3;
 
 /** Selecting a preset sends nothing: the button below the list does. */
@@ -22,7 +24,7 @@ export function PresetPicker({ friendId, name }: { friendId: string; name: strin
   const sendPreset = useFriendsStore((state) => state.sendPreset);
   const today = useToday();
   const presets = getPresets();
-  const selection = useDraft<number | null>(`preset:${friendId}`, null);
+  const selection = useDraft(PRESET_DRAFT, null, friendId);
   const selectedIndex = presets.findIndex(({ id }) => id === selection.value);
   const selectedPreset = presets[selectedIndex];
   const [isExpanded, setIsExpanded] = useState(selectedIndex >= COLLAPSED_PRESET_COUNT);

@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import type { Friend } from '../../../contract/models';
 import { parseInviteCode } from '../../domain/friends/friends';
 import { useAction } from '../../hooks/useAction';
-import { useDraft } from '../../hooks/useDraft';
+import { defineDraft, useDraft } from '../../hooks/useDraft';
 import { useFriendsStore } from '../../hooks/useStores';
 import { formatFriendName } from '../../i18n/formatFriend';
 import { translate } from '../../i18n/translate';
@@ -17,11 +17,13 @@ import { FriendRow } from './FriendRow';
 import { FriendsErrorNotice } from './FriendsErrorNotice';
 import { ServerButton } from './ServerButton';
 
+const INVITE_CODE_DRAFT = defineDraft<string>();
+
 /** A malformed code is refused here, so it does not count as a failed guess on the server. */
 export function RedeemCodeForm({ friends }: { friends: Friend[] }): ReactElement {
   const redeemCode = useFriendsStore((state) => state.redeemCode);
   const isOnline = useFriendsStore((state) => state.isOnline);
-  const draft = useDraft('inviteCode', '');
+  const draft = useDraft(INVITE_CODE_DRAFT, '');
   const [submittedText, setSubmittedText] = useState<string | null>(null);
   const [addedFriendId, setAddedFriendId] = useState<string | null>(null);
   const addedFriend = friends.find(({ id }) => id === addedFriendId);

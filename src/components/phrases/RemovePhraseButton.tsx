@@ -1,7 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
-import { getPhraseDraftKey } from '../../domain/practice/phrases';
 import { useDraft } from '../../hooks/useDraft';
 import { useRouteActions } from '../../hooks/useRouteActions';
 import { useServices } from '../../hooks/useServices';
@@ -11,13 +10,14 @@ import type { SavedPhrase } from '../../schemas/savedPhrase';
 import { SaveErrorNotice } from '../storage/SaveErrorNotice';
 import { Button } from '../ui/Button';
 import { ConfirmedAction } from '../ui/ConfirmedAction';
+import { PHRASE_DRAFT } from './phraseDraft';
 
 /** Asks, removes `phrase` with its unsaved draft, and closes the screen. */
 export function RemovePhraseButton({ phrase }: { phrase: SavedPhrase }): ReactElement {
   const { closeScreen } = useRouteActions();
   const { accessibility } = useServices();
   const removePhrase = usePhraseStore((state) => state.removePhrase);
-  const draft = useDraft(getPhraseDraftKey(phrase.id), '');
+  const draft = useDraft(PHRASE_DRAFT, { text: '' }, phrase.id);
 
   async function removeAndClose(): Promise<void> {
     await removePhrase(phrase);

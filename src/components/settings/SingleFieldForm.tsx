@@ -3,8 +3,9 @@ import { View } from 'react-native';
 
 import type { TextForm } from '../../hooks/useTextForm';
 import { translate } from '../../i18n/translate';
+import { DraftNotice } from '../forms/DraftNotice';
+import { FormFeedback } from '../forms/FormFeedback';
 import { Screen } from '../layout/Screen';
-import { SaveErrorNotice } from '../storage/SaveErrorNotice';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/TextField';
@@ -27,8 +28,9 @@ export function SingleFieldForm({
     <Screen footer={<Button label={translate('common.save')} onPress={form.submitForm} />}>
       <View className="items-center py-2">{picture}</View>
       <AppText color="textMuted">{body}</AppText>
+      <DraftNotice draft={form} />
       <TextField {...form.field} label={label} autoCapitalize="words" autoCorrect={false} />
-      <SaveErrorNotice error={form.saveError} />
+      <FormFeedback form={form} />
     </Screen>
   );
 }

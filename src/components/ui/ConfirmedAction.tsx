@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useAction } from '../../hooks/useAction';
 import { InlineConfirmation } from './InlineConfirmation';
-import { ScrollTarget } from './ScrollTarget';
 
 interface ConfirmedActionProps {
   question: string;
@@ -43,7 +43,7 @@ export function ConfirmedAction({
   }
 
   return (
-    <ScrollTarget>
+    <View className="gap-3">
       {!isClosedOnConfirm && errorNotice}
       <InlineConfirmation
         message={question}
@@ -51,6 +51,6 @@ export function ConfirmedAction({
         onConfirm={confirmAction}
         onCancel={() => setIsConfirming(false)}
       />
-    </ScrollTarget>
+    </View>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useMountDelay } from '../../hooks/useMountDelay';
@@ -7,6 +6,7 @@ import { translate } from '../../i18n/translate';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
+import { ScrollTarget } from './ScrollTarget';
 
 interface InlineConfirmationProps {
   message: string;
@@ -25,12 +25,12 @@ export function InlineConfirmation({
   const confirmDeliberately = useMountDelay(onConfirm);
   useAnnouncement(message);
   return (
-    <View className="gap-3 rounded-option border border-outline bg-surface p-4">
+    <ScrollTarget className="gap-3 rounded-option border border-outline bg-surface p-4">
       <AppText>{message}</AppText>
       <ButtonRow>
         <Button label={translate('common.cancel')} variant="secondary" onPress={onCancel} />
         <Button label={confirmLabel} variant="destructive" onPress={confirmDeliberately} />
       </ButtonRow>
-    </View>
+    </ScrollTarget>
   );
 }

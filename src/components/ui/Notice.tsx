@@ -7,6 +7,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppearance } from '../../hooks/useAppearance';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { ScrollTarget } from './ScrollTarget';
 import { TextLink } from './TextLink';
 import { TINT_CLASSES, type Tone } from './tones';
 
@@ -14,7 +15,7 @@ interface NoticeProps {
   message: string;
   tone?: Tone;
   icon?: LucideIcon;
-  /** A static notice is part of the screen's text, so it is not announced. */
+  /** A static notice is part of the screen's text, so it is neither announced nor scrolled to. */
   isStatic?: boolean;
   /** A link below the message. */
   action?: { label: string; onPress(): void };
@@ -31,7 +32,9 @@ export function Notice({
   const { isLargeText } = useAppearance();
   useAnnouncement(isStatic ? null : message);
   return (
-    <View
+    <ScrollTarget
+      isDisabled={isStatic}
+      revealKey={message}
       className={`flex-row gap-3 rounded-option px-4 pt-3.5 ${action ? 'pb-1' : 'pb-3.5'} ${TINT_CLASSES[tone]}`}
     >
       {!isLargeText && <Icon icon={icon} color={tone} size={20} />}
@@ -39,6 +42,6 @@ export function Notice({
         <AppText variant="caption">{message}</AppText>
         {action && <TextLink {...action} tone={tone} className="py-2.5" />}
       </View>
-    </View>
+    </ScrollTarget>
   );
 }

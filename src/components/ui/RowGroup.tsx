@@ -1,4 +1,4 @@
-import { Children, type PropsWithChildren, type ReactElement } from 'react';
+import { Children, isValidElement, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from './Card';
@@ -8,7 +8,10 @@ export function RowGroup({ children }: PropsWithChildren): ReactElement {
   return (
     <Card variant="flush">
       {Children.toArray(children).map((child, index) => (
-        <View key={index} className={index > 0 ? 'border-t border-border' : 'border-t-0'}>
+        <View
+          key={isValidElement(child) ? child.key : index}
+          className={index > 0 ? 'border-t border-border' : 'border-t-0'}
+        >
           {child}
         </View>
       ))}

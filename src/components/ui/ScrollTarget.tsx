@@ -1,21 +1,54 @@
-import { useRef, type PropsWithChildren, type ReactElement } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { type ReactElement, useContext, useEffect, useEffectEvent, useRef } from 'react';
+import { type LayoutChangeEvent, View, type ViewProps } from 'react-native';
 
-import { useScrollToView } from '../../hooks/useScrollToView';
+import { ScrollAreaContext } from '../../hooks/useScrollToView';
 
-/** Scrolls the surrounding `Screen` to `children` when they appear or their height changes. */
-export function ScrollTarget({ children }: PropsWithChildren): ReactElement {
+interface ScrollTargetProps extends Pick<ViewProps, 'children' | 'className'> {
+  /** A change of this value scrolls to the view again. */
+  revealKey?: string | number;
+  /** Also scrolls when no tap on this screen preceded the change. */
+  isUnconditional?: boolean;
+  /** Renders a plain view that never scrolls. */
+  isDisabled?: boolean;
+}
+
+/**
+ * The result of a tap. The surrounding screen scrolls to it when it mounts or its height changes,
+ * unless that is part of the screen's loading.
+ */
+export function ScrollTarget({
+  revealKey,
+  isUnconditional = false,
+  isDisabled = false,
+  className = 'gap-3',
+  children,
+}: ScrollTargetProps): ReactElement {
   const viewRef = useRef<View>(null);
   const heightRef = useRef(0);
-  const scrollToView = useScrollToView();
+  const area = useContext(ScrollAreaContext);
+
+  function revealView(): void {
+    if (!isDisabled && (isUnconditional || area.hasUserActed())) area.scrollToView(viewRef);
+  }
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (Math.abs(layout.height - heightRef.current) >= 1) scrollToView(viewRef);
+    if (Math.abs(layout.height - heightRef.current) >= 1) revealView();
     heightRef.current = layout.height;
   }
 
+  const handleKeyChange = useEffectEvent(() => {
+    if (heightRef.current > 0) revealView();
+  });
+  useEffect(() => handleKeyChange(), [revealKey]);
+
   return (
-    <View ref={viewRef} collapsable={false} onLayout={handleLayout} className="gap-3">
+    <View
+      ref={viewRef}
+      testID={isDisabled ? undefined : 'scroll-target'}
+      collapsable={false}
+      onLayout={handleLayout}
+      className={className}
+    >
       {children}
     </View>
   );

@@ -1,13 +1,14 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { Keyboard, TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactElement, useContext, useEffect, useRef, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { cleanText } from '../../domain/common/text';
+import { cleanFieldText } from '../../domain/common/text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppearance, useColors } from '../../hooks/useAppearance';
-import { useScrollToView } from '../../hooks/useScrollToView';
+import { ScrollAreaContext } from '../../hooks/useScrollToView';
 import { translate } from '../../i18n/translate';
 import { countCharacters } from '../../schemas/text';
 import { AppText, useTextStyle } from './AppText';
+import { ScrollTarget } from './ScrollTarget';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'className'> {
   label: string;
@@ -16,6 +17,10 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'className'> {
   error?: string;
   /** Shows a character count. Input is never truncated; the form refuses it. */
   maxLength?: number;
+  /** Makes the field multiline, with a Return key that inserts a line break. */
+  keepsLines?: boolean;
+  /** Each change scrolls to `error` again, because a repeated submission keeps the same error. */
+  submitCount?: number;
 }
 
 export function TextField({
@@ -23,6 +28,9 @@ export function TextField({
   hint,
   error,
   maxLength,
+  keepsLines = false,
+  submitCount,
+  multiline = keepsLines,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const colors = useColors();
@@ -30,26 +38,28 @@ export function TextField({
   const { fontFamily, fontSize } = useTextStyle('body');
   const [isFocused, setIsFocused] = useState(false);
   const containerRef = useRef<View>(null);
-  const scrollToView = useScrollToView();
+  const { registerFocusedField, scrollToView } = useContext(ScrollAreaContext);
   useAnnouncement(error);
 
-  // At the top of the screen, the field and the button below it are clear of the keyboard.
+  useEffect(
+    () => (isFocused ? registerFocusedField(containerRef) : undefined),
+    [isFocused, registerFocusedField],
+  );
+
+  // The whole field is revealed with its error, because the user has to edit it.
   useEffect(() => {
-    if (!isFocused) return;
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollToView(containerRef, 'top'),
-    );
-    return () => subscription.remove();
-  }, [isFocused, scrollToView]);
+    if (error) scrollToView(containerRef);
+  }, [error, submitCount, scrollToView]);
 
   const restingBorderClass = isFocused ? 'border-primary' : 'border-outline';
-  const length = countCharacters(cleanText(inputProps.value));
+  const length = countCharacters(cleanFieldText(inputProps.value, keepsLines));
   return (
     <View ref={containerRef} collapsable={false} className="gap-1.5">
       <AppText variant="label">{label}</AppText>
       <TextInput
-        submitBehavior="blurAndSubmit"
-        returnKeyType="done"
+        submitBehavior={keepsLines ? 'newline' : 'blurAndSubmit'}
+        returnKeyType={keepsLines ? 'default' : 'done'}
+        multiline={multiline}
         {...inputProps}
         aria-label={label}
         accessibilityHint={error ?? hint}
@@ -57,16 +67,18 @@ export function TextField({
         keyboardAppearance={colorScheme}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}
-        textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+        textAlignVertical={multiline ? 'top' : 'center'}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        className={`rounded-button border-[1.5px] bg-surface px-4 py-3 text-text ${inputProps.multiline ? 'min-h-32' : 'min-h-14'} ${error ? 'border-crisis' : restingBorderClass}`}
+        className={`rounded-button border-[1.5px] bg-surface px-4 py-3 text-text ${multiline ? 'min-h-32' : 'min-h-14'} ${error ? 'border-crisis' : restingBorderClass}`}
         style={{ fontFamily, fontSize }}
       />
       {error && (
-        <AppText variant="label" color="crisis">
-          {error}
-        </AppText>
+        <ScrollTarget revealKey={submitCount}>
+          <AppText variant="label" color="crisis">
+            {error}
+          </AppText>
+        </ScrollTarget>
       )}
       {hint && (
         <AppText variant="caption" color="textMuted">

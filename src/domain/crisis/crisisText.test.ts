@@ -62,7 +62,7 @@ it.each([
   'quero dar um fim nisso tudo',
   'me machuquei hoje porque quis',
 ])('detects "%s"', (text) => {
-  expect(detectCrisisText(text)).toBe(true);
+  expect(detectCrisisText(text)).toBe('statement');
 });
 
 it.each([
@@ -93,5 +93,5 @@ it.each([
   'me cortei com papel',
   'tomei todos os remédios hoje',
 ])('ignores "%s"', (text) => {
-  expect(detectCrisisText(text)).toBe(false);
+  expect(detectCrisisText(text)).toBeNull();
 });

@@ -24,9 +24,14 @@ function matchesCrisisPattern(text: string): boolean {
   return CRISIS_PATTERNS.some((pattern) => pattern.test(literalText));
 }
 
-/** Returns whether `text` plainly states suicidal intent or self-harm. It records nothing. */
-export function detectCrisisText(text: string): boolean {
+/** A `statement` opens Crisis. A `concern` only shows an inline offer. */
+export type CrisisSignal = 'statement' | 'concern';
+
+/** Returns the sign of suicidal intent or self-harm in `text`, or null. It records nothing. */
+export function detectCrisisText(text: string): CrisisSignal | null {
   // Each clause is also checked alone, so that a "não" that ends one cannot negate the next.
   const clauses = text.split(/[.,;:!?\n]+/);
-  return matchesCrisisPattern(text) || (clauses.length > 1 && clauses.some(matchesCrisisPattern));
+  const isStatement =
+    matchesCrisisPattern(text) || (clauses.length > 1 && clauses.some(matchesCrisisPattern));
+  return isStatement ? 'statement' : null;
 }

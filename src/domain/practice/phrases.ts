@@ -33,7 +33,3 @@ export function getPhraseWords(responseText: string, customText: string | null):
 export function sortPhrasesNewestFirst(phrases: readonly SavedPhrase[]): SavedPhrase[] {
   return [...phrases].reverse().sort(compareNewestFirst);
 }
-
-export function getPhraseDraftKey(phraseId: string): string {
-  return `phrase:${phraseId}`;
-}

@@ -9,6 +9,7 @@ import { crisis } from './crisis';
 import { diary } from './diary';
 import { favoritePerson } from './favoritePerson';
 import { firstRun } from './firstRun';
+import { forms } from './forms';
 import { friends } from './friends';
 import { home } from './home';
 import { mission } from './mission';
@@ -36,6 +37,7 @@ export const ptBR = {
   diary,
   favoritePerson,
   firstRun,
+  forms,
   friends,
   home,
   mission,

@@ -6,7 +6,7 @@ import { createHeaderGetter, defineRoute } from '../defineRoute';
 export const firstRunRoutes = {
   Welcome: defineRoute(
     () => WelcomeScreen,
-    createHeaderGetter('common.appName', { isScenic: true }),
+    createHeaderGetter('common.appName', { isScenic: true, isRoot: true }),
   ),
   FirstRunNickname: defineRoute(
     () => FirstRunNicknameScreen,

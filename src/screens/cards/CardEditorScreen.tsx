@@ -2,9 +2,9 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 
+import { FormFeedback } from '../../components/forms/FormFeedback';
 import { Screen } from '../../components/layout/Screen';
 import { RemoveControl } from '../../components/storage/RemoveControl';
-import { SaveErrorNotice } from '../../components/storage/SaveErrorNotice';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { TextField } from '../../components/ui/TextField';
@@ -13,9 +13,11 @@ import { CARD_TEXT_MAX_LENGTH } from '../../constants/limits';
 import { useRouteActions } from '../../hooks/useRouteActions';
 import { useServices } from '../../hooks/useServices';
 import { useCardStore } from '../../hooks/useStores';
-import { useTextForm } from '../../hooks/useTextForm';
+import { defineTextDraft, useTextForm } from '../../hooks/useTextForm';
 import { translate } from '../../i18n/translate';
 import type { CommunicationCard } from '../../schemas/communicationCard';
+
+const CARD_DRAFT = defineTextDraft();
 
 type CardEditorParams = {
   /** Without it, the screen adds a card. */
@@ -30,10 +32,11 @@ export function CardEditorScreen({ route }: StaticScreenProps<CardEditorParams>)
   const { saveCard, removeCard } = useCardStore((state) => state);
   const savedText = card?.text ?? '';
   const form = useTextForm({
-    draftKey: `cards.${card?.id ?? 'new'}`,
+    draft: CARD_DRAFT,
+    draftId: card?.id,
     initialValue: savedText,
     maxLength: CARD_TEXT_MAX_LENGTH,
-    isCrisisTextSaved: true,
+    crisisPolicy: 'save',
     async onSubmit(text) {
       await saveCard(text, card?.id);
       if (navigation.isFocused()) accessibility.announceMessage(translate('cards.editor.saved'));
@@ -47,7 +50,7 @@ export function CardEditorScreen({ route }: StaticScreenProps<CardEditorParams>)
         {translate('cards.editor.hint')}
       </AppText>
       <TextField {...form.field} multiline label={translate('cards.editor.label')} />
-      <SaveErrorNotice error={form.saveError} />
+      <FormFeedback form={form} />
       <Button label={translate('common.save')} onPress={form.submitForm} />
       {form.field.value !== savedText && (
         <TextLink

@@ -12,7 +12,6 @@ import { ScenicBanner } from '../../components/scenery/ScenicBanner';
 import { LoadGate } from '../../components/storage/LoadGate';
 import { SaveErrorNotice } from '../../components/storage/SaveErrorNotice';
 import { AppText } from '../../components/ui/AppText';
-import { ScrollTarget } from '../../components/ui/ScrollTarget';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { TextLink } from '../../components/ui/TextLink';
 import { useAction } from '../../hooks/useAction';
@@ -69,9 +68,7 @@ export function CompanionEditorScreen(): ReactElement {
             onChange={(index) => save.runAction(() => saveTrait(trait, index))}
           />
           {save.error ? (
-            <ScrollTarget>
-              <SaveErrorNotice error={save.error} />
-            </ScrollTarget>
+            <SaveErrorNotice error={save.error} />
           ) : (
             <AppText variant="caption" color="textMuted" className="text-center">
               {translate('settings.savedAtOnce')}

@@ -5,14 +5,16 @@ import { useCompanionEditor } from '../../components/companion/useCompanionEdito
 import { SingleFieldForm } from '../../components/settings/SingleFieldForm';
 import { COMPANION_NAME_MAX_LENGTH } from '../../constants/limits';
 import { useRouteActions } from '../../hooks/useRouteActions';
-import { useTextForm } from '../../hooks/useTextForm';
+import { defineTextDraft, useTextForm } from '../../hooks/useTextForm';
 import { translate } from '../../i18n/translate';
+
+const COMPANION_NAME_DRAFT = defineTextDraft();
 
 export function CompanionNameScreen(): ReactElement {
   const { companion, saveTrait } = useCompanionEditor();
   const { closeScreen } = useRouteActions();
   const form = useTextForm({
-    draftKey: 'companion.name',
+    draft: COMPANION_NAME_DRAFT,
     initialValue: companion.name,
     maxLength: COMPANION_NAME_MAX_LENGTH,
     onSubmit: (name) => saveTrait('name', name).then(closeScreen),

@@ -3,17 +3,21 @@ import type { ReactElement } from 'react';
 
 import { NICKNAME_MAX_LENGTH } from '../../../contract/limits';
 import { FirstRunStep } from '../../components/firstRun/FirstRunStep';
+import { FormFeedback } from '../../components/forms/FormFeedback';
 import { Button } from '../../components/ui/Button';
 import { TextField } from '../../components/ui/TextField';
-import { useDraft } from '../../hooks/useDraft';
-import { useTextForm } from '../../hooks/useTextForm';
+import { defineDraft, useDraft } from '../../hooks/useDraft';
+import { defineTextDraft, useTextForm } from '../../hooks/useTextForm';
 import { translate } from '../../i18n/translate';
+
+const NICKNAME_DRAFT = defineTextDraft();
+const ACCEPTED_NICKNAME_DRAFT = defineDraft<string>();
 
 export function FirstRunNicknameScreen(): ReactElement {
   const navigation = useNavigation();
-  const acceptedNickname = useDraft('firstRun.acceptedNickname', '');
+  const acceptedNickname = useDraft(ACCEPTED_NICKNAME_DRAFT, '');
   const form = useTextForm({
-    draftKey: 'firstRun.nickname',
+    draft: NICKNAME_DRAFT,
     initialValue: acceptedNickname.value,
     maxLength: NICKNAME_MAX_LENGTH,
     isOptional: true,
@@ -36,6 +40,7 @@ export function FirstRunNicknameScreen(): ReactElement {
         autoCapitalize="words"
         autoCorrect={false}
       />
+      <FormFeedback form={form} />
     </FirstRunStep>
   );
 }

@@ -6,17 +6,19 @@ import { FirstRunStep } from '../../components/firstRun/FirstRunStep';
 import { SaveErrorNotice } from '../../components/storage/SaveErrorNotice';
 import { Button } from '../../components/ui/Button';
 import { useAction } from '../../hooks/useAction';
-import { useDraft } from '../../hooks/useDraft';
+import { defineDraft, useDraft } from '../../hooks/useDraft';
 import { useSessionStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import type { Species } from '../../schemas/companion';
+
+const SPECIES_DRAFT = defineDraft<Species>();
 
 export function FirstRunSpeciesScreen({
   route,
 }: StaticScreenProps<{ nickname: string }>): ReactElement {
   const navigation = useNavigation();
   const { saveFirstRun, enterApp } = useSessionStore((state) => state);
-  const species = useDraft<Species>('firstRun.species', 'dog');
+  const species = useDraft(SPECIES_DRAFT, 'dog');
   const finish = useAction(async () => {
     await saveFirstRun(route.params.nickname, species.value);
     // Entering the app would close a Crisis screen that opened during the write.

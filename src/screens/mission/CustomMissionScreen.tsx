@@ -1,9 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 
+import { DraftNotice } from '../../components/forms/DraftNotice';
+import { FormFeedback } from '../../components/forms/FormFeedback';
 import { Screen } from '../../components/layout/Screen';
-import { CUSTOM_MISSION_DRAFT_KEY } from '../../components/mission/useDailyMission';
-import { SaveErrorNotice } from '../../components/storage/SaveErrorNotice';
+import { CUSTOM_MISSION_DRAFT } from '../../components/mission/useDailyMission';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { FactRow } from '../../components/ui/FactRow';
@@ -22,7 +23,7 @@ export function CustomMissionScreen(): ReactElement {
   const complete = useMissionStore((state) => state.completeMission);
   const playImpact = useHaptics();
   const form = useTextForm({
-    draftKey: CUSTOM_MISSION_DRAFT_KEY,
+    draft: CUSTOM_MISSION_DRAFT,
     maxLength: MISSION_TEXT_MAX_LENGTH,
     async onSubmit(text) {
       await complete(today, text);
@@ -39,8 +40,9 @@ export function CustomMissionScreen(): ReactElement {
       <AppText color="textMuted" className="mb-2">
         {translate('mission.custom.body')}
       </AppText>
+      <DraftNotice draft={form} />
       <TextField multiline label={translate('mission.custom.label')} {...form.field} />
-      <SaveErrorNotice error={form.saveError} />
+      <FormFeedback form={form} />
       <Button label={translate('mission.custom.save')} onPress={form.submitForm} className="mb-1" />
       <FactRow icon={Lock} text={translate('mission.custom.privacy')} />
     </Screen>

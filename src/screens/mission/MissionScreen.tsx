@@ -4,10 +4,7 @@ import { type ReactElement } from 'react';
 import { Screen } from '../../components/layout/Screen';
 import { MissionDetails } from '../../components/mission/MissionDetails';
 import { OpenMissionButtons } from '../../components/mission/OpenMissionButtons';
-import {
-  CUSTOM_MISSION_DRAFT_KEY,
-  useDailyMission,
-} from '../../components/mission/useDailyMission';
+import { CUSTOM_MISSION_DRAFT, useDailyMission } from '../../components/mission/useDailyMission';
 import { LoadGate } from '../../components/storage/LoadGate';
 import { SaveErrorNotice } from '../../components/storage/SaveErrorNotice';
 import { Button } from '../../components/ui/Button';
@@ -32,7 +29,7 @@ export function MissionScreen(): ReactElement {
   const { selectLevel, swapMission, completeMission, reopenMission } = useMissionStore(
     (state) => state,
   );
-  const customDraft = useDraft(CUSTOM_MISSION_DRAFT_KEY, '');
+  const customDraft = useDraft(CUSTOM_MISSION_DRAFT, { text: '' });
   const write = useAction((perform: () => Promise<void>) => perform());
   const playImpact = useHaptics();
   const record = storedRecord ?? createDailyMission(getMissions(), today);
@@ -46,7 +43,7 @@ export function MissionScreen(): ReactElement {
 
   async function undoDone(): Promise<void> {
     await reopenMission(today);
-    if (record.customText) customDraft.setValue(record.customText);
+    if (record.customText) customDraft.setValue({ text: record.customText });
   }
 
   const openButtons = (

@@ -2,15 +2,17 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 
+import { DraftNotice } from '../../components/forms/DraftNotice';
+import { FormFeedback } from '../../components/forms/FormFeedback';
 import { Screen } from '../../components/layout/Screen';
+import { PHRASE_DRAFT } from '../../components/phrases/phraseDraft';
 import { PhraseGate } from '../../components/phrases/PhraseGate';
-import { SaveErrorNotice } from '../../components/storage/SaveErrorNotice';
 import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/ButtonRow';
 import { TextField } from '../../components/ui/TextField';
 import { TextLink } from '../../components/ui/TextLink';
 import { PHRASE_TEXT_MAX_LENGTH } from '../../constants/limits';
-import { getPhraseDraftKey, getPhraseWords } from '../../domain/practice/phrases';
+import { getPhraseWords } from '../../domain/practice/phrases';
 import { useRouteActions } from '../../hooks/useRouteActions';
 import { usePhraseStore } from '../../hooks/useStores';
 import { useTextForm } from '../../hooks/useTextForm';
@@ -35,10 +37,11 @@ function PhraseForm({ phrase }: { phrase: SavedPhrase }): ReactElement {
   const { responseText } = getPhraseContent(phrase);
   const originalText = responseText && getPhraseWords(responseText, null).parts.join(' ');
   const form = useTextForm({
-    draftKey: getPhraseDraftKey(phrase.id),
+    draft: PHRASE_DRAFT,
+    draftId: phrase.id,
     initialValue: phrase.customText ?? originalText,
     maxLength: PHRASE_TEXT_MAX_LENGTH,
-    isCrisisTextSaved: true,
+    crisisPolicy: 'save',
     async onSubmit(text) {
       await rewrite(phrase, text === originalText ? null : text);
       closeScreen();
@@ -53,25 +56,20 @@ function PhraseForm({ phrase }: { phrase: SavedPhrase }): ReactElement {
   return (
     <Screen
       footer={
-        <>
-          <SaveErrorNotice error={form.saveError} />
-          <ButtonRow>
-            <Button
-              variant="secondary"
-              label={translate('common.cancel')}
-              onPress={cancelEditing}
-            />
-            <Button label={translate('common.save')} onPress={form.submitForm} />
-          </ButtonRow>
-        </>
+        <ButtonRow>
+          <Button variant="secondary" label={translate('common.cancel')} onPress={cancelEditing} />
+          <Button label={translate('common.save')} onPress={form.submitForm} />
+        </ButtonRow>
       }
     >
+      <DraftNotice draft={form} />
       <TextField
         {...form.field}
         multiline
         label={translate('phrases.editor.field')}
         hint={translate('phrases.editor.hint')}
       />
+      <FormFeedback form={form} />
       {originalText && form.field.value !== originalText && (
         <TextLink
           icon={Undo2}

@@ -20,12 +20,15 @@ import {
   layOutResults,
 } from '../../domain/report/report';
 import { useAction } from '../../hooks/useAction';
-import { useDraft } from '../../hooks/useDraft';
+import { defineDraft, useDraft } from '../../hooks/useDraft';
 import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
 import { useReportStore, useSettingsStore } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';
 import { formatNumericDate } from '../../i18n/formatDate';
 import { translate } from '../../i18n/translate';
+
+const PERIOD_DRAFT = defineDraft<Period>();
+const OPTIONS_DRAFT = defineDraft<typeof DEFAULT_REPORT_OPTIONS>();
 
 const REPORT_PERIODS: readonly Period[] = [7, 30, 90, 365];
 
@@ -37,11 +40,8 @@ export function ReportScreen(): ReactElement {
     loadReport: loadReport,
     shareReport: shareReport,
   } = useReportStore((state) => state);
-  const { value: period, setValue: setPeriod } = useDraft<Period>('reportPeriod', 30);
-  const { value: options, setValue: setOptions } = useDraft(
-    'reportOptions',
-    DEFAULT_REPORT_OPTIONS,
-  );
+  const { value: period, setValue: setPeriod } = useDraft(PERIOD_DRAFT, 30);
+  const { value: options, setValue: setOptions } = useDraft(OPTIONS_DRAFT, DEFAULT_REPORT_OPTIONS);
   const loadStatus = useLoadOnFocus(
     useCallback(() => loadReport(period, today), [loadReport, period, today]),
   );

@@ -32,7 +32,7 @@ export function SearchScreen(): ReactElement {
   }
 
   function submitQuery(): void {
-    if (detectCrisisText(query)) openCrisis();
+    if (detectCrisisText(query) === 'statement') openCrisis();
   }
 
   function renderContent(): ReactElement {

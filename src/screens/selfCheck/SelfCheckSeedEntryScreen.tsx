@@ -10,17 +10,19 @@ import {
   findSeedProblem,
   type SeedProblem,
 } from '../../domain/selfCheck/selfCheckSeed';
-import { useDraft } from '../../hooks/useDraft';
+import { defineDraft, useDraft } from '../../hooks/useDraft';
 import { useRouteActions } from '../../hooks/useRouteActions';
 import { useSelfCheckStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import { LATEST_POOL_VERSION } from '../../content/selfCheckPools';
 import { THEME_IDS } from '../../schemas/content';
 
+const SEED_DRAFT = defineDraft<string>();
+
 export function SelfCheckSeedEntryScreen(): ReactElement {
   const { replaceScreen } = useRouteActions();
   const hasAttempt = useSelfCheckStore(({ attempt }) => attempt !== null);
-  const draft = useDraft('selfCheck.seed', '');
+  const draft = useDraft(SEED_DRAFT, '');
   const [problem, setProblem] = useState<SeedProblem | null>(null);
 
   function changeText(text: string): void {

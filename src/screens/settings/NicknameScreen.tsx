@@ -6,14 +6,16 @@ import { SingleFieldForm } from '../../components/settings/SingleFieldForm';
 import { cleanText } from '../../domain/common/text';
 import { useRouteActions } from '../../hooks/useRouteActions';
 import { useSettingsStore } from '../../hooks/useStores';
-import { useTextForm } from '../../hooks/useTextForm';
+import { defineTextDraft, useTextForm } from '../../hooks/useTextForm';
 import { translate } from '../../i18n/translate';
+
+const NICKNAME_DRAFT = defineTextDraft();
 
 export function NicknameScreen(): ReactElement {
   const { settings, updateSettings } = useSettingsStore((state) => state);
   const { closeScreen } = useRouteActions();
   const form = useTextForm({
-    draftKey: 'settings.nickname',
+    draft: NICKNAME_DRAFT,
     initialValue: settings.nickname,
     maxLength: NICKNAME_MAX_LENGTH,
     isOptional: true,

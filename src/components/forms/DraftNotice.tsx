@@ -1,0 +1,18 @@
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import type { ReactElement } from 'react';
+
+import type { DraftStatus } from '../../hooks/useDraft';
+import { translate } from '../../i18n/translate';
+import { Notice } from '../ui/Notice';
+
+/** Says that a reopened form has unsaved changes, and discards them. It goes above the fields. */
+export function DraftNotice({ draft }: { draft: DraftStatus }): ReactElement | null {
+  if (!draft.isRestored) return null;
+  return (
+    <Notice
+      icon={PencilLine}
+      message={translate('forms.draft.unsaved')}
+      action={{ label: translate('forms.draft.discard'), onPress: draft.discardDraft }}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import X from 'lucide-react-native/icons/x';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAppearance } from '../../hooks/useAppearance';
+import { translate } from '../../i18n/translate';
+import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/IconButton';
+
+interface TextListRowProps extends PropsWithChildren {
+  text: string;
+  onEdit(): void;
+  onRemove(): void;
+}
+
+/** An item of a `TextListEditor`. `children` are further controls, which put all below the text. */
+export function TextListRow({ text, onEdit, onRemove, children }: TextListRowProps): ReactElement {
+  const isStacked = useAppearance().isLargeText || Boolean(children);
+  return (
+    <View className={`pl-4 pr-1 ${isStacked ? 'flex-col' : 'flex-row items-center'}`}>
+      <AppText className={isStacked ? 'pr-3 pt-3' : 'flex-1 py-3'}>{text}</AppText>
+      <View className="flex-row justify-end">
+        {children}
+        <IconButton icon={Pencil} label={translate('forms.list.edit', { text })} onPress={onEdit} />
+        <IconButton icon={X} label={translate('forms.list.remove', { text })} onPress={onRemove} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,9 @@
+/**
+ * Writes a caught `error` to the device log. `context` is a constant that names the failed
+ * operation. The error's message is omitted, because it can quote the user's text.
+ */
+export function logError(context: string, error: unknown): void {
+  const name = error instanceof Error ? error.name : typeof error;
+  const code = error instanceof Error && 'code' in error ? ` (${String(error.code)})` : '';
+  console.info(`${context} failed: ${name}${code}`);
+}

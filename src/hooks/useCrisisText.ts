@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { detectCrisisText } from '../domain/crisis/crisisText';
+import { useAppearance } from './useAppearance';
+
+/**
+ * What a submitted statement of crisis does. `confirm` opens Crisis and saves on the next
+ * submission. `save` opens Crisis and saves at once. `ignore` checks nothing.
+ */
+export type CrisisPolicy = 'confirm' | 'save' | 'ignore';
+
+export interface CrisisTextState {
+  /** The text has a statement or a concern, so the form offers support. */
+  hasSignal: boolean;
+  /** A submission opened Crisis, and the text has not been saved since. */
+  hasOpenedCrisis: boolean;
+  openCrisis(): void;
+}
+
+interface CrisisTextCheck extends CrisisTextState {
+  /** Opens Crisis for the first statement in `newTexts`. Returns whether the save may proceed. */
+  checkSubmission(newTexts: readonly string[]): boolean;
+  /** Call it once the text is saved or discarded. */
+  resetCheck(): void;
+}
+
+/** Checks the free `texts` of a form for signs of crisis. It records nothing. */
+export function useCrisisText(texts: readonly string[], policy: CrisisPolicy): CrisisTextCheck {
+  const navigation = useNavigation();
+  const isDark = useAppearance().colorScheme === 'dark';
+  const [hasOpenedCrisis, setHasOpenedCrisis] = useState(false);
+  const checkedText = useDeferredValue(policy === 'ignore' ? '' : texts.join('\n').trim());
+  const hasSignal = useMemo(
+    () => checkedText !== '' && detectCrisisText(checkedText) !== null,
+    [checkedText],
+  );
+
+  function openCrisis(reason?: 'text' | 'unsavedText'): void {
+    Keyboard.dismiss();
+    navigation.navigate('Crisis', { reason, isDark });
+  }
+
+  return {
+    hasSignal,
+    hasOpenedCrisis,
+    openCrisis: () => openCrisis(),
+    checkSubmission(newTexts) {
+      if (policy === 'ignore' || hasOpenedCrisis) return true;
+      if (!newTexts.some((text) => detectCrisisText(text) === 'statement')) return true;
+      setHasOpenedCrisis(true);
+      openCrisis(policy === 'save' ? 'text' : 'unsavedText');
+      return policy === 'save';
+    },
+    resetCheck: () => setHasOpenedCrisis(false),
+  };
+}
