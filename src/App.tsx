@@ -13,6 +13,7 @@ import type { EraseOutcome } from './schemas/pendingDeletion';
 import { FatalErrorScreen } from './screens/crisis/FatalErrorScreen';
 import type { AppServices } from './services/appServices';
 import { createStores } from './stores/createStores';
+import { createSessionStore } from './stores/sessionStore';
 
 export interface AppProps {
   services: AppServices;
@@ -88,7 +89,11 @@ function Session({
   const [stores] = useState(() => createStores(services, onRestart, eraseOutcome));
 
   useEffect(() => {
-    void stores.session.getState().startSession().finally(services.launchScreen.hideSplash);
+    void stores
+      .getStore(createSessionStore)
+      .getState()
+      .startSession()
+      .finally(services.launchScreen.hideSplash);
   }, [services, stores]);
 
   return (

@@ -1,38 +1,55 @@
 import { createContext, useContext } from 'react';
-import { useStore, type StoreApi } from 'zustand';
+import { useStore } from 'zustand';
 
-import type { Stores, StoreStates } from '../stores/createStores';
+import { createCardStore } from '../stores/cardStore';
+import { createCheckInStore } from '../stores/checkInStore';
+import { createCompanionStore } from '../stores/companionStore';
+import { createDraftStore } from '../stores/draftStore';
+import { createFavoritePersonStore } from '../stores/favoritePersonStore';
+import { createFriendsStore } from '../stores/friendsStore';
+import { createGalleryStore } from '../stores/galleryStore';
+import { createMissionStore } from '../stores/missionStore';
+import { createPhraseStore } from '../stores/phraseStore';
+import { createPracticeStore } from '../stores/practiceStore';
+import { createReadProblemStore } from '../stores/readProblemStore';
+import { createReminderStore } from '../stores/reminderStore';
+import { createReportStore } from '../stores/reportStore';
+import { createScreenerStore } from '../stores/screenerStore';
+import { createSelfCheckStore } from '../stores/selfCheckStore';
+import { createSessionStore } from '../stores/sessionStore';
+import { createSettingsStore } from '../stores/settingsStore';
+import type { StoreFactory, Stores } from '../stores/storeContext';
+import { createUserDataStore } from '../stores/userDataStore';
 
 export const StoresContext = createContext<Stores | null>(null);
 
 type StoreHook<State> = <Selected>(selector: (state: State) => Selected) => Selected;
 
-function createStoreHook<Name extends keyof StoreStates>(name: Name): StoreHook<StoreStates[Name]> {
+function createStoreHook<State>(createStore: StoreFactory<State>): StoreHook<State> {
   return function useSelectedState(selector) {
     const stores = useContext(StoresContext);
-    if (!stores) throw new Error(`Store "${name}" was read outside StoresContext`);
-    return useStore<StoreApi<StoreStates[Name]>, ReturnType<typeof selector>>(
-      stores[name],
-      selector,
-    );
+    if (!stores) throw new Error(`The store of ${createStore.name} was read outside StoresContext`);
+    return useStore(stores.getStore(createStore), selector);
   };
 }
 
-export const useCardStore = createStoreHook('card');
-export const useCheckInStore = createStoreHook('checkIn');
-export const useCompanionStore = createStoreHook('companion');
-export const useDraftStore = createStoreHook('draft');
-export const useFavoritePersonStore = createStoreHook('favoritePerson');
-export const useFriendsStore = createStoreHook('friends');
-export const useGalleryStore = createStoreHook('gallery');
-export const useMissionStore = createStoreHook('mission');
-export const usePhraseStore = createStoreHook('phrase');
-export const usePracticeStore = createStoreHook('practice');
-export const useReadProblemStore = createStoreHook('readProblem');
-export const useReminderStore = createStoreHook('reminder');
-export const useReportStore = createStoreHook('report');
-export const useScreenerStore = createStoreHook('screener');
-export const useSelfCheckStore = createStoreHook('selfCheck');
-export const useSessionStore = createStoreHook('session');
-export const useSettingsStore = createStoreHook('settings');
-export const useUserDataStore = createStoreHook('userData');
+export const useCardStore = createStoreHook(createCardStore);
+export const useCheckInStore = createStoreHook(createCheckInStore);
+export const useCompanionStore = createStoreHook(createCompanionStore);
+export const useDraftStore = createStoreHook(createDraftStore);
+export const useFavoritePersonStore = createStoreHook(createFavoritePersonStore);
+export const useFriendsStore = createStoreHook((stores) =>
+  createFriendsStore(stores, stores.getStore(createSettingsStore)),
+);
+export const useGalleryStore = createStoreHook(createGalleryStore);
+export const useMissionStore = createStoreHook(createMissionStore);
+export const usePhraseStore = createStoreHook(createPhraseStore);
+export const usePracticeStore = createStoreHook(createPracticeStore);
+export const useReadProblemStore = createStoreHook(createReadProblemStore);
+export const useReminderStore = createStoreHook(createReminderStore);
+export const useReportStore = createStoreHook(createReportStore);
+export const useScreenerStore = createStoreHook(createScreenerStore);
+export const useSelfCheckStore = createStoreHook(createSelfCheckStore);
+export const useSessionStore = createStoreHook(createSessionStore);
+export const useSettingsStore = createStoreHook(createSettingsStore);
+export const useUserDataStore = createStoreHook(createUserDataStore);

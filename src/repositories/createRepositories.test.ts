@@ -9,7 +9,7 @@ function createEntry(id, date = '2027-01-11') {
   return { id, at: `${date}T12:00:00.000Z`, date, mood: 3, energy: 4 };
 }
 
-function encodeValue(data, version = 1) {
+function encodeValue(data, version = 2) {
   return JSON.stringify({ version, data });
 }
 
@@ -182,7 +182,7 @@ describe('one invalid setting', () => {
 
 describe('a newer format', () => {
   it('is never overwritten', async () => {
-    const newerText = encodeValue({ rows: [] }, 2);
+    const newerText = encodeValue({ rows: [] }, 3);
     const { storage, moodEntries } = setUpRepositories({ [JANUARY_KEY]: newerText });
 
     await expect(moodEntries.saveRecord(createEntry('a'))).rejects.toMatchObject({
@@ -209,18 +209,21 @@ describe('a full disk', () => {
 
 describe('eraseAndClose', () => {
   it('keeps the keys of other libraries', async () => {
-    const { storage, moodEntries, eraseAndClose } = setUpRepositories({ 'firebase:user': 'x' });
+    const { storage, moodEntries, database } = setUpRepositories({ 'firebase:user': 'x' });
     await moodEntries.saveRecord(createEntry('a'));
 
-    await eraseAndClose();
+    await database.eraseAndClose([]);
 
     expect([...storage.values.keys()]).toEqual(['firebase:user']);
   });
 
   it('lets no write in flight restore a record', async () => {
-    const { storage, moodEntries, eraseAndClose } = setUpRepositories();
+    const { storage, moodEntries, database } = setUpRepositories();
 
-    await Promise.allSettled([moodEntries.saveRecord(createEntry('a')), eraseAndClose()]);
+    await Promise.allSettled([
+      moodEntries.saveRecord(createEntry('a')),
+      database.eraseAndClose([]),
+    ]);
 
     expect(storage.values.size).toBe(0);
   });

@@ -1,9 +1,14 @@
-import { z } from 'zod/v3';
+import { Mutex } from 'async-mutex';
 
 import type { KeyValueStorage } from '../services/keyValueStorage';
 import { StorageError } from './storageError';
-
-const FORMAT_VERSION = 1;
+import {
+  decodeValue,
+  encodeValue,
+  isWithinSizeLimit,
+  type Schema,
+  type StoredValue,
+} from './storedValue';
 
 const KEY_PREFIX = 'aolado:';
 export const DAMAGED_KEY_PREFIX = 'damaged:';
@@ -11,42 +16,38 @@ export const DAMAGED_KEY_PREFIX = 'damaged:';
 /** Why a read returned less than the phone holds. */
 export type ReadProblem = 'read_failed' | 'damaged' | 'newer_format';
 
-const envelopeSchema = z.object({ version: z.number().int().min(1), data: z.unknown() });
-
-type StoredValue<Data> =
-  | { status: 'valid'; data: Data }
-  | { status: 'missing' | 'newer_format' }
-  | { status: 'damaged'; text: string };
-
-function decodeValue<Data>(text: string | null, schema: z.ZodType<Data>): StoredValue<Data> {
-  if (text === null) return { status: 'missing' };
-  try {
-    const { version, data } = envelopeSchema.parse(JSON.parse(text));
-    if (version > FORMAT_VERSION) return { status: 'newer_format' };
-    return { status: 'valid', data: schema.parse(data) };
-  } catch {
-    return { status: 'damaged', text };
-  }
+interface SharedState {
+  mutexesByKey: Map<string, Mutex>;
+  isClosed: boolean;
 }
 
 /** Versioned JSON values over `KeyValueStorage`. Operations on one key run in call order. */
 export class Database {
-  private readonly queues = new Map<string, Promise<unknown>>();
-  private isClosed = false;
-
   constructor(
     private readonly storage: KeyValueStorage,
     readonly reportProblem: (problem: ReadProblem) => void,
+    private readonly shared: SharedState = { mutexesByKey: new Map(), isClosed: false },
   ) {}
 
-  /** Returns whether `key` holds any value, readable or not. */
-  hasKey(key: string): Promise<boolean> {
-    return this.enqueueOperation(key, async () => (await this.readText(key)) !== null);
+  /** Returns this database, with the same queues, reporting its read problems to `reportProblem`. */
+  createView(reportProblem: (problem: ReadProblem) => void): Database {
+    return new Database(this.storage, reportProblem, this.shared);
   }
 
-  /** Returns the keys that start with `prefix`, in ascending order. */
+  /** Returns the queue of `key`. A name that is not a key can serialize work on several keys. */
+  getMutex(key: string): Mutex {
+    const mutex = this.shared.mutexesByKey.get(key) ?? new Mutex();
+    this.shared.mutexesByKey.set(key, mutex);
+    return mutex;
+  }
+
+  /** Returns the keys that start with `prefix`, in ascending order, after their queued writes. */
   async listKeys(prefix: string): Promise<string[]> {
-    await this.waitForQueues();
+    await Promise.all(
+      [...this.shared.mutexesByKey]
+        .filter(([key]) => key.startsWith(prefix))
+        .map(([, mutex]) => mutex.waitForUnlock()),
+    );
     const storageKeys = await this.storage.getAllKeys().catch(this.createReadFailure(prefix));
     return storageKeys
       .filter((storageKey) => storageKey.startsWith(KEY_PREFIX + prefix))
@@ -54,36 +55,42 @@ export class Database {
       .sort();
   }
 
+  /** Returns the value of `key` with its status. It reports only a failed read, which rejects. */
+  inspectValue<Data>(key: string, schema: Schema<Data>): Promise<StoredValue<Data>> {
+    return this.getMutex(key).runExclusive(async () =>
+      decodeValue(key, await this.readText(key), schema),
+    );
+  }
+
   /** Returns null for a missing value, and for a damaged or newer one, which it also reports. */
-  readValue<Data>(key: string, schema: z.ZodType<Data>): Promise<Data | null> {
-    return this.enqueueOperation(key, async () => {
-      const stored = decodeValue(await this.readText(key), schema);
-      if (stored.status === 'valid') return stored.data;
-      if (stored.status !== 'missing') this.reportProblem(stored.status);
-      return null;
-    });
+  async readValue<Data>(key: string, schema: Schema<Data>): Promise<Data | null> {
+    const stored = await this.inspectValue(key, schema);
+    if (stored.status === 'valid') return stored.data;
+    if (stored.status !== 'missing') this.reportProblem(stored.status);
+    return null;
   }
 
   /**
    * Replaces the value of `key` with the result of `change`; a null result removes the key.
-   * Nothing is written after a failed read or over a newer format. A damaged value is copied to
-   * its own key first.
+   * Nothing is written after a failed read, over a newer format or above the size limit. A damaged
+   * value is copied to its own key first.
    */
   updateValue<Data, Result extends Data | null>(
     key: string,
-    schema: z.ZodType<Data>,
+    schema: Schema<Data>,
     change: (current: Data | null) => Result,
   ): Promise<Result> {
-    return this.enqueueOperation(key, async () => {
-      const stored = decodeValue(await this.readText(key), schema);
+    return this.getMutex(key).runExclusive(async () => {
+      const previousText = await this.readText(key);
+      const stored = decodeValue(key, previousText, schema);
       if (stored.status === 'newer_format') throw new StorageError('newer_format', key);
 
       const data = change(stored.status === 'valid' ? stored.data : null);
-      if (stored.status === 'damaged') await this.keepDamagedText(key, stored.text);
-      await this.writeText(
-        key,
-        data === null ? null : JSON.stringify({ version: FORMAT_VERSION, data }),
-      );
+      const text = data === null ? null : encodeValue(data);
+      if (text && !isWithinSizeLimit(text)) throw new StorageError('limit_reached', key);
+      if (stored.status === 'damaged' && previousText)
+        await this.copyDamagedText(key, previousText);
+      await this.writeText(key, text, previousText);
       return data;
     });
   }
@@ -93,28 +100,9 @@ export class Database {
    * instance then refuses all writes, so that no late write restores a record.
    */
   async eraseAndClose(keptKeys: readonly string[]): Promise<void> {
-    this.isClosed = true;
+    this.shared.isClosed = true;
     const keys = (await this.listKeys('')).filter((key) => !keptKeys.includes(key));
-    await Promise.all(
-      keys.map((key) =>
-        this.storage.removeItem(KEY_PREFIX + key).catch((cause: unknown) => {
-          throw new StorageError('write_failed', key, cause);
-        }),
-      ),
-    );
-  }
-
-  private enqueueOperation<Result>(key: string, operation: () => Promise<Result>): Promise<Result> {
-    const result = (this.queues.get(key) ?? Promise.resolve()).then(operation);
-    this.queues.set(
-      key,
-      result.catch(() => undefined),
-    );
-    return result;
-  }
-
-  private async waitForQueues(): Promise<void> {
-    await Promise.all(this.queues.values());
+    await Promise.all(keys.map((key) => this.storeText(key, null)));
   }
 
   private createReadFailure(key: string): (cause: unknown) => never {
@@ -128,8 +116,7 @@ export class Database {
     return this.storage.getItem(KEY_PREFIX + key).catch(this.createReadFailure(key));
   }
 
-  private async writeText(key: string, text: string | null): Promise<void> {
-    if (this.isClosed) throw new StorageError('closed', key);
+  private async storeText(key: string, text: string | null): Promise<void> {
     try {
       if (text === null) await this.storage.removeItem(KEY_PREFIX + key);
       else await this.storage.setItem(KEY_PREFIX + key, text);
@@ -138,13 +125,31 @@ export class Database {
     }
   }
 
+  /**
+   * iOS keeps a rejected write in memory and persists it with a later one. Writing `previousText`
+   * undoes that, even when the second write is rejected too.
+   */
+  private async writeText(
+    key: string,
+    text: string | null,
+    previousText: string | null,
+  ): Promise<void> {
+    if (this.shared.isClosed) throw new StorageError('closed', key);
+    try {
+      await this.storeText(key, text);
+    } catch (error) {
+      await Promise.allSettled([this.storeText(key, previousText)]);
+      throw error;
+    }
+  }
+
   /** Copies `text` to the first free `damaged:<key>:<index>`, unless one already holds it. */
-  private async keepDamagedText(key: string, text: string): Promise<void> {
+  private async copyDamagedText(key: string, text: string): Promise<void> {
     for (let index = 0; ; index += 1) {
       const damagedKey = `${DAMAGED_KEY_PREFIX}${key}:${index}`;
-      const keptText = await this.readText(damagedKey);
-      if (keptText === text) return;
-      if (keptText === null) return this.writeText(damagedKey, text);
+      const copiedText = await this.readText(damagedKey);
+      if (copiedText === text) return;
+      if (copiedText === null) return this.writeText(damagedKey, text, null);
     }
   }
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 import type { Database } from './database';
+import type { Schema } from './storedValue';
 
 /** An object whose fields are validated one by one, so an invalid field does not affect the others. */
 export interface FieldsRepository<Fields> {
@@ -14,13 +15,20 @@ export interface FieldsRepository<Fields> {
 
 const storedFieldsSchema = z.record(z.unknown());
 
+/** Returns `schema` with every field optional. */
+export function createPatchSchema<Shape extends z.ZodRawShape>(
+  schema: z.ZodObject<Shape>,
+): Schema<Partial<z.infer<typeof schema>>> {
+  // TypeScript cannot relate the result of `partial` to `Partial` while `Shape` is generic.
+  return schema.partial() as Schema<Partial<z.infer<typeof schema>>>;
+}
+
 export function createFieldsRepository<Shape extends z.ZodRawShape>(
   database: Database,
   key: string,
   schema: z.ZodObject<Shape>,
 ): FieldsRepository<z.infer<typeof schema>> {
-  type Patch = Partial<z.infer<typeof schema>>;
-  const parsePatch = (patch: unknown): Patch => schema.partial().parse(patch) as Patch;
+  const patchSchema = createPatchSchema(schema);
 
   return {
     async readFields() {
@@ -29,17 +37,17 @@ export function createFieldsRepository<Shape extends z.ZodRawShape>(
         ([name, value]) => schema.shape[name]?.safeParse(value).success !== false,
       );
       if (validEntries.length < entries.length) database.reportProblem('damaged');
-      return parsePatch(Object.fromEntries(validEntries));
+      return patchSchema.parse(Object.fromEntries(validEntries));
     },
     async writeFields(patch) {
       await database.updateValue(key, storedFieldsSchema, (stored) => ({
         ...stored,
-        ...parsePatch(patch),
+        ...patchSchema.parse(patch),
       }));
     },
     async writeUnset(patch) {
       await database.updateValue(key, storedFieldsSchema, (stored) => ({
-        ...parsePatch(patch),
+        ...patchSchema.parse(patch),
         ...stored,
       }));
     },

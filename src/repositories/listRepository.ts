@@ -1,6 +1,8 @@
 import { z } from 'zod/v3';
 
 import type { Database } from './database';
+import { StorageError } from './storageError';
+import type { Schema } from './storedValue';
 
 /** Chooses the record to store when `incoming` has the identity of `stored`. */
 type ConflictResolver<Item> = (stored: Item, incoming: Item) => Item;
@@ -16,9 +18,11 @@ export interface ListRepository<Item> {
 }
 
 export interface ListOptions<Item> {
-  schema: z.ZodType<Item>;
+  schema: Schema<Item>;
   /** The field that is unique among the records. */
   identityField: keyof Item & string;
+  /** A write that adds a record beyond this count under one key rejects with `limit_reached`. */
+  maxCount: number;
 }
 
 // Writes leave the other records unparsed, so that their cost does not grow with validation.
@@ -27,29 +31,32 @@ const storedListSchema = z.custom<unknown[]>(Array.isArray);
 export function createListRepository<Item>(
   database: Database,
   key: string,
-  { schema, identityField }: ListOptions<Item>,
+  { schema, identityField, maxCount }: ListOptions<Item>,
 ): ListRepository<Item> {
   function getIdentity(record: unknown): unknown {
     return (record as Partial<Item> | null)?.[identityField];
   }
 
-  async function mergeItems(
+  async function mergeRecords(
     items: readonly Item[],
     resolveConflict: ConflictResolver<Item> = (stored) => stored,
   ): Promise<void> {
+    if (items.length === 0) return;
     await database.updateValue(key, storedListSchema, (stored) => {
       const records = stored ?? [];
-      const identities = records.map(getIdentity);
+      const indexesByIdentity = new Map(
+        records.map((record, index) => [getIdentity(record), index]),
+      );
       for (const item of items.map((unparsedItem) => schema.parse(unparsedItem))) {
         // An invalid record with this identity stays, and the valid one is stored after it.
-        const index = identities.lastIndexOf(getIdentity(item));
-        const existing = index === -1 ? undefined : schema.safeParse(records[index]).data;
-        if (existing === undefined) {
-          records.push(item);
-          identities.push(getIdentity(item));
-        } else {
+        const index = indexesByIdentity.get(getIdentity(item));
+        const existing = index === undefined ? undefined : schema.safeParse(records[index]).data;
+        if (index !== undefined && existing !== undefined) {
           records[index] = resolveConflict(existing, item);
+          continue;
         }
+        if (records.length >= maxCount) throw new StorageError('limit_reached', key);
+        indexesByIdentity.set(getIdentity(item), records.push(item) - 1);
       }
       return records;
     });
@@ -65,8 +72,8 @@ export function createListRepository<Item>(
       if (items.length < records.length) database.reportProblem('damaged');
       return items;
     },
-    saveRecord: (item) => mergeItems([item], (_stored, incoming) => incoming),
-    mergeRecords: mergeItems,
+    saveRecord: (item) => mergeRecords([item], (_stored, incoming) => incoming),
+    mergeRecords,
     async removeRecord(item) {
       await database.updateValue(key, storedListSchema, (stored) => {
         const records = (stored ?? []).filter(

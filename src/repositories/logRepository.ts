@@ -1,37 +1,55 @@
 import { getMonth, listMonths } from '../domain/common/dates';
+import { groupBy } from '../domain/common/groupBy';
+import { createTimeSlicer } from '../domain/common/timeSlicer';
 import type { LocalDate } from '../schemas/datedRecord';
 import type { Database } from './database';
 import { createListRepository, type ListOptions, type ListRepository } from './listRepository';
 
-/** Dated records under one key a month, so that a write costs the same after ten years. */
+/** Dated records under one key a month (YYYY-MM), so that a write costs the same after ten years. */
 export interface LogRepository<Item> extends ListRepository<Item> {
+  /** Returns the months that hold a record, oldest first. It reads no record. */
+  listStoredMonths(): Promise<string[]>;
+  readMonth(month: string): Promise<Item[]>;
   /** Returns the records from `firstDate` to `lastDate`, inclusive. Reads only those months. */
   readRange(firstDate: LocalDate, lastDate: LocalDate): Promise<Item[]>;
   /** Reads whole months, newest first, until they hold `minCount` valid records. */
   readLatest(minCount: number): Promise<{ items: Item[]; hasOlder: boolean }>;
+  /**
+   * Calls `visitMonth` for each stored month, newest first, until it returns false. It yields to the
+   * event loop between months.
+   */
+  forEachMonth(visitMonth: (items: Item[], month: string) => boolean | void): Promise<void>;
 }
 
-export function createLogRepository<Item extends { date: LocalDate }>(
-  database: Database,
-  name: string,
-  options: ListOptions<Item>,
-): LogRepository<Item> {
-  const keyPrefix = `${name}:`;
+/** The operations of a log from which `createLogReads` derives the others. */
+export interface MonthSource<Item> {
+  listStoredMonths(): Promise<string[]>;
+  readMonths(months: string[]): Promise<Item[]>;
+}
 
-  function getShard(month: string): ListRepository<Item> {
-    return createListRepository(database, keyPrefix + month, options);
-  }
+type LogWrites<Item> = Omit<ListRepository<Item>, 'readAll'>;
 
-  async function listStoredMonths(): Promise<string[]> {
-    return (await database.listKeys(keyPrefix)).map((key) => key.slice(keyPrefix.length));
-  }
-
-  async function readMonths(months: string[]): Promise<Item[]> {
-    return (await Promise.all(months.map((month) => getShard(month).readAll()))).flat();
-  }
+export function createLogReads<Item extends { date: LocalDate }>({
+  listStoredMonths,
+  readMonths,
+}: MonthSource<Item>): Omit<LogRepository<Item>, keyof LogWrites<Item>> {
+  const forEachMonth: LogRepository<Item>['forEachMonth'] = async (visitMonth) => {
+    const yieldIfDue = createTimeSlicer();
+    for (const month of (await listStoredMonths()).reverse()) {
+      if (visitMonth(await readMonths([month]), month) === false) return;
+      await yieldIfDue();
+    }
+  };
 
   return {
-    readAll: async () => readMonths(await listStoredMonths()),
+    listStoredMonths,
+    forEachMonth,
+    readMonth: (month) => readMonths([month]),
+    async readAll() {
+      const monthItems: Item[][] = [];
+      await forEachMonth((items) => void monthItems.unshift(items));
+      return monthItems.flat();
+    },
     async readLatest(minCount) {
       const months = await listStoredMonths();
       const items: Item[] = [];
@@ -44,19 +62,40 @@ export function createLogRepository<Item extends { date: LocalDate }>(
       const items = await readMonths(listMonths(firstDate, lastDate));
       return items.filter(({ date }) => date >= firstDate && date <= lastDate);
     },
+  };
+}
+
+export function createMonthShards<Item extends { date: LocalDate }>(
+  database: Database,
+  name: string,
+  options: ListOptions<Item>,
+): MonthSource<Item> & LogWrites<Item> {
+  const keyPrefix = `${name}:`;
+
+  function getShard(month: string): ListRepository<Item> {
+    return createListRepository(database, keyPrefix + month, options);
+  }
+
+  return {
+    listStoredMonths: async () =>
+      (await database.listKeys(keyPrefix)).map((key) => key.slice(keyPrefix.length)),
+    readMonths: async (months) =>
+      (await Promise.all(months.map((month) => getShard(month).readAll()))).flat(),
     saveRecord: (item) => getShard(getMonth(item.date)).saveRecord(item),
     removeRecord: (item) => getShard(getMonth(item.date)).removeRecord(item),
     async mergeRecords(items, resolveConflict) {
-      const itemsByMonth = new Map<string, Item[]>();
-      for (const item of items) {
-        const month = getMonth(item.date);
-        const monthItems = itemsByMonth.get(month) ?? [];
-        monthItems.push(item);
-        itemsByMonth.set(month, monthItems);
-      }
-      for (const [month, monthItems] of itemsByMonth) {
+      for (const [month, monthItems] of groupBy(items, ({ date }) => getMonth(date))) {
         await getShard(month).mergeRecords(monthItems, resolveConflict);
       }
     },
   };
+}
+
+export function createLogRepository<Item extends { date: LocalDate }>(
+  database: Database,
+  name: string,
+  options: ListOptions<Item>,
+): LogRepository<Item> {
+  const shards = createMonthShards(database, name, options);
+  return { ...shards, ...createLogReads(shards) };
 }

@@ -1,4 +1,5 @@
-type StorageErrorCode = 'read_failed' | 'write_failed' | 'newer_format' | 'closed';
+type StorageErrorCode =
+  'read_failed' | 'write_failed' | 'newer_format' | 'limit_reached' | 'closed';
 
 export class StorageError extends Error {
   constructor(

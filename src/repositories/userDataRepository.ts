@@ -1,104 +1,54 @@
-import { completeCompanion } from '../domain/companion/companion';
-import {
-  alignPhraseIds,
-  canReplaceCompanion,
-  resolveMissionConflict,
-  resolvePhraseConflict,
-  selectNewCards,
-} from '../domain/userData/restore';
 import type { UserData } from '../schemas/exportFile';
-import type { PracticeLog } from '../schemas/practiceLog';
-import type { KeyValueStorage } from '../services/keyValueStorage';
-import { createRepositories, type Repositories } from './createRepositories';
-import { DAMAGED_KEY_PREFIX, Database, type ReadProblem } from './database';
+import type { Repositories } from './createRepositories';
+import { DAMAGED_KEY_PREFIX, type ReadProblem } from './database';
+import { RECORD_KINDS } from './recordKinds';
+import type { Section } from './sections/section';
 
-interface UserDataSnapshot {
-  data: UserData;
-  /** Why `data` lacks something that the phone holds, or null. */
-  problem: ReadProblem | null;
+function listSections(): [string, Section][] {
+  return Object.entries(RECORD_KINDS).flatMap(([name, kind]): [string, Section][] => {
+    const section = kind.createSection(name);
+    return section ? [[name, section]] : [];
+  });
 }
 
-/** Reads everything that an export holds. Rejects when a read fails. */
-export async function readUserData(storage: KeyValueStorage): Promise<UserDataSnapshot> {
-  let problem: ReadProblem | null = null;
-  const reportProblem = (reported: ReadProblem): void => {
-    if (problem !== 'newer_format') problem = reported;
-  };
-  const repositories = createRepositories(storage, reportProblem);
-
-  const damagedKeys = await new Database(storage, reportProblem).listKeys(DAMAGED_KEY_PREFIX);
-  if (damagedKeys.length > 0) reportProblem('damaged');
-
-  const person = await repositories.favoritePerson.readValue();
-  const data: UserData = {
-    settings: await repositories.settings.readFields(),
-    companion: await repositories.companion.readFields(),
-    favoritePerson: person && { name: person.name, phone: person.phone },
-    communicationCards: await repositories.communicationCards.readAll(),
-    savedPhrases: await repositories.savedPhrases.readAll(),
-    selfChecks: await repositories.selfChecks.readAll(),
-    screeners: await repositories.screeners.readAll(),
-    dailyMissions: await repositories.dailyMissions.readAll(),
-    moodEntries: await repositories.moodEntries.readAll(),
-    practiceLogs: await repositories.practiceLogs.readAll(),
-  };
-  return { data, problem };
-}
-
-async function mergePracticeLogs(
-  { practiceLogs, seenSituationIds }: Repositories,
-  logs: PracticeLog[],
-): Promise<void> {
-  if (logs.length === 0) return;
-  // Without stored ids, the phone's own log is the only record of what it has seen.
-  const phoneLogs = (await seenSituationIds.readValue()) ? [] : await practiceLogs.readAll();
-  await practiceLogs.mergeRecords(logs);
-  const loggedIds = [...phoneLogs, ...logs].map(({ situationId }) => situationId);
-  await seenSituationIds.updateValue((stored) => [...new Set([...(stored ?? []), ...loggedIds])]);
-}
-
-async function mergePreferences(
+/** Reads everything that an export holds. `problem` says why `data` lacks something, or is null. */
+export async function readUserData(
   repositories: Repositories,
-  { settings, companion, favoritePerson }: UserData,
-  isFirstRun: boolean,
-): Promise<void> {
-  if (isFirstRun) await repositories.settings.writeFields(settings);
-  else await repositories.settings.writeUnset(settings);
+): Promise<{ data: Record<string, unknown>; problem: ReadProblem | null }> {
+  let problem: ReadProblem | null = null;
+  const database = repositories.database.createView((reported) => {
+    if (problem !== 'newer_format') problem = reported;
+  });
+  if ((await database.listKeys(DAMAGED_KEY_PREFIX)).length > 0) database.reportProblem('damaged');
 
-  const isCompanionUnset =
-    isFirstRun || canReplaceCompanion(await repositories.companion.readFields(), companion);
-  if (isCompanionUnset && Object.keys(companion).length > 0) {
-    await repositories.companion.writeFields(completeCompanion(companion));
+  const data: Record<string, unknown> = {};
+  for (const [name, section] of listSections()) {
+    const chunks: unknown[] = [];
+    await section.readData(database, (chunk) => chunks.push(chunk));
+    data[name] = section.isList ? chunks.flat() : chunks[0];
   }
-
-  if (favoritePerson) {
-    await repositories.favoritePerson.updateValue((stored) =>
-      stored && !isFirstRun ? stored : { ...favoritePerson, photoId: null },
-    );
-  }
+  return { data, problem };
 }
 
 /** Each write is idempotent, so repeating an interrupted merge completes it. */
 export async function mergeUserData(
   repositories: Repositories,
-  data: UserData,
+  data: Record<string, unknown> & Partial<UserData>,
   { isFirstRun }: { isFirstRun: boolean },
 ): Promise<void> {
-  const { communicationCards, savedPhrases } = repositories;
-
-  await repositories.moodEntries.mergeRecords(data.moodEntries);
-  await repositories.screeners.mergeRecords(data.screeners);
-  await repositories.dailyMissions.mergeRecords(data.dailyMissions, resolveMissionConflict);
-  await repositories.selfChecks.mergeRecords(data.selfChecks);
-  await mergePracticeLogs(repositories, data.practiceLogs);
-  await savedPhrases.mergeRecords(
-    alignPhraseIds(await savedPhrases.readAll(), data.savedPhrases),
-    resolvePhraseConflict,
-  );
-  await communicationCards.mergeRecords(
-    selectNewCards(await communicationCards.readAll(), data.communicationCards),
-  );
-  await mergePreferences(repositories, data, isFirstRun);
+  for (const [name, section] of listSections()) {
+    if (data[name] === undefined) continue;
+    const content = section.createContent();
+    content.addData(data[name]);
+    const plan = await content.planMerge(repositories.database, isFirstRun);
+    await plan?.applyPlan(plan.choice?.defaultSource ?? 'phone', () => undefined);
+  }
+  if (data.practiceLogs?.length) {
+    const loggedIds = (await repositories.practiceLogs.readAll()).map((log) => log.situationId);
+    await repositories.seenSituationIds.updateValue((stored) => [
+      ...new Set([...(stored ?? []), ...loggedIds]),
+    ]);
+  }
   // Written last, so that an interrupted restore returns to the welcome, which offers it again.
   if (isFirstRun) await repositories.firstRunCompleted.updateValue(() => true);
 }

@@ -1,11 +1,13 @@
-import type { z } from 'zod/v3';
-
 import type { Database } from './database';
+import type { Schema, StoredValue } from './storedValue';
 
 /** One validated value under one key. */
 export interface ValueRepository<Value> {
+  /** Returns whether the key holds anything, readable or not. */
   hasValue(): Promise<boolean>;
   readValue(): Promise<Value | null>;
+  /** Tells a damaged or newer value from a missing one. It rejects when the read fails. */
+  inspectValue(): Promise<StoredValue<Value>>;
   /** `change` receives the stored value, so an update never builds on stale state. */
   updateValue(change: (current: Value | null) => Value): Promise<Value>;
   removeValue(): Promise<void>;
@@ -14,11 +16,12 @@ export interface ValueRepository<Value> {
 export function createValueRepository<Value>(
   database: Database,
   key: string,
-  schema: z.ZodType<Value>,
+  schema: Schema<Value>,
 ): ValueRepository<Value> {
   return {
-    hasValue: () => database.hasKey(key),
+    hasValue: async () => (await database.inspectValue(key, schema)).status !== 'missing',
     readValue: () => database.readValue(key, schema),
+    inspectValue: () => database.inspectValue(key, schema),
     updateValue: (change) =>
       database.updateValue(key, schema, (current) => schema.parse(change(current))),
     async removeValue() {

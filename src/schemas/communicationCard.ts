@@ -1,10 +1,10 @@
-import { z } from 'zod/v3';
+import type { z } from 'zod/v3';
 
 import { CARD_TEXT_MAX_LENGTH } from '../constants/limits';
-import { idSchema } from './datedRecord';
+import { editableRecordSchema, idSchema } from './datedRecord';
 import { createTextSchema } from './text';
 
-export const communicationCardSchema = z.object({
+export const communicationCardSchema = editableRecordSchema.extend({
   id: idSchema,
   text: createTextSchema(CARD_TEXT_MAX_LENGTH),
 });

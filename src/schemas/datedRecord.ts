@@ -5,6 +5,12 @@ export const localDateSchema = z.string().date();
 
 export const idSchema = z.string().min(1).max(64);
 
+/** An ISO 8601 instant, in UTC or with an offset. Compare instants with `Date.parse`. */
+export const instantSchema = z.string().datetime({ offset: true });
+
+/** Each save of a record that the user can edit sets `updatedAt`, by which a restore finds the newer. */
+export const editableRecordSchema = z.object({ updatedAt: instantSchema.optional() });
+
 /** A time of day as HH:MM. These strings sort chronologically. */
 const localTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 
@@ -14,7 +20,7 @@ const localTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
  */
 export const datedRecordSchema = z.object({
   id: idSchema,
-  at: z.string().datetime(),
+  at: instantSchema,
   date: localDateSchema,
   time: localTimeSchema.optional(),
 });
@@ -22,3 +28,4 @@ export const datedRecordSchema = z.object({
 export type LocalDate = z.infer<typeof localDateSchema>;
 export type LocalTime = z.infer<typeof localTimeSchema>;
 export type DatedRecord = z.infer<typeof datedRecordSchema>;
+export type EditableRecord = z.infer<typeof editableRecordSchema>;

@@ -1,12 +1,13 @@
 import { z } from 'zod/v3';
 
-import { datedRecordSchema } from './datedRecord';
+import { datedRecordSchema, editableRecordSchema } from './datedRecord';
 
 export const SCREENER_TYPES = ['PHQ9', 'GAD7'] as const;
 const SCREENER_BANDS = ['minimal', 'mild', 'moderate', 'moderatelySevere', 'severe'] as const;
 export const SCREENER_ITEM_COUNTS = { PHQ9: 9, GAD7: 7 } as const;
 
 export const screenerSchema = datedRecordSchema
+  .merge(editableRecordSchema)
   .extend({
     type: z.enum(SCREENER_TYPES),
     answers: z.array(z.number().int().min(0).max(3)),

@@ -17,7 +17,7 @@ export function createCardStore({ services, repositories }: StoreContext): Store
     cards: [],
     loadCards: async () => set({ cards: await repositories.communicationCards.readAll() }),
     async saveCard(text, id = services.random.createId()) {
-      const savedCard = { id, text };
+      const savedCard = { id, text, updatedAt: services.clock.getNow().toISOString() };
       await repositories.communicationCards.saveRecord(savedCard);
       set(({ cards }) => ({
         cards: cards.some((card) => card.id === id)

@@ -30,8 +30,10 @@ export async function erasePhone(
     await deletion.tryWriteMarker('phoneAndServer');
   }
 
-  const isErased = await runSteps(repositories.eraseAndClose, ...removeFiles, () =>
-    services.reminders.cancelReminder(),
+  const isErased = await runSteps(
+    () => repositories.database.eraseAndClose(['pendingDeletion']),
+    ...removeFiles,
+    () => services.reminders.cancelReminder(),
   );
 
   // The marker must stop ordering an erase before the user can create data, also after a failure.

@@ -33,7 +33,7 @@ export function createPhraseStore({ services, repositories }: StoreContext): Sto
       await get().loadPhrases();
     },
     async rewritePhrase(phrase, customText) {
-      const rewritten = { ...phrase, customText };
+      const rewritten = { ...phrase, customText, updatedAt: services.clock.getNow().toISOString() };
       await savedPhrases.saveRecord(rewritten);
       set({ phrases: get().phrases.map((item) => (item.id === phrase.id ? rewritten : item)) });
     },

@@ -3,8 +3,8 @@ import { createStore, type StoreApi } from 'zustand';
 import { translate } from '../i18n/translate';
 import { DEFAULT_SETTINGS } from '../schemas/settings';
 import type { ReminderText } from '../services/reminders';
-import type { SettingsState } from './settingsStore';
-import type { StoreContext } from './storeContext';
+import { createSettingsStore } from './settingsStore';
+import type { Stores } from './storeContext';
 
 /**
  * Why no reminder will arrive. `permissionMissing` precedes any request, as after a restore;
@@ -28,10 +28,12 @@ export function getReminderText(): ReminderText {
   };
 }
 
-export function createReminderStore(
-  { services: { reminders }, repositories }: StoreContext,
-  settings: StoreApi<SettingsState>,
-): StoreApi<ReminderState> {
+export function createReminderStore({
+  services: { reminders },
+  repositories,
+  getStore,
+}: Stores): StoreApi<ReminderState> {
+  const settings = getStore(createSettingsStore);
   let syncQueue = Promise.resolve();
 
   return createStore((set, get) => {

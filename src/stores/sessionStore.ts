@@ -3,10 +3,10 @@ import { createStore, type StoreApi } from 'zustand';
 import { completeCompanion } from '../domain/companion/companion';
 import { changeSpecies, listCustomTraits } from '../domain/companion/companionEditing';
 import type { Species } from '../schemas/companion';
-import type { CompanionState } from './companionStore';
-import type { SettingsState } from './settingsStore';
-import type { StoreContext } from './storeContext';
-import type { UserDataState } from './userDataStore';
+import { createCompanionStore } from './companionStore';
+import { createSettingsStore } from './settingsStore';
+import type { Stores } from './storeContext';
+import { createUserDataStore } from './userDataStore';
 
 /** After this time the app opens without the reads or fonts that are still pending. */
 export const STARTUP_TIMEOUT_MS = 2500;
@@ -20,16 +20,15 @@ export interface SessionState {
   enterApp(): void;
 }
 
-interface SessionDependencies {
-  settings: StoreApi<SettingsState>;
-  companion: StoreApi<CompanionState>;
-  userData: StoreApi<UserDataState>;
-}
+export function createSessionStore({
+  services,
+  repositories,
+  getStore,
+}: Stores): StoreApi<SessionState> {
+  const settings = getStore(createSettingsStore);
+  const companion = getStore(createCompanionStore);
+  const userData = getStore(createUserDataStore);
 
-export function createSessionStore(
-  { services, repositories }: StoreContext,
-  { settings, companion, userData }: SessionDependencies,
-): StoreApi<SessionState> {
   async function loadHomeData(): Promise<void> {
     await Promise.allSettled([
       settings.getState().loadSettings(),

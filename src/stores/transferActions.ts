@@ -58,10 +58,14 @@ export function createTransferActions({ services, repositories }: StoreContext):
 
   return {
     async exportData({ isIncompleteAllowed }) {
-      const { data, problem } = await readUserData(services.storage);
+      const { data, problem } = await readUserData(repositories);
       if (problem && !isIncompleteAllowed) return { problem };
 
-      const file = createExportFile(data, services.clock.getNow(), problem === null);
+      const file = createExportFile(
+        data as ExportFile['data'],
+        services.clock.getNow(),
+        problem === null,
+      );
       const fileName = getExportFileName(file);
       await services.files.shareJson(fileName, serializeExportFile(file));
       return { fileName };

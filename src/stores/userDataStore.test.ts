@@ -6,6 +6,9 @@ import { generateHistory, seedHistory } from '../../dev/seeds/generateHistory';
 import { createRepositories } from '../repositories/createRepositories';
 import { mergeUserData, readUserData } from '../repositories/userDataRepository';
 import { createStores } from './createStores';
+import { createSessionStore } from './sessionStore';
+import { createSettingsStore } from './settingsStore';
+import { createUserDataStore } from './userDataStore';
 
 const MARKER_KEY = 'aolado:pendingDeletion';
 const ONLINE = { isOnline: true };
@@ -16,12 +19,13 @@ const openRepositories = ({ storage }) => createRepositories(storage, () => unde
 /** Starts the stores as `App` does. `app.stores` follows each restart. */
 async function launchApp(services) {
   const app = {
-    getUserData: () => app.stores.userData.getState(),
-    saveNickname: (nickname) => app.stores.settings.getState().updateSettings({ nickname }),
+    getUserData: () => app.stores.getStore(createUserDataStore).getState(),
+    saveNickname: (nickname) =>
+      app.stores.getStore(createSettingsStore).getState().updateSettings({ nickname }),
   };
   function startStores(eraseOutcome) {
     app.stores = createStores(services, startStores, eraseOutcome);
-    return app.stores.session.getState().startSession();
+    return app.stores.getStore(createSessionStore).getState().startSession();
   }
   await startStores();
   await flushPromises();
@@ -111,7 +115,7 @@ describe('delete all', () => {
 
         // Without a marker the deletion has not begun for the next launch, and must not look finished.
         expect({
-          phase: app.stores.session.getState().phase,
+          phase: app.stores.getStore(createSessionStore).getState().phase,
           isPhoneEmpty: services.storage.values.size + services.mediaStore.urisById.size === 0,
           isServerCalled: services.friendsApi.calls.some(({ name }) => name === 'deleteAccount'),
         }).toEqual({
@@ -179,7 +183,7 @@ describe('delete all', () => {
   it('erases a write that is in flight, and refuses a later one', async () => {
     const services = await createUsedPhone();
     const app = await launchApp(services);
-    const oldSettings = app.stores.settings.getState();
+    const oldSettings = app.stores.getStore(createSettingsStore).getState();
     const { setItem } = services.storage;
     let finishWrite;
     jest.spyOn(services.storage, 'setItem').mockImplementationOnce(async (key, value) => {

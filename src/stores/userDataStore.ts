@@ -1,9 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { DeletionRepository } from '../repositories/deletionRepository';
 import type { EraseOutcome } from '../schemas/pendingDeletion';
 import { erasePhone } from './erasePhone';
-import type { StoreContext } from './storeContext';
+import type { Stores } from './storeContext';
 import { createTransferActions, type TransferActions } from './transferActions';
 
 export interface UserDataState extends TransferActions {
@@ -21,17 +20,8 @@ export interface UserDataState extends TransferActions {
   resumeServerDeletion(options: { isOnline: boolean }): Promise<void>;
 }
 
-interface UserDataDependencies {
-  deletion: DeletionRepository;
-  eraseOutcome: EraseOutcome | null;
-  restartApp(eraseOutcome: EraseOutcome): void;
-}
-
-export function createUserDataStore(
-  context: StoreContext,
-  { deletion, eraseOutcome, restartApp }: UserDataDependencies,
-): StoreApi<UserDataState> {
-  const { services } = context;
+export function createUserDataStore(context: Stores): StoreApi<UserDataState> {
+  const { services, deletion, eraseOutcome, restartApp } = context;
   let isErasing = false;
   let isCallingServer = false;
 

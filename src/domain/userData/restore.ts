@@ -1,10 +1,11 @@
-import type { CommunicationCard } from '../../schemas/communicationCard';
 import type { Companion } from '../../schemas/companion';
 import type { DailyMission } from '../../schemas/dailyMission';
+import type { FavoritePerson } from '../../schemas/favoritePerson';
 import type { SavedPhrase } from '../../schemas/savedPhrase';
+import { DEFAULT_SETTINGS, type Settings } from '../../schemas/settings';
 import { completeCompanion, getDefaultCompanion } from '../companion/companion';
 import { listCustomTraits } from '../companion/companionEditing';
-import { createPhraseId } from '../practice/phrases';
+import { joinFields, keepNewerOrBoth, type Resolution } from './mergeRules';
 
 /**
  * First run always stores a default companion, so that counts as unset. A species other than the
@@ -20,32 +21,47 @@ export function canReplaceCompanion(
   return !isEdited && (species === getDefaultCompanion().species || species === incoming.species);
 }
 
-export function resolveMissionConflict(stored: DailyMission, incoming: DailyMission): DailyMission {
-  return stored.status === 'open' && incoming.status === 'done' ? incoming : stored;
+/** Sets every field, so that no trait of the other companion remains. */
+export function mergeCompanions(preferred: Partial<Companion>): Companion {
+  return completeCompanion(preferred);
 }
 
-/** Gives each phrase the id of the first one for the same response, so that a merge joins them. */
-export function alignPhraseIds(stored: SavedPhrase[], incoming: SavedPhrase[]): SavedPhrase[] {
-  const idsByResponse = new Map<string, string>();
-  return [...stored, ...incoming]
-    .map((phrase) => {
-      const responseKey = createPhraseId(phrase.situationId, phrase.optionIndex);
-      const id = idsByResponse.get(responseKey) ?? phrase.id;
-      idsByResponse.set(responseKey, id);
-      return { ...phrase, id };
-    })
-    .slice(stored.length);
+/** The photo stays only while the name does. */
+export function mergeFavoritePeople(
+  preferred: FavoritePerson,
+  other: FavoritePerson,
+): FavoritePerson {
+  const isSamePerson = preferred.name === other.name;
+  return { ...preferred, photoId: preferred.photoId ?? (isSamePerson ? other.photoId : null) };
 }
 
-export function resolvePhraseConflict(stored: SavedPhrase, incoming: SavedPhrase): SavedPhrase {
-  return { ...stored, customText: stored.customText ?? incoming.customText };
+/** A reminder that is on has the time that the user saw, even when that is the unstored default. */
+export function mergeSettings(
+  preferred: Partial<Settings>,
+  other: Partial<Settings>,
+): Partial<Settings> {
+  const isDefaultTimeInUse = preferred.isReminderEnabled && other.reminderTime;
+  const implicitFields = isDefaultTimeInUse ? { reminderTime: DEFAULT_SETTINGS.reminderTime } : {};
+  return joinFields({ ...implicitFields, ...preferred }, other);
 }
 
-/** Omits the cards whose text the phone already has under another id. */
-export function selectNewCards(
-  stored: CommunicationCard[],
-  incoming: CommunicationCard[],
-): CommunicationCard[] {
-  const storedTexts = new Set(stored.map(({ text }) => text));
-  return incoming.filter(({ text }) => !storedTexts.has(text));
+/** A date has one mission. The user's own text takes precedence, then a mission that is done. */
+export function resolveMissionConflict(stored: DailyMission, incoming: DailyMission): Resolution {
+  if (incoming.status === 'open') {
+    return stored.status === 'open' && !stored.customText && incoming.customText
+      ? 'incoming'
+      : 'stored';
+  }
+  if (!stored.customText)
+    return stored.status === 'open' || incoming.customText ? 'incoming' : 'stored';
+  return stored.status === 'open' && incoming.customText === stored.customText
+    ? 'incoming'
+    : 'stored';
+}
+
+/** A phrase that was never rewritten has no text to lose. */
+export function resolvePhraseConflict(stored: SavedPhrase, incoming: SavedPhrase): Resolution {
+  if (!stored.customText && !stored.updatedAt) return 'incoming';
+  if (!incoming.customText && !incoming.updatedAt) return 'stored';
+  return keepNewerOrBoth(stored, incoming);
 }

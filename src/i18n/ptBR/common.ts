@@ -33,6 +33,8 @@ export const common = {
       'Não foi possível salvar, porque o app não conseguiu ler os dados. O que já estava salvo continua guardado.',
     newer_format:
       'Não foi possível salvar. Estes dados são de uma versão mais nova do Ao Lado. Atualize o app.',
+    limit_reached:
+      'Não foi salvo, porque esta lista chegou ao limite. Apague um item e tente de novo.',
     closed: 'Não foi salvo, porque os dados estão sendo apagados.',
   },
   readProblem: {

@@ -1,6 +1,9 @@
 // cspell:ignore json UTF
 export const userData = {
   sections: {
+    settings: 'Apelido e ajustes',
+    companion: 'Companheiro',
+    favoritePerson: 'Pessoa favorita',
     moodEntries: 'Humor e energia',
     screeners: 'Questionários',
     dailyMissions: 'Missões',

@@ -1,0 +1,44 @@
+import type { EditableRecord } from '../../schemas/datedRecord';
+
+/** Which version a restore keeps of a record that differs. `both` stores the file's as a copy. */
+export type Resolution = 'stored' | 'incoming' | 'both';
+
+export type RecordMergeRule<Item> = (stored: Item, incoming: Item) => Resolution;
+
+/** Combines two versions of a single value. `preferred` wins wherever only one can be kept. */
+export type ValueMergeRule<Value> = (preferred: Value, other: Value) => Value;
+
+function getEditTime({ updatedAt }: EditableRecord): number {
+  return updatedAt ? Date.parse(updatedAt) : 0;
+}
+
+/** For records that are never edited. */
+export function keepStored(): Resolution {
+  return 'stored';
+}
+
+/** For records in which an absent `updatedAt` means that they were never edited. */
+export function keepLatestEdit(stored: EditableRecord, incoming: EditableRecord): Resolution {
+  return getEditTime(incoming) > getEditTime(stored) ? 'incoming' : 'stored';
+}
+
+/** For the user's texts. Both stay unless each has an `updatedAt` and one is later. */
+export function keepNewerOrBoth(stored: EditableRecord, incoming: EditableRecord): Resolution {
+  const isOrderKnown =
+    stored.updatedAt && incoming.updatedAt && getEditTime(stored) !== getEditTime(incoming);
+  return isOrderKnown ? keepLatestEdit(stored, incoming) : 'both';
+}
+
+export function keepPreferred<Value>(preferred: Value): Value {
+  return preferred;
+}
+
+/** For a set or an order of ids: those of `preferred`, then the others. */
+export function joinIds<Id>(preferred: Id[], other: Id[]): Id[] {
+  return [...new Set([...preferred, ...other])];
+}
+
+/** For an object of independent fields. */
+export function joinFields<Fields extends object>(preferred: Fields, other: Fields): Fields {
+  return { ...other, ...preferred };
+}

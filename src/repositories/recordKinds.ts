@@ -1,0 +1,147 @@
+import { z } from 'zod/v3';
+
+import { GALLERY_PHOTO_MAX_COUNT } from '../constants/limits';
+import { createPhraseId } from '../domain/practice/phrases';
+import { keepLatestEdit, keepNewerOrBoth, keepStored } from '../domain/userData/mergeRules';
+import {
+  canReplaceCompanion,
+  mergeCompanions,
+  mergeFavoritePeople,
+  mergeSettings,
+  resolveMissionConflict,
+  resolvePhraseConflict,
+} from '../domain/userData/restore';
+import { describeCompanion, describeFavoritePerson, describeSettings } from '../i18n/describeValue';
+import { communicationCardSchema } from '../schemas/communicationCard';
+import { companionSchema } from '../schemas/companion';
+import { dailyMissionSchema } from '../schemas/dailyMission';
+import { instantSchema } from '../schemas/datedRecord';
+import { favoritePersonSchema } from '../schemas/favoritePerson';
+import { friendsActivitySchema } from '../schemas/friendsActivity';
+import { galleryPhotoSchema } from '../schemas/galleryPhoto';
+import { moodEntrySchema } from '../schemas/moodEntry';
+import { pendingDeletionSchema } from '../schemas/pendingDeletion';
+import { practiceLogSchema } from '../schemas/practiceLog';
+import { savedPhraseSchema } from '../schemas/savedPhrase';
+import { screenerSchema } from '../schemas/screener';
+import { selfCheckSchema } from '../schemas/selfCheck';
+import { settingsSchema } from '../schemas/settings';
+import { defineFields, defineList, defineLog, defineMovableLog, defineValue } from './defineKind';
+
+/**
+ * Everything that the app stores. A row gives a kind its repository and, unless `section` is null,
+ * its part of the export file and of the restore review, which follows the order of the rows.
+ */
+export const RECORD_KINDS = {
+  // Profile.
+  settings: defineFields({
+    schema: settingsSchema,
+    section: {
+      label: 'userData.sections.settings',
+      mergeRule: mergeSettings,
+      describeValue: describeSettings,
+    },
+  }),
+  companion: defineFields({
+    schema: companionSchema,
+    section: {
+      label: 'userData.sections.companion',
+      mergeRule: mergeCompanions,
+      describeValue: describeCompanion,
+      isPlaceholder: canReplaceCompanion,
+    },
+  }),
+
+  // Crisis.
+  favoritePerson: defineValue({
+    schema: favoritePersonSchema,
+    section: {
+      label: 'userData.sections.favoritePerson',
+      mergeRule: mergeFavoritePeople,
+      describeValue: describeFavoritePerson,
+      localFields: { photoId: null },
+    },
+  }),
+
+  // Cards.
+  communicationCards: defineList({
+    schema: communicationCardSchema,
+    maxCount: 1000,
+    section: {
+      label: 'userData.sections.communicationCards',
+      mergeRule: keepNewerOrBoth,
+      getContentKey: ({ text }) => text,
+      getText: ({ text }) => text,
+    },
+  }),
+
+  // Phrases, conversations and consultations.
+  savedPhrases: defineList({
+    schema: savedPhraseSchema,
+    maxCount: 3000,
+    section: {
+      label: 'userData.sections.savedPhrases',
+      mergeRule: resolvePhraseConflict,
+      getMatchKey: ({ situationId, optionIndex }) => createPhraseId(situationId, optionIndex),
+      getContentKey: ({ situationId, optionIndex, customText }) =>
+        `${createPhraseId(situationId, optionIndex)} ${customText ?? ''}`,
+      getText: ({ customText }) => customText,
+    },
+  }),
+
+  // Diary.
+  moodEntries: defineMovableLog({
+    schema: moodEntrySchema,
+    maxCount: 1000,
+    section: { label: 'userData.sections.moodEntries', mergeRule: keepLatestEdit },
+  }),
+
+  // Questionnaires and missions.
+  screeners: defineLog({
+    schema: screenerSchema,
+    identityField: 'id',
+    maxCount: 1000,
+    section: { label: 'userData.sections.screeners', mergeRule: keepLatestEdit },
+  }),
+  selfChecks: defineLog({
+    schema: selfCheckSchema,
+    identityField: 'id',
+    maxCount: 1000,
+    section: { label: 'userData.sections.selfChecks', mergeRule: keepStored },
+  }),
+  dailyMissions: defineLog({
+    schema: dailyMissionSchema,
+    identityField: 'date',
+    maxCount: 100,
+    section: {
+      label: 'userData.sections.dailyMissions',
+      mergeRule: resolveMissionConflict,
+      getText: ({ customText }) => customText,
+    },
+  }),
+
+  // Practice.
+  practiceLogs: defineLog({
+    schema: practiceLogSchema,
+    identityField: 'id',
+    maxCount: 5000,
+    section: { label: 'userData.sections.practiceLogs', mergeRule: keepStored },
+  }),
+  /** Derived from `practiceLogs`, so that the theme list does not read the log. */
+  seenSituationIds: defineValue({ schema: z.array(z.string()), section: null }),
+
+  // Friends and SOS.
+  friendsActivity: defineValue({ schema: friendsActivitySchema, section: null }),
+  galleryPhotos: defineList({
+    schema: galleryPhotoSchema,
+    maxCount: GALLERY_PHOTO_MAX_COUNT,
+    section: null,
+  }),
+
+  // The state of this installation.
+  firstRunCompleted: defineValue({ schema: z.literal(true), section: null }),
+  lastExportedAt: defineValue({ schema: instantSchema, section: null }),
+  pendingDeletion: defineValue({ schema: pendingDeletionSchema, section: null }),
+};
+
+export type KindName = keyof typeof RECORD_KINDS;

@@ -1,0 +1,117 @@
+import type { ValueMergeRule } from '../../domain/userData/mergeRules';
+import type { TranslationKey } from '../../i18n/translate';
+import type { Database } from '../database';
+import type { Schema } from '../storedValue';
+import { createMergeCounts, type Section, type SectionPlan } from './section';
+
+export interface ValueSectionOptions<Value> {
+  label: TranslationKey;
+  mergeRule: ValueMergeRule<Value>;
+  /**
+   * Returns the text that shows `value` in the restore review, where the user chooses between two
+   * that differ. With null there is no choice, and `mergeRule` prefers the phone's value.
+   */
+  describeValue: ((value: Value) => string) | null;
+  /** Returns whether `stored` is a default that the user did not choose, so `incoming` is new. */
+  isPlaceholder?(stored: Value, incoming: Value): boolean;
+  /** The fields that stay on the phone, with the values that they have after a restore. */
+  localFields?: Partial<Value>;
+}
+
+/** Reads and writes a single value. Null stands for a value that is not set. */
+export interface ValueAccess<Value> {
+  readValue(): Promise<Value | null>;
+  writeValue(value: Value): Promise<unknown>;
+}
+
+function isEmptyValue(value: unknown): boolean {
+  return value === null || (typeof value === 'object' && Object.keys(value).length === 0);
+}
+
+export function createValueSection<Value>(
+  schema: Schema<Value>,
+  createAccess: (database: Database) => ValueAccess<Value>,
+  { label, mergeRule, describeValue, isPlaceholder, localFields }: ValueSectionOptions<Value>,
+): Section {
+  /** Keeps `preferred` when the merged value exceeds a limit of `schema`. */
+  function mergeValues(preferred: Value, other: Value): Value {
+    return schema.safeParse(mergeRule(preferred, other)).data ?? preferred;
+  }
+
+  function isEqual(first: Value, second: Value): boolean {
+    return JSON.stringify(schema.parse(first)) === JSON.stringify(schema.parse(second));
+  }
+
+  function omitLocalFields(value: Value): unknown {
+    if (!localFields || !value) return value;
+    return Object.fromEntries(Object.entries(value).filter(([name]) => !(name in localFields)));
+  }
+
+  async function planMerge(
+    database: Database,
+    incoming: Value,
+    isFirstRun: boolean,
+  ): Promise<SectionPlan> {
+    const { readValue, writeValue } = createAccess(database);
+    const stored = await readValue();
+    const plan = {
+      fileText: describeValue?.(incoming) ?? '',
+      choice: null,
+      skippedTexts: [],
+      exceededLimit: null,
+    };
+    const isUnset = (value: Value): boolean =>
+      !isEqual(value, incoming) && (isEmptyValue(value) || !!isPlaceholder?.(value, incoming));
+    if (stored === null || isUnset(stored)) {
+      return {
+        ...plan,
+        counts: createMergeCounts({ added: 1 }),
+        applyPlan: async () => void (await writeValue(incoming)),
+      };
+    }
+
+    const results = { phone: mergeValues(stored, incoming), file: mergeValues(incoming, stored) };
+    const applyPlan: SectionPlan['applyPlan'] = async (source) => {
+      if (!isEqual(results[source], stored)) await writeValue(results[source]);
+    };
+    const isDifferent = !isEqual(results.phone, results.file);
+    if (describeValue && isDifferent) {
+      return {
+        ...plan,
+        counts: createMergeCounts(),
+        choice: { phoneText: describeValue(stored), defaultSource: isFirstRun ? 'file' : 'phone' },
+        applyPlan,
+      };
+    }
+    const unchangedOutcome = isDifferent ? 'skipped' : 'identical';
+    return {
+      ...plan,
+      counts: createMergeCounts({
+        [isEqual(results.phone, stored) ? unchangedOutcome : 'added']: 1,
+      }),
+      applyPlan: (_source, reportProgress) => applyPlan('phone', reportProgress),
+    };
+  }
+
+  return {
+    label,
+    isList: false,
+    async readData(database, receiveData) {
+      const value = await createAccess(database).readValue();
+      receiveData(value === null ? null : omitLocalFields(value));
+    },
+    createContent() {
+      let incoming: Value | null = null;
+      return {
+        addData(data) {
+          if (data === null) return;
+          incoming = schema.parse(localFields ? Object.assign({}, data, localFields) : data);
+        },
+        planMerge: async (database, isFirstRun) =>
+          incoming === null || isEmptyValue(incoming)
+            ? null
+            : planMerge(database, incoming, isFirstRun),
+      };
+    },
+  };
+}
