@@ -1,5 +1,6 @@
 /**
- * Writes every combination of species, fur and accessory to screenshots/, on both backgrounds.
+ * Writes every combination of species, fur and accessory to screenshots/, as one sheet for each
+ * pose and background.
  * Usage: npm run screenshots:companions
  */
 import path from 'node:path';
@@ -9,7 +10,9 @@ import type { ReactElement } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
 
 import { CompanionBody } from '../src/components/companion/artwork/CompanionBody';
-import { FIGURE_HEIGHT, FIGURE_WIDTH } from '../src/components/companion/artwork/geometry';
+import { getFurPalette } from '../src/components/companion/artwork/furPalettes';
+import { getPoseViewBox, type Pose, POSES } from '../src/components/companion/artwork/geometry';
+import { SPECIES_ARTWORK } from '../src/components/companion/artwork/speciesArtwork';
 import { designTokens } from '../src/constants/designTokens';
 import { ACCESSORY_IDS, FUR_IDS, SPECIES } from '../src/schemas/companion';
 import { findChromium } from './findChromium';
@@ -17,7 +20,7 @@ import { findChromium } from './findChromium';
 const CELL_WIDTH = 110;
 const COLUMN_COUNT = SPECIES.length * ACCESSORY_IDS.length;
 
-function ContactSheet({ background }: { background: string }): ReactElement {
+function ContactSheet({ background, pose }: { background: string; pose: Pose }): ReactElement {
   const appearances = FUR_IDS.flatMap((_furId, fur) =>
     SPECIES.flatMap((species) =>
       ACCESSORY_IDS.map((_id, accessory) => ({ species, fur, accessory })),
@@ -25,11 +28,15 @@ function ContactSheet({ background }: { background: string }): ReactElement {
   );
   return (
     <body style={{ margin: 0, background, display: 'flex', flexWrap: 'wrap' }}>
-      {appearances.map((appearance, index) => (
-        <svg key={index} width={CELL_WIDTH} viewBox={`0 0 ${FIGURE_WIDTH} ${FIGURE_HEIGHT}`}>
-          <CompanionBody appearance={appearance} gaze="ahead" />
-        </svg>
-      ))}
+      {appearances.map((appearance, index) => {
+        const { Tail } = SPECIES_ARTWORK[appearance.species].poses[pose];
+        return (
+          <svg key={index} width={CELL_WIDTH} viewBox={getPoseViewBox(pose)}>
+            <Tail fur={getFurPalette(appearance.fur)} />
+            <CompanionBody appearance={appearance} pose={pose} />
+          </svg>
+        );
+      })}
     </body>
   );
 }
@@ -40,9 +47,16 @@ async function renderCompanionSheets(): Promise<void> {
     viewport: { width: CELL_WIDTH * COLUMN_COUNT, height: 600 },
   });
   for (const [colorScheme, { background }] of Object.entries(designTokens)) {
-    await page.setContent(renderToStaticMarkup(<ContactSheet background={background} />));
-    const outputPath = path.join(__dirname, `../screenshots/companions.${colorScheme}.png`);
-    await page.screenshot({ path: outputPath, fullPage: true });
+    for (const pose of POSES) {
+      await page.setContent(
+        renderToStaticMarkup(<ContactSheet background={background} pose={pose} />),
+      );
+      const outputPath = path.join(
+        __dirname,
+        `../screenshots/companions.${pose}.${colorScheme}.png`,
+      );
+      await page.screenshot({ path: outputPath, fullPage: true });
+    }
   }
   await browser.close();
 }

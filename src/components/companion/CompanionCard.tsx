@@ -3,31 +3,44 @@ import { View } from 'react-native';
 
 import type { TextVariant } from '../../constants/typography';
 import { useAppearance } from '../../hooks/useAppearance';
-import { Landscape } from '../scenery/Landscape';
+import { Artwork } from '../sos/Artwork';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { COMPANION_SCENES, type CompanionSceneId } from './companionScenes';
 import { InteractiveCompanion } from './InteractiveCompanion';
 
+const SCENE_HEIGHT = 156;
+const LARGE_TEXT_SCENE_HEIGHT = 120;
+const COMPANION_HEIGHT_RATIO = 0.85;
+
 interface CompanionCardProps extends PropsWithChildren {
+  scene: CompanionSceneId;
   title?: string;
   titleVariant?: TextVariant;
   /** Each increase makes the companion react. */
   eventCount?: number;
 }
 
-/** A card that shows the companion in its landscape above `title` and `children`. */
+/** A card that shows the companion in `scene` above `title` and `children`. */
 export function CompanionCard({
+  scene,
   title,
   titleVariant = 'heading',
   eventCount,
   children,
 }: CompanionCardProps): ReactElement {
   const { colorScheme, isLargeText } = useAppearance();
+  const { pose, images } = COMPANION_SCENES[scene];
+  const height = isLargeText ? LARGE_TEXT_SCENE_HEIGHT : SCENE_HEIGHT;
   return (
     <Card variant="flush">
-      <View className="items-center pb-1 pt-6">
-        <Landscape colorScheme={colorScheme} />
-        <InteractiveCompanion height={isLargeText ? 110 : 170} eventCount={eventCount} />
+      <View className="items-center justify-end pb-1" style={{ height }}>
+        <Artwork source={images[colorScheme]} contentPosition="bottom" />
+        <InteractiveCompanion
+          height={height * COMPANION_HEIGHT_RATIO}
+          pose={pose}
+          eventCount={eventCount}
+        />
       </View>
       <View className="gap-2 p-5">
         {title && (

@@ -5,9 +5,11 @@ import { useCompanionStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import { Touchable } from '../ui/Touchable';
 import { CompanionFigure } from './artwork/CompanionFigure';
+import type { Pose } from './artwork/geometry';
 
 interface InteractiveCompanionProps {
   height: number;
+  pose?: Pose;
   /** Each increase plays the same reaction as a tap. */
   eventCount?: number;
 }
@@ -15,6 +17,7 @@ interface InteractiveCompanionProps {
 /** The user's companion. It answers a tap with a short wag and blink, and is otherwise still. */
 export function InteractiveCompanion({
   height,
+  pose,
   eventCount = 0,
 }: InteractiveCompanionProps): ReactElement {
   const companion = useCompanionStore((state) => state.companion);
@@ -29,6 +32,7 @@ export function InteractiveCompanion({
         key={String(isMotionReduced)}
         appearance={companion}
         height={height}
+        pose={pose}
         reactionCount={isMotionReduced ? 0 : tapCount + eventCount}
       />
     </Touchable>

@@ -14,7 +14,7 @@ export function FriendsIntroduction(): ReactElement {
   const accept = useAction(useFriendsStore((state) => state.acceptIntroduction));
   return (
     <>
-      <CompanionCard title={translate('friends.introduction.title')}>
+      <CompanionCard scene="friends" title={translate('friends.introduction.title')}>
         <AppText>{translate('friends.introduction.body')}</AppText>
       </CompanionCard>
       <ServerButton

@@ -7,7 +7,7 @@ import { FriendsFacts } from './FriendsFacts';
 /** Describes Friends while there is no list to show. */
 export function FriendsOverview(): ReactElement {
   return (
-    <CompanionCard title={translate('friends.introduction.title')}>
+    <CompanionCard scene="friends" title={translate('friends.introduction.title')}>
       <FriendsFacts />
     </CompanionCard>
   );

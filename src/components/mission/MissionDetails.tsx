@@ -43,7 +43,7 @@ export function MissionDetails({ record, offeredMission }: MissionDetailsProps):
   }, [text, isDone, scrollToView]);
 
   return (
-    <CompanionCard eventCount={Number(hasReacted)}>
+    <CompanionCard scene="mission" eventCount={Number(hasReacted)}>
       <View ref={textRef} collapsable={false} className="items-start gap-2">
         {isDone ? (
           <StatusLine message={translate('mission.done')} />

@@ -32,7 +32,11 @@ export function ThemeFinishedView({ themeId, saveError }: ThemeFinishedViewProps
         </>
       }
     >
-      <CompanionCard title={translate('practice.finished.title')} titleVariant="scene">
+      <CompanionCard
+        scene="themeEnd"
+        title={translate('practice.finished.title')}
+        titleVariant="scene"
+      >
         <AppText color="textMuted">{translate('practice.finished.body')}</AppText>
       </CompanionCard>
       <SaveErrorNotice error={saveError} />

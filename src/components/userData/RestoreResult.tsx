@@ -28,7 +28,7 @@ export function RestoreResult({ isFirstRun }: { isFirstRun: boolean }): ReactEle
 
   return (
     <Screen footer={<Button label={translate('userData.restore.goHome')} onPress={openHome} />}>
-      <CompanionCard title={heading}>
+      <CompanionCard scene="about" title={heading}>
         <AppText color="textMuted">{translate('userData.restore.doneBody')}</AppText>
       </CompanionCard>
     </Screen>

@@ -14,7 +14,7 @@ export function ScreenersScreen(): ReactElement {
   const navigation = useNavigation();
   return (
     <Screen>
-      <CompanionCard title={translate('screeners.heading')}>
+      <CompanionCard scene="screeners" title={translate('screeners.heading')}>
         <AppText variant="caption" color="textMuted">
           {translate('screeners.body')}
         </AppText>

@@ -21,7 +21,7 @@ function translateAll(...keys: TranslationKey[]): string[] {
 export function AboutScreen(): ReactElement {
   return (
     <Screen>
-      <CompanionCard title={translate('common.appName')} titleVariant="title">
+      <CompanionCard scene="about" title={translate('common.appName')} titleVariant="title">
         <AppText>{translate('about.summary')}</AppText>
         <AppText variant="caption" color="textMuted">
           {translate('about.version', { version: appConfig.expo.version })}

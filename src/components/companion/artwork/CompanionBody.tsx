@@ -6,9 +6,9 @@ import {
   type AccessoryId,
   type CompanionAppearance,
 } from '../../../schemas/companion';
-import { Eyes } from './Eyes';
+import { ClosedEyes, Eyes } from './Eyes';
 import { getFurPalette } from './furPalettes';
-import { type Gaze, getHeadTransform } from './geometry';
+import { type Gaze, getHeadTransform, type Pose } from './geometry';
 import { EarDefenders, Glasses, type HeadwearProps } from './headwear';
 import {
   Bandana,
@@ -41,26 +41,38 @@ const ACCESSORY_ARTWORK: Record<AccessoryId, AccessoryArtwork> = {
 interface CompanionBodyProps {
   appearance: CompanionAppearance;
   gaze?: Gaze;
+  pose?: Pose;
 }
 
 /** Every part except the tail and eyelids, in figure coordinates. Render it inside an `Svg`. */
-export function CompanionBody({ appearance, gaze = 'ahead' }: CompanionBodyProps): ReactElement {
-  const { Body, Head, head, neckTransform } = SPECIES_ARTWORK[appearance.species];
+export function CompanionBody({
+  appearance,
+  gaze = 'ahead',
+  pose = 'sitting',
+}: CompanionBodyProps): ReactElement {
+  const { poses, Head, head, neckTransform } = SPECIES_ARTWORK[appearance.species];
+  const { Body, headTransform } = poses[pose];
   const { Neckwear, Headwear } =
     ACCESSORY_ARTWORK[ACCESSORY_IDS[appearance.accessory] ?? ACCESSORY_IDS[0]];
   const fur = getFurPalette(appearance.fur);
   return (
     <>
       <Body fur={fur} />
-      {Neckwear && (
-        <G transform={neckTransform}>
-          <Neckwear />
+      <G transform={headTransform}>
+        {Neckwear && (
+          <G transform={neckTransform}>
+            <Neckwear />
+          </G>
+        )}
+        <G transform={getHeadTransform(head, gaze)}>
+          <Head fur={fur} />
+          {pose === 'resting' ? (
+            <ClosedEyes eyes={head.eyes} fur={fur} />
+          ) : (
+            <Eyes eyes={head.eyes} gaze={gaze} />
+          )}
+          {Headwear && <Headwear head={head} />}
         </G>
-      )}
-      <G transform={getHeadTransform(head, gaze)}>
-        <Head fur={fur} />
-        <Eyes eyes={head.eyes} gaze={gaze} />
-        {Headwear && <Headwear head={head} />}
       </G>
     </>
   );

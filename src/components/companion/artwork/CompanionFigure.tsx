@@ -7,16 +7,27 @@ import type { CompanionAppearance } from '../../../schemas/companion';
 import { CompanionBody } from './CompanionBody';
 import { Eyelids } from './Eyes';
 import { getFurPalette } from './furPalettes';
-import { FIGURE_HEIGHT, FIGURE_WIDTH, type Gaze, getHeadTransform } from './geometry';
+import {
+  FIGURE_HEIGHT,
+  type Gaze,
+  getHeadTransform,
+  getPoseViewBox,
+  type Pose,
+  POSE_FRAMES,
+} from './geometry';
 import { SPECIES_ARTWORK } from './speciesArtwork';
 import { useReactionStyles } from './useReactionStyles';
 
+const SHADOW_RADIUS_RATIO = 0.36;
+
 interface CompanionFigureProps {
   appearance: CompanionAppearance;
+  /** Height of the sitting pose. The resting pose has the same scale, so it is lower and wider. */
   height: number;
   /** Each increase plays one wag and blink. */
   reactionCount?: number;
   gaze?: Gaze;
+  pose?: Pose;
 }
 
 /** The full-length companion. Decorative: the caller provides the accessible name. */
@@ -25,17 +36,20 @@ export const CompanionFigure = memo(function CompanionFigure({
   height,
   reactionCount = 0,
   gaze = 'ahead',
+  pose = 'sitting',
 }: CompanionFigureProps): ReactElement {
   const { tailStyle, eyelidStyle } = useReactionStyles(reactionCount);
-  const { Tail, head, tailPivot } = SPECIES_ARTWORK[appearance.species];
+  const { poses, head } = SPECIES_ARTWORK[appearance.species];
+  const { Tail, tailPivot } = poses[pose];
+  const frame = POSE_FRAMES[pose];
   const fur = getFurPalette(appearance.fur);
   const scale = height / FIGURE_HEIGHT;
-  const width = FIGURE_WIDTH * scale;
-  const svgProps = { width, height, viewBox: `0 0 ${FIGURE_WIDTH} ${FIGURE_HEIGHT}` };
-  const transformOrigin = [tailPivot.x * scale, tailPivot.y * scale, 0];
+  const size = { width: frame.width * scale, height: frame.height * scale };
+  const svgProps = { ...size, viewBox: getPoseViewBox(pose) };
+  const transformOrigin = [(tailPivot.x - frame.x) * scale, (tailPivot.y - frame.y) * scale, 0];
 
   return (
-    <View aria-hidden style={{ width, height, pointerEvents: 'none' }}>
+    <View aria-hidden style={{ ...size, pointerEvents: 'none' }}>
       <Animated.View style={[StyleSheet.absoluteFill, { transformOrigin }, tailStyle]}>
         <Svg {...svgProps}>
           <Tail fur={fur} />
@@ -43,17 +57,26 @@ export const CompanionFigure = memo(function CompanionFigure({
       </Animated.View>
       <View style={StyleSheet.absoluteFill}>
         <Svg {...svgProps}>
-          <Ellipse cx={122} cy={249} rx={86} ry={8} fill="#0B2A30" opacity={0.14} />
-          <CompanionBody appearance={appearance} gaze={gaze} />
+          <Ellipse
+            cx={frame.x + frame.width / 2}
+            cy={249}
+            rx={frame.width * SHADOW_RADIUS_RATIO}
+            ry={8}
+            fill="#0B2A30"
+            opacity={0.14}
+          />
+          <CompanionBody appearance={appearance} gaze={gaze} pose={pose} />
         </Svg>
       </View>
-      <Animated.View style={[StyleSheet.absoluteFill, eyelidStyle]}>
-        <Svg {...svgProps}>
-          <G transform={getHeadTransform(head, gaze)}>
-            <Eyelids eyes={head.eyes} fur={fur} />
-          </G>
-        </Svg>
-      </Animated.View>
+      {pose === 'sitting' && (
+        <Animated.View style={[StyleSheet.absoluteFill, eyelidStyle]}>
+          <Svg {...svgProps}>
+            <G transform={getHeadTransform(head, gaze)}>
+              <Eyelids eyes={head.eyes} fur={fur} />
+            </G>
+          </Svg>
+        </Animated.View>
+      )}
     </View>
   );
 });

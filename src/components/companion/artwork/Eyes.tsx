@@ -3,7 +3,9 @@ import { Circle, Ellipse, G, Path } from 'react-native-svg';
 
 import { INK_COLOR } from './furPalettes';
 import { CENTER_X, type EyeGeometry, type FurProps, type Gaze } from './geometry';
-import { Mirrored, Stroke } from './shapes';
+import { Mirrored, Shading, Stroke } from './shapes';
+
+const CLOSED_EYE = 'M-7.5 1Q0 7 7.5 1.5';
 
 const PUPIL_OFFSETS: Record<Gaze, readonly [x: number, y: number]> = {
   ahead: [0, -0.6],
@@ -32,12 +34,24 @@ export function Eyes({ eyes, gaze }: { eyes: EyeGeometry; gaze: Gaze }): ReactEl
   );
 }
 
+/** The highlight keeps the dark line of each closed eye visible on dark fur. */
+export function ClosedEyes({ eyes, fur }: FurProps & { eyes: EyeGeometry }): ReactElement {
+  return (
+    <Mirrored>
+      <G transform={`translate(${CENTER_X - eyes.offsetX} ${eyes.y})`}>
+        <Shading ellipse={[0, 1, 14, 11]} color={fur.highlight} />
+        <Stroke d={CLOSED_EYE} color={INK_COLOR} width={2.8} />
+      </G>
+    </Mirrored>
+  );
+}
+
 export function Eyelids({ eyes, fur }: FurProps & { eyes: EyeGeometry }): ReactElement {
   return (
     <Mirrored>
       <G transform={`translate(${CENTER_X - eyes.offsetX} ${eyes.y})`}>
         <Path d={eyes.path} fill={fur.base} stroke={fur.base} strokeWidth={3} />
-        <Stroke d="M-7.5 1Q0 7 7.5 1.5" color={INK_COLOR} width={2.2} />
+        <Stroke d={CLOSED_EYE} color={INK_COLOR} width={2.2} />
       </G>
     </Mirrored>
   );

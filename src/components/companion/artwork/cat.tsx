@@ -3,6 +3,7 @@ import { Path } from 'react-native-svg';
 
 import { INK_COLOR } from './furPalettes';
 import type { FurProps, SpeciesArtwork } from './geometry';
+import { RESTING_CAT } from './restingCat';
 import { Mirrored, Outline, Shading, Stroke } from './shapes';
 
 const TAIL = 'M162 236C198 242 212 220 204 196C198 179 197 165 210 157';
@@ -111,8 +112,10 @@ function CatHead({ fur }: FurProps): ReactElement {
 }
 
 export const CAT_ARTWORK: SpeciesArtwork = {
-  Tail: CatTail,
-  Body: CatBody,
+  poses: {
+    sitting: { Tail: CatTail, Body: CatBody, tailPivot: { x: 166, y: 236 } },
+    resting: RESTING_CAT,
+  },
   Head: CatHead,
   head: {
     shiftX: 0,
@@ -129,5 +132,4 @@ export const CAT_ARTWORK: SpeciesArtwork = {
     },
   },
   neckTransform: 'translate(120 114) scale(0.88)',
-  tailPivot: { x: 166, y: 236 },
 };

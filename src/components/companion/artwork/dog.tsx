@@ -3,6 +3,7 @@ import { Path } from 'react-native-svg';
 
 import { INK_COLOR } from './furPalettes';
 import type { FurProps, SpeciesArtwork } from './geometry';
+import { RESTING_DOG } from './restingDog';
 import { Mirrored, Outline, Shading, Stroke } from './shapes';
 
 const TAIL = 'M168 241C203 247 227 226 228 189Q227 178 221 185C211 203 196 214 168 212Z';
@@ -116,8 +117,10 @@ function DogHead({ fur }: FurProps): ReactElement {
 }
 
 export const DOG_ARTWORK: SpeciesArtwork = {
-  Tail: DogTail,
-  Body: DogBody,
+  poses: {
+    sitting: { Tail: DogTail, Body: DogBody, tailPivot: { x: 172, y: 228 } },
+    resting: RESTING_DOG,
+  },
   Head: DogHead,
   head: {
     shiftX: 0,
@@ -134,5 +137,4 @@ export const DOG_ARTWORK: SpeciesArtwork = {
     },
   },
   neckTransform: 'translate(120 112)',
-  tailPivot: { x: 172, y: 228 },
 };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Path } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
-import type { FurProps, SpeciesArtwork } from './geometry';
+import type { FurProps, PoseArtwork, SpeciesArtwork } from './geometry';
 import { Mirrored, Outline, Shading, Stroke } from './shapes';
 
 const BILL_COLOR = '#F0A445';
@@ -37,6 +37,14 @@ function DuckBody({ fur }: FurProps): ReactElement {
         />
         <Stroke d="M101 238L99 249M99 238L85 246M102 226V230" color={BILL_SHADE} width={1.3} />
       </Mirrored>
+      <DuckTorso fur={fur} />
+    </>
+  );
+}
+
+function DuckTorso({ fur }: FurProps): ReactElement {
+  return (
+    <>
       <Outline d={TORSO} color={fur.outline} />
       <Path d={TORSO} fill={fur.base} />
       <Path
@@ -88,9 +96,43 @@ function DuckHead({ fur }: FurProps): ReactElement {
   );
 }
 
+/** Lowers the torso to the ground line and flattens it, so that it covers the folded legs. */
+const RESTING_TRANSFORM = 'translate(32 63) scale(1.18 0.82)';
+
+function RestingDuckTail({ fur }: FurProps): ReactElement {
+  return (
+    <G transform={RESTING_TRANSFORM}>
+      <DuckTail fur={fur} />
+    </G>
+  );
+}
+
+function RestingDuckBody({ fur }: FurProps): ReactElement {
+  return (
+    <>
+      <Path
+        d="M140 236Q116 238 100 249Q112 247 118 253Q127 248 138 251L156 244Z"
+        fill={BILL_COLOR}
+      />
+      <G transform={RESTING_TRANSFORM}>
+        <DuckTorso fur={fur} />
+      </G>
+    </>
+  );
+}
+
+const RESTING_DUCK: PoseArtwork = {
+  Tail: RestingDuckTail,
+  Body: RestingDuckBody,
+  tailPivot: { x: 249, y: 212 },
+  headTransform: 'translate(48 62)',
+};
+
 export const DUCK_ARTWORK: SpeciesArtwork = {
-  Tail: DuckTail,
-  Body: DuckBody,
+  poses: {
+    sitting: { Tail: DuckTail, Body: DuckBody, tailPivot: { x: 184, y: 182 } },
+    resting: RESTING_DUCK,
+  },
   Head: DuckHead,
   head: {
     shiftX: -18,
@@ -107,5 +149,4 @@ export const DUCK_ARTWORK: SpeciesArtwork = {
     },
   },
   neckTransform: 'translate(102 109) scale(0.7 0.73)',
-  tailPivot: { x: 184, y: 182 },
 };
