@@ -7,8 +7,8 @@ import { Artwork } from '../sos/Artwork';
 import { THEME_IMAGES } from './themeImages';
 
 /** Keeps the subject in view when a wide container crops the top and the bottom. */
-const SUBJECT_POSITION = { left: '50%', top: '78%' } as const;
-const DIMMING_COLOR = '#0A1E4285';
+const SUBJECT_POSITION = { left: '50%', top: '82%' } as const;
+const DIMMING_COLOR = '#040E2070';
 
 /** A theme's decorative picture. It covers its parent, which sets the size and clips the corners. */
 export const ThemeIllustration = memo(function ThemeIllustration({
