@@ -4,6 +4,7 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import Hand from 'lucide-react-native/icons/hand';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import IdCard from 'lucide-react-native/icons/id-card';
 import InfinityIcon from 'lucide-react-native/icons/infinity';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
@@ -11,24 +12,25 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { GRID_CARD_IDS, type GridCardId } from '../../domain/cards/builtInCards';
 import { useAppearance } from '../../hooks/useAppearance';
-import type { cards } from '../../i18n/ptBR/cards';
 import { translate } from '../../i18n/translate';
 import { AppText } from '../ui/AppText';
 import { TouchableCard } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import type { Tone } from '../ui/tones';
 
-const BUILT_IN_CARDS: { id: keyof typeof cards.builtIn; icon: LucideIcon; tone: Tone }[] = [
-  { id: 'noTouch', icon: Hand, tone: 'accent' },
-  { id: 'time', icon: Hourglass, tone: 'primary' },
-  { id: 'quiet', icon: VolumeX, tone: 'primary' },
-  { id: 'leave', icon: DoorOpen, tone: 'accent' },
-  { id: 'write', icon: Pencil, tone: 'accent' },
-  { id: 'yesOrNo', icon: ThumbsUp, tone: 'primary' },
-  { id: 'help', icon: HeartHandshake, tone: 'primary' },
-  { id: 'autistic', icon: InfinityIcon, tone: 'accent' },
-];
+const CARD_ICONS: Record<GridCardId, { icon: LucideIcon; tone: Tone }> = {
+  noTouch: { icon: Hand, tone: 'accent' },
+  time: { icon: Hourglass, tone: 'primary' },
+  quiet: { icon: VolumeX, tone: 'primary' },
+  leave: { icon: DoorOpen, tone: 'accent' },
+  write: { icon: Pencil, tone: 'accent' },
+  yesOrNo: { icon: ThumbsUp, tone: 'primary' },
+  help: { icon: HeartHandshake, tone: 'primary' },
+  autistic: { icon: InfinityIcon, tone: 'accent' },
+  reaching: { icon: IdCard, tone: 'accent' },
+};
 
 /** Each tile has an icon and a few words, and one tap shows its full text. */
 export function BuiltInCardGrid(): ReactElement {
@@ -36,7 +38,7 @@ export function BuiltInCardGrid(): ReactElement {
   const { isLargeText } = useAppearance();
   return (
     <View className="flex-row flex-wrap gap-3">
-      {BUILT_IN_CARDS.map(({ id, icon, tone }) => {
+      {GRID_CARD_IDS.map((id) => {
         const label = translate(`cards.builtIn.${id}.label`);
         const text = translate(`cards.builtIn.${id}.text`);
         return (
@@ -44,10 +46,10 @@ export function BuiltInCardGrid(): ReactElement {
             key={id}
             label={label}
             accessibilityHint={text}
-            onPress={() => navigation.navigate('CardDisplay', { text })}
+            onPress={() => navigation.navigate('CardDisplay', { cardId: id })}
             className={`grow p-3.5 ${isLargeText ? 'basis-full flex-row items-center gap-3' : 'basis-2/5 flex-col gap-2'}`}
           >
-            <IconTile icon={icon} tone={tone} />
+            <IconTile {...CARD_ICONS[id]} />
             <AppText variant="strong" className="shrink">
               {label}
             </AppText>

@@ -34,6 +34,14 @@ export const cards = {
       label: 'Sou autista',
       text: 'Sou autista. Não consigo falar agora. Preciso de tempo e de espaço.',
     },
+    reaching: {
+      label: 'Vou pegar o documento',
+      text: 'Vou pegar meu documento ou meu celular, devagar. Não consigo falar agora.',
+    },
+    suicide: {
+      label: 'Estou pensando em suicídio e não consigo falar',
+      text: 'Estou pensando em suicídio e não consigo falar. Por favor, fique comigo.',
+    },
   },
   own: {
     heading: 'Seus cartões',

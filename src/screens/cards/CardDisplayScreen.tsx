@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '../../components/layout/Screen';
 import { AppText } from '../../components/ui/AppText';
+import type { BuiltInCardId } from '../../domain/cards/builtInCards';
 import {
   CARD_LINE_HEIGHT_RATIO,
   getCardFontSize,
@@ -13,19 +14,26 @@ import {
 import { useColors } from '../../hooks/useAppearance';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
+import { translate } from '../../i18n/translate';
 
 /** The header and the vertical padding of `Screen`. */
 const VERTICAL_MARGIN = 92;
 
+/** `cardId` shows a built-in card. `text` shows any text, which can be the user's own data. */
+export type CardDisplayParams = { cardId: BuiltInCardId } | { text: string };
+
 /** The size comes from the window and not from a layout event, so the first frame is final. */
-export function CardDisplayScreen({ route }: StaticScreenProps<{ text: string }>): ReactElement {
+export function CardDisplayScreen({ route }: StaticScreenProps<CardDisplayParams>): ReactElement {
   const { height } = useWindowDimensions();
   const width = useContentWidth();
   const insets = useSafeAreaInsets();
   const colors = useColors();
   useKeepAwake();
 
-  const sentences = splitSentences(route.params.text);
+  const { params } = route;
+  const sentences = splitSentences(
+    'text' in params ? params.text : translate(`cards.builtIn.${params.cardId}.text`),
+  );
   const fontSize = getCardFontSize(sentences, {
     width,
     height: height - insets.top - insets.bottom - VERTICAL_MARGIN,

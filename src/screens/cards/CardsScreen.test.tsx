@@ -2,10 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, fillField, pressControl, renderApp } from '../../../test/renderApp';
 import { designTokens } from '../../constants/designTokens';
+import { GRID_CARD_IDS } from '../../domain/cards/builtInCards';
 import { cards } from '../../i18n/ptBR/cards';
 
 const route = { name: 'Cards' };
-const builtInCards = Object.values(cards.builtIn);
+const builtInCards = GRID_CARD_IDS.map((id) => cards.builtIn[id]);
 const ownCard = { id: 'own', text: 'Vou descer no próximo ponto.' };
 const FIELD = 'Texto do cartão';
 

@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
@@ -9,13 +10,16 @@ import { LoadGate } from '../../components/storage/LoadGate';
 import { ReadProblemNotice } from '../../components/storage/ReadProblemNotice';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
+import { ListRow } from '../../components/ui/ListRow';
 import { SectionHeading } from '../../components/ui/SectionHeading';
 import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
 import { useCardStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 
+type CardsParams = { isFromCrisis?: boolean } | undefined;
+
 /** Everything that depends on storage is below the built-in cards, so they never wait or move. */
-export function CardsScreen(): ReactElement {
+export function CardsScreen({ route }: StaticScreenProps<CardsParams>): ReactElement {
   const navigation = useNavigation();
   const cards = useCardStore((state) => state.cards);
   const loadStatus = useLoadOnFocus(useCardStore((state) => state.loadCards));
@@ -26,6 +30,14 @@ export function CardsScreen(): ReactElement {
       <AppText variant="caption" color="textMuted">
         {translate('cards.hint')}
       </AppText>
+      {route.params?.isFromCrisis && (
+        <ListRow
+          icon={LifeBuoy}
+          tone="crisis"
+          title={translate('cards.builtIn.suicide.label')}
+          onPress={() => navigation.navigate('CardDisplay', { cardId: 'suicide' })}
+        />
+      )}
       <BuiltInCardGrid />
       <SectionHeading
         title={translate('cards.own.heading')}

@@ -1,0 +1,17 @@
+/** The built-in cards of the grid, in their default order. */
+export const GRID_CARD_IDS = [
+  'noTouch',
+  'time',
+  'quiet',
+  'leave',
+  'write',
+  'yesOrNo',
+  'help',
+  'autistic',
+  'reaching',
+] as const;
+
+export type GridCardId = (typeof GRID_CARD_IDS)[number];
+
+/** `suicide` is listed only when Crisis opens the cards, so that a stranger does not see it. */
+export type BuiltInCardId = GridCardId | 'suicide';
