@@ -17,7 +17,9 @@ interface ScreenProps {
 export function getScreenProps(routes: RouteDefinitions, { isTab = false } = {}): ScreenProps[] {
   return Object.entries(routes).map(([name, { renderScreen, getHeader }]) => ({
     name,
-    component: ({ route }) => renderScreen(route.params),
+    component: function RouteScreen({ route }) {
+      return renderScreen(route.params);
+    },
     layout: ({ route, children }) => (
       <RouteFrame header={getHeader(route.params)} isTab={isTab}>
         {children}
