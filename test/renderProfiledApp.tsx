@@ -5,7 +5,7 @@ import { type AppSetup, prepareApp } from '../dev/prepareApp';
 import { App } from '../src/App';
 import { advanceTime } from './renderApp';
 
-const FRAME_MS = 16;
+export const FRAME_MS = 16;
 /** The tab navigator renders once more on a timer after it mounts. */
 const STARTUP_MS = 100;
 

@@ -72,6 +72,15 @@ export const sosScenarios: Scenario[] = [
     steps: [{ press: 'Mico-leão-dourado' }],
   },
   {
+    name: 'sos-animals-left-out',
+    route: GALLERY_ROUTE,
+    async setUp(context) {
+      await seedPhotos(context, GALLERY_PHOTO_MAX_COUNT - 2);
+      context.services.photoPicker.result = [0, 1, 2, 3, 4].map(createPhotoUri);
+    },
+    steps: [{ press: 'Adicionar fotos' }],
+  },
+  {
     name: 'sos-animals-save-failed',
     route: GALLERY_ROUTE,
     setUp({ services }) {

@@ -1,16 +1,13 @@
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import type { BreathingPhase, BreathingState } from '../../domain/sos/breathing';
 import { useAppearance } from '../../hooks/useAppearance';
-import { useHaptics } from '../../hooks/useHaptics';
-import { useIsActive } from '../../hooks/useIsActive';
+import type { BreathingProgress } from '../../hooks/useBreathing';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
-import { useServices } from '../../hooks/useServices';
-import { useCompanionStore, useSettingsStore } from '../../hooks/useStores';
-import { translate } from '../../i18n/translate';
+import { useCompanionStore } from '../../hooks/useStores';
 import { CompanionPortrait } from '../companion/artwork/CompanionPortrait';
 import { BreathingOrb } from './BreathingOrb';
+import { usePhaseCues } from './usePhaseCues';
 
 const ORB_MAX_SIZE = 320;
 const ORB_MIN_SIZE = 240;
@@ -19,22 +16,12 @@ const ORB_WINDOW_HEIGHT_RATIO = 0.38;
 const PORTRAIT_SIZE_RATIO = 0.25;
 
 /** The orb and the companion. It marks each phase by speech and, if chosen, by vibration. */
-export function BreathingGuide({ state }: { state: BreathingState }): ReactElement {
-  const { accessibility } = useServices();
+export function BreathingGuide({ state }: { state: BreathingProgress }): ReactElement {
   const { height } = useWindowDimensions();
   const { isLargeText } = useAppearance();
   const companion = useCompanionStore((store) => store.companion);
-  const isVibrating = useSettingsStore(({ settings }) => settings.isBreathingVibrationEnabled);
-  const playImpact = useHaptics();
-  const isActive = useIsActive();
   useKeepAwake();
-
-  const markPhase = useEffectEvent((phase: BreathingPhase) => {
-    if (!isActive) return;
-    accessibility.announceMessage(translate(`breathing.phase.${phase}`));
-    if (isVibrating) playImpact(phase === 'inhale' ? 'medium' : 'light');
-  });
-  useEffect(() => markPhase(state.phase), [state.phase]);
+  usePhaseCues(state.phase);
 
   const minSize = isLargeText ? LARGE_TEXT_ORB_MIN_SIZE : ORB_MIN_SIZE;
   const orbSize = Math.max(minSize, Math.min(ORB_MAX_SIZE, height * ORB_WINDOW_HEIGHT_RATIO));

@@ -1,7 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
+  cancelAnimation,
   Easing,
   ReduceMotion,
   useAnimatedStyle,
@@ -9,18 +10,16 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import type { BreathingState } from '../../domain/sos/breathing';
 import { useAppearance, useColors } from '../../hooks/useAppearance';
+import type { BreathingProgress } from '../../hooks/useBreathing';
 import { translate } from '../../i18n/translate';
 import { AppText } from '../ui/AppText';
 
 const EMPTY_SCALE = 0.72;
 const STILL_SCALE = 0.9;
-/** A larger difference from the clock means that the screen was hidden for a while. */
-const FULLNESS_MAX_DRIFT = 0.15;
 
 interface BreathingOrbProps {
-  state: BreathingState;
+  state: BreathingProgress;
   size: number;
 }
 
@@ -29,11 +28,8 @@ export function BreathingOrb({ state, size }: BreathingOrbProps): ReactElement {
   const { isMotionReduced } = useAppearance();
   const fullness = useSharedValue(0);
 
-  // Each second retargets a linear animation, which keeps the orb synchronized with the clock.
-  useEffect(() => {
-    if (isMotionReduced) return;
-    if (Math.abs(fullness.get() - state.fullness) > FULLNESS_MAX_DRIFT)
-      fullness.set(state.fullness);
+  const startPhaseAnimation = useEffectEvent(() => {
+    fullness.set(state.fullness);
     fullness.set(
       withTiming(state.phase === 'inhale' ? 1 : 0, {
         duration: state.remainingMs,
@@ -41,7 +37,15 @@ export function BreathingOrb({ state, size }: BreathingOrbProps): ReactElement {
         reduceMotion: ReduceMotion.Never,
       }),
     );
-  }, [fullness, isMotionReduced, state]);
+  });
+
+  // A `withTiming` to the target of a running one keeps the old start time and value, so each
+  // phase has one animation, which is cancelled before the next starts.
+  useEffect(() => {
+    if (isMotionReduced) return;
+    startPhaseAnimation();
+    return () => cancelAnimation(fullness);
+  }, [fullness, isMotionReduced, state.phase, state.resumedAtMs]);
 
   const orbStyle = useAnimatedStyle(() => {
     const easedFullness = (1 - Math.cos(Math.PI * fullness.get())) / 2;

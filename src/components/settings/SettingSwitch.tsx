@@ -9,7 +9,7 @@ import { SwitchRow } from '../ui/SwitchRow';
 interface SettingSwitchProps {
   name: { [Name in keyof Settings]: Settings[Name] extends boolean ? Name : never }[keyof Settings];
   title: string;
-  subtitle: string;
+  subtitle?: string;
 }
 
 /** A row of a `RowGroup` that stores the setting `name` at once. */

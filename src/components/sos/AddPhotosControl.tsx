@@ -14,6 +14,8 @@ import { StatusLine } from '../ui/StatusLine';
 
 interface ImportResult {
   addedCount: number;
+  /** The picked photos that exceeded the gallery's limit. */
+  leftOutCount: number;
   errors: unknown[];
 }
 
@@ -28,21 +30,25 @@ export function AddPhotosControl(): ReactElement {
   const photoImport = useAction(async () => {
     setResult(null);
     // Some Android pickers ignore the selection limit.
-    const uris = (await photoPicker.pickPhotos(freeCount)).slice(0, freeCount);
+    const pickedUris = await photoPicker.pickPhotos(freeCount);
+    const uris = pickedUris.slice(0, freeCount);
     const errors: unknown[] = [];
     setIsSaving(true);
     for (const uri of uris) await addPhoto(uri).catch((error: unknown) => errors.push(error));
     setIsSaving(false);
-    setResult({ addedCount: uris.length - errors.length, errors });
+    setResult({ addedCount: uris.length - errors.length, leftOutCount: pickedUris.length - uris.length, errors });
   });
 
-  const { addedCount = 0, errors = [] } = result ?? {};
+  const { addedCount = 0, leftOutCount = 0, errors = [] } = result ?? {};
   const storageError = errors.find((error) => error instanceof StorageError);
   // The result precedes the button, which can be at the bottom edge of the screen.
   return (
     <>
       {addedCount > 0 && (
         <StatusLine message={translate('sos.gallery.added', { count: addedCount })} />
+      )}
+      {leftOutCount > 0 && (
+        <Notice message={translate('sos.gallery.leftOut', { count: leftOutCount, maxCount: GALLERY_PHOTO_MAX_COUNT })} />
       )}
       {storageError && <SaveErrorNotice error={storageError} />}
       {errors.length > 0 && !storageError && (

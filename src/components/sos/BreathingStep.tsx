@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
 import { useAppearance } from '../../hooks/useAppearance';
 import { useBreathing } from '../../hooks/useBreathing';
@@ -10,15 +10,20 @@ import { Button } from '../ui/Button';
 import { CardsRow } from './CardsRow';
 
 interface BreathingStepProps {
-  /** Disables the skip button until one cycle is complete. */
-  isCycleRequired: boolean;
+  canSkip: boolean;
+  onCycleComplete(): void;
   onSkip(): void;
 }
 
-export function BreathingStep({ isCycleRequired, onSkip }: BreathingStepProps): ReactElement {
+export function BreathingStep({ canSkip, onCycleComplete, onSkip }: BreathingStepProps): ReactElement {
   const state = useBreathing();
   const { isLargeText } = useAppearance();
-  const canSkip = !isCycleRequired || state.completedCycleCount > 0;
+
+  const reportCompletedCycle = useEffectEvent(onCycleComplete);
+  useEffect(() => {
+    if (state.completedCycleCount > 0) reportCompletedCycle();
+  }, [state.completedCycleCount]);
+
   const instruction = <AppText color="textMuted">{translate('sos.breathing.instruction')}</AppText>;
   const skipHint = (
     <AppText variant="caption" color="textMuted" className="text-center">

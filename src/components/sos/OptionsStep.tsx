@@ -28,7 +28,7 @@ export function OptionsStep({ onBreathe }: { onBreathe(): void }): ReactElement 
   return (
     <Screen>
       <AppText color="textMuted">{instruction}</AppText>
-      {isLargeText && <CardsRow />}
+      <CardsRow />
       <View className="grow gap-3">
         <View className={rowClass}>
           <OptionTile {...favoritePersonTile} />
@@ -60,7 +60,6 @@ export function OptionsStep({ onBreathe }: { onBreathe(): void }): ReactElement 
         label={translate('sos.options.breatheAgain')}
         onPress={onBreathe}
       />
-      {!isLargeText && <CardsRow />}
     </Screen>
   );
 }

@@ -16,10 +16,10 @@ export const sos = {
   farm: {
     title: 'Fazenda',
     instruction: 'Toque em um animal.',
-    silentMode: 'Com o celular no silencioso, não há som.',
+    sound: 'Som',
+    volumeHint: 'O som segue o volume de mídia. No iPhone, o modo silencioso corta o som.',
     birdsong: 'Canto de pássaros',
     soundOff: 'O som do app está desligado.',
-    enableSound: 'Ligar o som',
     animals: {
       horse: { name: 'Cavalo', call: 'O cavalo relincha.' },
       cow: { name: 'Vaca', call: 'A vaca muge.' },
@@ -54,6 +54,10 @@ export const sos = {
     notSaved: {
       one: 'Uma foto não foi salva. O celular pode estar sem espaço.',
       other: '%{count} fotos não foram salvas. O celular pode estar sem espaço.',
+    },
+    leftOut: {
+      one: 'Uma foto ficou de fora, porque o limite é de %{maxCount} fotos.',
+      other: '%{count} fotos ficaram de fora, porque o limite é de %{maxCount} fotos.',
     },
     pickerFailed: 'Não foi possível abrir as fotos do celular. Você pode tentar de novo.',
     full: 'Você tem %{maxCount} fotos, que é o limite. Para adicionar outra, remova uma.',

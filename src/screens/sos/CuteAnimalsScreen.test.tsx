@@ -38,11 +38,18 @@ describe('the illustrations', () => {
     expect(screen.getByRole('img', { name: /^Uma capivara/ })).toBeOnTheScreen();
   });
 
-  it('wrap around in both directions', async () => {
+  it('wrap around from the first to the last', async () => {
     await renderGallery();
 
     await pressControl('Anterior');
+
     expect(screen.getByText('10 de 10')).toBeOnTheScreen();
+  });
+
+  it('wrap around from the last to the first', async () => {
+    await renderGallery();
+    await pressControl('Mico-leão-dourado', 'radio');
+
     await pressControl('Próxima');
 
     expect(screen.getByText('1 de 10')).toBeOnTheScreen();
@@ -123,6 +130,16 @@ describe('adding photos', () => {
     await pressControl(ADD);
 
     expect(screen.getByText(/^Não foi possível abrir as fotos/)).toBeOnTheScreen();
+  });
+
+  it('says that 7 of 55 photos were left out when 48 fit', async () => {
+    const { services } = await renderGallery(2);
+    services.photoPicker.result = Array.from({ length: 55 }, (_, index) => `file:///${index}.jpg`);
+
+    await pressControl(ADD);
+
+    expect(screen.getByText('48 fotos foram adicionadas.')).toBeOnTheScreen();
+    expect(screen.getByText(/^7 fotos ficaram de fora/)).toBeOnTheScreen();
   });
 
   it('stops at 50 when the picker returns more', async () => {

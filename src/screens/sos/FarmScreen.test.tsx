@@ -82,11 +82,18 @@ describe('the farm', () => {
     ]);
   });
 
-  it('moves a tapped animal, which then rests', async () => {
+  it('moves a tapped animal', async () => {
     await renderFarm();
 
     await pressControl('Vaca');
+
     expect(getCowScale()).toBeGreaterThan(1.05);
+  });
+
+  it('returns a tapped animal to its size', async () => {
+    await renderFarm();
+
+    await pressControl('Vaca');
     await advanceTime(1000);
 
     expect(getCowScale()).toBeCloseTo(1);
@@ -113,22 +120,45 @@ describe('the end of playback', () => {
     expect(getPlayingIds(services)).toEqual([]);
   });
 
-  it('follows blur and lasts after the return', async () => {
+  it('follows the sound switch', async () => {
+    const services = await renderFarmWithSounds();
+
+    await pressControl('Som', 'switch');
+
+    expect(getPlayingIds(services)).toEqual([]);
+    expect(screen.getByRole('switch', { name: 'Som' })).not.toBeChecked();
+  });
+
+  it('follows blur', async () => {
     const services = await renderFarmWithSounds();
 
     await pressControl(/CVV 188/);
+
     expect(getPlayingIds(services)).toEqual([]);
+  });
+
+  it('lasts after the return from another screen', async () => {
+    const services = await renderFarmWithSounds();
+    await pressControl(/CVV 188/);
+
     await pressControl('Voltar');
 
     expect(getPlayingIds(services)).toEqual([]);
     expect(screen.getByRole('switch', { name: BIRDSONG })).not.toBeChecked();
   });
 
-  it('follows the background and lasts after the return', async () => {
+  it('follows the background', async () => {
     const services = await renderFarmWithSounds();
 
     act(() => services.lifecycle.setForeground(false));
+
     expect(getPlayingIds(services)).toEqual([]);
+  });
+
+  it('lasts after the return from the background', async () => {
+    const services = await renderFarmWithSounds();
+    act(() => services.lifecycle.setForeground(false));
+
     act(() => services.lifecycle.setForeground(true));
     await advanceTime(5000);
 
@@ -151,7 +181,7 @@ describe('with the sound switch off', () => {
   it('enables sound on request, and still waits for a tap', async () => {
     const { services, repositories } = await renderFarm({ isSoundEnabled: false });
 
-    await pressControl('Ligar o som');
+    await pressControl('Som', 'switch');
 
     expect(await repositories.settings.readFields()).toMatchObject({ isSoundEnabled: true });
     expect(services.audio.playbacks).toEqual([]);
@@ -161,7 +191,7 @@ describe('with the sound switch off', () => {
     const { services } = await renderFarm({ isSoundEnabled: false });
     services.storage.isFull = true;
 
-    await pressControl('Ligar o som');
+    await pressControl('Som', 'switch');
 
     expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();
   });

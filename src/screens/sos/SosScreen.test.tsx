@@ -31,14 +31,33 @@ describe('the breathing step', () => {
     expect(screen.queryByText(/Passo 2 de 2/)).toBeNull();
   });
 
-  it('can be skipped after one cycle, and does not advance by itself', async () => {
+  it('can be skipped after one cycle', async () => {
     await renderApp({ tab: 'Sos' });
 
     await advanceTime(10_000);
+
     expect(screen.getByRole('button', { name: SKIP })).toBeEnabled();
-    await advanceTime(30_000);
+  });
+
+  it('does not advance by itself', async () => {
+    await renderApp({ tab: 'Sos' });
+
+    await advanceTime(40_000);
 
     expect(screen.getByText(/Passo 1 de 2/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    [9000, true],
+    [10_000, false],
+  ])('after %i ms and a tap on another tab, has a skip button with disabled %s', async (breathingMs, disabled) => {
+    await renderApp({ tab: 'Sos' });
+    await advanceTime(breathingMs);
+
+    await pressControl('Praticar', 'tab');
+    await pressControl('SOS', 'tab');
+
+    expect(screen.getByRole('button', { name: SKIP, disabled })).toBeOnTheScreen();
   });
 
   it('can be skipped on time when the clock moves back', async () => {
@@ -113,6 +132,19 @@ describe('the options step', () => {
     },
   );
 
+  it('stays unlocked after eleven minutes in the farm and a tap on another tab', async () => {
+    await renderApp({ tab: 'Sos' });
+    await openOptions();
+    await pressControl(/^Fazenda/);
+    await advanceTime(11 * 60_000);
+    await pressControl('Voltar');
+
+    await pressControl('Praticar', 'tab');
+    await pressControl('SOS', 'tab');
+
+    expect(screen.getByRole('button', { name: SKIP })).toBeEnabled();
+  });
+
   it('offers breathing again, which can be skipped at once', async () => {
     await renderApp({ tab: 'Sos' });
     await openOptions();
@@ -150,35 +182,55 @@ it('makes every SOS route dark', () => {
   expect(headers).toMatchObject([{ isDark: true }, { isDark: true }, { isDark: true }]);
 });
 
-it('runs breathing, farm, ball and animals with every network call failing', async () => {
-  const rejectCall = () => Promise.reject(new TypeError('Network request failed'));
-  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(rejectCall);
-  const { services } = await renderApp({
-    setUp({ services: { network, friendsApi } }) {
-      network.setOnline(false);
-      for (const [name, member] of Object.entries(friendsApi)) {
-        if (typeof member === 'function') friendsApi[name] = rejectCall;
-      }
-    },
+describe('with every network call failing', () => {
+  let services;
+  let fetchSpy;
+
+  beforeEach(async () => {
+    const rejectCall = () => Promise.reject(new TypeError('Network request failed'));
+    fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(rejectCall);
+    ({ services } = await renderApp({
+      setUp({ services: { network, friendsApi } }) {
+        network.setOnline(false);
+        for (const [name, member] of Object.entries(friendsApi)) {
+          if (typeof member === 'function') friendsApi[name] = rejectCall;
+        }
+      },
+    }));
+    await pressControl('SOS', 'tab');
   });
 
-  await pressControl('SOS', 'tab');
-  expect(screen.getByText('Inspire')).toBeOnTheScreen();
-  await openOptions();
+  afterEach(() => expect(fetchSpy).not.toHaveBeenCalled());
 
-  await pressControl(/^Fazenda/);
-  await pressControl('Vaca');
-  expect(services.audio.playbacks).toMatchObject([{ assetId: FARM_ANIMALS.cow.sound }]);
-  await pressControl('Voltar');
+  it('runs breathing', () => {
+    expect(screen.getByText('Inspire')).toBeOnTheScreen();
+  });
 
-  await pressControl(/^Bola/);
-  await pressControl('Quicar a bola');
-  await advanceTime(1500);
-  expect(services.haptics.impacts).toContain('light');
-  await pressControl('Voltar');
+  it('runs the farm', async () => {
+    await openOptions();
 
-  await pressControl(/^Animais fofos/);
-  await pressControl('Próxima');
-  expect(screen.getByRole('img', { name: /bicho-preguiça/ })).toBeOnTheScreen();
-  expect(fetchSpy).not.toHaveBeenCalled();
+    await pressControl(/^Fazenda/);
+    await pressControl('Vaca');
+
+    expect(services.audio.playbacks).toMatchObject([{ assetId: FARM_ANIMALS.cow.sound }]);
+  });
+
+  it('runs the ball', async () => {
+    await openOptions();
+
+    await pressControl(/^Bola/);
+    await pressControl('Quicar a bola');
+    await advanceTime(1500);
+
+    expect(services.haptics.impacts).toContain('light');
+  });
+
+  it('runs the animals', async () => {
+    await openOptions();
+
+    await pressControl(/^Animais fofos/);
+    await pressControl('Próxima');
+
+    expect(screen.getByRole('img', { name: /bicho-preguiça/ })).toBeOnTheScreen();
+  });
 });

@@ -1,45 +1,49 @@
 import { useNavigationState } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
 import { BreathingStep } from '../../components/sos/BreathingStep';
 import { OptionsStep } from '../../components/sos/OptionsStep';
 import { useServices } from '../../hooks/useServices';
 
-/** For this long after the options opened, a stray tap on another tab does not lock them again. */
+/** The options stay unlocked for this long after the user selects another tab. */
 const UNLOCK_DURATION_MS = 10 * 60_000;
-
-type Step = 'firstBreathing' | 'options' | 'repeatedBreathing';
 
 /** Another tab unmounts the steps, so SOS restarts. A screen above the tabs keeps the step. */
 export function SosScreen(): ReactElement | null {
   const { clock } = useServices();
-  const [unlockMs, setUnlockMs] = useState(-Infinity);
+  const [unlockExpiryMs, setUnlockExpiryMs] = useState(-Infinity);
   const isSelectedTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'Sos');
   if (!isSelectedTab) return null;
 
-  const isUnlocked = clock.getNow().getTime() - unlockMs < UNLOCK_DURATION_MS;
   return (
     <SosSteps
-      initialStep={isUnlocked ? 'repeatedBreathing' : 'firstBreathing'}
-      onUnlock={() => setUnlockMs(clock.getNow().getTime())}
+      isInitiallyUnlocked={clock.getNow().getTime() < unlockExpiryMs}
+      onLeaveUnlocked={() => setUnlockExpiryMs(clock.getNow().getTime() + UNLOCK_DURATION_MS)}
     />
   );
 }
 
-function SosSteps({
-  initialStep,
-  onUnlock,
-}: {
-  initialStep: Step;
-  onUnlock(): void;
-}): ReactElement {
-  const [step, setStep] = useState(initialStep);
+interface SosStepsProps {
+  isInitiallyUnlocked: boolean;
+  /** Called on unmount when the options were unlocked. */
+  onLeaveUnlocked(): void;
+}
 
-  function showOptions(): void {
-    setStep('options');
-    onUnlock();
-  }
+function SosSteps({ isInitiallyUnlocked, onLeaveUnlocked }: SosStepsProps): ReactElement {
+  const [step, setStep] = useState<'breathing' | 'options'>('breathing');
+  const [isUnlocked, setIsUnlocked] = useState(isInitiallyUnlocked);
 
-  if (step === 'options') return <OptionsStep onBreathe={() => setStep('repeatedBreathing')} />;
-  return <BreathingStep isCycleRequired={step === 'firstBreathing'} onSkip={showOptions} />;
+  const handleUnmount = useEffectEvent(() => {
+    if (isUnlocked) onLeaveUnlocked();
+  });
+  useEffect(() => () => handleUnmount(), []);
+
+  if (step === 'options') return <OptionsStep onBreathe={() => setStep('breathing')} />;
+  return (
+    <BreathingStep
+      canSkip={isUnlocked}
+      onCycleComplete={() => setIsUnlocked(true)}
+      onSkip={() => setStep('options')}
+    />
+  );
 }
