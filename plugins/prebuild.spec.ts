@@ -18,10 +18,13 @@ const IOS_APP = 'ios/AoLado';
 /** docs/release.md gives the reason for each. */
 const ALLOWED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_NETWORK_STATE',
+  'android.permission.DETECT_SCREEN_CAPTURE',
   'android.permission.INTERNET',
   'android.permission.MODIFY_AUDIO_SETTINGS',
   'android.permission.POST_NOTIFICATIONS',
   'android.permission.RECEIVE_BOOT_COMPLETED',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
   'android.permission.VIBRATE',
 ];
 
@@ -186,6 +189,13 @@ describe('Android prebuild', () => {
     assert.match(readOutput('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=256$/m);
   });
 
+  it('disables the app switcher screenshot on Android 13 and later', () => {
+    assert.match(
+      readOutput(`${ANDROID_MAIN}/java/br/app/aolado/MainActivity.kt`),
+      /super\.onCreate\(null\).*TIRAMISU\) \{\s+setRecentsScreenshotEnabled\(false\)/s,
+    );
+  });
+
   it('disables predictive back, so that React Navigation receives Back', () => {
     assert.equal(application.$['android:enableOnBackInvokedCallback'], 'false');
   });
@@ -196,16 +206,39 @@ describe('Android prebuild', () => {
 });
 
 describe('iOS prebuild', () => {
-  it('has a usage description for the photo library only', () => {
+  it('has a usage description for Face ID and the photo library only', () => {
     const usageKeys = Object.keys(readIosPlist('Info.plist')).filter((key) =>
       key.includes('Usage'),
     );
 
-    assert.deepEqual(usageKeys, ['NSPhotoLibraryUsageDescription']);
+    assert.deepEqual(usageKeys.sort(), [
+      'NSFaceIDUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ]);
   });
 
   it('describes the photo library usage in Portuguese', () => {
     assert.match(readIosPlist('Info.plist').NSPhotoLibraryUsageDescription, /fotos que você/);
+  });
+
+  it('describes the Face ID usage in Portuguese', () => {
+    assert.match(readIosPlist('Info.plist').NSFaceIDUsageDescription, /desbloquear o app/);
+  });
+
+  it('declares the scene life cycle, without which iOS 27 asserts at launch', () => {
+    const { UISceneConfigurations } = readIosPlist('Info.plist').UIApplicationSceneManifest;
+
+    assert.equal(
+      UISceneConfigurations.UIWindowSceneSessionRoleApplication[0].UISceneDelegateClassName,
+      'EXExpoAppSceneDelegate',
+    );
+  });
+
+  it('leaves the start of React Native to the scene delegate', () => {
+    const appDelegate = readOutput(`${IOS_APP}/AppDelegate.swift`);
+
+    assert.match(appDelegate, /class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider/);
+    assert.doesNotMatch(appDelegate, /startReactNative/);
   });
 
   it('has pt-BR as its development region', () => {
@@ -232,7 +265,7 @@ describe('iOS prebuild', () => {
       'createDirectory',
       'isExcludedFromBackup = true',
       'setResourceValues',
-      'startReactNative',
+      'reactNativeFactory = factory',
     ];
 
     assert.match(

@@ -69,6 +69,7 @@ export function createFakeServices(): FakeServices {
     push: createFakePush(),
     random: createFakeRandom(),
     reminders: createFakeReminders(),
+    screenPrivacy: { coverAppSwitcher: () => () => undefined },
     speech: createFakeSpeech(),
     storage: createFakeStorage(),
     textSharing: createFakeTextSharing(),

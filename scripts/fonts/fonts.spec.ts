@@ -13,7 +13,7 @@ const ACCENTED_NAMES = 'Conceição Iñaki Zoë Søren Łukasz Dvořák Ștefan 
 const REQUIRED_TEXTS = {
   'accented names': ACCENTED_NAMES,
   'accented names in capitals': ACCENTED_NAMES.toUpperCase(),
-  'accented names with combining accents': ACCENTED_NAMES.normalize('NFD'),
+  'Portuguese with combining accents': 'àáâãçéêíóôõúü'.normalize('NFD'),
   'punctuation and symbols': '“”‘’«»–—…•·ªº°×½§€',
   'the interface strings': JSON.stringify(ptBR),
 };

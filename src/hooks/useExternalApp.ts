@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { logError } from '../domain/common/logError';
+
 interface ExternalApp<Args extends unknown[]> {
   openApp(...args: Args): Promise<void>;
   hasFailed: boolean;
@@ -17,7 +19,10 @@ export function useExternalApp<Args extends unknown[]>(
     hasFailed,
     openApp(...args) {
       setHasFailed(false);
-      return open(...args).catch(() => setHasFailed(true));
+      return open(...args).catch((error: unknown) => {
+        logError('Opening another app', error);
+        setHasFailed(true);
+      });
     },
   };
 }

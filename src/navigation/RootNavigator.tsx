@@ -16,6 +16,7 @@ import { getScreenProps } from './getScreenProps';
 import { stackRoutes } from './routes';
 import { firstRunRoutes } from './routes/firstRunRoutes';
 import { TabNavigator } from './TabNavigator';
+import { useAppSwitcherCover } from './useAppSwitcherCover';
 
 const FADE_DURATION_MS = 150;
 
@@ -38,6 +39,7 @@ export function RootNavigator({ initialState, navigationRef }: RootNavigatorProp
   const { colorScheme, isMotionReduced } = useAppearance();
   const { background } = useColors();
   usePendingDeletion();
+  useAppSwitcherCover(navigationRef);
   if (phase === 'starting') return <View style={{ flex: 1, backgroundColor: background }} />;
 
   return (

@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 
+import { logError } from '../domain/common/logError';
 import type { Unsubscribe } from './subscription';
 
 export interface Accessibility {
@@ -13,7 +14,10 @@ export const deviceAccessibility: Accessibility = {
   announceMessage: (message) =>
     AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
   watchReducedMotion(handler) {
-    AccessibilityInfo.isReduceMotionEnabled().then(handler, () => handler(true));
+    AccessibilityInfo.isReduceMotionEnabled().then(handler, (error: unknown) => {
+      logError('Reading the reduced motion setting', error);
+      handler(true);
+    });
     const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', handler);
     return () => subscription.remove();
   },

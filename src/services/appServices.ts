@@ -15,6 +15,7 @@ import type { PhotoPicker } from './photoPicker';
 import type { PushService } from './push';
 import type { Random } from './random';
 import type { Reminders } from './reminders';
+import type { ScreenPrivacy } from './screenPrivacy';
 import type { Speech } from './speech';
 import type { TextSharing } from './textSharing';
 
@@ -36,6 +37,7 @@ export interface AppServices {
   push: PushService;
   random: Random;
   reminders: Reminders;
+  screenPrivacy: ScreenPrivacy;
   speech: Speech;
   storage: KeyValueStorage;
   textSharing: TextSharing;

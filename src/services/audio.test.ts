@@ -1,4 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 
 import { createDeviceAudio } from './audio';
 
@@ -30,16 +31,26 @@ beforeEach(() => {
 });
 
 describe('deviceAudio', () => {
-  it('plays only after the audio mode is set', async () => {
+  it('obeys the iOS silent switch, and plays in vibrate mode on Android', () => {
     deviceAudio.playSound(ASSET_ID);
 
     expect(setAudioModeAsync).toHaveBeenCalledWith({
-      playsInSilentMode: false,
+      playsInSilentMode: { ios: false, android: true }[Platform.OS],
       interruptionMode: 'mixWithOthers',
       shouldPlayInBackground: false,
     });
+  });
+
+  it('does not play before the audio mode is set', () => {
+    deviceAudio.playSound(ASSET_ID);
+
     expect(player.play).not.toHaveBeenCalled();
+  });
+
+  it('plays after the audio mode is set', async () => {
+    deviceAudio.playSound(ASSET_ID);
     await flushPromises();
+
     expect(createAudioPlayer).toHaveBeenCalledWith(ASSET_ID, expect.anything());
     expect(player.play).toHaveBeenCalledTimes(1);
   });
@@ -68,26 +79,37 @@ describe('deviceAudio', () => {
     expect(createAudioPlayer).not.toHaveBeenCalled();
   });
 
-  it('releases a finished player once, even when it is stopped later', async () => {
+  it.each([
+    [false, false, 0],
+    [false, true, 1],
+    [true, true, 0],
+  ])(
+    'with isLooping %s and didJustFinish %s releases the player %i times',
+    async (isLooping, didJustFinish, expectedCount) => {
+      deviceAudio.playSound(ASSET_ID, { isLooping });
+      await flushPromises();
+
+      emitStatus({ didJustFinish });
+
+      expect(player.loop).toBe(isLooping);
+      expect(player.release).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
+
+  it('does not release a finished player again when it is stopped', async () => {
     const stopPlayback = deviceAudio.playSound(ASSET_ID);
     await flushPromises();
-
-    emitStatus({ didJustFinish: false });
-    expect(player.release).not.toHaveBeenCalled();
     emitStatus({ didJustFinish: true });
-    expect(player.release).toHaveBeenCalledTimes(1);
+
     stopPlayback();
 
     expect(player.release).toHaveBeenCalledTimes(1);
   });
 
-  it('keeps a looping player until it is stopped', async () => {
+  it('pauses and releases a looping player when it is stopped', async () => {
     const stopPlayback = deviceAudio.playSound(ASSET_ID, { isLooping: true });
     await flushPromises();
 
-    emitStatus({ didJustFinish: true });
-    expect(player.loop).toBe(true);
-    expect(player.release).not.toHaveBeenCalled();
     stopPlayback();
 
     expect(player.pause).toHaveBeenCalledTimes(1);

@@ -1,10 +1,13 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioMode, type AudioPlayer } from 'expo-audio';
+import { Platform } from 'react-native';
 
+import { logError } from '../domain/common/logError';
 import type { Unsubscribe } from './subscription';
 
 const AUDIO_MODE: Partial<AudioMode> = {
-  // A silenced phone stays silent. The native default is false on iOS and true on Android.
-  playsInSilentMode: false,
+  // The iOS silent switch mutes the sounds. On Android, false would also mute them in vibrate
+  // mode, so there they follow the media volume.
+  playsInSilentMode: Platform.OS === 'android',
   interruptionMode: 'mixWithOthers',
   shouldPlayInBackground: false,
 };
@@ -45,9 +48,12 @@ export function createDeviceAudio(): Audio {
     }
 
     // Without `AUDIO_MODE` a sound could ignore silent mode, so any failure plays nothing.
-    startPlayback().catch(stopPlayback);
+    startPlayback().catch((error: unknown) => {
+      logError('Playing a sound', error);
+      stopPlayback();
+    });
     return stopPlayback;
   }
 
-  return { playSound: playSound };
+  return { playSound };
 }

@@ -16,6 +16,7 @@ import { devicePhotoPicker } from './photoPicker';
 import { createRefreshPush } from './push';
 import { deviceRandom } from './random';
 import { deviceReminders } from './reminders';
+import { deviceScreenPrivacy } from './screenPrivacy';
 import { createDeviceSpeech } from './speech';
 import { deviceTextSharing } from './textSharing';
 
@@ -38,6 +39,7 @@ export function createDeviceServices(baseFriendsApi: FriendsApi): AppServices {
     push,
     random: deviceRandom,
     reminders: deviceReminders,
+    screenPrivacy: deviceScreenPrivacy,
     speech: createDeviceSpeech(),
     storage: deviceStorage,
     textSharing: deviceTextSharing,

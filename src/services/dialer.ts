@@ -1,6 +1,7 @@
 import { openSettings, openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
+import { logError } from '../domain/common/logError';
 import { deviceTextSharing } from './textSharing';
 
 /**
@@ -33,7 +34,10 @@ export const deviceDialer: Dialer = {
   openWhatsApp(phoneNumber, message) {
     // A https://wa.me link would send `message` to a web server when WhatsApp is not installed.
     const query = `phone=${phoneNumber.replace('+', '')}&text=${encodeURIComponent(message)}`;
-    return openUrl(`whatsapp://send?${query}`).catch(() => deviceTextSharing.shareText(message));
+    return openUrl(`whatsapp://send?${query}`).catch((error: unknown) => {
+      logError('Opening WhatsApp', error);
+      return deviceTextSharing.shareText(message);
+    });
   },
   openWebPage: openUrl,
   openSystemSettings: () => openSettings(),

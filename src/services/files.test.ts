@@ -10,6 +10,7 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
+const PRINT_RESULT = { uri: 'file:///denied/Print/1.pdf', base64: btoa('%PDF-1.4') };
 const temporaryDirectory = new Directory(Paths.document.parentDirectory, 'tmp');
 
 function createFile(...path) {
@@ -34,15 +35,16 @@ it('shares the latest JSON under its file name', async () => {
 });
 
 it('shares a printed PDF under its file name', async () => {
-  printToFileAsync.mockResolvedValue({ uri: createFile(Paths.cache, 'Print', '1.pdf').uri });
+  printToFileAsync.mockResolvedValue(PRINT_RESULT);
 
   await deviceFiles.sharePdf('resumo.pdf', '<p>ação</p>');
 
   expect(getSharedFile()).toMatchObject({ name: 'resumo.pdf', exists: true });
+  expect(await getSharedFile().text()).toBe('%PDF-1.4');
 });
 
 it("prints without the phone's font scale", async () => {
-  printToFileAsync.mockResolvedValue({ uri: createFile(Paths.cache, 'Print', '1.pdf').uri });
+  printToFileAsync.mockResolvedValue(PRINT_RESULT);
 
   await deviceFiles.sharePdf('resumo.pdf', '<p>ação</p>');
 
@@ -55,7 +57,8 @@ it('returns null when the picker is cancelled', async () => {
   expect(await deviceFiles.pickFile()).toBeNull();
 });
 
-it("gives the size before the text, and deletes the picker's copy after reading", async () => {
+it("gives the size before the text, and deletes the iOS picker's copy after reading", async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
   const copy = createFile(Paths.cache, 'DocumentPicker', '1.json');
   getDocumentAsync.mockResolvedValue({ assets: [{ uri: copy.uri }] });
 
@@ -64,6 +67,18 @@ it("gives the size before the text, and deletes the picker's copy after reading"
   expect(pickedFile.sizeBytes).toBe(11);
   expect(await pickedFile.readText()).toBe('ação 🐕');
   expect(copy.exists).toBe(false);
+});
+
+it("reads the user's file in place on Android, and keeps it", async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const original = createFile(Paths.document, 'Download', '1.json');
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: original.uri, size: 11 }] });
+
+  const text = await (await deviceFiles.pickFile()).readText();
+
+  expect(getDocumentAsync.mock.lastCall[0].copyToCacheDirectory).toBe(false);
+  expect(text).toBe('ação 🐕');
+  expect(original.exists).toBe(true);
 });
 
 it('purges the copies in the cache and nothing else', async () => {

@@ -4,6 +4,8 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+import { logError } from '../domain/common/logError';
+
 const SHARED_DIRECTORY_NAME = 'shared';
 
 /** Cache directories in which this app or an Expo module leaves copies of the user's data. */
@@ -20,7 +22,7 @@ const PRINT_OPTIONS = { width: 595, height: 842, textZoom: 100 };
 
 export interface PickedFile {
   sizeBytes: number;
-  /** Works once, because it deletes the picker's copy. */
+  /** Works once, because it deletes the copy that the iOS picker made. */
   readText(): Promise<string>;
 }
 
@@ -61,7 +63,9 @@ async function deleteInboxDirectories(): Promise<void> {
 }
 
 /** The purge at the next launch repeats a failed deletion. */
-function ignoreDeletionError(): void {}
+function logDeletionError(error: unknown): void {
+  logError('Deleting a copy of a picked file', error);
+}
 
 export const deviceFiles: Files = {
   async shareJson(fileName, json) {
@@ -71,21 +75,32 @@ export const deviceFiles: Files = {
   },
   async sharePdf(fileName, html) {
     const file = prepareSharedFile(fileName);
-    const { uri } = await printToFileAsync({ html, ...PRINT_OPTIONS });
-    await new File(uri).move(file);
+    // Expo Go on Android denies access to expo-print's own file, which the next launch purges.
+    const { base64 } = await printToFileAsync({ html, base64: true, ...PRINT_OPTIONS });
+    if (!base64) throw new Error('printToFileAsync returned no base64 data');
+    file.write(base64, { encoding: 'base64' });
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
   async pickFile() {
+    // Expo Go on Android denies access to the picker's copy, so there the original is read in place.
+    const isCopied = Platform.OS === 'ios';
     // Messaging and drive apps often change the MIME type, so every type is offered.
-    const { assets } = await getDocumentAsync({ type: '*/*' }).finally(() =>
-      deleteInboxDirectories().catch(ignoreDeletionError),
-    );
+    const { assets } = await getDocumentAsync({
+      type: '*/*',
+      copyToCacheDirectory: isCopied,
+    }).finally(() => deleteInboxDirectories().catch(logDeletionError));
     const asset = assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
     return {
-      sizeBytes: file.size,
-      readText: () => file.text().finally(() => deleteEntry(file).catch(ignoreDeletionError)),
+      sizeBytes: asset.size ?? file.size,
+      async readText() {
+        try {
+          return await file.text();
+        } finally {
+          if (isCopied) await deleteEntry(file).catch(logDeletionError);
+        }
+      },
     };
   },
   async purgeCachedCopies() {

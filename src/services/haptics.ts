@@ -1,5 +1,7 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
+import { logError } from '../domain/common/logError';
+
 export type HapticStrength = 'light' | 'medium';
 
 export interface Haptics {
@@ -10,6 +12,6 @@ export const deviceHaptics: Haptics = {
   playImpact(strength) {
     const style = strength === 'light' ? ImpactFeedbackStyle.Light : ImpactFeedbackStyle.Medium;
     // A phone without a vibration motor rejects, and the user needs no notice of that.
-    impactAsync(style).catch(() => undefined);
+    impactAsync(style).catch((error: unknown) => logError('Vibrating', error));
   },
 };

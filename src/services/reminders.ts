@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 
+import { logError } from '../domain/common/logError';
 import type { ReminderTime } from '../schemas/settings';
 import type { Unsubscribe } from './subscription';
 
@@ -23,6 +24,7 @@ export interface Reminders {
   onOpen(handler: () => void): Unsubscribe;
 }
 
+/** Expo Go on Android can reject this call. The reminder then uses the library's default channel. */
 async function createChannel({ channelName }: ReminderText): Promise<void> {
   await Notifications.setNotificationChannelAsync(REMINDER_ID, {
     name: channelName,
@@ -30,7 +32,7 @@ async function createChannel({ channelName }: ReminderText): Promise<void> {
     sound: null,
     enableVibrate: false,
     showBadge: false,
-  });
+  }).catch((error: unknown) => logError('Creating the notification channel', error));
 }
 
 export const deviceReminders: Reminders = {

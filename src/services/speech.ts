@@ -8,6 +8,7 @@ import {
 } from 'expo-speech';
 import pTimeout from 'p-timeout';
 
+import { logError } from '../domain/common/logError';
 import type { Unsubscribe } from './subscription';
 
 const VOICE_LIST_TIMEOUT_MS = 5000;
@@ -89,11 +90,14 @@ export function createDeviceSpeech(): Speech {
     speakText(request) {
       if (activeRequest) endRequest(activeRequest, null);
       activeRequest = request;
-      startUtterance(request).catch(() => endRequest(request, 'failed'));
+      startUtterance(request).catch((error: unknown) => {
+        logError('Starting speech', error);
+        endRequest(request, 'failed');
+      });
       return () => {
         if (request !== activeRequest) return;
         endRequest(request, null);
-        void stop();
+        stop().catch((error: unknown) => logError('Stopping speech', error));
       };
     },
   };

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { GALLERY_PHOTO_MAX_COUNT } from '../constants/limits';
+import { logError } from '../domain/common/logError';
 import type { GalleryPhoto } from '../schemas/galleryPhoto';
 import type { StoreContext } from './storeContext';
 
@@ -24,7 +25,12 @@ export function createGalleryStore({
   repositories: { galleryPhotos },
 }: StoreContext): StoreApi<GalleryState> {
   async function resolvePhoto({ id }: GalleryPhoto): Promise<ResolvedPhoto> {
-    return { id, uri: await mediaStore.get(id).catch(() => null) };
+    try {
+      return { id, uri: await mediaStore.get(id) };
+    } catch (error) {
+      logError('Finding a gallery photo', error);
+      return { id, uri: null };
+    }
   }
 
   return createStore((set, get) => ({
@@ -48,7 +54,7 @@ export function createGalleryStore({
       set(({ photos }) => ({ photos: [...photos.filter((other) => other.id !== id), photo] }));
     },
     async removePhoto(id) {
-      // The file goes first, so that no photo stays on the phone without a record that shows it.
+      // The file is deleted before its record, so that a failure never leaves an unlisted photo.
       await mediaStore.remove(id);
       await galleryPhotos.removeRecord({ id }).catch((error: unknown) => {
         get().markUnreadable(id);

@@ -1,5 +1,7 @@
+import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
 
+import { logError } from '../domain/common/logError';
 import { translate } from '../i18n/translate';
 import { DEFAULT_SETTINGS } from '../schemas/settings';
 import type { ReminderText } from '../services/reminders';
@@ -8,9 +10,10 @@ import type { Stores } from './storeContext';
 
 /**
  * Why no reminder will arrive. `permissionMissing` precedes any request, as after a restore;
- * `permissionDenied` follows a refused one.
+ * `permissionDenied` follows a refused one, and `permissionFailed` one that the phone could not show.
  */
-type ReminderProblem = 'permissionMissing' | 'permissionDenied' | 'scheduleFailed';
+type ReminderProblem =
+  'permissionMissing' | 'permissionDenied' | 'permissionFailed' | 'scheduleFailed';
 
 export interface ReminderState {
   problem: ReminderProblem | null;
@@ -34,12 +37,23 @@ export function createReminderStore({
   getStore,
 }: Stores): StoreApi<ReminderState> {
   const settings = getStore(createSettingsStore);
-  let syncQueue = Promise.resolve();
+  const scheduleMutex = new Mutex();
+
+  async function requestPermission(): Promise<ReminderProblem | null> {
+    try {
+      return (await reminders.requestPermission(getReminderText())) ? null : 'permissionDenied';
+    } catch (error) {
+      logError('Requesting the notification permission', error);
+      return 'permissionFailed';
+    }
+  }
 
   return createStore((set, get) => {
     async function applyStoredSettings(): Promise<void> {
       // After a failed read the settings store holds defaults, which would cancel the reminder.
-      const stored = await repositories.settings.readFields().catch(() => null);
+      const stored = await repositories.settings
+        .readFields()
+        .catch((error: unknown) => logError('Reading the reminder settings', error));
       if (!stored) return;
 
       const { isReminderEnabled, reminderTime } = { ...DEFAULT_SETTINGS, ...stored };
@@ -56,20 +70,17 @@ export function createReminderStore({
     return {
       problem: null,
       async setEnabled(isEnabled) {
-        if (isEnabled) {
-          const isGranted = await reminders.requestPermission(getReminderText()).catch(() => false);
-          if (!isGranted) return set({ problem: 'permissionDenied' });
-        }
+        const problem = isEnabled ? await requestPermission() : null;
+        if (problem) return set({ problem });
         await settings.getState().updateSettings({ isReminderEnabled: isEnabled });
         set({ problem: null });
         await get().rescheduleReminder();
       },
-      rescheduleReminder() {
-        syncQueue = syncQueue
-          .then(applyStoredSettings)
-          .catch(() => set({ problem: 'scheduleFailed' }));
-        return syncQueue;
-      },
+      rescheduleReminder: () =>
+        scheduleMutex.runExclusive(applyStoredSettings).catch((error: unknown) => {
+          logError('Scheduling the reminder', error);
+          set({ problem: 'scheduleFailed' });
+        }),
     };
   });
 }

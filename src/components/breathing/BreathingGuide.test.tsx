@@ -71,14 +71,17 @@ describe.each(Object.entries(MOTION_SETUPS))('breathing with %s', (_name, setUp)
     [0, 'Solte o ar', 3],
     [3000, 'Inspire', 4],
     [7000, 'Solte o ar', 6],
-  ])('%i ms after 67 s in the background shows "%s" and %i', async (elapsedMs, phaseText, remainingSeconds) => {
-    const { services } = await renderApp({ route, setUp });
-    await simulateBackground(services, 67_000);
+  ])(
+    '%i ms after 67 s in the background shows "%s" and %i',
+    async (elapsedMs, phaseText, remainingSeconds) => {
+      const { services } = await renderApp({ route, setUp });
+      await simulateBackground(services, 67_000);
 
-    await advanceTime(elapsedMs);
+      await advanceTime(elapsedMs);
 
-    expectPhase(phaseText, remainingSeconds);
-  });
+      expectPhase(phaseText, remainingSeconds);
+    },
+  );
 });
 
 describe('the orb', () => {
@@ -161,7 +164,12 @@ describe('phase cues', () => {
     ['once on the inhale', 3984, { isBreathingVibrationEnabled: true }, 1],
     ['twice more on the exhale', 4500, { isBreathingVibrationEnabled: true }, 3],
     ['never by default', 4500, {}, 0],
-    ['never with vibration off', 4500, { isBreathingVibrationEnabled: true, isVibrationEnabled: false }, 0],
+    [
+      'never with vibration off',
+      4500,
+      { isBreathingVibrationEnabled: true, isVibrationEnabled: false },
+      0,
+    ],
   ])('vibrates %s', async (_name, elapsedMs, settings, expectedCount) => {
     const { services } = await renderApp({
       route,

@@ -20,6 +20,7 @@ export function ReminderProblemNotice({
   const actions = {
     permissionMissing: onRequestPermission,
     permissionDenied: systemSettings.runAction,
+    permissionFailed: onRequestPermission,
     scheduleFailed: rescheduleReminder,
   };
   return (

@@ -2,6 +2,7 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { type ReactElement, useState } from 'react';
 
 import { GALLERY_PHOTO_MAX_COUNT } from '../../constants/limits';
+import { logError } from '../../domain/common/logError';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { useGalleryStore } from '../../hooks/useStores';
@@ -35,8 +36,13 @@ export function AddPhotosControl(): ReactElement {
     const errors: unknown[] = [];
     setIsSaving(true);
     for (const uri of uris) await addPhoto(uri).catch((error: unknown) => errors.push(error));
+    errors.forEach((error) => logError('Adding a gallery photo', error));
     setIsSaving(false);
-    setResult({ addedCount: uris.length - errors.length, leftOutCount: pickedUris.length - uris.length, errors });
+    setResult({
+      addedCount: uris.length - errors.length,
+      leftOutCount: pickedUris.length - uris.length,
+      errors,
+    });
   });
 
   const { addedCount = 0, leftOutCount = 0, errors = [] } = result ?? {};
@@ -48,7 +54,12 @@ export function AddPhotosControl(): ReactElement {
         <StatusLine message={translate('sos.gallery.added', { count: addedCount })} />
       )}
       {leftOutCount > 0 && (
-        <Notice message={translate('sos.gallery.leftOut', { count: leftOutCount, maxCount: GALLERY_PHOTO_MAX_COUNT })} />
+        <Notice
+          message={translate('sos.gallery.leftOut', {
+            count: leftOutCount,
+            maxCount: GALLERY_PHOTO_MAX_COUNT,
+          })}
+        />
       )}
       {storageError && <SaveErrorNotice error={storageError} />}
       {errors.length > 0 && !storageError && (

@@ -15,7 +15,11 @@ interface BreathingStepProps {
   onSkip(): void;
 }
 
-export function BreathingStep({ canSkip, onCycleComplete, onSkip }: BreathingStepProps): ReactElement {
+export function BreathingStep({
+  canSkip,
+  onCycleComplete,
+  onSkip,
+}: BreathingStepProps): ReactElement {
   const state = useBreathing();
   const { isLargeText } = useAppearance();
 

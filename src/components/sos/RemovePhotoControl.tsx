@@ -1,11 +1,8 @@
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { useGalleryStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
-import { ConfirmedAction } from '../ui/ConfirmedAction';
-import { Notice } from '../ui/Notice';
-import { TextLink } from '../ui/TextLink';
+import { RemoveControl } from '../storage/RemoveControl';
 
 interface RemovePhotoControlProps {
   photoId: string;
@@ -16,15 +13,12 @@ export function RemovePhotoControl({ photoId, onRemoved }: RemovePhotoControlPro
   const removePhoto = useGalleryStore((state) => state.removePhoto);
 
   return (
-    <ConfirmedAction
-      isClosedOnConfirm
+    <RemoveControl
+      label={translate('sos.gallery.remove')}
       question={translate('sos.gallery.removeQuestion')}
       confirmLabel={translate('sos.gallery.removeConfirm')}
-      onConfirm={() => removePhoto(photoId).then(onRemoved)}
-      renderError={() => <Notice tone="crisis" message={translate('sos.gallery.removeFailed')} />}
-      renderTrigger={(showQuestion) => (
-        <TextLink icon={Trash} label={translate('sos.gallery.remove')} onPress={showQuestion} />
-      )}
+      failureMessage={translate('sos.gallery.removeFailed')}
+      onRemove={() => removePhoto(photoId).then(onRemoved)}
     />
   );
 }

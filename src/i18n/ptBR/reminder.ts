@@ -22,6 +22,10 @@ export const reminder = {
         'O celular não permitiu as notificações, então o lembrete não vai aparecer. Permita nos ajustes do celular. Depois, confira aqui se o lembrete está ligado.',
       action: 'Abrir os ajustes do celular',
     },
+    permissionFailed: {
+      message: 'O celular não conseguiu pedir a permissão das notificações.',
+      action: 'Tentar de novo',
+    },
     scheduleFailed: {
       message: 'O celular não conseguiu atualizar o lembrete.',
       action: 'Tentar de novo',

@@ -50,15 +50,18 @@ describe('the breathing step', () => {
   it.each([
     [9000, true],
     [10_000, false],
-  ])('after %i ms and a tap on another tab, has a skip button with disabled %s', async (breathingMs, disabled) => {
-    await renderApp({ tab: 'Sos' });
-    await advanceTime(breathingMs);
+  ])(
+    'after %i ms and a tap on another tab, has a skip button with disabled %s',
+    async (breathingMs, disabled) => {
+      await renderApp({ tab: 'Sos' });
+      await advanceTime(breathingMs);
 
-    await pressControl('Praticar', 'tab');
-    await pressControl('SOS', 'tab');
+      await pressControl('Praticar', 'tab');
+      await pressControl('SOS', 'tab');
 
-    expect(screen.getByRole('button', { name: SKIP, disabled })).toBeOnTheScreen();
-  });
+      expect(screen.getByRole('button', { name: SKIP, disabled })).toBeOnTheScreen();
+    },
+  );
 
   it('can be skipped on time when the clock moves back', async () => {
     const { services } = await renderApp({ tab: 'Sos' });

@@ -1,0 +1,46 @@
+import {
+  allowScreenCaptureAsync,
+  disableAppSwitcherProtectionAsync,
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture';
+import { Platform } from 'react-native';
+
+import { logError } from '../domain/common/logError';
+import type { Unsubscribe } from './subscription';
+
+/** The default intensity of 0.5 is only a partial blur. */
+const FULL_BLUR_INTENSITY = 1;
+
+/** From Android 13, plugins/withoutRecentsScreenshot.js covers the app switcher. */
+const RECENTS_SETTING_MIN_API_LEVEL = 33;
+
+export interface ScreenPrivacy {
+  /**
+   * Hides the app in the app switcher until the returned function is called. Before Android 13
+   * the only cover also blocks screenshots, so there a capturable screen gets none.
+   */
+  coverAppSwitcher(options: { isCapturable: boolean }): Unsubscribe;
+}
+
+function startCover(enable: () => Promise<void>, disable: () => Promise<void>): Unsubscribe {
+  enable().catch((error: unknown) => logError('Covering the app switcher', error));
+  return () => {
+    disable().catch((error: unknown) => logError('Uncovering the app switcher', error));
+  };
+}
+
+export const deviceScreenPrivacy: ScreenPrivacy = {
+  coverAppSwitcher({ isCapturable }) {
+    if (Platform.OS === 'ios') {
+      return startCover(
+        () => enableAppSwitcherProtectionAsync(FULL_BLUR_INTENSITY),
+        disableAppSwitcherProtectionAsync,
+      );
+    }
+    const needsSecureWindow =
+      Platform.OS === 'android' && Platform.Version < RECENTS_SETTING_MIN_API_LEVEL;
+    if (!needsSecureWindow || isCapturable) return () => undefined;
+    return startCover(preventScreenCaptureAsync, allowScreenCaptureAsync);
+  },
+};
