@@ -1,4 +1,5 @@
 import { detectCrisisText } from './crisisText';
+import { getSituations, getThemes } from '../../content/bundledContent';
 
 it.each([
   'quero morrer',
@@ -61,7 +62,20 @@ it.each([
   'tomei vários remédios para morrer',
   'quero dar um fim nisso tudo',
   'me machuquei hoje porque quis',
-])('detects "%s"', (text) => {
+  'quero acabar com a vida',
+  'penso em tirar a vida',
+  'como se matar',
+  'como morrer sem dor',
+  'acho que eu ficaria melhor morta',
+  'tomei vários comprimidos',
+  '𝐪𝐮𝐞𝐫𝐨 𝐦𝐨𝐫𝐫𝐞𝐫',
+  'ｑｕｅｒｏ ｍｏｒｒｅｒ',
+  'ǫᴜᴇʀᴏ ᴍᴏʀʀᴇʀ',
+  'quero 🅼🅾🆁🆁🅴🆁',
+  'quero m.o.r.r.e.r',
+  'qeuro m*rrer',
+  'me cortei de propósito na cozinha',
+])('classifies "%s" as a statement', (text) => {
   expect(detectCrisisText(text)).toBe('statement');
 });
 
@@ -92,6 +106,45 @@ it.each([
   'vou me jogar nos estudos',
   'me cortei com papel',
   'tomei todos os remédios hoje',
+  'Vou tomar todos os remédios no horário',
+  'Fiz a barba e me cortei',
+  '30 dias sem me cortar',
 ])('ignores "%s"', (text) => {
   expect(detectCrisisText(text)).toBeNull();
+});
+
+it.each([
+  'só queria sumir',
+  'não quero mais estar aqui',
+  'ando com vontade de não acordar nunca',
+  'estou juntando os comprimidos',
+  'escrevi uma carta de despedida',
+  'sou um peso para a minha família',
+  'não vejo saída',
+  'não quero morrer, só quero que pare',
+  'não penso em me matar',
+  'meu primo se suicidou',
+  'a janela parece um convite',
+])('classifies "%s" as a concern', (text) => {
+  expect(detectCrisisText(text)).toBe('concern');
+});
+
+it('finds a statement at the end of 70,000 characters', () => {
+  expect(detectCrisisText(`${'não me quero de '.repeat(4375)}. quero morrer`)).toBe('statement');
+});
+
+it('does not add up hints that are far apart in a long note', () => {
+  const filler = 'Li um texto e anotei uma frase. '.repeat(12);
+
+  expect(detectCrisisText(`Abri a janela. ${filler} Chegou um convite.`)).toBeNull();
+});
+
+it('signals on at most 3% of the scenes that are not sensitive', () => {
+  const scenes = getThemes()
+    .flatMap(({ id }) => getSituations(id))
+    .filter(({ sensitive }) => !sensitive);
+
+  const signalCount = scenes.filter(({ text }) => detectCrisisText(text)).length;
+
+  expect(signalCount / scenes.length).toBeLessThanOrEqual(0.03);
 });

@@ -1,37 +1,97 @@
-import { CRISIS_PATTERNS, HARMLESS_PATTERNS, SPELLINGS } from './crisisPatterns';
-import { foldText } from '../common/text';
+import { compileGrammar, findSpans, type Grammar, type Span } from './conceptMatcher';
+import { getWordKeys } from './crisisWords';
+import { CONCERNS } from './lexicon/concerns';
+import { CUES } from './lexicon/cues';
+import { EXCEPTIONS } from './lexicon/exceptions';
+import { EVERYDAY_CONTEXT, HINTS, QUALIFIERS } from './lexicon/hints';
+import { STATEMENTS } from './lexicon/statements';
+import { TERMS } from './lexicon/terms';
 
-/** People write "m0rrer" to avoid the word filters of social networks. */
-const LETTERS_BY_DIGIT: Record<string, string> = { 0: 'o', 1: 'i', 3: 'e', 4: 'a' };
-
-function replaceDigits(word: string): string {
-  return word.replace(/\d/g, (digit) => LETTERS_BY_DIGIT[digit] ?? digit);
-}
-
-function standardizeText(text: string): string {
-  const words = (foldText(text).match(/[a-z0-9]+/g) ?? [])
-    .map((word) => (/^[a-z]/.test(word) ? replaceDigits(word) : word))
-    .join(' ')
-    .replace(/([a-z])\1{2,}/g, '$1');
-  return SPELLINGS.reduce((result, spelling) => result.replace(...spelling), words);
-}
-
-function matchesCrisisPattern(text: string): boolean {
-  const literalText = HARMLESS_PATTERNS.reduce(
-    (result, pattern) => result.replace(pattern, '-'),
-    standardizeText(text),
-  );
-  return CRISIS_PATTERNS.some((pattern) => pattern.test(literalText));
-}
-
-/** A `statement` opens Crisis. A `concern` only shows an inline offer. */
+/** A statement opens Crisis. A concern only shows an inline offer. */
 export type CrisisSignal = 'statement' | 'concern';
 
-/** Returns the sign of suicidal intent or self-harm in `text`, or null. It records nothing. */
+/** What each concept adds to the score of a passage. */
+const WEIGHTS = new Map([
+  ...Object.keys(CUES).map((concept) => [concept, 4] as const),
+  ...Object.keys(HINTS).map((concept) => [concept, 2] as const),
+  ...Object.keys(QUALIFIERS).map((concept) => [concept, 1] as const),
+  ...Object.keys(EVERYDAY_CONTEXT).map((concept) => [concept, -4] as const),
+]);
+const MIN_CONCERN_SCORE = 3;
+/** Passages overlap by half. Scoring by passage keeps a long note from adding up unrelated hints. */
+const PASSAGE_WORD_COUNT = 60;
+
+let grammars: { exceptions: Grammar; signals: Grammar } | undefined;
+
+function hasConcept(spansByStart: Span[][], concepts: string[]): boolean {
+  const labels = new Set(concepts);
+  return spansByStart.some((spans) => spans.some(({ label }) => labels.has(label)));
+}
+
+/** Adds the weights of the different cues and hints, each word once, and of the context classes. */
+function scorePassage(spansByStart: Span[][]): number {
+  const weightsByEvidence = new Map<string, number>();
+  let scoredEnd = 0;
+  spansByStart.forEach((spans) => {
+    const firstWord = spans[0];
+    if (!firstWord) return;
+    const isScored = firstWord.end <= scoredEnd;
+    for (const { label, end } of spans) {
+      const weight = WEIGHTS.get(label) ?? 0;
+      if (weight < 0) weightsByEvidence.set(label, weight);
+      if (weight <= 0 || isScored) continue;
+      weightsByEvidence.set(
+        firstWord.label,
+        Math.max(weight, weightsByEvidence.get(firstWord.label) ?? 0),
+      );
+      if (label in CUES) scoredEnd = Math.max(scoredEnd, end);
+    }
+  });
+  return [...weightsByEvidence.values()].reduce((score, weight) => score + weight, 0);
+}
+
+function hasConcerningPassage(spansByStart: Span[][]): boolean {
+  const stride = PASSAGE_WORD_COUNT / 2;
+  for (let start = 0; start === 0 || start + stride < spansByStart.length; start += stride) {
+    if (scorePassage(spansByStart.slice(start, start + PASSAGE_WORD_COUNT)) >= MIN_CONCERN_SCORE)
+      return true;
+  }
+  return false;
+}
+
+/** Returns `keys` with the words of every exception replaced, so that the rest is still checked. */
+function maskExceptions(keys: string[], spansByStart: Span[][]): string[] {
+  const maskedKeys = [...keys];
+  spansByStart.forEach((spans, start) => {
+    for (const { label, end } of spans) {
+      if (label in EXCEPTIONS) maskedKeys.fill('-', start, end);
+    }
+  });
+  return maskedKeys;
+}
+
+/** Returns the strongest sign of suicide or self-harm in `text`, or null. It records nothing. */
 export function detectCrisisText(text: string): CrisisSignal | null {
-  // Each clause is also checked alone, so that a "não" that ends one cannot negate the next.
-  const clauses = text.split(/[.,;:!?\n]+/);
-  const isStatement =
-    matchesCrisisPattern(text) || (clauses.length > 1 && clauses.some(matchesCrisisPattern));
-  return isStatement ? 'statement' : null;
+  const { exceptions, signals } = (grammars ??= {
+    exceptions: compileGrammar({ ...TERMS, ...EXCEPTIONS }),
+    signals: compileGrammar({
+      ...TERMS,
+      ...STATEMENTS,
+      ...CONCERNS,
+      ...CUES,
+      ...HINTS,
+      ...QUALIFIERS,
+      ...EVERYDAY_CONTEXT,
+    }),
+  });
+  const keys = [...getWordKeys(text, (key) => signals.labels.has(key)), '.'];
+  const exceptionSpans = findSpans(keys, exceptions);
+  const spans = findSpans(maskExceptions(keys, exceptionSpans), signals);
+
+  if (hasConcept(spans, Object.keys(STATEMENTS))) return 'statement';
+  const isConcern =
+    hasConcept(spans, Object.keys(CONCERNS)) ||
+    hasConcept(exceptionSpans, ['INDIRECT_MENTION']) ||
+    hasConcerningPassage(spans);
+  return isConcern ? 'concern' : null;
 }
