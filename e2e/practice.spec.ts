@@ -10,10 +10,11 @@ test('a new user rehearses a situation, and it is still counted after a restart'
 
   await pressControl(page, 'Praticar', 'tab');
   await pressControl(page, /^Trabalho/);
+  await pressControl(page, /^Começar$/);
   await pressControl(page, options[1].text);
   await expect(page.getByText(options[1].outcome)).toBeVisible();
   await pressControl(page, 'Próxima situação');
-  await expect(page.getByText(workSituations[1].text)).toBeVisible();
+  await expect(page.getByRole('heading', { name: workSituations[1].title })).toBeVisible();
 
   await page.reload();
   await pressControl(page, 'Praticar', 'tab');

@@ -19,8 +19,11 @@ async function recordPrivateData(page) {
 
   await pressControl(page, 'Praticar', 'tab');
   await pressControl(page, /^Trabalho/);
+  await pressControl(page, /^Começar$/);
+  await pressControl(page, 'Marcar para rever');
   await pressControl(page, workSituations[0].options[0].text);
   await pressControl(page, 'Guardar em Minhas frases');
+  await pressControl(page, /^Voltar$/);
   await pressControl(page, /^Voltar$/);
   await pressControl(page, 'Buscar uma situação');
   await page.locator('input').fill('dentista');

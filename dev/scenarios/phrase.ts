@@ -7,7 +7,7 @@ import type { Scenario, ScenarioStep } from './scenario';
 const listRoute = { name: 'Phrases' } as const;
 const situationRoute = {
   name: 'Situation',
-  params: { themeId: 'health', situationId: 'health-002' },
+  params: { situationId: 'health-002' },
 } as const;
 const openResponse = { press: findSituation('health-002')?.options[0]?.text ?? '' };
 const saveSteps = [openResponse, { press: 'Guardar em Minhas frases' }];
@@ -39,6 +39,8 @@ export const phraseScenarios: Scenario[] = [
   },
   createPhraseScenario('phrase-copied', PHRASES.quoted, [{ press: 'Copiar' }]),
   createPhraseScenario('phrase-action', PHRASES.action),
+  createPhraseScenario('phrase-follow-up', PHRASES.followUp),
+  createPhraseScenario('phrase-situation', PHRASES.twoParts, [{ press: 'Abrir a situação' }]),
   createPhraseScenario('phrase-two-parts', PHRASES.twoParts),
   createPhraseScenario('phrase-sensitive', PHRASES.sensitive),
   createPhraseScenario('phrase-remove', PHRASES.rewritten, [{ press: 'Remover da lista' }]),

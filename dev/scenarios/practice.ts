@@ -1,64 +1,86 @@
+import { findSituation, getSituations } from '../../src/content/bundledContent';
 import { isSensitive } from '../../src/domain/practice/practice';
-import { getSituations } from '../../src/content/bundledContent';
-import { THEME_IDS, type Situation } from '../../src/schemas/content';
+import { type Situation, THEME_IDS } from '../../src/schemas/content';
+import { failReads, failWrites } from '../fakes/simulateFailures';
 import type { AppContext, AppSetup } from '../prepareApp';
-import { failWrites } from '../fakes/simulateFailures';
-import type { Scenario } from './scenario';
+import { seedReviewMarks, seedSeenSituations } from '../seeds/seedPractice';
+import type { Scenario, ScenarioStep } from './scenario';
+
+const themeRoute = { name: 'Theme', params: { themeId: 'work' } } as const;
+const reviewListRoute = { name: 'ReviewList' } as const;
 
 function getTextLength({ text, options }: Situation): number {
-  return text.length + options.map((option) => option.text + option.outcome).join('').length;
+  return text.length + JSON.stringify(options).length;
 }
 
-function openSituation({ themeId, id }: Situation): AppSetup['route'] {
-  return { name: 'Situation', params: { themeId, situationId: id } };
+function createSituationRoute(situationId: string, listIds?: string[]): AppSetup['route'] {
+  return { name: 'Situation', params: { situationId, listIds } };
 }
 
-function createOutcomeScenario(name: string, situation: Situation): Scenario {
-  const steps = situation.options.slice(1, 2).map(({ text }) => ({ press: text }));
-  return { name, route: openSituation(situation), steps };
+function createOutcomeScenario(
+  name: string,
+  situationId: string,
+  optionIndex: number,
+  ...steps: ScenarioStep[]
+): Scenario {
+  const responseText = findSituation(situationId)?.options[optionIndex]?.text ?? '';
+  return {
+    name,
+    route: createSituationRoute(situationId),
+    steps: [{ press: responseText }, ...steps],
+  };
 }
 
-function seedSeenSituations({ repositories }: AppContext, count: number): Promise<unknown> {
-  const situations = [
+async function seedPractice(context: AppContext): Promise<void> {
+  const seenSituations = [
     ...getSituations('street').slice(0, 6),
-    ...getSituations('work').slice(0, count),
+    ...getSituations('work').slice(0, 3),
   ];
-  return repositories.seenSituationIds.updateValue(() => situations.map(({ id }) => id));
+  await seedSeenSituations(seenSituations.map(({ id }) => id))(context);
+  await seedReviewMarks(['work-003', 'health-002', 'street-028', 'phone-009'])(context);
 }
 
-const allSituations = THEME_IDS.flatMap(getSituations);
-const situationsByLength = allSituations
+const longestSituation = THEME_IDS.flatMap(getSituations)
   .filter((situation) => !isSensitive(situation))
-  .sort((first, second) => getTextLength(second) - getTextLength(first));
+  .reduce((longest, item) => (getTextLength(item) > getTextLength(longest) ? item : longest));
 
 export const practiceScenarios: Scenario[] = [
-  { name: 'practice-themes', tab: 'Practice', setUp: (context) => seedSeenSituations(context, 12) },
-  { name: 'practice-situation', route: { name: 'Situation', params: { themeId: 'phone' } } },
-  ...allSituations
-    .filter(({ tags }) => tags.includes('delayed-processing'))
-    .slice(0, 1)
-    .map((situation) => createOutcomeScenario('practice-outcome', situation)),
-  ...situationsByLength
-    .slice(0, 1)
-    .map((situation) => createOutcomeScenario('practice-longest', situation)),
-  ...allSituations
-    .filter(isSensitive)
-    .slice(0, 1)
-    .map((situation) => ({ name: 'practice-sensitive', route: openSituation(situation) })),
+  { name: 'practice-themes', tab: 'Practice', setUp: seedPractice },
+  { name: 'practice-topics', tab: 'Practice', steps: [{ press: 'Assuntos' }] },
+  { name: 'practice-theme', route: themeRoute, setUp: seedPractice },
+  { name: 'practice-theme-new', route: { name: 'Theme', params: { themeId: 'friends' } } },
+  { name: 'practice-theme-empty-filter', route: themeRoute, steps: [{ press: 'Para rever' }] },
+  { name: 'practice-topic', route: { name: 'Topic', params: { tag: 'masking-burnout' } } },
+  { name: 'practice-topic-rumination', route: { name: 'Topic', params: { tag: 'rumination' } } },
+  { name: 'practice-review', route: reviewListRoute, setUp: seedPractice },
+  { name: 'practice-review-empty', route: reviewListRoute },
+  { name: 'practice-review-read-failed', route: reviewListRoute, setUp: failReads(/reviewMarks/) },
+  { name: 'practice-situation', route: createSituationRoute('work-004') },
+  {
+    name: 'practice-situation-marked',
+    route: createSituationRoute('family-020'),
+    steps: [{ press: 'Marcar para rever' }, { press: 'Ouvir' }],
+  },
+  {
+    name: 'practice-no-voice',
+    route: createSituationRoute('street-003'),
+    setUp: ({ services }) => (services.speech.problem = 'noVoice'),
+    steps: [{ press: 'Ouvir' }],
+  },
+  createOutcomeScenario('practice-outcome', 'work-001', 2),
+  createOutcomeScenario('practice-follow-up', 'work-001', 0),
+  createOutcomeScenario('practice-follow-up-saved', 'work-001', 0, { press: 'Guardar esta fala' }),
+  createOutcomeScenario('practice-longest', longestSituation.id, 1),
+  { name: 'practice-sensitive', route: createSituationRoute('street-028') },
   {
     name: 'practice-save-failed',
-    route: { name: 'Situation', params: { themeId: 'work' } },
+    route: createSituationRoute('work-001'),
     setUp: failWrites,
     steps: [{ press: 'Pular' }],
   },
   {
-    name: 'practice-list',
-    route: { name: 'SituationList', params: { themeId: 'work' } },
-    setUp: (context) => seedSeenSituations(context, 2),
-  },
-  {
-    name: 'practice-theme-finished',
-    route: { name: 'Situation', params: { themeId: 'work' } },
-    setUp: (context) => seedSeenSituations(context, Infinity),
+    name: 'practice-list-end',
+    route: createSituationRoute('work-001', ['work-001']),
+    steps: [{ press: 'Pular' }],
   },
 ];

@@ -17,5 +17,4 @@ export const searchScenarios: Scenario[] = [
   createQueryScenario('search-sensitive', 'assédio'),
   createQueryScenario('search-no-match', 'xilofone'),
   createQueryScenario('search-crisis', 'não quero mais viver'),
-  { name: 'search-topic', route: { name: 'Topic', params: { tag: 'masking-burnout' } } },
 ];

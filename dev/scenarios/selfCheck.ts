@@ -57,6 +57,11 @@ export const selfCheckScenarios: Scenario[] = [
   },
   { name: 'self-check-result', route: { name: 'SelfCheckResult', params: { result } } },
   {
+    name: 'self-check-result-marked',
+    route: { name: 'SelfCheckResult', params: { result } },
+    steps: [{ press: 'Marcar para rever' }],
+  },
+  {
     name: 'self-check-result-unsaved',
     route: { name: 'SelfCheckResult', params: { result: createResult({}), isUnsaved: true } },
   },

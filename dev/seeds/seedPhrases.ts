@@ -7,7 +7,7 @@ function createPhrase(
   optionIndex: number,
   customText: string | null = null,
 ): SavedPhrase {
-  const id = createPhraseId(situationId, optionIndex);
+  const id = createPhraseId({ situationId, optionIndex });
   const at = '2027-01-04T12:00:00.000Z';
   return { id, at, date: '2027-01-04', situationId, optionIndex, customText };
 }
@@ -19,8 +19,9 @@ export const PHRASES = {
   action: createPhrase('college-003', 1),
   twoParts: createPhrase('family-020', 2),
   sensitive: createPhrase('work-022', 1),
+  followUp: { ...createPhrase('work-001', 0), id: 'work-001:0:followUp', isFollowUp: true },
   unknownSituation: createPhrase('work-999', 0),
-};
+} satisfies Record<string, SavedPhrase>;
 
 export function seedPhrases(...phrases: SavedPhrase[]): (context: AppContext) => Promise<void> {
   return ({ repositories }) => repositories.savedPhrases.mergeRecords(phrases);

@@ -22,6 +22,7 @@ export const TEXT_STYLES = {
   scene: { fontFamily: semiBold, fontSize: 20, lineHeightRatio: 1.35, growthRatio: 0.65 },
   heading: { fontFamily: bold, fontSize: 18, lineHeightRatio: 1.3, growthRatio: 0.8 },
   strong: { fontFamily: bold, fontSize: 16, lineHeightRatio: 1.35, growthRatio: 1 },
+  emphasis: { fontFamily: semiBold, fontSize: 16, lineHeightRatio: 1.35, growthRatio: 1 },
   body: { fontFamily: regular, fontSize: 16, lineHeightRatio: 1.45, growthRatio: 1 },
   label: { fontFamily: semiBold, fontSize: 14, lineHeightRatio: 1.35, growthRatio: 1 },
   caption: { fontFamily: regular, fontSize: 14, lineHeightRatio: 1.45, growthRatio: 1 },

@@ -7,8 +7,10 @@ import {
   type Situation,
   situationSchema,
   type Theme,
+  THEME_IDS,
   type ThemeId,
   themeSchema,
+  type TopicTag,
 } from '../schemas/content';
 
 /** Returns a getter that loads and validates a bundled JSON array on its first call. */
@@ -56,4 +58,14 @@ export function getSituations(themeId: ThemeId): Situation[] {
 export function findSituation(situationId: string): Situation | undefined {
   const themeId = getThemeId(situationId);
   return themeId && getSituations(themeId).find(({ id }) => id === situationId);
+}
+
+/** Returns the situations of `situationIds` in that order, without the unknown ids. */
+export function findSituations(situationIds: Iterable<string>): Situation[] {
+  return [...situationIds].flatMap((situationId) => findSituation(situationId) ?? []);
+}
+
+/** Loads every theme. */
+export function getTopicSituations(tag: TopicTag): Situation[] {
+  return THEME_IDS.flatMap(getSituations).filter(({ tags }) => tags.includes(tag));
 }

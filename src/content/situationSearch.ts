@@ -1,9 +1,9 @@
 import { getTopicTags } from '../domain/practice/practice';
 import { type SearchDocument, SearchIndex } from '../domain/search/searchIndex';
 import { translate } from '../i18n/translate';
-import { type Situation, THEME_IDS, type TopicTag } from '../schemas/content';
+import { type Situation, THEME_IDS } from '../schemas/content';
 import { searchKeywordsSchema, synonymSchema } from '../schemas/search';
-import { findSituation, getSituations, getTheme } from './bundledContent';
+import { findSituations, getSituations, getTheme } from './bundledContent';
 
 /** The number of situations or synonyms that one task indexes. */
 const BATCH_SIZE = 3;
@@ -60,9 +60,5 @@ export async function buildSearchIndex(): Promise<void> {
 
 /** Returns the best matches first. The result is complete once `buildSearchIndex` has resolved. */
 export function searchSituations(query: string): Situation[] {
-  return index.searchSituations(query).flatMap((situationId) => findSituation(situationId) ?? []);
-}
-
-export function getTopicSituations(tag: TopicTag): Situation[] {
-  return THEME_IDS.flatMap(getSituations).filter(({ tags }) => tags.includes(tag));
+  return findSituations(index.searchSituations(query));
 }

@@ -22,6 +22,7 @@ import { galleryPhotoSchema } from '../schemas/galleryPhoto';
 import { moodEntrySchema } from '../schemas/moodEntry';
 import { pendingDeletionSchema } from '../schemas/pendingDeletion';
 import { practiceLogSchema } from '../schemas/practiceLog';
+import { reviewMarkSchema } from '../schemas/reviewMark';
 import { savedPhraseSchema } from '../schemas/savedPhrase';
 import { screenerSchema } from '../schemas/screener';
 import { selfCheckSchema } from '../schemas/selfCheck';
@@ -82,9 +83,8 @@ export const RECORD_KINDS = {
     section: {
       label: 'userData.sections.savedPhrases',
       mergeRule: resolvePhraseConflict,
-      getMatchKey: ({ situationId, optionIndex }) => createPhraseId(situationId, optionIndex),
-      getContentKey: ({ situationId, optionIndex, customText }) =>
-        `${createPhraseId(situationId, optionIndex)} ${customText ?? ''}`,
+      getMatchKey: createPhraseId,
+      getContentKey: (phrase) => `${createPhraseId(phrase)} ${phrase.customText ?? ''}`,
       getText: ({ customText }) => customText,
     },
   }),
@@ -126,6 +126,11 @@ export const RECORD_KINDS = {
     identityField: 'id',
     maxCount: 5000,
     section: { label: 'userData.sections.practiceLogs', mergeRule: keepStored },
+  }),
+  reviewMarks: defineList({
+    schema: reviewMarkSchema,
+    maxCount: 1000,
+    section: { label: 'practice.review.sectionLabel', mergeRule: keepStored },
   }),
   /** Derived from `practiceLogs`, so that the theme list does not read the log. */
   seenSituationIds: defineValue({ schema: z.array(z.string()), section: null }),

@@ -1,3 +1,4 @@
+import { listSeenIds } from '../domain/practice/practice';
 import type { UserData } from '../schemas/exportFile';
 import type { Repositories } from './createRepositories';
 import { DAMAGED_KEY_PREFIX, type ReadProblem } from './database';
@@ -44,7 +45,7 @@ export async function mergeUserData(
     await plan?.applyPlan(plan.choice?.defaultSource ?? 'phone', () => undefined);
   }
   if (data.practiceLogs?.length) {
-    const loggedIds = (await repositories.practiceLogs.readAll()).map((log) => log.situationId);
+    const loggedIds = listSeenIds(await repositories.practiceLogs.readAll());
     await repositories.seenSituationIds.updateValue((stored) => [
       ...new Set([...(stored ?? []), ...loggedIds]),
     ]);

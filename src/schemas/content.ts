@@ -69,5 +69,6 @@ export type MissionLevel = (typeof MISSION_LEVELS)[number];
 export type Theme = z.infer<typeof themeSchema>;
 export type Situation = z.infer<typeof situationSchema>;
 export type SituationOption = Situation['options'][number];
+export type FollowUp = NonNullable<SituationOption['followUp']>;
 export type Mission = z.infer<typeof missionSchema>;
 export type Preset = z.infer<typeof presetSchema>;

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { createPhraseId, sortPhrasesNewestFirst } from '../domain/practice/phrases';
-import type { SavedPhrase } from '../schemas/savedPhrase';
+import type { PhraseSource, SavedPhrase } from '../schemas/savedPhrase';
 import { createDatedRecord } from './createDatedRecord';
 import type { StoreContext } from './storeContext';
 
@@ -9,8 +9,8 @@ export interface PhraseState {
   /** Newest first. */
   phrases: readonly SavedPhrase[];
   loadPhrases(): Promise<void>;
-  /** A response that is already stored keeps its record, rewrite included. */
-  savePhrase(situationId: string, optionIndex: number): Promise<void>;
+  /** A source that is already stored keeps its record, rewrite included. */
+  savePhrase(source: PhraseSource): Promise<void>;
   /** A null `customText` restores the bundled words. */
   rewritePhrase(phrase: SavedPhrase, customText: string | null): Promise<void>;
   removePhrase(phrase: SavedPhrase): Promise<void>;
@@ -24,12 +24,9 @@ export function createPhraseStore({ services, repositories }: StoreContext): Sto
     async loadPhrases() {
       set({ phrases: sortPhrasesNewestFirst(await savedPhrases.readAll()) });
     },
-    async savePhrase(situationId, optionIndex) {
-      const id = createPhraseId(situationId, optionIndex);
-      const record = createDatedRecord(services);
-      await savedPhrases.mergeRecords([
-        { ...record, id, situationId, optionIndex, customText: null },
-      ]);
+    async savePhrase(source) {
+      const record = { ...createDatedRecord(services), ...source, id: createPhraseId(source) };
+      await savedPhrases.mergeRecords([{ ...record, customText: null }]);
       await get().loadPhrases();
     },
     async rewritePhrase(phrase, customText) {

@@ -1,14 +1,17 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { logError } from '../domain/common/logError';
+import { listSeenIds } from '../domain/practice/practice';
+import type { PracticeChoice } from '../schemas/practiceLog';
 import { createDatedRecord } from './createDatedRecord';
 import type { StoreContext } from './storeContext';
 
 export interface PracticeState {
+  /** In the order in which the situations were first seen. */
   seenIds: ReadonlySet<string>;
   /** Reads the seen ids, and rebuilds them from the log when their key is missing or damaged. */
   loadSeenIds(): Promise<void>;
-  /** `chosenIndex` is null for a skip. */
-  logChoice(situationId: string, chosenIndex: number | null): Promise<void>;
+  logChoice(choice: PracticeChoice): Promise<void>;
 }
 
 export function createPracticeStore({
@@ -25,9 +28,13 @@ export function createPracticeStore({
     const storedIds = await repositories.seenSituationIds.readValue();
     if (storedIds) return storedIds;
 
-    const loggedIds = (await repositories.practiceLogs.readAll()).map((log) => log.situationId);
+    const loggedIds = listSeenIds(await repositories.practiceLogs.readAll());
     // A failed write only means that the next load rebuilds the ids again.
-    if (loggedIds.length > 0) await storeSeenIds(loggedIds).catch(() => undefined);
+    if (loggedIds.length > 0) {
+      await storeSeenIds(loggedIds).catch((error) =>
+        logError('Rebuild of seenSituationIds', error),
+      );
+    }
     return loggedIds;
   }
 
@@ -39,12 +46,14 @@ export function createPracticeStore({
     return {
       seenIds: new Set(),
       loadSeenIds: async () => addSeenIds(await readSeenIds()),
-      async logChoice(situationId, chosenIndex) {
-        // The situation counts as seen at once, so practice continues on a full disk.
-        addSeenIds([situationId]);
-        const log = { ...createDatedRecord(services), situationId, chosenIndex };
+      async logChoice(choice) {
+        const log = { ...createDatedRecord(services), ...choice };
+        const seenIds = listSeenIds([log]);
+        // The situation counts as seen before the write, so that practice continues on a full disk.
+        addSeenIds(seenIds);
         await repositories.practiceLogs.saveRecord(log);
-        if (!(await readSeenIds()).includes(situationId)) await storeSeenIds([situationId]);
+        const storedIds = await readSeenIds();
+        if (seenIds.some((id) => !storedIds.includes(id))) await storeSeenIds(seenIds);
       },
     };
   });

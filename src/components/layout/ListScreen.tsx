@@ -5,9 +5,10 @@ import { View } from 'react-native';
 import { ScrollAreaContext } from '../../hooks/useScrollToView';
 import { ContinuationCue } from './ContinuationCue';
 import { OverflowTitle } from './OverflowTitle';
+import { COLUMN_CLASS, ScreenFooter, useIsFooterPinned } from './ScreenFooter';
 import { useScrollArea } from './useScrollArea';
 
-const CONTENT_STYLE = { paddingHorizontal: 20, paddingBottom: 8 };
+const CONTENT_STYLE = { paddingBottom: 8 };
 const NO_POSITION_ANCHOR = { disabled: true };
 
 interface ListScreenProps<Item> extends PropsWithChildren {
@@ -17,6 +18,20 @@ interface ListScreenProps<Item> extends PropsWithChildren {
   renderItem(item: Item): ReactElement;
   /** Follows the last row. */
   footer?: ReactNode;
+  /** Spans the full width above the content. */
+  banner?: ReactElement;
+  /** The main buttons. They stay at the bottom, or precede the rows when space is short. */
+  actions?: ReactNode;
+  /** The rows share one card, as in `RowGroup`. */
+  isGrouped?: boolean;
+}
+
+/** Returns the classes that draw the part of a shared card around the row at `index`. */
+function getGroupedRowClass(index: number, rowCount: number): string {
+  const topClass = index === 0 ? 'rounded-t-card' : 'rounded-t-none';
+  const bottomClass =
+    index === rowCount - 1 ? 'mb-2 rounded-b-card border-b' : 'mb-0 rounded-b-none border-b-0';
+  return `border-x border-t border-border bg-surface ${topClass} ${bottomClass}`;
 }
 
 /** `Screen` for a long list: it renders only the visible rows. `children` precede them. */
@@ -25,33 +40,51 @@ export function ListScreen<Item>({
   getKey,
   renderItem,
   footer,
+  banner,
+  actions,
+  isGrouped = false,
   children,
 }: ListScreenProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
   const { area, originRef, scrollProps, hasContentBelow } = useScrollArea((offset) =>
     listRef.current?.scrollToOffset({ offset, animated: false }),
   );
+  const areActionsPinned = useIsFooterPinned();
   return (
-    <View className="w-full max-w-column flex-1 self-center">
-      <ScrollAreaContext value={area}>
-        <FlashList
-          ref={listRef}
-          {...scrollProps}
-          data={items}
-          keyExtractor={getKey}
-          renderItem={({ item }) => <View className="pb-3">{renderItem(item)}</View>}
-          ListHeaderComponent={
-            <View ref={originRef} collapsable={false} className="gap-3 pb-3 pt-2">
-              <OverflowTitle />
-              {children}
-            </View>
-          }
-          ListFooterComponent={<View>{footer}</View>}
-          contentContainerStyle={CONTENT_STYLE}
-          maintainVisibleContentPosition={NO_POSITION_ANCHOR}
-        />
-      </ScrollAreaContext>
-      {hasContentBelow && <ContinuationCue />}
-    </View>
+    <>
+      <View className="flex-1">
+        <ScrollAreaContext value={area}>
+          <FlashList
+            ref={listRef}
+            {...scrollProps}
+            data={items}
+            keyExtractor={getKey}
+            renderItem={({ item, index }) => (
+              <View className={COLUMN_CLASS}>
+                <View className={isGrouped ? getGroupedRowClass(index, items.length) : 'pb-3'}>
+                  {renderItem(item)}
+                </View>
+              </View>
+            )}
+            ListHeaderComponent={
+              <View ref={originRef} collapsable={false}>
+                {banner}
+                <View className={`${COLUMN_CLASS} gap-3 pb-3 ${banner ? 'pt-3' : 'pt-2'}`}>
+                  <OverflowTitle />
+                  {children}
+                  {!areActionsPinned && actions}
+                </View>
+              </View>
+            }
+            ListFooterComponent={<View className={COLUMN_CLASS}>{footer}</View>}
+            contentContainerStyle={CONTENT_STYLE}
+            maintainVisibleContentPosition={NO_POSITION_ANCHOR}
+            bounces={!banner}
+          />
+        </ScrollAreaContext>
+        {hasContentBelow && <ContinuationCue />}
+      </View>
+      {areActionsPinned && actions && <ScreenFooter isPinned>{actions}</ScreenFooter>}
+    </>
   );
 }

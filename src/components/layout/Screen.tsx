@@ -1,15 +1,11 @@
 import { useRef, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
-import { useAppearance } from '../../hooks/useAppearance';
 import { ScrollAreaContext } from '../../hooks/useScrollToView';
 import { ContinuationCue } from './ContinuationCue';
 import { OverflowTitle } from './OverflowTitle';
+import { COLUMN_CLASS, ScreenFooter, useIsFooterPinned } from './ScreenFooter';
 import { useScrollArea } from './useScrollArea';
-
-/** Below this window height a pinned footer would leave too little room for the content. */
-const PINNED_FOOTER_MIN_WINDOW_HEIGHT = 660;
-const COLUMN_CLASS = 'w-full max-w-column self-center px-5';
 
 interface ScreenProps extends PropsWithChildren {
   /** Spans the full width above the content. */
@@ -24,10 +20,8 @@ export function Screen({ banner, footer, children }: ScreenProps): ReactElement 
   const { area, originRef, scrollProps, hasContentBelow } = useScrollArea((y) =>
     scrollRef.current?.scrollTo({ y, animated: false }),
   );
-  const { isLargeText } = useAppearance();
-  const { height } = useWindowDimensions();
-  const isFooterPinned = !isLargeText && height >= PINNED_FOOTER_MIN_WINDOW_HEIGHT;
-  const footerView = footer && <View className={`${COLUMN_CLASS} gap-2 pb-3 pt-2`}>{footer}</View>;
+  const isFooterPinned = useIsFooterPinned();
+  const footerView = footer && <ScreenFooter isPinned={isFooterPinned}>{footer}</ScreenFooter>;
 
   return (
     <>
@@ -51,9 +45,7 @@ export function Screen({ banner, footer, children }: ScreenProps): ReactElement 
         </ScrollView>
         {hasContentBelow && <ContinuationCue />}
       </View>
-      {isFooterPinned && footer && (
-        <View className="border-t border-border pt-1">{footerView}</View>
-      )}
+      {isFooterPinned && footerView}
     </>
   );
 }

@@ -26,6 +26,8 @@ export interface FrameOptions {
   isDark?: boolean;
   /** The header has the colour of the sky in the `ScenicBanner` below it. */
   isScenic?: boolean;
+  /** An absolutely positioned view that fills the header behind its buttons. */
+  headerBackground?: ReactElement;
   /** A button for the top left of a screen that has no Back. */
   leftButton?: ReactElement;
 }
@@ -44,6 +46,7 @@ export function ScreenFrame({
   isDark = false,
   isScenic = false,
   isTab = false,
+  headerBackground,
   leftButton,
   onBack,
   onOpenCrisis,
@@ -65,6 +68,7 @@ export function ScreenFrame({
       {/* With edge-to-edge, Android does not resize the window for the keyboard either. */}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View style={{ paddingTop: insets.top, backgroundColor: headerColor }}>
+          {headerBackground}
           <View className="w-full max-w-column flex-row items-center gap-2.5 self-center px-5 py-2">
             {onBack ? (
               <HeaderButton

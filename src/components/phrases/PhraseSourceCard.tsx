@@ -12,11 +12,16 @@ import { TextLink } from '../ui/TextLink';
 
 interface PhraseSourceCardProps {
   situation: Situation;
+  optionIndex: number;
   responseText?: string;
 }
 
 /** The scene and the response that a phrase comes from. A sensitive scene stays behind its notice. */
-export function PhraseSourceCard({ situation, responseText }: PhraseSourceCardProps): ReactElement {
+export function PhraseSourceCard({
+  situation,
+  optionIndex,
+  responseText,
+}: PhraseSourceCardProps): ReactElement {
   const navigation = useNavigation();
   const isHidden = isSensitive(situation);
   return (
@@ -39,8 +44,8 @@ export function PhraseSourceCard({ situation, responseText }: PhraseSourceCardPr
           label={translate('phrases.openSituation')}
           onPress={() =>
             navigation.navigate('Situation', {
-              themeId: situation.themeId,
               situationId: situation.id,
+              openOptionIndex: optionIndex,
             })
           }
         />

@@ -1,42 +1,20 @@
-import { type PropsWithChildren, type ReactElement, useEffect, useRef } from 'react';
+import { type PropsWithChildren, type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useScrollToView } from '../../hooks/useScrollToView';
-import { translate } from '../../i18n/translate';
-import type { SituationOption } from '../../schemas/content';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 
 interface ResponseCardProps extends PropsWithChildren {
-  option: SituationOption;
+  text: string;
   isOpen: boolean;
   onPress(): void;
 }
 
-/** A response and, once tapped, its outcome followed by `children`. All three look the same. */
-export function ResponseCard({
-  option,
-  isOpen,
-  onPress,
-  children,
-}: ResponseCardProps): ReactElement {
+/** A response, with `children` below it while it is open. All three responses look the same. */
+export function ResponseCard({ text, isOpen, onPress, children }: ResponseCardProps): ReactElement {
   const cardRef = useRef<View>(null);
-  const isRevealedRef = useRef(false);
   const scrollToView = useScrollToView();
-  const heading = translate('practice.outcomeHeading');
-  useAnnouncement(isOpen ? `${heading}: ${option.outcome}` : null);
-
-  useEffect(() => {
-    if (!isOpen) isRevealedRef.current = false;
-  }, [isOpen]);
-
-  /** Scrolls once for each opening, so that a later change in `children` moves nothing. */
-  function revealOutcome(): void {
-    if (isRevealedRef.current) return;
-    isRevealedRef.current = true;
-    scrollToView(cardRef);
-  }
 
   return (
     <View
@@ -45,22 +23,29 @@ export function ResponseCard({
       className={`overflow-hidden rounded-option bg-surface ${isOpen ? 'border-2 border-primary' : 'border border-border'}`}
     >
       <Touchable
-        label={option.text}
+        label={text}
         aria-expanded={isOpen}
         onPress={onPress}
-        className={`justify-center ${isOpen ? 'px-[15px] py-[13px]' : 'px-4 py-3.5'}`}
+        className={`justify-center ${isOpen ? 'px-3.5 py-[11px]' : 'px-[15px] py-3'}`}
       >
-        <AppText>{option.text}</AppText>
+        <AppText variant={isOpen ? 'emphasis' : 'body'}>{text}</AppText>
       </Touchable>
-      {isOpen && (
-        <View onLayout={revealOutcome} className="gap-1 bg-primaryTint px-[15px] py-3.5">
-          <AppText variant="label" color="primary">
-            {heading}
-          </AppText>
-          <AppText>{option.outcome}</AppText>
-          {children}
-        </View>
-      )}
+      {isOpen && <FirstLayout onLayout={() => scrollToView(cardRef)}>{children}</FirstLayout>}
     </View>
   );
+}
+
+/** Calls `onLayout` once, so that a later change in the height of `children` scrolls nothing. */
+function FirstLayout({
+  onLayout,
+  children,
+}: PropsWithChildren<{ onLayout(): void }>): ReactElement {
+  const hasLayoutRef = useRef(false);
+
+  function handleLayout(): void {
+    if (!hasLayoutRef.current) onLayout();
+    hasLayoutRef.current = true;
+  }
+
+  return <View onLayout={handleLayout}>{children}</View>;
 }

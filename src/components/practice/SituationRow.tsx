@@ -1,46 +1,63 @@
-import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Flag from 'lucide-react-native/icons/flag';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { isSensitive } from '../../domain/practice/practice';
-import { usePracticeStore } from '../../hooks/useStores';
+import { useAppearance } from '../../hooks/useAppearance';
+import { usePracticeStore, useReviewStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import type { Situation } from '../../schemas/content';
 import { AppText } from '../ui/AppText';
-import { Badge } from '../ui/Badge';
-import { TouchableCard } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 import { joinLabels } from '../ui/joinLabels';
+import { Touchable } from '../ui/Touchable';
+import { useOpenSituation } from './useOpenSituation';
 
 interface SituationRowProps {
   situation: Situation;
-  /** The situation's number in its theme, or its theme's title in a mixed list. */
-  caption: string;
+  /** The list that contains the row, in display order. */
+  list: readonly Situation[];
+  /** Precedes the row's status, such as the theme's title in a list across themes. */
+  caption?: string;
 }
 
-/** A situation in a list. A sensitive one shows none of its text. */
+/** A situation's title and status, for use inside `RowGroup` or a grouped `ListScreen`. */
 export const SituationRow = memo(function SituationRow({
   situation,
+  list,
   caption,
 }: SituationRowProps): ReactElement {
-  const navigation = useNavigation();
+  const openSituation = useOpenSituation();
+  const { isLargeText } = useAppearance();
   const isSeen = usePracticeStore(({ seenIds }) => seenIds.has(situation.id));
-  const seenLabel = isSeen ? translate('practice.seen') : undefined;
-  const text = isSensitive(situation) ? translate('practice.sensitive.hiddenText') : situation.text;
+  const isMarked = useReviewStore(({ reviewIds }) => reviewIds.has(situation.id));
+  const seenKey = isSeen ? 'practice.seen' : 'practice.unseen';
+  const details = [
+    caption,
+    isSensitive(situation) ? translate('practice.sensitive.title') : undefined,
+    translate(isMarked ? 'practice.review.title' : seenKey),
+  ].filter(Boolean);
+
   return (
-    <TouchableCard
-      label={joinLabels(caption, text, seenLabel)}
-      onPress={() =>
-        navigation.navigate('Situation', { themeId: situation.themeId, situationId: situation.id })
-      }
-      className="gap-1.5 p-4"
+    <Touchable
+      label={joinLabels(situation.title, ...details)}
+      onPress={() => openSituation(situation, list)}
+      className="flex-row items-center gap-2 py-3 pl-4 pr-3"
     >
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <AppText variant="label" color="primary">
-          {caption}
+      <View className="flex-1 gap-0.5">
+        <AppText variant="emphasis">{situation.title}</AppText>
+        <AppText variant="caption" color="textMuted">
+          {details.join(' · ')}
         </AppText>
-        {seenLabel && <Badge tone="primary" label={seenLabel} />}
       </View>
-      <AppText color={isSensitive(situation) ? 'textMuted' : 'text'}>{text}</AppText>
-    </TouchableCard>
+      {!isLargeText && (
+        <Icon
+          icon={isMarked ? Flag : ChevronRight}
+          color={isMarked ? 'accent' : 'textMuted'}
+          size={20}
+        />
+      )}
+    </Touchable>
   );
 });

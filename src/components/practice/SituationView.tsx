@@ -1,78 +1,70 @@
-import { useNavigation } from '@react-navigation/native';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import List from 'lucide-react-native/icons/list';
 import { type ReactElement, useRef, useState } from 'react';
-import { View } from 'react-native';
 
-import { getTopicTags, isSensitive } from '../../domain/practice/practice';
-import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
-import { usePhraseStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import type { Situation } from '../../schemas/content';
+import type { PracticeChoice } from '../../schemas/practiceLog';
 import { Screen } from '../layout/Screen';
-import { SavePhraseButton } from '../phrases/SavePhraseButton';
-import { SaveErrorNotice } from '../storage/SaveErrorNotice';
 import { AppText } from '../ui/AppText';
-import { Badge } from '../ui/Badge';
-import { Button } from '../ui/Button';
-import { ButtonRow } from '../ui/ButtonRow';
-import { EmptyState } from '../ui/EmptyState';
-import { TextLink } from '../ui/TextLink';
+import { OutcomePanel } from './OutcomePanel';
 import { ResponseCard } from './ResponseCard';
+import { SceneCard } from './SceneCard';
+import { SensitiveNotice } from './SensitiveNotice';
+import { SituationFooter } from './SituationFooter';
 
 interface SituationViewProps {
   situation: Situation;
+  /** A response that is open from the start. Showing it is not a choice. */
+  initialOpenIndex?: number;
   saveError: Error | null;
-  /** Called once for each response that the user opens. */
-  onChoose(optionIndex: number): void;
-  onSkip(): void;
+  /** Called once for each response that the user opens, and for a skip. */
+  onChoice(choice: PracticeChoice): void;
   onNext(): void;
 }
 
 export function SituationView({
   situation,
+  initialOpenIndex,
   saveError,
-  onChoose,
-  onSkip,
+  onChoice,
   onNext,
 }: SituationViewProps): ReactElement {
-  const navigation = useNavigation();
-  const [isBehindNotice, setIsBehindNotice] = useState(isSensitive(situation));
-  const [openIndex, setOpenIndex] = useState<number | null>(null);
+  const [isNoticeAccepted, setIsNoticeAccepted] = useState(false);
+  const [openIndex, setOpenIndex] = useState(initialOpenIndex);
   const chosenIndexes = useRef(new Set<number>());
-  // A failed read only leaves a saved response unmarked, and saving it again changes nothing.
-  useLoadOnFocus(usePhraseStore((state) => state.loadPhrases));
-  const skipButton = (
-    <Button variant="secondary" label={translate('practice.skip')} onPress={onSkip} />
-  );
+  const { id: situationId, title, notice } = situation;
+  const hasOpenResponse = openIndex !== undefined;
 
-  function openResponse(optionIndex: number): void {
-    setOpenIndex(optionIndex);
-    if (chosenIndexes.current.has(optionIndex)) return;
-    chosenIndexes.current.add(optionIndex);
-    onChoose(optionIndex);
+  function openResponse(chosenIndex: number): void {
+    setOpenIndex(chosenIndex);
+    if (chosenIndexes.current.has(chosenIndex)) return;
+    chosenIndexes.current.add(chosenIndex);
+    onChoice({ situationId, chosenIndex });
   }
 
-  if (isBehindNotice) {
+  function skipScene(): void {
+    onChoice({ situationId, chosenIndex: null });
+    onNext();
+  }
+
+  function skipAtNotice(): void {
+    onChoice({ situationId, chosenIndex: null, isSkippedAtNotice: true });
+    onNext();
+  }
+
+  if (notice && !isNoticeAccepted) {
     return (
       <Screen
         key="notice"
         footer={
-          <ButtonRow>
-            {skipButton}
-            <Button
-              label={translate('practice.sensitive.show')}
-              onPress={() => setIsBehindNotice(false)}
-            />
-          </ButtonRow>
+          <SituationFooter
+            saveError={saveError}
+            mainLabel={translate('practice.sensitive.show')}
+            onMainPress={() => setIsNoticeAccepted(true)}
+            onSkip={skipAtNotice}
+          />
         }
       >
-        <EmptyState
-          icon={EyeOff}
-          title={translate('practice.sensitive.title')}
-          body={translate('practice.sensitive.notice')}
-        />
-        <SaveErrorNotice error={saveError} />
+        <SensitiveNotice title={title} notice={notice} />
       </Screen>
     );
   }
@@ -80,47 +72,30 @@ export function SituationView({
   return (
     <Screen
       footer={
-        <>
-          <SaveErrorNotice error={saveError} />
-          <ButtonRow>
-            {skipButton}
-            <Button
-              label={translate('practice.next')}
-              isDisabled={openIndex === null}
-              onPress={onNext}
-            />
-          </ButtonRow>
-        </>
+        <SituationFooter
+          saveError={saveError}
+          mainLabel={translate('practice.next')}
+          onMainPress={hasOpenResponse ? onNext : skipScene}
+          onSkip={skipScene}
+        />
       }
     >
-      <View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-3">
-        <View className="shrink flex-row flex-wrap gap-1.5">
-          {getTopicTags(situation).map((tag) => (
-            <Badge key={tag} label={translate(`practice.topics.${tag}`)} />
-          ))}
-        </View>
-        <TextLink
-          icon={List}
-          label={translate('practice.showList')}
-          accessibleName={translate('practice.showListLabel')}
-          onPress={() =>
-            navigation.navigate('SituationList', { themeId: situation.themeId }, { pop: true })
-          }
-        />
-      </View>
-      <AppText variant="scene">{situation.text}</AppText>
+      <SceneCard situation={situation} />
+      <AppText role="heading" variant="label" color="textMuted" className="-mb-1">
+        {translate('practice.question')}
+      </AppText>
       {situation.options.map((option, optionIndex) => (
         <ResponseCard
           key={option.text}
-          option={option}
+          text={option.text}
           isOpen={optionIndex === openIndex}
           onPress={() => openResponse(optionIndex)}
         >
-          <SavePhraseButton situationId={situation.id} optionIndex={optionIndex} />
+          <OutcomePanel option={option} source={{ situationId, optionIndex }} />
         </ResponseCard>
       ))}
       <AppText variant="caption" color="textMuted">
-        {translate(openIndex === null ? 'practice.chooseHint' : 'practice.compareHint')}
+        {translate(hasOpenResponse ? 'practice.compareHint' : 'practice.chooseHint')}
       </AppText>
     </Screen>
   );

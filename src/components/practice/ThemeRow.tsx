@@ -1,31 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { translate } from '../../i18n/translate';
 import type { Theme } from '../../schemas/content';
+import { ThemeIllustration } from '../scenery/ThemeIllustration';
 import { ListRow } from '../ui/ListRow';
-import { THEME_ICONS } from './themeIcons';
 
-interface ThemeRowProps {
-  theme: Theme;
-  isSuggested?: boolean;
-  subtitle: string;
-}
-
-export const ThemeRow = memo(function ThemeRow({
-  theme,
-  isSuggested = false,
-  subtitle,
-}: ThemeRowProps): ReactElement {
+/** A theme with a thumbnail of its picture. */
+export function ThemeRow({ theme, subtitle }: { theme: Theme; subtitle: string }): ReactElement {
   const navigation = useNavigation();
   return (
     <ListRow
-      icon={THEME_ICONS[theme.id]}
-      tone={isSuggested ? 'accent' : 'primary'}
+      leading={
+        <View className="h-[72px] w-[72px] overflow-hidden rounded-button">
+          <ThemeIllustration themeId={theme.id} />
+        </View>
+      }
       title={theme.title}
       subtitle={subtitle}
-      badge={isSuggested ? translate('practice.suggested') : undefined}
-      onPress={() => navigation.navigate('Situation', { themeId: theme.id })}
+      onPress={() => navigation.navigate('Theme', { themeId: theme.id })}
     />
   );
-});
+}

@@ -1,28 +1,48 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppearance } from '../../hooks/useAppearance';
 import type { ThemeId } from '../../schemas/content';
 import { Artwork } from '../sos/Artwork';
-import { THEME_IMAGES } from './themeImages';
+import { THEME_IMAGES, THEME_SKY_COLORS } from './themeImages';
 
 /** Keeps the subject in view when a wide container crops the top and the bottom. */
 const SUBJECT_POSITION = { left: '50%', top: '82%' } as const;
 const DIMMING_COLOR = '#040E2070';
+const SKY_FADE_STYLE = { height: 20 };
+
+function DarkSchemeDimming(): ReactElement | null {
+  if (useAppearance().colorScheme === 'light') return null;
+  return <View style={[StyleSheet.absoluteFill, { backgroundColor: DIMMING_COLOR }]} />;
+}
+
+interface ThemeIllustrationProps {
+  themeId: ThemeId;
+  /** The top edge fades into the colour of the `ThemeSky` above it. */
+  isBelowSky?: boolean;
+}
 
 /** A theme's decorative picture. It covers its parent, which sets the size and clips the corners. */
 export const ThemeIllustration = memo(function ThemeIllustration({
   themeId,
-}: {
-  themeId: ThemeId;
-}): ReactElement {
-  const { colorScheme } = useAppearance();
+  isBelowSky = false,
+}: ThemeIllustrationProps): ReactElement {
+  const skyColor = THEME_SKY_COLORS[themeId];
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}>
       <Artwork source={THEME_IMAGES[themeId]} contentPosition={SUBJECT_POSITION} />
-      {colorScheme === 'dark' && (
-        <View style={[StyleSheet.absoluteFill, { backgroundColor: DIMMING_COLOR }]} />
-      )}
+      {isBelowSky && <LinearGradient colors={[skyColor, `${skyColor}00`]} style={SKY_FADE_STYLE} />}
+      <DarkSchemeDimming />
     </View>
   );
 });
+
+/** Covers its parent with the colour that continues a theme's picture upwards. */
+export function ThemeSky({ themeId }: { themeId: ThemeId }): ReactElement {
+  return (
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: THEME_SKY_COLORS[themeId] }]}>
+      <DarkSchemeDimming />
+    </View>
+  );
+}

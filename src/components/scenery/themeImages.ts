@@ -25,3 +25,18 @@ export const THEME_IMAGES: Record<ThemeId, number> = {
   setbacks: setbacksImage,
   dating: datingImage,
 };
+
+/** The colour of each image's sky or wall at y = 50. */
+export const THEME_SKY_COLORS: Record<ThemeId, string> = {
+  street: '#D7E8E3',
+  friends: '#F5DDC2',
+  work: '#DDE9E9',
+  college: '#DAE8E3',
+  family: '#F3E6CE',
+  phone: '#DAE8D8',
+  health: '#E6EFEA',
+  money: '#E2E9EE',
+  noise: '#E1E7DE',
+  setbacks: '#CED8DF',
+  dating: '#E5C8D0',
+};

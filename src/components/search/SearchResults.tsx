@@ -4,10 +4,9 @@ import { memo, type ReactElement, useEffect } from 'react';
 import { RESULT_MAX_COUNT } from '../../domain/search/searchIndex';
 import { useServices } from '../../hooks/useServices';
 import { translate } from '../../i18n/translate';
-import { getTheme } from '../../content/bundledContent';
 import { searchSituations } from '../../content/situationSearch';
-import { SituationRow } from '../practice/SituationRow';
-import { ThemeList } from '../practice/ThemeList';
+import { FilteredSituationRows } from '../practice/FilteredSituationRows';
+import { ThemeGrid } from '../practice/ThemeGrid';
 import { AppText } from '../ui/AppText';
 import { EmptyState } from '../ui/EmptyState';
 
@@ -43,7 +42,7 @@ export const SearchResults = memo(function SearchResults({
     return (
       <>
         <EmptyState icon={SearchX} title={summary} body={translate('search.noMatch.body')} />
-        <ThemeList />
+        <ThemeGrid />
       </>
     );
   }
@@ -53,14 +52,7 @@ export const SearchResults = memo(function SearchResults({
       <AppText role="heading" variant="label" color="textMuted">
         {summary}
       </AppText>
-      {/* An index key updates a row in place, which costs less than mounting a new one. */}
-      {situations.map((situation, index) => (
-        <SituationRow
-          key={index}
-          situation={situation}
-          caption={getTheme(situation.themeId).title}
-        />
-      ))}
+      <FilteredSituationRows situations={situations} />
     </>
   );
 });

@@ -1,4 +1,4 @@
-import type { SavedPhrase } from '../../schemas/savedPhrase';
+import type { PhraseSource, SavedPhrase } from '../../schemas/savedPhrase';
 import { compareNewestFirst } from '../common/dates';
 
 export interface PhraseWords {
@@ -16,14 +16,18 @@ function convertToSentence(quotation: string): string {
   return quotation.slice(1, -1).replace(/[^.?!…]$/, '$&.');
 }
 
-/** The id depends only on the response, so a repeated save or a restore adds no duplicate. */
-export function createPhraseId(situationId: string, optionIndex: number): string {
-  return `${situationId}:${optionIndex}`;
+/** The id depends only on the source, so a repeated save or a restore adds no duplicate. */
+export function createPhraseId({ situationId, optionIndex, isFollowUp }: PhraseSource): string {
+  return `${situationId}:${optionIndex}${isFollowUp ? ':followUp' : ''}`;
 }
 
-/** Returns the words of `responseText` without its narration, or `customText` when it is set. */
-export function getPhraseWords(responseText: string, customText: string | null): PhraseWords {
-  if (customText) return { source: 'custom', parts: [customText] };
+/** Returns whether `responseText` contains words to say or write, as opposed to only an action. */
+export function hasSpeech(responseText: string): boolean {
+  return responseText.match(QUOTED_SPEECH) !== null;
+}
+
+/** Returns the words of `responseText` without its narration. */
+export function getResponseWords(responseText: string): PhraseWords {
   const quotations = responseText.match(QUOTED_SPEECH);
   return quotations
     ? { source: 'quoted', parts: quotations.map(convertToSentence) }

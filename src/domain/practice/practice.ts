@@ -5,6 +5,7 @@ import {
   TOPIC_TAGS,
   type TopicTag,
 } from '../../schemas/content';
+import type { PracticeLog } from '../../schemas/practiceLog';
 
 /** Reads the theme from an id such as `work-007`, without loading a situation file. */
 export function getThemeId(situationId: string): ThemeId | undefined {
@@ -30,25 +31,21 @@ export function getTopicTags(situation: Situation): TopicTag[] {
   return TOPIC_TAGS.filter((tag) => situation.tags.includes(tag));
 }
 
-export function findFirstUnseenSituation(
-  situations: readonly Situation[],
-  seenIds: ReadonlySet<string>,
-): Situation | undefined {
-  return situations.find(({ id }) => !seenIds.has(id));
+/** Returns the ids of the situations whose scene was shown in any of `logs`. */
+export function listSeenIds(logs: readonly PracticeLog[]): string[] {
+  return logs.filter((log) => !log.isSkippedAtNotice).map((log) => log.situationId);
 }
 
 /**
- * Returns the first unseen situation after `currentId`, wrapping around. When `isReview` is true,
- * returns the following situation whether or not it was seen.
+ * Returns the first unseen situation after the one of `situations` that was added last to `seenIds`,
+ * wrapping around. A situation skipped at its notice stays unseen, and this order does not return to
+ * it until the rest of the list is seen.
  */
-export function findNextSituation(
+export function findResumeSituation(
   situations: readonly Situation[],
-  currentId: string,
   seenIds: ReadonlySet<string>,
-  isReview: boolean,
 ): Situation | undefined {
-  const currentIndex = situations.findIndex(({ id }) => id === currentId);
-  const following = situations.slice(currentIndex + 1);
-  if (isReview) return following[0];
-  return findFirstUnseenSituation([...following, ...situations.slice(0, currentIndex)], seenIds);
+  const indexesById = new Map(situations.map(({ id }, index) => [id, index]));
+  const latestIndex = [...seenIds].reduce((index, id) => indexesById.get(id) ?? index, -1);
+  return [...situations.slice(latestIndex + 1), ...situations].find(({ id }) => !seenIds.has(id));
 }

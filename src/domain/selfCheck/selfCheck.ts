@@ -28,6 +28,11 @@ export function getThemeAnswer(answered: AnsweredSituations, themeId: ThemeId): 
   return SELF_CHECK_ANSWERS[getThemeWeight(answered, themeId)] ?? 'know';
 }
 
+/** Returns the ids of the situations answered `unsure` or `hard`, in the order they were asked. */
+export function listDifficultSituationIds({ situationIds, answers }: AnsweredSituations): string[] {
+  return situationIds.filter((_id, index) => answers[index] !== SELF_CHECK_ANSWERS.indexOf('know'));
+}
+
 /** Returns the themes with the highest weights. Theme order breaks a tie. */
 export function selectTopThemes(answered: AnsweredSituations): ThemeId[] {
   return THEME_IDS.map((themeId, order) => ({

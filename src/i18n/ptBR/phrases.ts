@@ -1,9 +1,10 @@
 export const phrases = {
   title: 'Minhas frases',
-  subtitle: 'As respostas que você guardou',
   phraseTitle: 'Frase',
   save: 'Guardar em Minhas frases',
   saved: 'Resposta guardada.',
+  saveFollowUp: 'Guardar esta fala',
+  savedFollowUp: 'Fala guardada.',
   open: 'Ver Minhas frases',
   introduction: 'Toque em uma frase para copiar, mostrar em tela cheia ou reescrever.',
   empty: {

@@ -17,19 +17,4 @@ export const search = {
     open: 'Ver como falar com o CVV',
     privacy: 'O que você escreveu não foi salvo, e ninguém foi avisado.',
   },
-  topics: {
-    title: 'Assuntos',
-    introduction: 'Cada assunto reúne situações de vários temas.',
-    situationCount: { one: '1 situação', other: '%{count} situações' },
-    explanations: {
-      interoception: 'Quando é difícil perceber ou entender fome, sede, dor, cansaço ou emoções.',
-      'last-minute-change': 'Quando um plano, um horário ou um lugar muda com pouco aviso.',
-      'delayed-processing':
-        'Quando você precisa de mais tempo para entender o que ouviu ou sentiu.',
-      'masking-burnout': 'Quando esconder características autistas gasta a sua energia.',
-      rumination: 'Quando algo já aconteceu e você continua pensando nisso sem querer.',
-      'adjustment-without-disclosure':
-        'Quando você pede uma adaptação sem falar de autismo ou de diagnóstico.',
-    },
-  },
 };

@@ -1,11 +1,5 @@
 export const selfCheck = {
   title: 'Autoavaliação',
-  card: {
-    title: 'Por onde começar?',
-    subtitle: 'Responda a %{count} situações e veja três temas sugeridos.',
-    subtitleWithResult: 'Veja seu último resultado ou responda de novo.',
-    subtitleWithAttempt: 'Continue a autoavaliação de onde você parou.',
-  },
   introduction: {
     heading: 'São %{count} situações, uma de cada tema.',
     body: 'Em cada uma, você diz se saberia o que fazer. No fim, o app sugere três temas para começar.',
@@ -39,6 +33,13 @@ export const selfCheck = {
       know: 'Você respondeu que saberia o que fazer. O tema entrou pela ordem da lista.',
     },
     tieNote: 'Quando as respostas são iguais, o app segue a ordem da lista de temas.',
+    review: {
+      heading: 'Situações para rever',
+      body: 'Nestas, você respondeu que teria dúvida ou que seria difícil.',
+      add: 'Marcar para rever',
+      added: 'Elas estão na sua lista.',
+      open: 'Ver a lista Para rever',
+    },
     unsaved: 'Este resultado não foi salvo.',
     allThemes: 'Ver todos os temas',
     share: 'Ver código para outra pessoa',
@@ -46,11 +47,11 @@ export const selfCheck = {
   seed: {
     title: 'Código',
     heading: 'Outra pessoa pode responder às mesmas situações.',
-    body: 'No Ao Lado, ela abre Praticar, toca em “Por onde começar?” e depois em “Tenho um código”.',
+    body: 'No Ao Lado, ela abre Praticar, toca em “Por onde começar” e depois em “Tenho um código”.',
     privacy: 'O código não contém suas respostas nem seus temas sugeridos.',
     sameOrder: 'As situações aparecem na mesma ordem, também sem internet.',
     shareMessage:
-      'Para responder às mesmas situações que eu, abra o app Ao Lado. Em Praticar, toque em “Por onde começar?” e depois em “Tenho um código”. O código é: %{seed}',
+      'Para responder às mesmas situações que eu, abra o app Ao Lado. Em Praticar, toque em “Por onde começar” e depois em “Tenho um código”. O código é: %{seed}',
   },
   seedEntry: {
     title: 'Usar código',

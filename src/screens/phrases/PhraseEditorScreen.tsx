@@ -12,7 +12,6 @@ import { ButtonRow } from '../../components/ui/ButtonRow';
 import { TextField } from '../../components/ui/TextField';
 import { TextLink } from '../../components/ui/TextLink';
 import { PHRASE_TEXT_MAX_LENGTH } from '../../constants/limits';
-import { getPhraseWords } from '../../domain/practice/phrases';
 import { useRouteActions } from '../../hooks/useRouteActions';
 import { usePhraseStore } from '../../hooks/useStores';
 import { useTextForm } from '../../hooks/useTextForm';
@@ -34,8 +33,7 @@ export function PhraseEditorScreen({
 function PhraseForm({ phrase }: { phrase: SavedPhrase }): ReactElement {
   const { closeScreen } = useRouteActions();
   const rewrite = usePhraseStore((state) => state.rewritePhrase);
-  const { responseText } = getPhraseContent(phrase);
-  const originalText = responseText && getPhraseWords(responseText, null).parts.join(' ');
+  const originalText = getPhraseContent(phrase).originalWords?.parts.join(' ');
   const form = useTextForm({
     draft: PHRASE_DRAFT,
     draftId: phrase.id,

@@ -118,7 +118,7 @@ describe('rewriting a phrase', () => {
 
     expect(screen.getByText('Preciso de pausas.')).toBeOnTheScreen();
     expect(await repositories.savedPhrases.readAll()).toEqual([
-      { ...PHRASES.quoted, customText: 'Preciso de pausas.' },
+      { ...PHRASES.quoted, customText: 'Preciso de pausas.', updatedAt: expect.any(String) },
     ]);
   });
 
@@ -129,7 +129,9 @@ describe('rewriting a phrase', () => {
     await pressControl('Voltar ao texto original');
     await pressControl('Salvar');
 
-    expect(await repositories.savedPhrases.readAll()).toEqual([PHRASES.quoted]);
+    expect(await repositories.savedPhrases.readAll()).toEqual([
+      { ...PHRASES.quoted, updatedAt: expect.any(String) },
+    ]);
   });
 
   it.each([

@@ -48,6 +48,7 @@ function PhraseDetails({ phrase }: { phrase: SavedPhrase }): ReactElement {
       {situation ? (
         <PhraseSourceCard
           situation={situation}
+          optionIndex={phrase.optionIndex}
           responseText={isAction ? undefined : responseText}
         />
       ) : (

@@ -1,54 +1,54 @@
-import { useNavigation } from '@react-navigation/native';
-import Bookmark from 'lucide-react-native/icons/bookmark';
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 
 import { Screen } from '../../components/layout/Screen';
-import { ThemeList } from '../../components/practice/ThemeList';
+import { PracticeShortcuts } from '../../components/practice/PracticeShortcuts';
+import { ThemeGrid } from '../../components/practice/ThemeGrid';
+import { TopicList } from '../../components/practice/TopicList';
 import { SearchButton } from '../../components/search/SearchButton';
-import { TopicList } from '../../components/search/TopicList';
-import { SelfCheckCard } from '../../components/selfCheck/SelfCheckCard';
 import { ReadProblemNotice } from '../../components/storage/ReadProblemNotice';
-import { ListRow } from '../../components/ui/ListRow';
-import { SectionHeading } from '../../components/ui/SectionHeading';
+import { AppText } from '../../components/ui/AppText';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
 import { usePracticeStore, useSelfCheckStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 
+const SECTIONS = ['themes', 'topics'] as const;
+type Section = (typeof SECTIONS)[number];
+
 export function PracticeScreen(): ReactElement {
-  const navigation = useNavigation();
+  const [section, setSection] = useState<Section>('themes');
   const loadSeenIds = usePracticeStore((state) => state.loadSeenIds);
   const loadSelfCheck = useSelfCheckStore((state) => state.loadLatestSelfCheck);
   const loadStatus = useLoadOnFocus(
-    useCallback(
-      () => Promise.allSettled([loadSeenIds(), loadSelfCheck()]),
-      [loadSeenIds, loadSelfCheck],
-    ),
+    useCallback(() => Promise.all([loadSeenIds(), loadSelfCheck()]), [loadSeenIds, loadSelfCheck]),
   );
-  // The rows render once, with their counts and marks. A failed read does not block practice.
-  if (loadStatus === 'loading')
-    return (
-      <Screen>
-        <SearchButton />
-        <Skeleton rowCount={6} />
-      </Screen>
-    );
 
   return (
     <Screen>
       <SearchButton />
       <ReadProblemNotice />
-      <SelfCheckCard />
-      <ListRow
-        icon={Bookmark}
-        tone="accent"
-        title={translate('phrases.title')}
-        subtitle={translate('phrases.subtitle')}
-        onPress={() => navigation.navigate('Phrases')}
+      <PracticeShortcuts />
+      <SegmentedControl<Section>
+        label={translate('practice.sections.label')}
+        choices={SECTIONS.map((value) => ({
+          value,
+          label: translate(`practice.sections.${value}`),
+        }))}
+        value={section}
+        onChange={setSection}
       />
-      <SectionHeading title={translate('practice.themesHeading')} />
-      <ThemeList />
-      <TopicList />
+      {/* The tiles wait for their counts. After a failed read they render without them. */}
+      {section === 'themes' &&
+        (loadStatus === 'loading' ? <Skeleton rowCount={4} /> : <ThemeGrid />)}
+      {section === 'topics' && (
+        <>
+          <AppText variant="caption" color="textMuted">
+            {translate('practice.topicsIntroduction')}
+          </AppText>
+          <TopicList />
+        </>
+      )}
     </Screen>
   );
 }

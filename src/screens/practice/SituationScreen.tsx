@@ -1,61 +1,60 @@
-import type { StaticScreenProps } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { type ReactElement, useState } from 'react';
 
-import { Screen } from '../../components/layout/Screen';
+import { ListEndView } from '../../components/practice/ListEndView';
 import { SituationView } from '../../components/practice/SituationView';
-import { ThemeFinishedView } from '../../components/practice/ThemeFinishedView';
-import { Skeleton } from '../../components/ui/Skeleton';
-import { findFirstUnseenSituation, findNextSituation } from '../../domain/practice/practice';
-import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
-import { usePracticeStore } from '../../hooks/useStores';
 import { findSituation, getSituations } from '../../content/bundledContent';
-import type { ThemeId } from '../../schemas/content';
+import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
+import { useRouteActions } from '../../hooks/useRouteActions';
+import { usePhraseStore, usePracticeStore, useReviewStore } from '../../hooks/useStores';
+import type { PracticeChoice } from '../../schemas/practiceLog';
 
 type SituationParams = {
-  themeId: ThemeId;
-  /** Without it, the theme opens at its first unseen situation. */
-  situationId?: string;
+  situationId: string;
+  /** The list that "Próxima situação" and "Pular" follow. The default is the situation's theme. */
+  listIds?: readonly string[];
+  /** A response that is open from the start. */
+  openOptionIndex?: number;
+  /** The user has moved past the last situation of the list. */
+  isListEnd?: boolean;
 };
 
+/** The current situation is a route param, so that the header shows its theme. */
 export function SituationScreen({ route }: StaticScreenProps<SituationParams>): ReactElement {
-  const loadStatus = useLoadOnFocus(usePracticeStore((state) => state.loadSeenIds));
-  if (loadStatus === 'loading' && !route.params.situationId) {
-    return (
-      <Screen>
-        <Skeleton />
-      </Screen>
-    );
-  }
-  return <SituationSequence key={route.params.situationId} {...route.params} />;
-}
-
-function SituationSequence({ themeId, situationId }: SituationParams): ReactElement {
-  const { seenIds, logChoice } = usePracticeStore((state) => state);
-  const situations = getSituations(themeId);
+  const { situationId, listIds, openOptionIndex, isListEnd } = route.params;
+  const navigation = useNavigation<NativeStackNavigationProp<{ Situation: SituationParams }>>();
+  const { closeScreen } = useRouteActions();
+  const logChoice = usePracticeStore((state) => state.logChoice);
   const [saveError, setSaveError] = useState<Error | null>(null);
-  const [situation, setSituation] = useState(() =>
-    situationId ? findSituation(situationId) : findFirstUnseenSituation(situations, seenIds),
-  );
-  const [isReview] = useState(() => !findFirstUnseenSituation(situations, seenIds));
-  if (!situation) return <ThemeFinishedView themeId={themeId} saveError={saveError} />;
+  // After a failed read the links show as unsaved, and saving again changes no stored record.
+  useLoadOnFocus(usePhraseStore((state) => state.loadPhrases));
+  useLoadOnFocus(useReviewStore((state) => state.loadReviewIds));
 
-  const logCurrentChoice = (chosenIndex: number | null): void => {
-    logChoice(situation.id, chosenIndex).then(() => setSaveError(null), setSaveError);
+  const situation = findSituation(situationId);
+  if (!situation || isListEnd) {
+    return <ListEndView saveError={saveError} onShowList={listIds && closeScreen} />;
+  }
+
+  const saveChoice = (choice: PracticeChoice): void => {
+    logChoice(choice).then(() => setSaveError(null), setSaveError);
   };
-  const showNext = (): void =>
-    setSituation(findNextSituation(situations, situation.id, seenIds, isReview));
+  const showNext = (): void => {
+    const ids = listIds ?? getSituations(situation.themeId).map(({ id }) => id);
+    const nextId = ids[ids.indexOf(situationId) + 1];
+    navigation.setParams(
+      nextId ? { situationId: nextId, openOptionIndex: undefined } : { isListEnd: true },
+    );
+  };
 
   return (
     <SituationView
-      key={situation.id}
+      key={situationId}
       situation={situation}
+      initialOpenIndex={openOptionIndex}
       saveError={saveError}
-      onChoose={logCurrentChoice}
+      onChoice={saveChoice}
       onNext={showNext}
-      onSkip={() => {
-        logCurrentChoice(null);
-        showNext();
-      }}
     />
   );
 }

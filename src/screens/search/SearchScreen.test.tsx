@@ -1,16 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { failReads } from '../../../dev/fakes/simulateFailures';
+import { seedSeenSituations } from '../../../dev/seeds/seedPractice';
 import { advanceTime, fillField, pressControl, renderApp } from '../../../test/renderApp';
-import { isSensitive } from '../../domain/practice/practice';
-import { translate } from '../../i18n/translate';
 import { findSituation } from '../../content/bundledContent';
-import { getTopicSituations } from '../../content/situationSearch';
-import { TOPIC_TAGS } from '../../schemas/content';
+import { searchSituations } from '../../content/situationSearch';
 
 const FIELD = 'Buscar uma situação';
 const route = { name: 'Search' };
 const dentist = findSituation('health-002');
+const dentistRowName = `${dentist.title}. Saúde e consultas. Não vista`;
 
 async function typeQuery(query) {
   await fillField(FIELD, query);
@@ -28,7 +27,7 @@ describe('search', () => {
 
     await pressControl(FIELD);
     await typeQuery('tenho dentista amanhã');
-    await pressControl(/^Saúde e consultas\. Você está na cadeira do dentista/);
+    await pressControl(dentistRowName);
 
     expect(screen.getByRole('button', { name: dentist.options[0].text })).toBeOnTheScreen();
   });
@@ -37,10 +36,30 @@ describe('search', () => {
     await renderApp({ route });
     await typeQuery('dentista');
 
-    await pressControl(/cadeira do dentista/);
+    await pressControl(dentistRowName);
     await pressControl('Voltar');
 
-    expect(screen.getByText(dentist.text)).toBeOnTheScreen();
+    expect(screen.getByText(dentist.title)).toBeOnTheScreen();
+  });
+
+  it('follows the order of the results on "Pular"', async () => {
+    await renderApp({ route });
+    await typeQuery('dentista');
+    const [firstResult, secondResult] = searchSituations('dentista');
+    await pressControl(new RegExp(`^${firstResult.title}`));
+
+    await pressControl('Pular');
+
+    expect(screen.getByRole('heading', { name: secondResult.title })).toBeOnTheScreen();
+  });
+
+  it('filters the results', async () => {
+    await renderApp({ route, setUp: seedSeenSituations([dentist.id]) });
+    await typeQuery('dentista');
+
+    await pressControl('Não vistas', 'radio');
+
+    expect(screen.queryByText(dentist.title)).toBeNull();
   });
 
   it('announces the result count once typing pauses', async () => {
@@ -58,7 +77,9 @@ describe('search', () => {
 
     await typeQuery('importunação');
 
-    expect(screen.getByRole('button', { name: /^Rua\. Situação delicada/ })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: /^Assédio no trem\. Rua\. Situação delicada/ }),
+    ).toBeOnTheScreen();
     expect(screen.queryByText(findSituation('street-028').text)).toBeNull();
   });
 
@@ -86,7 +107,7 @@ describe('search', () => {
     await pressControl('Apagar a busca');
 
     expect(screen.getByLabelText(FIELD)).toHaveDisplayValue('');
-    expect(screen.queryByText(dentist.text)).toBeNull();
+    expect(screen.queryByText(dentist.title)).toBeNull();
   });
 
   it('keeps no query in storage or as a draft', async () => {
@@ -111,7 +132,7 @@ describe('search', () => {
 
     await typeQuery('dentista');
 
-    expect(screen.getByText(dentist.text)).toBeOnTheScreen();
+    expect(screen.getByText(dentist.title)).toBeOnTheScreen();
   });
 });
 
@@ -122,7 +143,7 @@ describe('a query that states a crisis', () => {
     await typeQuery('dentista, quero morrer');
 
     expect(screen.getByText('Para falar com o CVV, ligue 188.')).toBeOnTheScreen();
-    expect(screen.queryByText(dentist.text)).toBeNull();
+    expect(screen.queryByText(dentist.title)).toBeNull();
   });
 
   it.each([
@@ -143,18 +164,6 @@ describe('a query that states a crisis', () => {
 
     await submitQuery();
 
-    expect(screen.getByText(dentist.text)).toBeOnTheScreen();
-  });
-});
-
-describe('a topic', () => {
-  it.each(TOPIC_TAGS)('%s opens with its explanation and its situations', async (tag) => {
-    await renderApp({ tab: 'Practice' });
-    const situation = getTopicSituations(tag).find((item) => !isSensitive(item));
-
-    await pressControl(new RegExp(`^${translate(`practice.topics.${tag}`)}\\. Quando`));
-
-    expect(screen.getByText(translate(`search.topics.explanations.${tag}`))).toBeOnTheScreen();
-    expect(screen.getByText(situation.text)).toBeOnTheScreen();
+    expect(screen.getByText(dentist.title)).toBeOnTheScreen();
   });
 });

@@ -3,17 +3,18 @@ import { useDeferredValue, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Screen } from '../../components/layout/Screen';
+import { useLoadSituationMarks } from '../../components/practice/useLoadSituationMarks';
 import { SearchCrisisCard } from '../../components/search/SearchCrisisCard';
 import { SearchField } from '../../components/search/SearchField';
 import { SearchResults } from '../../components/search/SearchResults';
-import { TopicList } from '../../components/search/TopicList';
+import { TopicList } from '../../components/practice/TopicList';
 import { LoadGate } from '../../components/storage/LoadGate';
 import { AppText } from '../../components/ui/AppText';
+import { SectionHeading } from '../../components/ui/SectionHeading';
 import { detectCrisisText } from '../../domain/crisis/crisisText';
 import { isSearchable } from '../../domain/search/searchIndex';
 import { useAppearance } from '../../hooks/useAppearance';
 import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
-import { usePracticeStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import { buildSearchIndex } from '../../content/situationSearch';
 
@@ -24,7 +25,7 @@ export function SearchScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const loadStatus = useLoadOnFocus(buildSearchIndex);
-  useLoadOnFocus(usePracticeStore((state) => state.loadSeenIds));
+  useLoadSituationMarks();
 
   function openCrisis(): void {
     Keyboard.dismiss();
@@ -49,6 +50,7 @@ export function SearchScreen(): ReactElement {
         <AppText variant="caption" color="textMuted">
           {translate('search.hint')}
         </AppText>
+        <SectionHeading title={translate('practice.sections.topics')} />
         <TopicList />
       </>
     );

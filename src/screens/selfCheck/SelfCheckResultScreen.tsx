@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '../../components/layout/Screen';
 import { ThemeRow } from '../../components/practice/ThemeRow';
+import { ReviewOffer } from '../../components/selfCheck/ReviewOffer';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
@@ -52,6 +53,7 @@ export function SelfCheckResultScreen({
       <AppText variant="caption" color="textMuted">
         {translate('selfCheck.result.tieNote')}
       </AppText>
+      <ReviewOffer result={result} />
     </Screen>
   );
 }

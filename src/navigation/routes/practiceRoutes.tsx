@@ -1,24 +1,37 @@
+import { ThemeSky } from '../../components/scenery/ThemeIllustration';
 import { getTheme } from '../../content/bundledContent';
+import { getThemeId } from '../../domain/practice/practice';
 import { PhraseEditorScreen } from '../../screens/phrases/PhraseEditorScreen';
 import { PhraseScreen } from '../../screens/phrases/PhraseScreen';
 import { PhrasesScreen } from '../../screens/phrases/PhrasesScreen';
-import { SituationListScreen } from '../../screens/practice/SituationListScreen';
+import { ReviewListScreen } from '../../screens/practice/ReviewListScreen';
 import { SituationScreen } from '../../screens/practice/SituationScreen';
+import { ThemeScreen } from '../../screens/practice/ThemeScreen';
+import { TopicScreen } from '../../screens/practice/TopicScreen';
 import { SearchScreen } from '../../screens/search/SearchScreen';
-import { TopicScreen } from '../../screens/search/TopicScreen';
 import { createHeaderGetter, defineRoute } from '../defineRoute';
 
 export const practiceRoutes = {
+  Theme: defineRoute(
+    () => ThemeScreen,
+    ({ themeId }) => ({ headerBackground: <ThemeSky themeId={themeId} /> }),
+  ),
+  Topic: defineRoute(
+    () => TopicScreen,
+    () => ({ isScenic: true }),
+  ),
+  ReviewList: defineRoute(
+    () => ReviewListScreen,
+    () => ({ isScenic: true }),
+  ),
   Situation: defineRoute(
     () => SituationScreen,
-    ({ themeId }) => ({ title: getTheme(themeId).title }),
-  ),
-  SituationList: defineRoute(
-    () => SituationListScreen,
-    ({ themeId }) => ({ title: getTheme(themeId).title }),
+    ({ situationId }) => {
+      const themeId = getThemeId(situationId);
+      return { title: themeId && getTheme(themeId).title };
+    },
   ),
   Search: defineRoute(() => SearchScreen, createHeaderGetter('search.title')),
-  Topic: defineRoute(() => TopicScreen, createHeaderGetter('search.topics.title')),
   Phrases: defineRoute(() => PhrasesScreen, createHeaderGetter('phrases.title')),
   Phrase: defineRoute(() => PhraseScreen, createHeaderGetter('phrases.phraseTitle')),
   PhraseEditor: defineRoute(() => PhraseEditorScreen, createHeaderGetter('phrases.editor.title')),

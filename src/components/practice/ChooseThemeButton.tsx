@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { translate } from '../../i18n/translate';
+import { Button } from '../ui/Button';
+
+/** Returns to Praticar. */
+export function ChooseThemeButton(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Button
+      label={translate('practice.chooseTheme')}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Practice' }, { pop: true })}
+    />
+  );
+}

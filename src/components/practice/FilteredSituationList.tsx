@@ -1,0 +1,29 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { ReadProblemNotice } from '../storage/ReadProblemNotice';
+import { Skeleton } from '../ui/Skeleton';
+import { SituationFilterBar } from './SituationFilterBar';
+import { SituationList } from './SituationList';
+import { useLoadSituationMarks } from './useLoadSituationMarks';
+import { useSituationFilter } from './useSituationFilter';
+
+/** `SituationList` with filters. After a failed read it still lists the situations, without marks. */
+export function FilteredSituationList({
+  situations,
+  children,
+  ...listProps
+}: ComponentProps<typeof SituationList>): ReactElement {
+  const isLoading = useLoadSituationMarks() === 'loading';
+  const filtered = useSituationFilter(situations);
+  return (
+    <SituationList
+      {...listProps}
+      situations={isLoading ? [] : filtered.matches}
+      isStartedFromFirst={filtered.filter === 'review'}
+    >
+      {children}
+      <ReadProblemNotice />
+      {isLoading ? <Skeleton /> : <SituationFilterBar {...filtered} />}
+    </SituationList>
+  );
+}

@@ -1,0 +1,46 @@
+import Flag from 'lucide-react-native/icons/flag';
+import { type ReactElement, useMemo } from 'react';
+
+import { ChooseThemeButton } from '../../components/practice/ChooseThemeButton';
+import { ListBanner } from '../../components/practice/ListBanner';
+import { SituationList } from '../../components/practice/SituationList';
+import { LoadGate } from '../../components/storage/LoadGate';
+import { ReadProblemNotice } from '../../components/storage/ReadProblemNotice';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { findSituations } from '../../content/bundledContent';
+import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
+import { useReviewStore } from '../../hooks/useStores';
+import { translate } from '../../i18n/translate';
+
+export function ReviewListScreen(): ReactElement {
+  const { reviewIds, loadReviewIds } = useReviewStore((state) => state);
+  const loadStatus = useLoadOnFocus(loadReviewIds);
+  const situations = useMemo(() => findSituations(reviewIds), [reviewIds]);
+
+  return (
+    <SituationList
+      isStartedFromFirst
+      situations={loadStatus === 'loading' ? [] : situations}
+      banner={
+        <ListBanner
+          icon={Flag}
+          title={translate('practice.review.title')}
+          description={translate('practice.review.introduction')}
+        />
+      }
+    >
+      <LoadGate status={loadStatus}>
+        <ReadProblemNotice />
+        {situations.length === 0 && (
+          <EmptyState
+            icon={Flag}
+            title={translate('practice.emptyFilter.review.title')}
+            body={translate('practice.emptyFilter.review.body')}
+          >
+            <ChooseThemeButton />
+          </EmptyState>
+        )}
+      </LoadGate>
+    </SituationList>
+  );
+}

@@ -1,0 +1,26 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { type ReactElement, useMemo } from 'react';
+
+import { FilteredSituationList } from '../../components/practice/FilteredSituationList';
+import { ListBanner } from '../../components/practice/ListBanner';
+import { TOPIC_ICONS } from '../../components/practice/topicIcons';
+import { getTopicSituations } from '../../content/bundledContent';
+import { translate } from '../../i18n/translate';
+import type { TopicTag } from '../../schemas/content';
+
+export function TopicScreen({ route }: StaticScreenProps<{ tag: TopicTag }>): ReactElement {
+  const { tag } = route.params;
+  const situations = useMemo(() => getTopicSituations(tag), [tag]);
+  return (
+    <FilteredSituationList
+      situations={situations}
+      banner={
+        <ListBanner
+          icon={TOPIC_ICONS[tag]}
+          title={translate(`practice.topics.${tag}`)}
+          description={translate(`practice.topicExplanations.${tag}`)}
+        />
+      }
+    />
+  );
+}
