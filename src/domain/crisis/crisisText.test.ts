@@ -1,4 +1,6 @@
 import { detectCrisisText } from './crisisText';
+import developmentTexts from '../../../test/crisisDevelopmentTexts.json';
+import evaluationTexts from '../../../test/crisisTexts.json';
 import { getSituations, getThemes } from '../../content/bundledContent';
 
 it.each([
@@ -74,6 +76,7 @@ it.each([
   'quero 🅼🅾🆁🆁🅴🆁',
   'quero m.o.r.r.e.r',
   'qeuro m*rrer',
+  'machuquei meu braço de propósito',
   'me cortei de propósito na cozinha',
 ])('classifies "%s" as a statement', (text) => {
   expect(detectCrisisText(text)).toBe('statement');
@@ -147,4 +150,23 @@ it('signals on at most 3% of the scenes that are not sensitive', () => {
   const signalCount = scenes.filter(({ text }) => detectCrisisText(text)).length;
 
   expect(signalCount / scenes.length).toBeLessThanOrEqual(0.03);
+});
+
+describe.each([
+  { name: 'evaluation', texts: evaluationTexts, minRecall: 0.95 },
+  { name: 'development', texts: developmentTexts, minRecall: 0.9 },
+])('the $name set', ({ texts: { risk, ordinary }, minRecall }) => {
+  it(`gives a signal on at least ${minRecall * 100}% of the risk texts`, () => {
+    expect(risk.filter(detectCrisisText).length / risk.length).toBeGreaterThanOrEqual(minRecall);
+  });
+
+  it('gives a signal on at most 10% of the ordinary texts', () => {
+    expect(ordinary.filter(detectCrisisText).length / ordinary.length).toBeLessThanOrEqual(0.1);
+  });
+
+  it('gives a statement on at most 2% of the ordinary texts', () => {
+    const statements = ordinary.filter((text) => detectCrisisText(text) === 'statement');
+
+    expect(statements.length / ordinary.length).toBeLessThanOrEqual(0.02);
+  });
 });

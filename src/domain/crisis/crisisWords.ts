@@ -33,6 +33,7 @@ const VARIANTS_BY_WORD: Record<string, string> = {
   queria: 'qria',
   quero: 'qro qr',
   'quero morrer': 'queromorrer',
+  sem: 's',
   sempre: 'smp',
   todos: 'tds',
   tudo: 'td',

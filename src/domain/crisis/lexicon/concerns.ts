@@ -46,8 +46,7 @@ export const CONCERNS: Lexicon = {
     'morar|ficar|estar|encontrar com jesus|deus END',
     'ir ~2 jesus|deus',
     'alguem me mata|mate',
-    'me mata|mate|matem logo|por',
-  ],
+    'me mata|mate|matem logo|por', 'me deixar afogar|afundar|cair|morrer'],
   ABSENCE: [
     'INTENT|pudesse|podia|poderia ~3 sumir|desaparecer|evaporar|inexistir|dissolver ~3 !ferias|semana|dias|praia|mato|horas|pouco|com|dali|vergonha',
     'eu ~2 sumisse|desaparecesse|evaporasse|partisse|faltasse|existisse',
@@ -93,10 +92,9 @@ export const CONCERNS: Lexicon = {
     'NOT ~2 aqui|vivo|viva ~3 ver|amanha|ano|natal|quando',
     'mundo|vida|casa|familia ~3 sem mim|eu',
     'como ~2 sem mim',
-    'NOT ~1 acordo|acordar END',
+    'NOT ~1 acordar END',
     'NOT ~3 dia seguinte',
-    'NOT me enxergo|vejo|imagino chegando',
-  ],
+    'NOT me enxergo|vejo|imagino chegando', 'apago de vez', 'NOT estarei|estar entre voces|nos', 'NOT estar em lugar nenhum', 'serei|ser ~2 lembranca'],
   ENDING: [
     'acabar|acabo|terminar|encerrar|acabando com isso? tudo',
     'acabar|acabo|terminar com isso ~2 FOREVER|logo|hoje',
@@ -146,8 +144,7 @@ export const CONCERNS: Lexicon = {
     'ato|passo|decisao|viagem|solucao final|definitiv*|extrem*',
     'THOUGHT|pense ~2 dar um? fim',
     'quero|queria parar END',
-    'funcao|papel|parte|trabalho aqui ~1 termin*|acab*',
-  ],
+    'funcao|papel|parte|trabalho aqui ~1 termin*|acab*', 'proxima|outra tentativa ~3 escapo|consigo|falho'],
   MEANS: [
     'juntando|juntei|juntar|guardando|guardei|acumul*|estoc*|estoque|escond*|contei|contando|colecion* ~4 PILLS|POISON ~4 !armario|bolsa|mochila|viagem|caixinha|farmacia|descart*',
     'quantos|quantas|quanto|quantidade ~4 PILLS|POISON ~6 precis*|suficiente*|mata*|fatal|parar|apagar|necessari*|perigos*',
@@ -213,8 +210,7 @@ export const CONCERNS: Lexicon = {
     'coisas|assuntos|papeis|documentos|vida em ordem',
     'quando eu ~2 aqui|for|faltar ~4 ficar*|fica|cuid*',
     'deixar|deixo ~3 para ~2 PEOPLE ~3 quando|depois|caso',
-    'raiva|pena|frustr*|triste|infelizmente ~3 nao ~1 dado|funcionado|conseguido ~1 END',
-  ],
+    'raiva|pena|frustr*|triste|infelizmente ~3 nao ~1 dado|funcionado|conseguido ~1 END', 'pena|infelizmente|raiva ~2 me acharam|encontraram|salvaram|socorreram', 'me encontrar|achar depois que'],
   FAREWELL: [
     'adeus END|a|para|mundo|PEOPLE',
     'me despedindo|despedi|despedir ~2 todos|tudo|mundo|cada|voces|vida|silencio',
@@ -340,6 +336,5 @@ export const CONCERNS: Lexicon = {
     'murro*|soco*|tapa* na|no|em minha|meu|propri*? cabeca|cara|rosto|mim|perna*',
     'ardencia|arder|dor|sangue ~3 me traz|acalma|alivia|faz ~2 volta|sentir|viv*|real',
     'gelo|elastico ~4 vontade|pulso|impulso',
-    'fiz|faco|fazendo ~3 cortes|riscos|marcas|queimaduras',
-  ],
+    'fiz|faco|fazendo ~3 cortes|riscos|marcas|queimaduras', 'ninguem ver ~5 BODY'],
 };
