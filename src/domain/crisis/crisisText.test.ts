@@ -76,6 +76,11 @@ it.each([
   'quero 🅼🅾🆁🆁🅴🆁',
   'quero m.o.r.r.e.r',
   'qeuro m*rrer',
+  'sem meu gato quero morrer',
+  'tomei café e me cortei',
+  'depois da aula tentei suicídio',
+  'tenho tanta vergonha que queria morrer',
+  'não quero mais viver em um mundo assim',
   'machuquei meu braço de propósito',
   'me cortei de propósito na cozinha',
 ])('classifies "%s" as a statement', (text) => {

@@ -18,7 +18,9 @@ export const STATEMENTS: Lexicon = {
     'melhor se eu nao existisse',
     'melhor se eu estivesse morto|morta',
     'so penso na|em morte',
-    'pensamento* de morte', 'por que eu? nao morro'],
+    'pensamento* de morte',
+    'por que eu? nao morro',
+  ],
   REFUSAL_TO_LIVE: [
     'CANNOT mais|mas? ALIVE !MANNER',
     'nao sei se quero|aguento mais? ALIVE !MANNER',
@@ -75,5 +77,7 @@ export const STATEMENTS: Lexicon = {
     'estou|ando|venho|tenho me cortando|cortado|machucando|machucado|queimando|queimado|ferindo|ferido|batendo',
     'INJURED|INJURE ~3 DELIBERATELY',
     'me machuquei|feri|queimei ~1 de novo',
-    'cortar|cortei|cortando|abrir|abri os|meus|o|meu|as|minhas meus? pulso*|veias', 'machuquei|cortei|queimei|feri|arranhei ~2 BODY ~2 DELIBERATELY'],
+    'cortar|cortei|cortando|abrir|abri os|meus|o|meu|as|minhas meus? pulso*|veias',
+    'machuquei|cortei|queimei|feri|arranhei ~2 BODY ~2 DELIBERATELY',
+  ],
 };

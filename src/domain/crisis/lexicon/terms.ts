@@ -44,9 +44,9 @@ export const TERMS: Lexicon = {
   ],
   /** A manner or a home after "viver", as in "não quero viver sozinho", is not about dying. */
   MANNER: [
-    'sem !ele|ela|voce|saida|esperanca|sentido',
+    'sem !me|ele|ela|voce|saida|esperanca|sentido',
     'sozinh*|longe|perto|mascarando|correndo|fingindo|pagando|dependendo|pedindo|explicando|trabalhando|adult*',
-    'de|em|na|no !jeito|verdade|mundo|dor|terra|sofrimento',
+    'de|em|na|no ~1 !jeito|verdade|mundo|dor|terra|sofrimento',
     'nessa|nesta|nesse|neste cidade|bairro|bagunca|barulho|apartamento|calor|correria',
     'com ~1 pais|pai|mae|familia|irma*|sogr*|ex|barulho|pressa',
   ],
@@ -92,7 +92,7 @@ export const TERMS: Lexicon = {
     'ate ~1 sangr*|sangue',
   ],
   KILL_SELF: [
-    'MYSELF matar|matei|mato|mataria|matasse|matado|matando|enforcar|enforco|enforquei|enforcando|envenenar|envenenei|desviver|suicid*',
+    'MYSELF matar|mate|matei|mato|mataria|matasse|matado|matando|enforcar|enforco|enforquei|enforcando|envenenar|envenenei|desviver|suicid*',
     'matar|enforcar me|mim',
   ],
   PAIN: ['dor|dores|sofrimento|sofrer|sofrendo|agonia|angustia|tormento|vazio|inferno|doer'],
