@@ -9,10 +9,10 @@ import { LastTapContext } from './hooks/useDoubleTapFilter';
 import { ServicesContext } from './hooks/useServices';
 import { StoresContext } from './hooks/useStores';
 import { RootNavigator, type RootNavigatorProps } from './navigation/RootNavigator';
-import type { EraseOutcome } from './schemas/pendingDeletion';
 import { FatalErrorScreen } from './screens/crisis/FatalErrorScreen';
 import type { AppServices } from './services/appServices';
 import { createStores } from './stores/createStores';
+import type { LocalDeletionResult } from './stores/deletionStore';
 import { createSessionStore } from './stores/sessionStore';
 
 export interface AppProps {
@@ -22,59 +22,57 @@ export interface AppProps {
 }
 
 interface SessionProps extends AppProps {
-  eraseOutcome: EraseOutcome | null;
+  deletionResult: LocalDeletionResult | null;
   navigationRef: RootNavigatorProps['navigationRef'];
-  onRestart(eraseOutcome: EraseOutcome): void;
+  onRestart(deletionResult: LocalDeletionResult): void;
 }
 
 interface Restart {
   count: number;
-  eraseOutcome: EraseOutcome | null;
+  deletionResult: LocalDeletionResult | null;
   initialState?: InitialState;
 }
 
-/** Reports a failed erase, and keeps Crisis open if the user opened it during the erase. */
-function createRestartState({ isPhoneErased }: EraseOutcome, isCrisisOpen: boolean): InitialState {
+/** Reports a failed deletion, and keeps Crisis open if the user opened it during the deletion. */
+function createRestartState({ status }: LocalDeletionResult, isCrisisOpen: boolean): InitialState {
   return {
     routes: [
       // The navigator drops the one of Welcome and Tabs that it does not have.
       { name: 'Welcome' },
       { name: 'Tabs' },
-      ...(isPhoneErased ? [] : [{ name: 'DeleteAll' }]),
+      ...(status === 'localFailed' ? [{ name: 'DeleteAll' }] : []),
       ...(isCrisisOpen ? [{ name: 'Crisis', params: {} }] : []),
     ],
   };
 }
 
 export function App({ services, initialState }: AppProps): ReactElement {
-  const [restart, setRestart] = useState<Restart>({ count: 0, eraseOutcome: null, initialState });
+  const [restart, setRestart] = useState<Restart>({ count: 0, deletionResult: null, initialState });
   const navigationRef = useNavigationContainerRef();
   const lastTapRef = useRef<Tap>(null);
 
-  function restartApp(eraseOutcome: EraseOutcome): void {
+  function restartApp(deletionResult: LocalDeletionResult): void {
     const routes = navigationRef.current?.getRootState()?.routes ?? [];
     const state = createRestartState(
-      eraseOutcome,
+      deletionResult,
       routes.some(({ name }) => name === 'Crisis'),
     );
-    setRestart(({ count }) => ({ count: count + 1, eraseOutcome, initialState: state }));
+    setRestart(({ count }) => ({ count: count + 1, deletionResult, initialState: state }));
   }
 
   return (
-    <ServicesContext value={services}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <LastTapContext value={lastTapRef}>
-          <Session
-            key={restart.count}
-            services={services}
-            initialState={restart.initialState}
-            eraseOutcome={restart.eraseOutcome}
-            navigationRef={navigationRef}
-            onRestart={restartApp}
-          />
-        </LastTapContext>
-      </SafeAreaProvider>
-    </ServicesContext>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <LastTapContext value={lastTapRef}>
+        <Session
+          key={restart.count}
+          services={services}
+          initialState={restart.initialState}
+          deletionResult={restart.deletionResult}
+          navigationRef={navigationRef}
+          onRestart={restartApp}
+        />
+      </LastTapContext>
+    </SafeAreaProvider>
   );
 }
 
@@ -82,11 +80,11 @@ export function App({ services, initialState }: AppProps): ReactElement {
 function Session({
   services,
   initialState,
-  eraseOutcome,
+  deletionResult,
   navigationRef,
   onRestart,
 }: SessionProps): ReactElement {
-  const [stores] = useState(() => createStores(services, onRestart, eraseOutcome));
+  const [stores] = useState(() => createStores(services, onRestart, deletionResult));
 
   useEffect(() => {
     void stores
@@ -97,12 +95,14 @@ function Session({
   }, [services, stores]);
 
   return (
-    <StoresContext value={stores}>
-      <AppearanceProvider>
-        <ErrorBoundary renderFallback={(retry) => <FatalErrorScreen onRetry={retry} />}>
-          <RootNavigator initialState={initialState} navigationRef={navigationRef} />
-        </ErrorBoundary>
-      </AppearanceProvider>
-    </StoresContext>
+    <ServicesContext value={stores.services}>
+      <StoresContext value={stores}>
+        <AppearanceProvider>
+          <ErrorBoundary renderFallback={(retry) => <FatalErrorScreen onRetry={retry} />}>
+            <RootNavigator initialState={initialState} navigationRef={navigationRef} />
+          </ErrorBoundary>
+        </AppearanceProvider>
+      </StoresContext>
+    </ServicesContext>
   );
 }

@@ -1,11 +1,23 @@
 import type { KeyValueStorage } from '../../src/services/keyValueStorage';
 
+/** Android stores a larger value, and then fails every read of it. */
+const CURSOR_WINDOW_SIZE_BYTES = 2 * 1024 * 1024;
+
 export interface FakeStorage extends KeyValueStorage {
   values: Map<string, string>;
   /** Reads of the keys that match reject. */
   failingReadKeys: RegExp | null;
   /** Writes reject, as on a full disk. */
   isFull: boolean;
+  /** A write that `isFull` rejects is stored all the same, as on iOS. */
+  storesRejectedWrites: boolean;
+}
+
+function exceedsCursorWindow(value: string): boolean {
+  return (
+    value.length * 3 > CURSOR_WINDOW_SIZE_BYTES &&
+    new TextEncoder().encode(value).length > CURSOR_WINDOW_SIZE_BYTES
+  );
 }
 
 export function createFakeStorage(): FakeStorage {
@@ -13,13 +25,16 @@ export function createFakeStorage(): FakeStorage {
     values: new Map(),
     failingReadKeys: null,
     isFull: false,
+    storesRejectedWrites: false,
     async getItem(key) {
       if (storage.failingReadKeys?.test(key)) throw new Error(`Simulated read failure of ${key}`);
-      return storage.values.get(key) ?? null;
+      const value = storage.values.get(key) ?? null;
+      if (value && exceedsCursorWindow(value)) throw new Error(`${key} exceeds the cursor window`);
+      return value;
     },
     async setItem(key, value) {
+      if (!storage.isFull || storage.storesRejectedWrites) storage.values.set(key, value);
       if (storage.isFull) throw new Error(`Simulated full disk on write of ${key}`);
-      storage.values.set(key, value);
     },
     async removeItem(key) {
       storage.values.delete(key);

@@ -1,7 +1,6 @@
-import { createExportFile, serializeExportFile } from '../../src/domain/userData/exportFile';
-import type { UserData } from '../../src/schemas/exportFile';
 import { createPickedFile } from '../fakes/fakeFiles';
-import { generateHistory } from '../seeds/generateHistory';
+import { generateHistory, seedHistory } from '../seeds/generateHistory';
+import { createFileText, type UserData } from '../seeds/userData';
 import type { AppContext } from '../prepareApp';
 import type { Scenario } from './scenario';
 
@@ -11,12 +10,31 @@ const RESTORE_STEPS = [...PICK_STEPS, { press: 'Restaurar' }];
 const DELETE_STEPS = [{ press: 'Apagar tudo' }, { press: 'Sim, apagar tudo' }];
 
 function offerFile({ services }: AppContext, data: UserData, isComplete = true): void {
-  const file = createExportFile(data, services.clock.getNow(), isComplete);
-  services.files.pickedFile = createPickedFile(serializeExportFile(file));
+  services.files.pickedFile = createPickedFile(createFileText(data, { isComplete }));
 }
 
 function offerHistory(context: AppContext): void {
   offerFile(context, generateHistory(120));
+}
+
+/** Seeds the phone, and offers a later file from another phone on which some texts differ. */
+async function offerChangedHistory(context: AppContext): Promise<void> {
+  const history = await seedHistory(context.repositories, 30);
+  offerFile(context, {
+    ...history,
+    companion: { species: 'duck', name: 'Tito', accessory: 8 },
+    favoritePerson: { name: 'João', phone: '+5521998761234' },
+    communicationCards: history.communicationCards?.map((card) => ({
+      ...card,
+      text: 'Preciso sair.',
+    })),
+    dailyMissions: history.dailyMissions?.map((mission, index) =>
+      index === 0 ? { ...mission, customText: 'Liguei para a clínica' } : mission,
+    ),
+    moodEntries: [history, generateHistory(4, { seed: 3 })].flatMap(
+      (data) => data.moodEntries ?? [],
+    ),
+  });
 }
 
 const exportScenarios: Scenario[] = [
@@ -73,6 +91,33 @@ const restoreScenarios: Scenario[] = [
     steps: RESTORE_STEPS,
   },
   { name: 'data-restore-done', setUp: offerHistory, steps: RESTORE_STEPS },
+  { name: 'data-restore-review-differences', setUp: offerChangedHistory, steps: PICK_STEPS },
+  { name: 'data-restore-done-partly', setUp: offerChangedHistory, steps: RESTORE_STEPS },
+  {
+    name: 'data-restore-review-nothing-new',
+    setUp: async (context) => offerFile(context, await seedHistory(context.repositories, 3)),
+    steps: PICK_STEPS,
+  },
+  {
+    name: 'data-restore-done-first-run',
+    isFirstRun: true,
+    setUp(context) {
+      context.services.reminders.isPermissionGranted = false;
+      offerFile(context, { ...generateHistory(30), settings: { isReminderEnabled: true } });
+    },
+    steps: RESTORE_STEPS,
+  },
+  {
+    name: 'data-restore-progress',
+    setUp(context) {
+      offerHistory(context);
+      const { storage } = context.services;
+      const { setItem } = storage;
+      storage.setItem = (key, value) =>
+        key.includes('practiceLogs') ? new Promise(() => undefined) : setItem(key, value);
+    },
+    steps: RESTORE_STEPS,
+  },
 ];
 
 const deletionScenarios: Scenario[] = [
@@ -82,6 +127,17 @@ const deletionScenarios: Scenario[] = [
   {
     name: 'data-delete-offline',
     setUp: ({ services }) => services.network.setOnline(false),
+    steps: DELETE_STEPS,
+  },
+  {
+    name: 'data-delete-server-in-progress',
+    setUp: ({ services }) =>
+      (services.friendsApi.deleteAccount = () => new Promise(() => undefined)),
+    steps: DELETE_STEPS,
+  },
+  {
+    name: 'data-delete-server-failed',
+    setUp: ({ services }) => (services.friendsApi.state.failure = 'unreachable'),
     steps: DELETE_STEPS,
   },
   {
@@ -99,6 +155,12 @@ function openRoute(name: 'Export' | 'Restore' | 'DeleteAll', scenarios: Scenario
 
 export const userDataScenarios: Scenario[] = [
   { name: 'data-change-phone', route: { name: 'ChangePhone' } },
+  {
+    name: 'data-last-export',
+    route: { name: 'Settings' },
+    setUp: ({ repositories }) =>
+      repositories.lastExportedAt.updateValue(() => '2026-11-03T12:00:00.000Z'),
+  },
   ...openRoute('Export', exportScenarios),
   ...openRoute('Restore', restoreScenarios),
   ...openRoute('DeleteAll', deletionScenarios),

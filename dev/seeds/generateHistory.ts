@@ -2,14 +2,13 @@ import { addDays } from '../../src/domain/common/dates';
 import { scoreScreener } from '../../src/domain/screeners/screeners';
 import { getMissions, getSituations } from '../../src/content/bundledContent';
 import type { Repositories } from '../../src/repositories/createRepositories';
-import { mergeUserData } from '../../src/repositories/userDataRepository';
 import { THEME_IDS } from '../../src/schemas/content';
 import type { DatedRecord, LocalDate } from '../../src/schemas/datedRecord';
-import type { UserData } from '../../src/schemas/exportFile';
 import { SCALE_VALUES } from '../../src/schemas/moodEntry';
 import { SCREENER_ITEM_COUNTS, SCREENER_TYPES } from '../../src/schemas/screener';
 import { createFakeRandom } from '../fakes/fakeRandom';
 import { SAMPLE_TODAY } from './sampleDiary';
+import { restoreUserData, type UserData } from './userData';
 
 const CHECK_IN_HOURS = [8, 13, 20];
 const SITUATIONS_PER_DAY = 10;
@@ -113,6 +112,6 @@ export async function seedHistory(
   options?: HistoryOptions,
 ): Promise<UserData> {
   const history = generateHistory(dayCount, options);
-  await mergeUserData(repositories, history, { isFirstRun: true });
+  await restoreUserData(repositories, history, { isFirstRun: true });
   return history;
 }

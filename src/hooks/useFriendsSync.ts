@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
 
+import { selectIsDeletionPending } from '../stores/deletionStore';
 import { useIsForeground } from './useIsActive';
 import { useServices } from './useServices';
-import { useFriendsStore, useSettingsStore, useUserDataStore } from './useStores';
+import { useDeletionStore, useFriendsStore, useSettingsStore } from './useStores';
 
 /** Connects the friends store to the network, the app's lifecycle, push and the settings. */
 export function useFriendsSync(): void {
@@ -15,7 +16,7 @@ export function useFriendsSync(): void {
   const syncProfile = useFriendsStore((state) => state.syncProfile);
   const nickname = useSettingsStore(({ settings }) => settings.nickname);
   const pushEnabled = useSettingsStore(({ settings }) => settings.pushEnabled);
-  const isDeletionPending = useUserDataStore((state) => state.isServerDeletionPending);
+  const isDeletionPending = useDeletionStore(selectIsDeletionPending);
 
   useEffect(() => network.watchStatus(setOnline), [network, setOnline]);
   useEffect(() => push.onSignal(receiveSignal), [push, receiveSignal]);

@@ -1,16 +1,17 @@
 import { useEffect, useState } from 'react';
 
+import { selectIsDeletionPending } from '../stores/deletionStore';
 import { useIsForeground } from './useIsActive';
 import { useServices } from './useServices';
-import { useUserDataStore } from './useStores';
+import { useDeletionStore } from './useStores';
 
 export const DELETION_RETRY_INTERVAL_MS = 60_000;
 
 /** Attempts the server part of "delete all" on each network or lifecycle change, and at intervals. */
 export function usePendingDeletion(): void {
   const { network } = useServices();
-  const isPending = useUserDataStore((state) => state.isServerDeletionPending);
-  const resumeServerDeletion = useUserDataStore((state) => state.resumeServerDeletion);
+  const isPending = useDeletionStore(selectIsDeletionPending);
+  const resumeServerDeletion = useDeletionStore((state) => state.resumeServerDeletion);
   const isForeground = useIsForeground();
   const [isOnline, setIsOnline] = useState<boolean | null>(null);
 

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { createCardStore } from '../stores/cardStore';
 import { createCheckInStore } from '../stores/checkInStore';
 import { createCompanionStore } from '../stores/companionStore';
+import { createDeletionStore } from '../stores/deletionStore';
 import { createDraftStore } from '../stores/draftStore';
 import { createFavoritePersonStore } from '../stores/favoritePersonStore';
 import { createFriendsStore } from '../stores/friendsStore';
@@ -37,6 +38,7 @@ function createStoreHook<State>(createStore: StoreFactory<State>): StoreHook<Sta
 export const useCardStore = createStoreHook(createCardStore);
 export const useCheckInStore = createStoreHook(createCheckInStore);
 export const useCompanionStore = createStoreHook(createCompanionStore);
+export const useDeletionStore = createStoreHook(createDeletionStore);
 export const useDraftStore = createStoreHook(createDraftStore);
 export const useFavoritePersonStore = createStoreHook(createFavoritePersonStore);
 export const useFriendsStore = createStoreHook((stores) =>

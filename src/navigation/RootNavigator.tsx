@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 
 import { useAppearance, useColors } from '../hooks/useAppearance';
+import { useLateFirstRun } from '../hooks/useLateFirstRun';
 import { usePendingDeletion } from '../hooks/usePendingDeletion';
 import { useSessionStore } from '../hooks/useStores';
 import type { RouteDefinitions } from './defineRoute';
@@ -39,6 +40,7 @@ export function RootNavigator({ initialState, navigationRef }: RootNavigatorProp
   const { colorScheme, isMotionReduced } = useAppearance();
   const { background } = useColors();
   usePendingDeletion();
+  useLateFirstRun(navigationRef);
   useAppSwitcherCover(navigationRef);
   if (phase === 'starting') return <View style={{ flex: 1, backgroundColor: background }} />;
 

@@ -16,9 +16,11 @@ export const DAMAGED_KEY_PREFIX = 'damaged:';
 /** Why a read returned less than the phone holds. */
 export type ReadProblem = 'read_failed' | 'damaged' | 'newer_format';
 
+type WriteGuard = (key: string) => Promise<boolean>;
+
 interface SharedState {
   mutexesByKey: Map<string, Mutex>;
-  isClosed: boolean;
+  canWrite: WriteGuard;
 }
 
 /** Versioned JSON values over `KeyValueStorage`. Operations on one key run in call order. */
@@ -26,7 +28,7 @@ export class Database {
   constructor(
     private readonly storage: KeyValueStorage,
     readonly reportProblem: (problem: ReadProblem) => void,
-    private readonly shared: SharedState = { mutexesByKey: new Map(), isClosed: false },
+    private readonly shared: SharedState = { mutexesByKey: new Map(), canWrite: async () => true },
   ) {}
 
   /** Returns this database, with the same queues, reporting its read problems to `reportProblem`. */
@@ -95,14 +97,17 @@ export class Database {
     });
   }
 
-  /**
-   * Removes every key of the app but `keptKeys`, after the writes in flight have settled. This
-   * instance then refuses all writes, so that no late write restores a record.
-   */
-  async eraseAndClose(keptKeys: readonly string[]): Promise<void> {
-    this.shared.isClosed = true;
+  /** From now on, a write rejects with `closed` unless `canWrite` resolves to true for its key. */
+  setWriteGuard(canWrite: WriteGuard): void {
+    this.shared.canWrite = canWrite;
+  }
+
+  /** Waits for the writes in flight, then attempts to remove every key of the app but `keptKeys`. */
+  async removeAllKeys(keptKeys: readonly string[]): Promise<void> {
     const keys = (await this.listKeys('')).filter((key) => !keptKeys.includes(key));
-    await Promise.all(keys.map((key) => this.storeText(key, null)));
+    const removals = keys.map((key) => this.storeText(key, null));
+    await Promise.allSettled(removals);
+    await Promise.all(removals);
   }
 
   private createReadFailure(key: string): (cause: unknown) => never {
@@ -134,7 +139,7 @@ export class Database {
     text: string | null,
     previousText: string | null,
   ): Promise<void> {
-    if (this.shared.isClosed) throw new StorageError('closed', key);
+    if (!(await this.shared.canWrite(key))) throw new StorageError('closed', key);
     try {
       await this.storeText(key, text);
     } catch (error) {

@@ -9,8 +9,6 @@ export interface FieldsRepository<Fields> {
   readFields(): Promise<Partial<Fields>>;
   /** Sets the fields of `patch` and leaves the others as stored. */
   writeFields(patch: Partial<Fields>): Promise<void>;
-  /** Sets only the fields of `patch` that have no stored value. */
-  writeUnset(patch: Partial<Fields>): Promise<void>;
 }
 
 const storedFieldsSchema = z.record(z.unknown());
@@ -43,12 +41,6 @@ export function createFieldsRepository<Shape extends z.ZodRawShape>(
       await database.updateValue(key, storedFieldsSchema, (stored) => ({
         ...stored,
         ...patchSchema.parse(patch),
-      }));
-    },
-    async writeUnset(patch) {
-      await database.updateValue(key, storedFieldsSchema, (stored) => ({
-        ...patchSchema.parse(patch),
-        ...stored,
       }));
     },
   };

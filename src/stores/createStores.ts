@@ -1,23 +1,20 @@
 import type { StoreApi } from 'zustand';
 
 import { createRepositories } from '../repositories/createRepositories';
-import { createDeletionRepository } from '../repositories/deletionRepository';
-import type { EraseOutcome } from '../schemas/pendingDeletion';
 import type { AppServices } from '../services/appServices';
+import { createDeletionStore, guardSharedFiles } from './deletionStore';
 import { createReadProblemStore } from './readProblemStore';
 import type { StoreFactory, Stores } from './storeContext';
 
-/** `restartApp` replaces these stores with new ones, so that no deleted data stays in memory. */
 export function createStores(
   services: AppServices,
-  restartApp: (eraseOutcome: EraseOutcome) => void,
-  eraseOutcome: EraseOutcome | null = null,
+  restartApp: Stores['restartApp'],
+  localDeletionResult: Stores['localDeletionResult'] = null,
 ): Stores {
   const storesByFactory = new Map<StoreFactory<unknown>, StoreApi<unknown>>();
-  const deletion = createDeletionRepository(services.storage);
   const stores: Stores = {
-    services,
-    repositories: createRepositories(deletion.guardedStorage, (problem) =>
+    services: { ...services, files: guardSharedFiles(services.files, () => deletion.getState()) },
+    repositories: createRepositories(services.storage, (problem) =>
       stores.getStore(createReadProblemStore).getState().reportReadProblem(problem),
     ),
     getStore<State>(createStore: StoreFactory<State>) {
@@ -25,9 +22,10 @@ export function createStores(
       // The map holds each store under the factory that made it, which its type cannot express.
       return storesByFactory.get(createStore) as StoreApi<State>;
     },
-    deletion,
-    eraseOutcome,
+    localDeletionResult,
     restartApp,
   };
+  // Created at once, because it installs the database's write guard.
+  const deletion = stores.getStore(createDeletionStore);
   return stores;
 }

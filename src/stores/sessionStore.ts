@@ -1,19 +1,24 @@
+import pTimeout from 'p-timeout';
 import { createStore, type StoreApi } from 'zustand';
 
+import { logError } from '../domain/common/logError';
 import { completeCompanion } from '../domain/companion/companion';
 import { changeSpecies, listCustomTraits } from '../domain/companion/companionEditing';
 import type { Species } from '../schemas/companion';
 import { createCompanionStore } from './companionStore';
+import { createDeletionStore, selectIsDeletionPending } from './deletionStore';
 import { createSettingsStore } from './settingsStore';
 import type { Stores } from './storeContext';
-import { createUserDataStore } from './userDataStore';
 
 /** After this time the app opens without the reads or fonts that are still pending. */
 export const STARTUP_TIMEOUT_MS = 2500;
 
 export interface SessionState {
   phase: 'starting' | 'firstRun' | 'ready';
+  /** True when storage reported a fresh install only after the app had opened. */
+  isFirstRunDue: boolean;
   startSession(): Promise<void>;
+  startFirstRun(): void;
   /** Reads the data that Home shows again, as after a failed read or a restore. */
   reloadSession(): Promise<void>;
   saveFirstRun(nickname: string, species: Species): Promise<void>;
@@ -27,7 +32,7 @@ export function createSessionStore({
 }: Stores): StoreApi<SessionState> {
   const settings = getStore(createSettingsStore);
   const companion = getStore(createCompanionStore);
-  const userData = getStore(createUserDataStore);
+  const deletion = getStore(createDeletionStore);
 
   async function loadHomeData(): Promise<void> {
     await Promise.allSettled([
@@ -36,37 +41,45 @@ export function createSessionStore({
     ]);
   }
 
+  /** Only a successful read that finds nothing leads to first run, which writes the companion. */
+  async function readIsFirstRun(): Promise<boolean> {
+    try {
+      return !(await repositories.firstRunCompleted.hasValue());
+    } catch (error) {
+      logError('Reading firstRunCompleted', error);
+      return false;
+    }
+  }
+
   /** A failure is silent: the next launch, or the first use of Friends, signs in again. */
   async function signInSilently(): Promise<void> {
-    if (userData.getState().isServerDeletionPending) return;
+    if (selectIsDeletionPending(deletion.getState())) return;
     try {
       if (!(await repositories.pendingDeletion.hasValue())) await services.friendsApi.signIn();
-    } catch {
-      // Only Friends needs the identity, and it reports its own errors.
+    } catch (error) {
+      logError('Sign-in', error);
     }
   }
 
   return createStore((set, get) => ({
     phase: 'starting',
+    isFirstRunDue: false,
     async startSession() {
-      // Only a successful read that finds nothing leads to first run, which writes the companion.
-      let isFirstRun = false;
+      let isFirstRun: boolean | undefined;
+      const firstRunRead = readIsFirstRun().then((result) => (isFirstRun = result));
       const reads = Promise.allSettled([
-        repositories.firstRunCompleted.hasValue().then((exists) => (isFirstRun = !exists)),
+        firstRunRead,
         services.launchScreen.loadFonts(),
         loadHomeData(),
-        userData.getState().resumeDeletion(),
+        deletion.getState().resumeDeletion(),
       ]);
-      await new Promise<void>((resolve) => {
-        const timeoutId = setTimeout(resolve, STARTUP_TIMEOUT_MS);
-        void reads.then(() => {
-          clearTimeout(timeoutId);
-          resolve();
-        });
-      });
-      if (isFirstRun) set({ phase: 'firstRun' });
-      else get().enterApp();
+      await pTimeout(reads, { milliseconds: STARTUP_TIMEOUT_MS, message: false });
+      if (isFirstRun) return get().startFirstRun();
+
+      set({ phase: 'ready' });
+      void firstRunRead.then((isDue) => (isDue ? set({ isFirstRunDue: true }) : signInSilently()));
     },
+    startFirstRun: () => set({ phase: 'firstRun', isFirstRunDue: false }),
     reloadSession: loadHomeData,
     async saveFirstRun(nickname, species) {
       if (nickname) await settings.getState().updateSettings({ nickname });

@@ -1,9 +1,8 @@
 import type { StoreApi } from 'zustand';
 
 import type { Repositories } from '../repositories/createRepositories';
-import type { DeletionRepository } from '../repositories/deletionRepository';
-import type { EraseOutcome } from '../schemas/pendingDeletion';
 import type { AppServices } from '../services/appServices';
+import type { LocalDeletionResult } from './deletionStore';
 
 export interface StoreContext {
   services: AppServices;
@@ -14,9 +13,10 @@ export interface StoreContext {
 export interface Stores extends StoreContext {
   /** Returns the one store that `createStore` makes in this run. The first call creates it. */
   getStore<State>(createStore: StoreFactory<State>): StoreApi<State>;
-  deletion: DeletionRepository;
-  eraseOutcome: EraseOutcome | null;
-  restartApp(eraseOutcome: EraseOutcome): void;
+  /** The result of the deletion that led to these stores, or null after a launch. */
+  localDeletionResult: LocalDeletionResult | null;
+  /** Replaces these stores with new ones, so that no deleted data stays in memory. */
+  restartApp(result: LocalDeletionResult): void;
 }
 
 export type StoreFactory<State> = (stores: Stores) => StoreApi<State>;

@@ -1,72 +1,163 @@
+import { z } from 'zod/v3';
 import { createStore, type StoreApi } from 'zustand';
 
-import type { EraseOutcome } from '../schemas/pendingDeletion';
-import { erasePhone } from './erasePhone';
-import type { Stores } from './storeContext';
-import { createTransferActions, type TransferActions } from './transferActions';
+import { logError } from '../domain/common/logError';
+import type { ReadProblem } from '../repositories/database';
+import {
+  createExportText,
+  getExportFileName,
+  parseExportFile,
+  type Refusal,
+} from '../repositories/exportFile';
+import {
+  type FileSection,
+  type RestoreOptions,
+  restoreSections,
+  reviewSections,
+  type SectionResult,
+  type SectionReview,
+  validateSections,
+} from '../repositories/restore';
+import type { ProgressListener } from '../repositories/sections/section';
+import { EXPORT_MAX_SIZE_BYTES, type ExportFile } from '../schemas/exportFile';
+import type { StoreContext } from './storeContext';
 
-export interface UserDataState extends TransferActions {
-  /** While true, Friends stays closed and nothing may sign in. It is set before the first screen. */
-  isServerDeletionPending: boolean;
-  /** True once these stores have finished the server part. */
-  isServerDeletionFinished: boolean;
-  /** The result of the erase that led to these stores, or null after a normal launch. */
-  eraseOutcome: EraseOutcome | null;
-  /** Purges cached copies, and finishes an erase that was interrupted. */
-  resumeDeletion(): Promise<void>;
-  /** Erases the phone and restarts the app, whose new stores perform the server part. */
-  deleteAll(): Promise<void>;
-  /** Never rejects: after a failure the deletion stays pending. */
-  resumeServerDeletion(options: { isOnline: boolean }): Promise<void>;
+/** `fileName` means that the share sheet opened, not that the user kept the file. */
+export type ExportResult = { fileName: string } | { problem: ReadProblem };
+
+export interface RestorePreview extends Pick<ExportFile, 'exportedAt' | 'isComplete'> {
+  sections: FileSection[];
+  reviews: SectionReview[];
+  /** `blocked` means that the file has the reminder on, and this phone has not allowed notifications. */
+  fileReminder: 'off' | 'on' | 'blocked';
 }
 
-export function createUserDataStore(context: Stores): StoreApi<UserDataState> {
-  const { services, deletion, eraseOutcome, restartApp } = context;
-  let isErasing = false;
-  let isCallingServer = false;
+export interface RestoreOutcome {
+  results: SectionResult[];
+  /** The file has the reminder on, and the phone still has it off. */
+  isReminderLeftOff: boolean;
+}
+
+export interface UserDataState {
+  /** The progress of the latest export, file check or restore, from 0 to 100. */
+  progressPercent: number;
+  /** When this phone last made an export file. */
+  lastExportedAt: string | null;
+  loadLastExport(): Promise<void>;
+  /** Shares nothing when some data is unreadable, unless `isIncompleteAllowed`. */
+  exportData(options: { isIncompleteAllowed: boolean }): Promise<ExportResult>;
+  /** Writes nothing. Resolves to null on cancel. */
+  pickExportFile(options: { isFirstRun: boolean }): Promise<RestorePreview | Refusal | null>;
+  restoreData(preview: RestorePreview, options: RestoreOptions): Promise<RestoreOutcome>;
+}
+
+const enabledReminderSchema = z.object({ isReminderEnabled: z.literal(true) }).passthrough();
+
+export function createUserDataStore({
+  services,
+  repositories,
+}: StoreContext): StoreApi<UserDataState> {
+  const { files, reminders, mediaStore, clock } = services;
+
+  async function getFileReminder({ data }: ExportFile): Promise<RestorePreview['fileReminder']> {
+    if (!enabledReminderSchema.safeParse(data.settings).success) return 'off';
+    const hasPermission = await reminders
+      .hasPermission()
+      .catch((error: unknown) => logError('Notification permission check', error));
+    return hasPermission ? 'on' : 'blocked';
+  }
+
+  function omitReminderSwitch(file: ExportFile): ExportFile {
+    const { isReminderEnabled: _isEnabled, ...settings } = enabledReminderSchema.parse(
+      file.data.settings,
+    );
+    return { ...file, data: { ...file.data, settings } };
+  }
+
+  async function readPickedText(): Promise<string | Refusal | null> {
+    try {
+      const pickedFile = await files.pickFile();
+      if (!pickedFile) return null;
+      if (pickedFile.sizeBytes <= EXPORT_MAX_SIZE_BYTES) return await pickedFile.readText();
+    } catch (error) {
+      logError('Reading the picked file', error);
+      return { refusalCause: 'unreadable' };
+    }
+    await files.purgeCachedCopies().catch((error: unknown) => logError('Cache purge', error));
+    return { refusalCause: 'too_large' };
+  }
 
   return createStore((set, get) => {
-    async function storeMissingMarker(): Promise<void> {
-      const outcome = get().eraseOutcome;
-      if (outcome?.isMarkerStored === false && (await deletion.tryWriteMarker('server'))) {
-        set({ eraseOutcome: { ...outcome, isMarkerStored: true } });
-      }
-    }
-
-    async function deleteServerData(): Promise<void> {
-      await services.friendsApi.deleteAccount();
-      // A second "delete all" has started meanwhile, and the marker is now its own.
-      if (isErasing) return;
-      // Friends opens only without the marker, or the next launch would delete the new identity.
-      await deletion.removeMarker();
-      set({ isServerDeletionPending: false, isServerDeletionFinished: true });
+    /** Returns a listener for a step that spans `startPercent` to `endPercent` of an action. */
+    function trackProgress(startPercent: number, endPercent: number): ProgressListener {
+      set({ progressPercent: startPercent });
+      return (fraction) => {
+        const progressPercent = Math.floor(startPercent + fraction * (endPercent - startPercent));
+        if (progressPercent !== get().progressPercent) set({ progressPercent });
+      };
     }
 
     return {
-      ...createTransferActions(context),
-      isServerDeletionPending: eraseOutcome !== null,
-      isServerDeletionFinished: false,
-      eraseOutcome,
-      async resumeDeletion() {
-        if (eraseOutcome) return;
-        // The next launch repeats a failed purge.
-        services.files.purgeCachedCopies().catch(() => undefined);
-        const marker = await deletion.readMarker();
-        if (marker === 'phoneAndServer') await get().deleteAll();
-        else if (marker === 'server') set({ isServerDeletionPending: true });
+      progressPercent: 0,
+      lastExportedAt: null,
+      loadLastExport: async () =>
+        set({ lastExportedAt: await repositories.lastExportedAt.readValue() }),
+      async exportData({ isIncompleteAllowed }) {
+        const now = clock.getNow();
+        const { text, problem } = await createExportText(
+          repositories.database,
+          now,
+          trackProgress(0, 100),
+        );
+        if (problem && !isIncompleteAllowed) return { problem };
+
+        const fileName = getExportFileName(now);
+        await files.shareJson(fileName, text);
+        await repositories.lastExportedAt
+          .updateValue(() => now.toISOString())
+          .catch((error: unknown) => logError('Saving the export date', error));
+        return { fileName };
       },
-      async deleteAll() {
-        if (isErasing) return;
-        isErasing = true;
-        set({ isServerDeletionPending: true });
-        restartApp(await erasePhone(context, deletion));
+      async pickExportFile({ isFirstRun }) {
+        const reportParseProgress = trackProgress(0, 20);
+        const text = await readPickedText();
+        if (typeof text !== 'string') return text;
+        const file = await parseExportFile(text, reportParseProgress);
+        if ('refusalCause' in file) return file;
+
+        const fileReminder = await getFileReminder(file);
+        const sections = await validateSections(
+          fileReminder === 'blocked' ? omitReminderSwitch(file) : file,
+          trackProgress(20, 80),
+        );
+        if ('refusalCause' in sections) return sections;
+        const reviews = await reviewSections(repositories, sections, {
+          isFirstRun,
+          reportProgress: trackProgress(80, 100),
+        });
+        return {
+          exportedAt: file.exportedAt,
+          isComplete: file.isComplete,
+          sections,
+          reviews,
+          fileReminder,
+        };
       },
-      async resumeServerDeletion({ isOnline }) {
-        if (!get().isServerDeletionPending || isErasing || isCallingServer) return;
-        isCallingServer = true;
-        await storeMissingMarker();
-        if (isOnline) await deleteServerData().catch(() => undefined);
-        isCallingServer = false;
+      async restoreData({ sections, fileReminder }, options) {
+        const reportProgress = trackProgress(0, 100);
+        const previousPhotoId = (await repositories.favoritePerson.readValue())?.photoId;
+        const results = await restoreSections(repositories, sections, {
+          ...options,
+          reportProgress,
+        });
+
+        if (previousPhotoId && !(await repositories.favoritePerson.readValue())?.photoId) {
+          await mediaStore
+            .remove(previousPhotoId)
+            .catch((error: unknown) => logError('Photo removal', error));
+        }
+        const { isReminderEnabled } = await repositories.settings.readFields();
+        return { results, isReminderLeftOff: fileReminder !== 'off' && !isReminderEnabled };
       },
     };
   });

@@ -25,10 +25,12 @@ const ROUTE_ICONS = {
 interface LinkRowProps {
   routeName: keyof typeof ROUTE_ICONS;
   tone?: Tone;
+  /** Replaces the row's fixed subtitle. */
+  subtitle?: string;
 }
 
-/** A row of Ajustes whose text does not depend on stored data. */
-export function LinkRow({ routeName, tone }: LinkRowProps): ReactElement {
+/** A row of Ajustes that opens `routeName`. */
+export function LinkRow({ routeName, tone, subtitle }: LinkRowProps): ReactElement {
   const navigation = useNavigation();
   return (
     <ListRow
@@ -36,7 +38,7 @@ export function LinkRow({ routeName, tone }: LinkRowProps): ReactElement {
       icon={ROUTE_ICONS[routeName]}
       tone={tone}
       title={translate(`settings.links.${routeName}.title`)}
-      subtitle={translate(`settings.links.${routeName}.subtitle`)}
+      subtitle={subtitle ?? translate(`settings.links.${routeName}.subtitle`)}
       onPress={() => navigation.navigate(routeName)}
     />
   );

@@ -2,11 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
+import { joinLabels } from './joinLabels';
 import { RadioTile } from './RadioTile';
 
 interface Choice<Value> {
   value: Value;
   label: string;
+  /** A second line in a `ChoiceList`. */
+  description?: string;
 }
 
 export interface ChoiceGroupProps<Value> {
@@ -31,13 +34,16 @@ export function ChoiceList<Value extends string | number>({
         return (
           <RadioTile
             key={choice.value}
-            label={choice.label}
+            label={joinLabels(choice.label, choice.description)}
             variant="row"
             isChecked={isChecked}
             onPress={() => onChange(choice.value)}
             className="min-h-14 flex-row items-center gap-3"
           >
-            <AppText className="flex-1">{choice.label}</AppText>
+            <View className="flex-1">
+              <AppText>{choice.label}</AppText>
+              {!!choice.description && <AppText variant="caption">{choice.description}</AppText>}
+            </View>
             <View
               className={`h-6 w-6 items-center justify-center rounded-full border-2 ${isChecked ? 'border-primary' : 'border-outline'}`}
             >

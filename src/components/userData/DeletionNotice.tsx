@@ -1,33 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Cloud from 'lucide-react-native/icons/cloud';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 
-import { useUserDataStore } from '../../hooks/useStores';
+import { useDeletionStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import { Notice } from '../ui/Notice';
 
+const SERVER_NOTICES = {
+  serverQueued: { icon: Cloud, textName: 'serverInProgress' },
+  deletingServer: { icon: Cloud, textName: 'serverInProgress' },
+  serverOffline: { icon: CloudOff, textName: 'serverOffline' },
+  serverFailed: { icon: CloudOff, textName: 'serverFailed' },
+} as const;
+
 /** States only the parts of "delete all" that are known to be finished, and the pending one. */
 export function DeletionNotice(): ReactElement | null {
-  const { eraseOutcome, isServerDeletionPending, isServerDeletionFinished } = useUserDataStore(
+  const navigation = useNavigation();
+  const { status, isPhoneEmptied, isMarkerStored, resumeServerDeletion } = useDeletionStore(
     (state) => state,
   );
+  const retryLabel = translate('common.retry');
 
-  if (isServerDeletionPending) {
-    const sentences = [
-      eraseOutcome?.isPhoneErased && translate('userData.deletionStatus.phoneErased'),
-      translate('userData.deletionStatus.serverPending'),
-      eraseOutcome?.isMarkerStored === false && translate('userData.deletionStatus.markerUnsaved'),
-    ];
-    return <Notice tone="primary" icon={CloudOff} message={sentences.filter(Boolean).join(' ')} />;
+  if (status === 'none' || status === 'deletingLocal') return null;
+  if (status === 'localFailed') {
+    const action = { label: retryLabel, onPress: () => navigation.navigate('DeleteAll') };
+    return (
+      <Notice
+        tone="crisis"
+        message={translate('userData.deletionStatus.localFailed')}
+        action={action}
+      />
+    );
   }
-  if (!isServerDeletionFinished) return null;
+  if (status === 'finished') {
+    const message = translate(
+      `userData.deletionStatus.${isPhoneEmptied ? 'allDeleted' : 'serverDeleted'}`,
+    );
+    return <Notice tone="primary" icon={CircleCheck} message={message} />;
+  }
 
-  const status = eraseOutcome?.isPhoneErased ? 'allErased' : 'serverErased';
+  const { icon, textName } = SERVER_NOTICES[status];
+  const sentences = [
+    isPhoneEmptied && translate('userData.deletionStatus.phoneDeleted'),
+    translate(`userData.deletionStatus.${textName}`),
+    !isMarkerStored && translate('userData.deletionStatus.markerUnsaved'),
+  ];
+  const retryAction = {
+    label: retryLabel,
+    onPress: () => void resumeServerDeletion({ isOnline: true }),
+  };
   return (
     <Notice
-      tone="primary"
-      icon={CircleCheck}
-      message={translate(`userData.deletionStatus.${status}`)}
+      tone={status === 'serverFailed' ? 'accent' : 'primary'}
+      icon={icon}
+      message={sentences.filter(Boolean).join(' ')}
+      action={status === 'serverFailed' ? retryAction : undefined}
     />
   );
 }

@@ -1,29 +1,58 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactElement } from 'react';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useIsScreenFocused } from '../../hooks/useIsActive';
+import { useBackInterceptor } from '../../hooks/useBackInterceptor';
 import { useSessionStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
+import type { SectionResult } from '../../repositories/restore';
+import type { RestoreOutcome } from '../../stores/userDataStore';
 import { CompanionCard } from '../companion/CompanionCard';
 import { Screen } from '../layout/Screen';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { RowGroup } from '../ui/RowGroup';
+import { formatSectionResult, hasChanges } from './formatRestore';
+import { SectionSummary } from './SectionSummary';
+import { SkippedTexts } from './SkippedTexts';
 
-export function RestoreResult({ isFirstRun }: { isFirstRun: boolean }): ReactElement {
+interface RestoreResultProps {
+  outcome: RestoreOutcome;
+  isFirstRun: boolean;
+}
+
+function isRestored(result: SectionResult): boolean {
+  return result.choice
+    ? result.selection === 'file'
+    : result.selection !== 'omitted' && hasChanges(result);
+}
+
+function isPartlyLeftOut({ selection, choice, counts }: SectionResult): boolean {
+  return (
+    selection === 'omitted' || counts.skipped > 0 || (choice !== null && selection === 'phone')
+  );
+}
+
+function getHeadingName(results: SectionResult[]): 'all' | 'some' | 'none' {
+  if (!results.some(isRestored)) return 'none';
+  return results.some(isPartlyLeftOut) ? 'some' : 'all';
+}
+
+/** Says what the restore did with each section. */
+export function RestoreResult({ outcome, isFirstRun }: RestoreResultProps): ReactElement {
+  const { results, isReminderLeftOff } = outcome;
   const navigation = useNavigation();
   const enterApp = useSessionStore((state) => state.enterApp);
-  const isFocused = useIsScreenFocused();
-  const heading = translate('userData.restore.doneHeading');
+  const heading = translate(`userData.restore.doneHeading.${getHeadingName(results)}`);
   useAnnouncement(heading);
-
-  // Entering the app closes every open screen, so it waits while Crisis covers this one.
-  useEffect(() => {
-    if (isFirstRun && isFocused) enterApp();
-  }, [enterApp, isFirstRun, isFocused]);
+  // The restore has completed first run, so Back must not return to the welcome.
+  useBackInterceptor(isFirstRun, enterApp);
 
   function openHome(): void {
-    navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
+    if (isFirstRun) enterApp();
+    else navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
   }
 
   return (
@@ -31,6 +60,21 @@ export function RestoreResult({ isFirstRun }: { isFirstRun: boolean }): ReactEle
       <CompanionCard scene="about" title={heading}>
         <AppText color="textMuted">{translate('userData.restore.doneBody')}</AppText>
       </CompanionCard>
+      {isReminderLeftOff && (
+        <Notice isStatic icon={Bell} message={translate('userData.restore.reminderLeftOff')} />
+      )}
+      {results.length > 0 && (
+        <RowGroup>
+          {results.map((result) => (
+            <SectionSummary
+              key={result.name}
+              title={translate(result.label)}
+              lines={formatSectionResult(result)}
+            />
+          ))}
+        </RowGroup>
+      )}
+      <SkippedTexts reviews={results} />
     </Screen>
   );
 }

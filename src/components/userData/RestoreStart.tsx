@@ -5,49 +5,45 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactElement } from 'react';
 
-import type { RefusalCause } from '../../domain/userData/exportFile';
 import { useAction } from '../../hooks/useAction';
 import { useUserDataStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
-import { EXPORT_MAX_SIZE_MB } from '../../schemas/exportFile';
-import type { RestorePreview } from '../../stores/transferActions';
+import type { Refusal } from '../../repositories/exportFile';
+import type { RestorePreview } from '../../stores/userDataStore';
 import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
 import { FactCard } from '../ui/FactCard';
 import { FactRow } from '../ui/FactRow';
 import { Notice } from '../ui/Notice';
 import { DataIntro } from './DataIntro';
+import { formatRefusal } from './formatRestore';
+import { TransferProgress } from './TransferProgress';
 
-function formatRefusal(refusalCause: RefusalCause): string {
-  const cause = translate(`userData.restore.refusal.${refusalCause}`, {
-    maxSizeMb: EXPORT_MAX_SIZE_MB,
-  });
-  return translate('userData.restore.refused', { cause });
+interface RestoreStartProps {
+  isFirstRun: boolean;
+  onPicked(preview: RestorePreview): void;
 }
 
 /** Asks for a file, and says why one is refused. */
-export function RestoreStart({
-  onPicked,
-}: {
-  onPicked(preview: RestorePreview): void;
-}): ReactElement {
+export function RestoreStart({ isFirstRun, onPicked }: RestoreStartProps): ReactElement {
   const pickExportFile = useUserDataStore((state) => state.pickExportFile);
-  const [refusalCause, setRefusalCause] = useState<RefusalCause | null>(null);
+  const [refusal, setRefusal] = useState<Refusal | null>(null);
   const pick = useAction(async () => {
-    setRefusalCause(null);
-    const result = await pickExportFile();
-    if (result && 'file' in result) onPicked(result);
-    else if (result) setRefusalCause(result.refusalCause);
+    setRefusal(null);
+    const result = await pickExportFile({ isFirstRun });
+    if (result && 'reviews' in result) onPicked(result);
+    else setRefusal(result);
   });
 
   return (
     <Screen
       footer={
         <>
-          {refusalCause && <Notice tone="crisis" message={formatRefusal(refusalCause)} />}
+          {refusal && <Notice tone="crisis" message={formatRefusal(refusal)} />}
           {pick.error && (
             <Notice tone="crisis" message={translate('common.readProblem.read_failed')} />
           )}
+          {pick.isPending && <TransferProgress label={translate('userData.restore.reading')} />}
           <Button
             label={translate(`userData.restore.${pick.isPending ? 'reading' : 'pick'}`)}
             isDisabled={pick.isPending}

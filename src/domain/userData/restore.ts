@@ -45,16 +45,10 @@ export function mergeSettings(
   return joinFields({ ...implicitFields, ...preferred }, other);
 }
 
-/** A date has one mission. The user's own text takes precedence, then a mission that is done. */
+/** A date has one mission: a done one over an open one, then one with the user's own text. */
 export function resolveMissionConflict(stored: DailyMission, incoming: DailyMission): Resolution {
-  if (incoming.status === 'open') {
-    return stored.status === 'open' && !stored.customText && incoming.customText
-      ? 'incoming'
-      : 'stored';
-  }
-  if (!stored.customText)
-    return stored.status === 'open' || incoming.customText ? 'incoming' : 'stored';
-  return stored.status === 'open' && incoming.customText === stored.customText
+  if (incoming.status === 'open') return 'stored';
+  return stored.status === 'open' || (incoming.customText && !stored.customText)
     ? 'incoming'
     : 'stored';
 }

@@ -12,8 +12,16 @@ export const userData = {
     savedPhrases: 'Frases guardadas',
     communicationCards: 'Cartões',
   },
+  values: {
+    withPhoto: 'com foto',
+    noNickname: 'Sem apelido',
+    reminder: 'lembrete para %{time}',
+    textScale: 'texto em %{percent}%',
+    settings: '%{parts} e os outros ajustes',
+  },
   export: {
     title: 'Exportar dados',
+    lastFile: 'Último arquivo criado em %{date}',
     heading: 'Uma cópia em um arquivo',
     body: 'Você escolhe onde guardar o arquivo. Seus dados continuam neste celular.',
     healthData:
@@ -30,9 +38,11 @@ export const userData = {
     startIncomplete: 'Exportar sem essa parte',
     shared:
       'O app não sabe se o arquivo foi guardado. Confira se %{fileName} está no lugar que você escolheu.',
+    unreadable:
+      'O arquivo não foi criado, porque o app não conseguiu ler os seus dados. Nada foi apagado. Tente de novo.',
     problem: {
       read_failed:
-        'O arquivo não foi criado, porque o app não conseguiu ler uma parte dos seus dados. Nada foi apagado. Tente de novo.',
+        'O arquivo ainda não foi criado. O app não conseguiu ler uma parte dos seus dados. Você pode exportar o restante agora ou tentar mais tarde.',
       damaged:
         'O arquivo ainda não foi criado. Uma parte dos seus dados está danificada e não pode ir no arquivo. Você pode exportar o restante.',
       newer_format:
@@ -53,28 +63,83 @@ export const userData = {
     pick: 'Escolher arquivo',
     pickAnother: 'Escolher outro arquivo',
     reading: 'Lendo o arquivo',
-    found: 'O que há no arquivo',
-    exportedAt: 'Criado em %{date}',
-    nickname: 'Apelido',
-    companion: 'Companheiro',
-    favoritePerson: 'Pessoa favorita',
-    noRecords: 'O arquivo não tem registros.',
+    found: 'Confira antes de restaurar',
+    exportedAt: 'Arquivo criado em %{date}.',
     incomplete:
       'Quando este arquivo foi criado, uma parte dos dados não pôde ser lida. Essa parte não está nele.',
-    effects: 'O que acontece',
-    joinsRecords: 'Os registros do arquivo se juntam aos deste celular, sem repetir.',
-    fillsUnset:
-      'O apelido, os ajustes e a pessoa favorita só vêm do arquivo se você ainda não definiu neste celular.',
-    opensHome: 'O app abre no Início, com os registros e os ajustes do arquivo.',
-    replacesCompanion: 'Seu companheiro passa a ser %{name}, como está no arquivo.',
-    keepsCompanion: 'O companheiro que você escolheu neste celular continua igual.',
+    nothingNew: 'O arquivo não tem nada novo para este celular.',
+    choices: 'Escolha qual fica',
+    keepPhone: 'Deste celular',
+    useFile: 'Do arquivo',
+    changes: 'Vem do arquivo',
+    changesHint: 'Inclui o que você apagou depois de exportar. Desmarque o que não quiser trazer.',
+    unchanged: 'Não muda',
+    skippedTexts: 'Textos que ficam só no arquivo',
+    moreSkippedTexts: { one: 'E mais 1 texto.', other: 'E mais %{count} textos.' },
+    limit: {
+      total: 'no máximo %{maxCount} registros',
+      monthly: 'no máximo %{maxCount} registros por mês',
+    },
+    overLimit: 'Fica de fora. Junto com os deste celular, passa do limite: %{limit} e 1,9 MB.',
+    review: {
+      value: {
+        added: 'Novo neste celular',
+        identical: 'Já está neste celular',
+        skipped: 'Diferente: fica o deste celular',
+      },
+      records: {
+        added: { one: '1 novo', other: '%{countText} novos' },
+        replaced: {
+          one: '1 diferente: fica o do arquivo, que é mais novo',
+          other: '%{countText} diferentes: ficam os do arquivo, que são mais novos',
+        },
+        duplicated: {
+          one: '1 diferente: ficam as duas versões',
+          other: '%{countText} diferentes: ficam as duas versões',
+        },
+        skipped: {
+          one: '1 diferente: fica o deste celular',
+          other: '%{countText} diferentes: ficam os deste celular',
+        },
+        identical: { one: '1 já está neste celular', other: '%{countText} já estão neste celular' },
+      },
+    },
+    result: {
+      omitted: 'Ficou de fora',
+      value: {
+        added: 'Veio do arquivo',
+        identical: 'Já estava neste celular',
+        skipped: 'Ficou o deste celular',
+      },
+      records: {
+        added: { one: '1 adicionado', other: '%{countText} adicionados' },
+        replaced: { one: '1 atualizado', other: '%{countText} atualizados' },
+        duplicated: {
+          one: '1 ficou com as duas versões',
+          other: '%{countText} ficaram com as duas versões',
+        },
+        skipped: {
+          one: '1 ficou como estava neste celular',
+          other: '%{countText} ficaram como estavam neste celular',
+        },
+        identical: {
+          one: '1 já estava neste celular',
+          other: '%{countText} já estavam neste celular',
+        },
+      },
+    },
+    reminderLeftOff: 'O lembrete da missão continua desligado. Você pode ligar em Ajustes.',
     reminderBlocked:
       'O lembrete da missão precisa de permissão neste celular. Você pode ligar de novo em Ajustes.',
     start: 'Restaurar',
     pending: 'Restaurando',
     failed:
       'A restauração não terminou. O celular pode estar sem espaço. Nada foi apagado, e tentar de novo não repete registros.',
-    doneHeading: 'Os dados foram restaurados.',
+    doneHeading: {
+      all: 'Os dados foram restaurados.',
+      some: 'Uma parte dos dados foi restaurada.',
+      none: 'Nenhum dado mudou.',
+    },
     doneBody: 'Fotos e amigos não vêm no arquivo. Você pode adicionar de novo quando quiser.',
     goHome: 'Ir para o Início',
     refused: '%{cause} Nada mudou neste celular.',
@@ -90,6 +155,7 @@ export const userData = {
         'Este arquivo foi salvo por outro programa, com uma codificação diferente de UTF-8. Use o arquivo original ou exporte de novo.',
       newer_format:
         'Este arquivo é de uma versão mais nova do Ao Lado. Atualize o app e tente de novo.',
+      over_limit: 'Este arquivo passa do limite em %{section}: %{limit}.',
       invalid:
         'Este arquivo tem dados alterados, que o app não reconhece. Use o arquivo original ou exporte de novo.',
     },
@@ -138,15 +204,18 @@ export const userData = {
     confirmation: 'Apagar todos os seus dados agora? Não é possível desfazer.',
     confirm: 'Sim, apagar tudo',
     pending: 'Apagando os dados deste celular.',
-    failed:
-      'O app não conseguiu apagar tudo. Uma parte dos seus dados pode continuar neste celular. Você pode tentar de novo.',
   },
   deletionStatus: {
-    phoneErased: 'Seus dados foram apagados deste celular.',
-    allErased: 'Seus dados foram apagados deste celular e do servidor.',
-    serverErased: 'Seus dados foram apagados do servidor.',
-    serverPending:
+    localFailed:
+      'O app não conseguiu apagar tudo. Uma parte dos seus dados pode continuar neste celular. Você pode tentar de novo agora. O app também tenta quando abrir de novo.',
+    phoneDeleted: 'Seus dados foram apagados deste celular.',
+    allDeleted: 'Seus dados foram apagados deste celular e do servidor.',
+    serverDeleted: 'Seus dados foram apagados do servidor.',
+    serverInProgress: 'Apagando os dados do servidor.',
+    serverOffline:
       'Falta apagar os dados do servidor. O app faz isso quando estiver aberto com internet. Até lá, a aba Amigos fica fechada.',
+    serverFailed:
+      'Não foi possível apagar os dados do servidor. O app tenta de novo a cada minuto. Até lá, a aba Amigos fica fechada.',
     markerUnsaved:
       'O celular não conseguiu guardar esse pedido. Se o app fechar antes de terminar, use Apagar tudo de novo, em Ajustes.',
   },

@@ -5,10 +5,10 @@ import { type RecordMergeOptions, RecordMerger } from '../../domain/userData/rec
 import type { TranslationKey } from '../../i18n/translate';
 import type { Database } from '../database';
 import type { ListOptions, ListRepository } from '../listRepository';
-import { StorageError } from '../storageError';
 import { canStoreRecords } from '../storedValue';
 import {
   createMergeCounts,
+  ignoreReadFailure,
   type Section,
   type SectionLimit,
   SectionLimitError,
@@ -124,12 +124,7 @@ export function createListSection<Item extends object>(
       const yieldIfDue = createTimeSlicer();
       const { listShards, readShard } = createAccess(database);
       for (const shard of await listShards()) {
-        try {
-          receiveData(await readShard(shard));
-        } catch (error) {
-          // `database` has reported the failed read, and the other shards are still readable.
-          if (!(error instanceof StorageError)) throw error;
-        }
+        await readShard(shard).then(receiveData, ignoreReadFailure);
         await yieldIfDue();
       }
     },

@@ -1,8 +1,12 @@
 import type { TranslationKey } from '../../i18n/translate';
 import type { Database } from '../database';
+import { StorageError } from '../storageError';
 
 /** The side whose version of a single value a restore prefers. */
 export type RestoreSource = 'phone' | 'file';
+
+/** Receives the finished fraction of a task, from 0 to 1. */
+export type ProgressListener = (fraction: number) => void;
 
 /** How the records of a file compare with the phone's. A single value counts as one record. */
 export interface MergeCounts {
@@ -27,8 +31,8 @@ export interface SectionPlan {
   skippedTexts: string[];
   /** Set when the phone's and the file's records together exceed what one key may hold. */
   exceededLimit: SectionLimit | null;
-  /** Every write is idempotent. `reportProgress` receives a fraction from 0 to 1. */
-  applyPlan(source: RestoreSource, reportProgress: (fraction: number) => void): Promise<void>;
+  /** Every write is idempotent. */
+  applyPlan(source: RestoreSource, reportProgress: ProgressListener): Promise<void>;
 }
 
 export interface SectionLimit {
@@ -53,6 +57,11 @@ export interface Section {
   /** Passes the value, or the records of each key, oldest first. It skips a key that fails to read. */
   readData(database: Database, receiveData: (data: unknown) => void): Promise<void>;
   createContent(): SectionContent;
+}
+
+/** Lets an export continue past a key whose read failed, which the database has already reported. */
+export function ignoreReadFailure(error: unknown): void {
+  if (!(error instanceof StorageError)) throw error;
 }
 
 export class SectionLimitError extends Error {

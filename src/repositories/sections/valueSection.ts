@@ -2,7 +2,7 @@ import type { ValueMergeRule } from '../../domain/userData/mergeRules';
 import type { TranslationKey } from '../../i18n/translate';
 import type { Database } from '../database';
 import type { Schema } from '../storedValue';
-import { createMergeCounts, type Section, type SectionPlan } from './section';
+import { createMergeCounts, ignoreReadFailure, type Section, type SectionPlan } from './section';
 
 export interface ValueSectionOptions<Value> {
   label: TranslationKey;
@@ -42,7 +42,7 @@ export function createValueSection<Value>(
     return JSON.stringify(schema.parse(first)) === JSON.stringify(schema.parse(second));
   }
 
-  function omitLocalFields(value: Value): unknown {
+  function omitLocalFields(value: Value | null): unknown {
     if (!localFields || !value) return value;
     return Object.fromEntries(Object.entries(value).filter(([name]) => !(name in localFields)));
   }
@@ -97,8 +97,9 @@ export function createValueSection<Value>(
     label,
     isList: false,
     async readData(database, receiveData) {
-      const value = await createAccess(database).readValue();
-      receiveData(value === null ? null : omitLocalFields(value));
+      await createAccess(database)
+        .readValue()
+        .then((value) => receiveData(omitLocalFields(value)), ignoreReadFailure);
     },
     createContent() {
       let incoming: Value | null = null;

@@ -11,6 +11,7 @@ import { ReadProblemNotice } from '../../components/storage/ReadProblemNotice';
 import { ListRow } from '../../components/ui/ListRow';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { SectionHeading } from '../../components/ui/SectionHeading';
+import { ExportRow } from '../../components/userData/ExportRow';
 import { useFavoritePerson } from '../../hooks/useFavoritePerson';
 import { useCompanionStore, useReminderStore, useSettingsStore } from '../../hooks/useStores';
 import { formatReminderSummary } from '../../i18n/formatReminder';
@@ -78,7 +79,7 @@ export function SettingsScreen(): ReactElement {
       <SectionHeading title={translate('settings.sections.data')} />
       <RowGroup>
         <LinkRow routeName="About" />
-        <LinkRow routeName="Export" />
+        <ExportRow />
         <LinkRow routeName="Restore" />
         <LinkRow routeName="ChangePhone" />
         <LinkRow routeName="DeleteAll" tone="crisis" />

@@ -16,12 +16,12 @@ import { FactCard } from '../../components/ui/FactCard';
 import { FactRow } from '../../components/ui/FactRow';
 import { Notice } from '../../components/ui/Notice';
 import { DataIntro } from '../../components/userData/DataIntro';
-import { useUserDataStore } from '../../hooks/useStores';
+import { useDeletionStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 
 function DeleteAllActions(): ReactElement {
   const navigation = useNavigation();
-  const deleteAll = useUserDataStore((state) => state.deleteAll);
+  const deleteAll = useDeletionStore((state) => state.deleteAll);
 
   function renderButtons(showQuestion: () => void, isPending: boolean): ReactElement {
     if (isPending)
@@ -55,10 +55,12 @@ function DeleteAllActions(): ReactElement {
 }
 
 export function DeleteAllScreen(): ReactElement {
-  const hasFailed = useUserDataStore((state) => state.eraseOutcome?.isPhoneErased === false);
+  const hasFailed = useDeletionStore((state) => state.status === 'localFailed');
   return (
     <Screen footer={<DeleteAllActions />}>
-      {hasFailed && <Notice tone="crisis" message={translate('userData.deleteAll.failed')} />}
+      {hasFailed && (
+        <Notice tone="crisis" message={translate('userData.deletionStatus.localFailed')} />
+      )}
       <DataIntro
         icon={Trash}
         tone="crisis"

@@ -13,11 +13,12 @@ import { FactCard } from '../../components/ui/FactCard';
 import { FactRow } from '../../components/ui/FactRow';
 import { Notice } from '../../components/ui/Notice';
 import { DataIntro } from '../../components/userData/DataIntro';
+import { TransferProgress } from '../../components/userData/TransferProgress';
 import { useAction } from '../../hooks/useAction';
 import { useUserDataStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import { StorageError } from '../../repositories/storageError';
-import type { ExportResult } from '../../stores/transferActions';
+import type { ExportResult } from '../../stores/userDataStore';
 
 export function ExportScreen(): ReactElement {
   const exportData = useUserDataStore((state) => state.exportData);
@@ -27,7 +28,7 @@ export function ExportScreen(): ReactElement {
     setResult(null);
     setResult(await exportData({ isIncompleteAllowed: problem !== null }));
   });
-  const errorKey = share.error instanceof StorageError ? 'problem.read_failed' : 'failed';
+  const errorKey = share.error instanceof StorageError ? 'unreadable' : 'failed';
   const idleLabelKey = problem ? 'startIncomplete' : 'start';
 
   return (
@@ -41,6 +42,7 @@ export function ExportScreen(): ReactElement {
           {result && 'fileName' in result && (
             <Notice tone="primary" message={translate('userData.export.shared', result)} />
           )}
+          {share.isPending && <TransferProgress label={translate('userData.export.pending')} />}
           <Button
             label={translate(`userData.export.${share.isPending ? 'pending' : idleLabelKey}`)}
             isDisabled={share.isPending}

@@ -4,20 +4,20 @@ import { RestoreResult } from '../../components/userData/RestoreResult';
 import { RestoreReview } from '../../components/userData/RestoreReview';
 import { RestoreStart } from '../../components/userData/RestoreStart';
 import { useSessionStore } from '../../hooks/useStores';
-import type { RestorePreview } from '../../stores/transferActions';
+import type { RestoreOutcome, RestorePreview } from '../../stores/userDataStore';
 
 export function RestoreScreen(): ReactElement {
   const isFirstRun = useSessionStore((state) => state.phase === 'firstRun');
-  const [step, setStep] = useState<'start' | RestorePreview | 'restored'>('start');
+  const [step, setStep] = useState<'start' | RestorePreview | RestoreOutcome>('start');
 
-  if (step === 'start') return <RestoreStart onPicked={setStep} />;
-  if (step === 'restored') return <RestoreResult isFirstRun={isFirstRun} />;
+  if (step === 'start') return <RestoreStart isFirstRun={isFirstRun} onPicked={setStep} />;
+  if ('results' in step) return <RestoreResult outcome={step} isFirstRun={isFirstRun} />;
   return (
     <RestoreReview
       preview={step}
       isFirstRun={isFirstRun}
       onCancel={() => setStep('start')}
-      onRestored={() => setStep('restored')}
+      onRestored={setStep}
     />
   );
 }

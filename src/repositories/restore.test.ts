@@ -4,7 +4,6 @@ import exportFixture from '../../test/fixtures/export-v1.json';
 import storedFixture from '../../test/fixtures/stored-data-v1.json';
 import { getDefaultCompanion } from '../domain/companion/companion';
 import { createRepositories } from './createRepositories';
-import { mergeUserData, readUserData } from './userDataRepository';
 
 const { data } = exportFixture;
 

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { getLocalDate } from '../../domain/common/dates';
+import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
+import { useUserDataStore } from '../../hooks/useStores';
+import { formatLongDate } from '../../i18n/formatDate';
+import { translate } from '../../i18n/translate';
+import { LinkRow } from '../settings/LinkRow';
+
+/** The export row of Ajustes. It says when a file was last made, not that the user kept it. */
+export function ExportRow(): ReactElement {
+  const lastExportedAt = useUserDataStore((state) => state.lastExportedAt);
+  useLoadOnFocus(useUserDataStore((state) => state.loadLastExport));
+  const date = lastExportedAt && formatLongDate(getLocalDate(new Date(lastExportedAt)));
+  return (
+    <LinkRow
+      routeName="Export"
+      subtitle={date ? translate('userData.export.lastFile', { date }) : undefined}
+    />
+  );
+}

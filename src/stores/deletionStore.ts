@@ -1,0 +1,185 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import { logError } from '../domain/common/logError';
+import { StorageError } from '../repositories/storageError';
+import type { PendingDeletion } from '../schemas/pendingDeletion';
+import type { Files } from '../services/files';
+import type { Stores } from './storeContext';
+
+/**
+ * The states of "delete all". The stored marker, `pendingDeletion`, tells the next launch where to resume.
+ *
+ *   status          marker            next
+ *   none            absent            deletingLocal, on the user's confirmation
+ *   deletingLocal   phoneAndServer    serverQueued or localFailed, in new stores
+ *   localFailed     phoneAndServer*   deletingLocal, on a retry or at the next launch
+ *   serverQueued    server            deletingServer or serverOffline
+ *   serverOffline   server            deletingServer
+ *   deletingServer  server            finished or serverFailed
+ *   serverFailed    server            deletingServer or serverOffline
+ *   finished        absent
+ *
+ * (*) It is `server` when only the cache or the reminder failed, which every launch clears again.
+ */
+export type DeletionStatus =
+  | 'none'
+  | 'deletingLocal'
+  | 'localFailed'
+  | 'serverQueued'
+  | 'serverOffline'
+  | 'deletingServer'
+  | 'serverFailed'
+  | 'finished';
+
+/** The end of the local part, which the replaced stores hand to the new ones. */
+export interface LocalDeletionResult {
+  status: 'serverQueued' | 'localFailed';
+  /** When false, only memory holds the pending server part, and closing the app loses it. */
+  isMarkerStored: boolean;
+}
+
+export interface DeletionState {
+  status: DeletionStatus;
+  isMarkerStored: boolean;
+  /** Whether the local part ended in this run. After a relaunch the phone may hold new data. */
+  isPhoneEmptied: boolean;
+  /** Runs at launch: purges the cached copies and continues from the stored marker. */
+  resumeDeletion(): Promise<void>;
+  /** Deletes the local data and restarts the app, whose new stores delete the server's. */
+  deleteAll(): Promise<void>;
+  /** Never rejects: a failure sets `serverFailed`. */
+  resumeServerDeletion(options: { isOnline: boolean }): Promise<void>;
+}
+
+const SERVER_WAITING_STATUSES: DeletionStatus[] = ['serverQueued', 'serverOffline', 'serverFailed'];
+
+/** While true, Friends stays closed and nothing may sign in. */
+export function selectIsDeletionPending({ status }: DeletionState): boolean {
+  return status !== 'none' && status !== 'finished';
+}
+
+/** Runs every step, also after a failed one, and returns whether all succeeded. */
+async function runSteps(...steps: (() => Promise<unknown>)[]): Promise<boolean> {
+  let isSuccessful = true;
+  for (const step of steps) {
+    try {
+      await step();
+    } catch (error) {
+      logError('A step of delete all', error);
+      isSuccessful = false;
+    }
+  }
+  return isSuccessful;
+}
+
+/** Returns `files` such that no export or PDF is started after the deletion or outlives it. */
+export function guardSharedFiles(files: Files, getState: () => DeletionState): Files {
+  async function shareUnlessDeleting(
+    fileName: string,
+    shareFile: () => Promise<void>,
+  ): Promise<void> {
+    const isDeleting = (): boolean => getState().status === 'deletingLocal';
+    if (isDeleting()) throw new StorageError('closed', fileName);
+    try {
+      await shareFile();
+    } finally {
+      if (isDeleting()) await runSteps(() => files.purgeCachedCopies());
+    }
+  }
+
+  return {
+    shareJson: (fileName, json) =>
+      shareUnlessDeleting(fileName, () => files.shareJson(fileName, json)),
+    sharePdf: (fileName, html) =>
+      shareUnlessDeleting(fileName, () => files.sharePdf(fileName, html)),
+    pickFile: () => files.pickFile(),
+    purgeCachedCopies: () => files.purgeCachedCopies(),
+  };
+}
+
+export function createDeletionStore({
+  services,
+  repositories: { database, pendingDeletion },
+  localDeletionResult,
+  restartApp,
+}: Stores): StoreApi<DeletionState> {
+  let isMarkerKnownSafe = false;
+
+  async function readMarker(): Promise<PendingDeletion | null> {
+    const stored = await pendingDeletion.inspectValue();
+    isMarkerKnownSafe = stored.status !== 'valid' || stored.data !== 'phoneAndServer';
+    if (stored.status === 'valid') return stored.data;
+    // A damaged marker does not show that the local part is unfinished, so it deletes nothing local.
+    return stored.status === 'missing' ? null : 'server';
+  }
+
+  function writeMarker(marker: PendingDeletion): Promise<boolean> {
+    return runSteps(() => pendingDeletion.updateValue(() => marker));
+  }
+
+  async function deleteLocalData(): Promise<LocalDeletionResult> {
+    const isMarkerWritten = await writeMarker('phoneAndServer');
+    // `firstRunCompleted` stays until the rest is gone, so that no welcome hides remaining data.
+    const isDataDeleted = await runSteps(
+      () => database.removeAllKeys(['pendingDeletion', 'firstRunCompleted']),
+      () => services.mediaStore.removeAll(),
+    );
+    const areCopiesDeleted = await runSteps(
+      () => services.files.purgeCachedCopies(),
+      () => services.reminders.cancelReminder(),
+    );
+    // A disk that was full has room now.
+    if (!isMarkerWritten) await writeMarker('phoneAndServer');
+    if (!isDataDeleted || !(await runSteps(() => database.removeAllKeys(['pendingDeletion'])))) {
+      return { status: 'localFailed', isMarkerStored: true };
+    }
+
+    // The marker must leave `phoneAndServer`, or the next launch would delete new data.
+    const isMarkerStored = await writeMarker('server');
+    const isMarkerSafe = isMarkerStored || (await runSteps(pendingDeletion.removeValue));
+    return {
+      status: isMarkerSafe && areCopiesDeleted ? 'serverQueued' : 'localFailed',
+      isMarkerStored,
+    };
+  }
+
+  const store = createStore<DeletionState>((set, get) => ({
+    status: localDeletionResult?.status ?? 'none',
+    isMarkerStored: localDeletionResult?.isMarkerStored ?? true,
+    isPhoneEmptied: localDeletionResult?.status === 'serverQueued',
+    async resumeDeletion() {
+      if (localDeletionResult) return;
+      services.files.purgeCachedCopies().catch((error: unknown) => logError('Cache purge', error));
+      const marker = await readMarker();
+      if (marker === 'phoneAndServer') await get().deleteAll();
+      else if (marker === 'server' && get().status === 'none') set({ status: 'serverQueued' });
+    },
+    async deleteAll() {
+      if (get().status === 'deletingLocal') return;
+      set({ status: 'deletingLocal' });
+      restartApp(await deleteLocalData());
+    },
+    async resumeServerDeletion({ isOnline }) {
+      if (!SERVER_WAITING_STATUSES.includes(get().status)) return;
+      set({ status: isOnline ? 'deletingServer' : 'serverOffline' });
+      if (!get().isMarkerStored && (await writeMarker('server'))) set({ isMarkerStored: true });
+      if (!isOnline) return;
+
+      const isServerDeleted = await runSteps(() => services.friendsApi.deleteAccount());
+      // A second "delete all" may have started meanwhile, and then owns the marker and the status.
+      const isCurrent = (): boolean => get().status === 'deletingServer';
+      // Friends opens only without the marker, or the next launch would delete the new identity.
+      const isFinished =
+        isServerDeleted && isCurrent() && (await runSteps(pendingDeletion.removeValue));
+      if (isCurrent()) set({ status: isFinished ? 'finished' : 'serverFailed' });
+    },
+  }));
+
+  // No data is written that this deletion, or its resumption at the next launch, would delete.
+  database.setWriteGuard(async (key) => {
+    if (key === 'pendingDeletion') return true;
+    if (!isMarkerKnownSafe) await readMarker();
+    return isMarkerKnownSafe && store.getState().status !== 'deletingLocal';
+  });
+  return store;
+}
