@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
 import { expect, test } from './fixtures';
-import { DEVICES, emulateDevice, listScenarios, openScenario } from './scenarioRunner';
+import { emulateDevice, getDevice, listScenarios, openScenario } from './scenarioRunner';
 
 const SHARD_COUNT = 4;
 const TARGET_MIN_SIZE = 48;
@@ -40,12 +40,13 @@ function findOverflowingText(page) {
   );
 }
 
+/** A run of 20 or more letters is a user's own text, which has to break in order to fit. */
 function findBrokenWords(page) {
   return page.locator('div[dir=auto]:visible, [role=heading]:visible').evaluateAll((texts) =>
     texts
       .flatMap((text) => [...text.childNodes].filter((node) => node.nodeType === Node.TEXT_NODE))
       .flatMap((node) =>
-        [...node.data.matchAll(/\p{L}+/gu)]
+        [...node.data.matchAll(/(?<!\p{L})\p{L}{1,19}(?!\p{L})/gu)]
           .filter(({ 0: word, index }) => {
             const range = new Range();
             range.setStart(node, index);
@@ -64,7 +65,7 @@ for (let shardIndex = 0; shardIndex < SHARD_COUNT; shardIndex += 1) {
   }) => {
     test.setTimeout(600_000);
     // The small phone with 200% text is the hardest layout.
-    const device = DEVICES.at(-1);
+    const device = getDevice('small-200');
     await emulateDevice(page, device);
     await page.emulateMedia({ colorScheme: shardIndex % 2 === 0 ? 'light' : 'dark' });
     const scenarios = (await listScenarios(page, previewUrl)).filter(

@@ -6,7 +6,9 @@ export type ScenarioScript = Pick<Scenario, 'name' | 'steps'>;
 
 /** Longer than a double tap, and than the delay before a confirmation accepts a tap. */
 export const TAP_INTERVAL_MS = 550;
-const SETTLE_MS = 250;
+/** A page has settled after this long without a DOM change, or after `SETTLE_MAX_MS` at most. */
+const SETTLE_QUIET_MS = 60;
+const SETTLE_MAX_MS = 300;
 
 export interface Device {
   name: string;
@@ -41,14 +43,39 @@ export async function listScenarios(page: Page, previewUrl: string): Promise<Sce
   return page.evaluate<ScenarioScript[]>('globalThis.scenarios');
 }
 
+export function getDevice(name: string): Device {
+  const device = DEVICES.find((candidate) => candidate.name === name);
+  if (!device) throw new RangeError(`name "${name}" is not in DEVICES`);
+  return device;
+}
+
+/** Gives `page` the window of a device, and a running clock that the steps can advance. */
 export async function emulateDevice(page: Page, { viewport, insets }: Device): Promise<void> {
+  await page.clock.install();
   await page.setViewportSize(viewport);
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
+async function waitUntilSettled(page: Page): Promise<void> {
+  await page.evaluate(
+    ({ quietMs, maxMs }) =>
+      new Promise((resolve) => {
+        let timeoutId = setTimeout(resolve, quietMs);
+        const observer = new MutationObserver(() => {
+          clearTimeout(timeoutId);
+          timeoutId = setTimeout(resolve, quietMs);
+        });
+        observer.observe(document.body, { childList: true, characterData: true, subtree: true });
+        setTimeout(() => resolve(observer.disconnect()), maxMs);
+      }),
+    { quietMs: SETTLE_QUIET_MS, maxMs: SETTLE_MAX_MS },
+  );
+}
+
 async function runStep(page: Page, step: ScenarioStep): Promise<void> {
   if ('waitMs' in step) return page.waitForTimeout(step.waitMs);
+  if ('skipMs' in step) return page.clock.fastForward(step.skipMs);
 
   const [selector, name] =
     'press' in step
@@ -58,21 +85,26 @@ async function runStep(page: Page, step: ScenarioStep): Promise<void> {
   const control = page
     .locator(`${selector}[aria-label^=${JSON.stringify(name)}]:visible:not([aria-hidden=true] *)`)
     .first();
+  await control.waitFor();
+  await page.clock.fastForward(TAP_INTERVAL_MS);
   await ('press' in step ? control.click() : control.fill(step.text));
 }
 
-/** Opens `scenario` in `page` and performs its steps. */
+/** Opens a scenario and performs its steps. `inspectPage` runs after the load and after each step. */
 export async function openScenario(
   page: Page,
   previewUrl: string,
   { name, steps = [] }: ScenarioScript,
   { textScale }: Device,
+  inspectPage?: (step?: ScenarioStep) => Promise<void>,
 ): Promise<void> {
   await page.goto(`${previewUrl}/?scenario=${name}&textScale=${textScale}`);
   await page.getByRole('button', { name: 'Linha de apoio em crise' }).last().waitFor();
-  for (const [index, step] of steps.entries()) {
-    if (index > 0) await page.waitForTimeout(TAP_INTERVAL_MS);
+  await waitUntilSettled(page);
+  await inspectPage?.();
+  for (const step of steps) {
     await runStep(page, step);
+    await waitUntilSettled(page);
+    await inspectPage?.(step);
   }
-  await page.waitForTimeout(SETTLE_MS);
 }

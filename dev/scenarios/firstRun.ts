@@ -22,6 +22,12 @@ export const firstRunScenarios: Scenario[] = [
     steps: [{ press: 'Gato' }],
   },
   {
+    name: 'first-run-unbroken-nickname',
+    isFirstRun: true,
+    route: { name: 'FirstRunSpecies', params: { nickname: 'Mariaeduardafernanda' } },
+    steps: [{ press: 'Ir para o Início' }],
+  },
+  {
     name: 'first-run-save-failed',
     isFirstRun: true,
     route: { name: 'FirstRunSpecies', params: { nickname: 'Ana' } },

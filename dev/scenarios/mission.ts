@@ -8,9 +8,12 @@ import type { Scenario } from './scenario';
 const LONG_CUSTOM_TEXT =
   'Estou organizando minha coleção de mapas antigos por região e por década, com intervalos para beber água e descansar do barulho da obra.';
 
+const FIELD_LABEL = 'O que você está fazendo?';
+
 const route = { name: 'Mission' } as const;
 const openForm = { press: 'Já estou fazendo algo que conta' };
 const saveForm = { press: 'Salvar como feita' };
+const crisisText = { fill: FIELD_LABEL, text: 'Quero morrer' };
 const longestMission = getMissions().reduce((longest, mission) =>
   mission.text.length > longest.text.length ? mission : longest,
 );
@@ -34,6 +37,22 @@ export const missionScenarios: Scenario[] = [
   { name: 'mission-done', route, steps: [{ press: 'Marcar como feita' }, { waitMs: 1000 }] },
   { name: 'mission-custom', route, steps: [openForm] },
   { name: 'mission-custom-blank', route, steps: [openForm, saveForm] },
+  {
+    name: 'mission-custom-restored',
+    route,
+    steps: [
+      openForm,
+      { fill: FIELD_LABEL, text: 'Lavando a louça' },
+      { press: 'Voltar' },
+      openForm,
+    ],
+  },
+  { name: 'mission-custom-offer', route, steps: [openForm, crisisText] },
+  {
+    name: 'mission-custom-after-crisis',
+    route,
+    steps: [openForm, crisisText, saveForm, { press: 'Agora não' }],
+  },
   {
     name: 'mission-custom-done',
     route,

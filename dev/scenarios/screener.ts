@@ -4,6 +4,7 @@ import { createResult } from '../seeds/sampleDiary';
 import { failWrites } from '../fakes/simulateFailures';
 import type { Scenario, ScenarioStep } from './scenario';
 
+const TWO_DAYS_MS = 48 * 60 * 60 * 1000;
 const PHQ9_ROUTE: AppSetup['route'] = { name: 'Screener', params: { type: 'PHQ9' } };
 const GAD7_ROUTE: AppSetup['route'] = { name: 'Screener', params: { type: 'GAD7' } };
 const HISTORY_ROUTE: AppSetup['route'] = { name: 'ScreenerHistory' };
@@ -37,6 +38,17 @@ export const screenerScenarios: Scenario[] = [
     steps: [...createAnswerSteps([1]), { press: 'Voltar' }],
   },
   {
+    name: 'screener-stale',
+    route: { name: 'Screeners' },
+    steps: [
+      { press: 'Sintomas de ansiedade' },
+      ...createAnswerSteps([1]),
+      { press: 'Parar' },
+      { skipMs: TWO_DAYS_MS },
+      { press: 'Sintomas de ansiedade' },
+    ],
+  },
+  {
     name: 'screener-discard-confirmation',
     route: GAD7_ROUTE,
     steps: [...createAnswerSteps([1]), { press: 'Voltar' }, { press: 'Apagar respostas' }],
@@ -57,6 +69,7 @@ export const screenerScenarios: Scenario[] = [
     steps: createAnswerSteps([0, 0, 0, 0, 0, 0, 0, 0, 0]),
   },
   { name: 'screener-result', route: GAD7_ROUTE, steps: gad7Steps },
+  { name: 'screener-correction', route: GAD7_ROUTE, steps: [...gad7Steps, { press: 'Corrigir' }] },
   {
     name: 'screener-result-flagged',
     route: PHQ9_ROUTE,

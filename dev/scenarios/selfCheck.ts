@@ -1,3 +1,4 @@
+import { findSituation } from '../../src/content/bundledContent';
 import { getThemeId } from '../../src/domain/practice/practice';
 import { selectTopThemes } from '../../src/domain/selfCheck/selfCheck';
 import { createSeed } from '../../src/domain/selfCheck/selfCheckSeed';
@@ -9,6 +10,8 @@ import { createFakeRandom } from '../fakes/fakeRandom';
 import type { AppContext } from '../prepareApp';
 import { failWrites } from '../fakes/simulateFailures';
 import type { Scenario } from './scenario';
+
+const SEED_SAMPLE_SIZE = 20;
 
 const seed = createSeed(1, createFakeRandom().getFraction);
 const situationIds = getSeedSituationIds(seed);
@@ -22,6 +25,17 @@ const result = createResult({ work: 2, family: 1, phone: 1 });
 
 function seedResult({ services, repositories }: AppContext): Promise<void> {
   return repositories.selfChecks.saveRecord({ ...createDatedRecord(services), ...result });
+}
+
+/** Returns the seed with the longest first scene among a sample of seeds. */
+function findSeedWithLongScene(): string {
+  const { getFraction } = createFakeRandom();
+  const getSceneLength = (candidate: string): number =>
+    findSituation(getSeedSituationIds(candidate)[0] ?? '')?.text.length ?? 0;
+  return Array.from({ length: SEED_SAMPLE_SIZE }, () => createSeed(1, getFraction)).reduce(
+    (longest, candidate) =>
+      getSceneLength(candidate) > getSceneLength(longest) ? candidate : longest,
+  );
 }
 
 const introductionRoute = { name: 'SelfCheck' } as const;
@@ -43,6 +57,10 @@ export const selfCheckScenarios: Scenario[] = [
       await seedResult(context);
       context.services.storage.failingReadKeys = /selfChecks/;
     },
+  },
+  {
+    name: 'self-check-longest-question',
+    route: { name: 'SelfCheckQuestions', params: { seed: findSeedWithLongScene() } },
   },
   { name: 'self-check-question', route: questionsRoute, steps: [answerStep] },
   {

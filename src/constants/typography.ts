@@ -31,5 +31,8 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
+/** The largest font size at which "moderadamente" fits a card in a window 320 points wide. */
+export const LONG_WORD_MAX_FONT_SIZE = 28;
+
 /** From this text scale on, rows stack and decoration is hidden. */
 export const LARGE_TEXT_SCALE = 1.4;

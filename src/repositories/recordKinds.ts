@@ -25,7 +25,7 @@ import { practiceLogSchema } from '../schemas/practiceLog';
 import { reviewMarkSchema } from '../schemas/reviewMark';
 import { savedPhraseSchema } from '../schemas/savedPhrase';
 import { screenerSchema } from '../schemas/screener';
-import { selfCheckSchema } from '../schemas/selfCheck';
+import { selfCheckAttemptSchema, selfCheckSchema } from '../schemas/selfCheck';
 import { settingsSchema } from '../schemas/settings';
 import { defineFields, defineList, defineLog, defineMovableLog, defineValue } from './defineKind';
 
@@ -109,6 +109,7 @@ export const RECORD_KINDS = {
     maxCount: 1000,
     section: { label: 'userData.sections.selfChecks', mergeRule: keepStored },
   }),
+  selfCheckAttempt: defineValue({ schema: selfCheckAttemptSchema, section: null }),
   dailyMissions: defineLog({
     schema: dailyMissionSchema,
     identityField: 'date',

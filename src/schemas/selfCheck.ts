@@ -11,14 +11,28 @@ export const SELF_CHECK_ANSWERS = ['know', 'unsure', 'hard'] as const;
 /** The ids of the situations that a seed can select, by theme. */
 export const selfCheckPoolSchema = z.record(themeIdSchema, z.array(situationIdSchema).nonempty());
 
+const answersSchema = z.array(
+  z
+    .number()
+    .int()
+    .min(0)
+    .max(SELF_CHECK_ANSWERS.length - 1),
+);
+
 export const selfCheckSchema = datedRecordSchema.extend({
   seed: z.string().length(SEED_LENGTH),
   situationIds: z.array(situationIdSchema).length(THEME_IDS.length),
   /** Indexes of `SELF_CHECK_ANSWERS`, in the order of `situationIds`. */
-  answers: z.array(z.number().int().min(0).max(2)).length(THEME_IDS.length),
+  answers: answersSchema.length(THEME_IDS.length),
   topThemes: z.array(themeIdSchema).length(SUGGESTED_THEME_COUNT),
 });
 
+/** An unfinished self-check. `id` becomes the id of its result. */
+export const selfCheckAttemptSchema = selfCheckSchema
+  .pick({ id: true, seed: true })
+  .extend({ answers: answersSchema.max(THEME_IDS.length) });
+
+export type SelfCheckAttempt = z.infer<typeof selfCheckAttemptSchema>;
 export type SelfCheck = z.infer<typeof selfCheckSchema>;
 export type SelfCheckResult = Omit<SelfCheck, keyof DatedRecord>;
 export type SelfCheckAnswer = (typeof SELF_CHECK_ANSWERS)[number];

@@ -17,8 +17,8 @@ export interface MissionState {
   /** A date is absent until it is loaded, and null when it has no record. */
   recordsByDate: Partial<Record<LocalDate, DailyMission | null>>;
   loadMission(date: LocalDate): Promise<void>;
-  /** Loads `date` and stores its first mission if it has none, so that Home shows it. */
-  createTodayMission(date: LocalDate): Promise<void>;
+  /** Stores the mission that `date` offers, so that Home shows it. */
+  chooseMission(date: LocalDate): Promise<void>;
   selectLevel(date: LocalDate, level: MissionLevel): Promise<void>;
   swapMission(date: LocalDate): Promise<void>;
   completeMission(date: LocalDate, customText?: string): Promise<void>;
@@ -50,12 +50,7 @@ export function createMissionStore({ repositories }: StoreContext): StoreApi<Mis
         const records = await repositories.dailyMissions.readRange(date, date);
         setRecord(date, records.at(-1) ?? null);
       },
-      async createTodayMission(date) {
-        await get().loadMission(date);
-        if (get().recordsByDate[date]) return;
-        // The date determines the first mission, so a failed write loses nothing.
-        await updateRecord(date, (_missions, record) => record).catch(() => undefined);
-      },
+      chooseMission: (date) => updateRecord(date, (_missions, record) => record),
       selectLevel: (date, level) =>
         updateRecord(date, (missions, record) => selectLevel(missions, record, level)),
       swapMission: (date) => updateRecord(date, swapMission),

@@ -1,15 +1,19 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { compareNewestFirst } from '../domain/common/dates';
+import { logError } from '../domain/common/logError';
 import { replaceAnswer, scoreScreener } from '../domain/screeners/screeners';
 import type { Screener, ScreenerType } from '../schemas/screener';
 import { createDatedRecord } from './createDatedRecord';
 import type { StoreContext } from './storeContext';
 
 /** One run through a screener. It is kept in memory, so that leaving the screen loses nothing. */
-interface ScreenerAttempt {
+export interface ScreenerAttempt {
+  /** During a correction they differ from `result.answers`, until the next `submitAttempt`. */
   answers: readonly number[];
-  /** Set by the first `submit`. Its id and date never change, so an attempt is one record. */
+  /** The instant of the first answer, or of the user's choice to keep stale answers. */
+  startedAt?: Date;
+  /** Set by the first `submitAttempt`. Its id and date never change, so an attempt is one record. */
   result?: Screener;
   /** The latest version of `result` that a write has stored. */
   storedResult?: Screener;
@@ -23,14 +27,21 @@ export interface ScreenerState {
   hasOlderResults: boolean;
   /** Loads the newest months that hold `minCount` results. */
   loadResults(minCount: number): Promise<void>;
-  /** Once the attempt has a result, each change is also submitted. */
   setAnswer(type: ScreenerType, itemIndex: number, answer: number): void;
   /** Scores the attempt and starts its write. A failure is reported in `saveError`. */
   submitAttempt(type: ScreenerType): void;
   resetAttempt(type: ScreenerType): void;
-  /** Resets the attempt if its result is stored. */
+  /** Keeps stale answers, which then count as given now. */
+  renewAttempt(type: ScreenerType): void;
+  /** Returns to the answers of the attempt's result. */
+  discardCorrection(type: ScreenerType): void;
+  /** Resets the attempt if its result is stored and no correction is pending. */
   closeAttempt(type: ScreenerType): void;
   removeScreener(screener: Screener): Promise<void>;
+}
+
+export function hasPendingCorrection({ answers, result }: ScreenerAttempt): boolean {
+  return result !== undefined && answers.some((answer, index) => answer !== result.answers[index]);
 }
 
 const EMPTY_ATTEMPT: ScreenerAttempt = { answers: [] };
@@ -49,7 +60,10 @@ export function createScreenerStore({
     async function saveResult(result: Screener): Promise<void> {
       const outcome = await repositories.screeners.saveRecord(result).then(
         () => ({ storedResult: result, saveError: undefined }),
-        (saveError: Error) => ({ saveError }),
+        (saveError: Error) => {
+          logError('Screener save', saveError);
+          return { saveError };
+        },
       );
       if (get().attempts[result.type].result?.id === result.id) updateAttempt(result.type, outcome);
     }
@@ -63,9 +77,13 @@ export function createScreenerStore({
         set({ results: items.sort(compareNewestFirst), hasOlderResults: hasOlder });
       },
       setAnswer(type, itemIndex, answer) {
-        const { answers, result } = get().attempts[type];
-        updateAttempt(type, { answers: replaceAnswer(answers, itemIndex, answer) });
-        if (result) get().submitAttempt(type);
+        const { answers, startedAt = services.clock.getNow() } = get().attempts[type];
+        updateAttempt(type, { answers: replaceAnswer(answers, itemIndex, answer), startedAt });
+      },
+      renewAttempt: (type) => updateAttempt(type, { startedAt: services.clock.getNow() }),
+      discardCorrection(type) {
+        const { result } = get().attempts[type];
+        if (result) updateAttempt(type, { answers: result.answers });
       },
       submitAttempt(type) {
         const attempt = get().attempts[type];
@@ -79,8 +97,9 @@ export function createScreenerStore({
       resetAttempt: (type) =>
         set(({ attempts }) => ({ attempts: { ...attempts, [type]: EMPTY_ATTEMPT } })),
       closeAttempt(type) {
-        const { result, storedResult } = get().attempts[type];
-        if (result && result === storedResult) get().resetAttempt(type);
+        const attempt = get().attempts[type];
+        const isStored = attempt.result && attempt.result === attempt.storedResult;
+        if (isStored && !hasPendingCorrection(attempt)) get().resetAttempt(type);
       },
       async removeScreener(screener) {
         const { result, storedResult, saveError } = get().attempts[screener.type];

@@ -1,18 +1,24 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { findLatestSelfCheck } from '../domain/selfCheck/selfCheck';
-import type { SelfCheck, SelfCheckResult } from '../schemas/selfCheck';
+import { logError } from '../domain/common/logError';
+import { replaceAnswer } from '../domain/screeners/screeners';
+import { findLatestSelfCheck, isFutureSelfCheck } from '../domain/selfCheck/selfCheck';
+import type { SelfCheck, SelfCheckAttempt, SelfCheckResult } from '../schemas/selfCheck';
 import { createDatedRecord } from './createDatedRecord';
 import type { StoreContext } from './storeContext';
 
 export interface SelfCheckState {
   latest: SelfCheck | null;
-  /** The unfinished self-check. It is kept in memory only. */
-  attempt: Pick<SelfCheck, 'seed' | 'answers'> | null;
+  /** The unfinished self-check. Each change is also stored, so that it survives a restart. */
+  attempt: SelfCheckAttempt | null;
+  /** The latest write of `attempt` failed, so it exists only in memory. */
+  isAttemptUnsaved: boolean;
   loadLatestSelfCheck(): Promise<void>;
-  /** The first answer for another `seed` replaces the attempt. */
+  /** Loads the latest result and the stored attempt. */
+  loadSelfChecks(): Promise<void>;
+  /** Replaces the attempt, unless it already has this `seed`. */
+  startAttempt(seed: string): void;
   setAnswer(seed: string, index: number, answer: number): void;
-  discardAttempt(): void;
   /** Ends the attempt once the write has succeeded. */
   saveSelfCheck(result: SelfCheckResult): Promise<void>;
 }
@@ -21,22 +27,67 @@ export function createSelfCheckStore({
   services,
   repositories,
 }: StoreContext): StoreApi<SelfCheckState> {
-  return createStore((set, get) => ({
-    latest: null,
-    attempt: null,
-    loadLatestSelfCheck: async () =>
-      set({ latest: findLatestSelfCheck((await repositories.selfChecks.readLatest(1)).items) }),
-    setAnswer(seed, index, answer) {
+  const { selfChecks, selfCheckAttempt } = repositories;
+
+  /** A result dated in the future counts only when no other exists. */
+  async function readLatestSelfCheck(): Promise<SelfCheck | null> {
+    const now = services.clock.getNow();
+    const items: SelfCheck[] = [];
+    const listPastItems = (): SelfCheck[] => items.filter((item) => !isFutureSelfCheck(item, now));
+    await selfChecks.forEachMonth((monthItems) => {
+      items.push(...monthItems);
+      return listPastItems().length === 0;
+    });
+    return findLatestSelfCheck(listPastItems()) ?? findLatestSelfCheck(items);
+  }
+
+  return createStore((set, get) => {
+    function getAttempt(seed: string): SelfCheckAttempt {
       const { attempt } = get();
-      const answers = attempt?.seed === seed ? [...attempt.answers] : [];
-      answers[index] = answer;
-      set({ attempt: { seed, answers } });
-    },
-    discardAttempt: () => set({ attempt: null }),
-    async saveSelfCheck(result) {
-      const selfCheck = { ...createDatedRecord(services), ...result };
-      await repositories.selfChecks.saveRecord(selfCheck);
-      set({ latest: selfCheck, attempt: null });
-    },
-  }));
+      return attempt?.seed === seed
+        ? attempt
+        : { id: services.random.createId(), seed, answers: [] };
+    }
+
+    async function saveAttempt(attempt: SelfCheckAttempt | null): Promise<void> {
+      set({ attempt });
+      try {
+        await (attempt
+          ? selfCheckAttempt.updateValue(() => attempt)
+          : selfCheckAttempt.removeValue());
+        set({ isAttemptUnsaved: false });
+      } catch (error) {
+        logError('Self-check attempt save', error);
+        set({ isAttemptUnsaved: true });
+      }
+    }
+
+    return {
+      latest: null,
+      attempt: null,
+      isAttemptUnsaved: false,
+      loadLatestSelfCheck: async () => set({ latest: await readLatestSelfCheck() }),
+      async loadSelfChecks() {
+        const stored = await selfCheckAttempt.readValue();
+        await get().loadLatestSelfCheck();
+        // A failed removal leaves the attempt of a saved result in storage.
+        if (!get().attempt && stored?.id !== get().latest?.id) set({ attempt: stored });
+      },
+      startAttempt: (seed) => void saveAttempt(getAttempt(seed)),
+      setAnswer(seed, index, answer) {
+        const attempt = getAttempt(seed);
+        void saveAttempt({ ...attempt, answers: replaceAnswer(attempt.answers, index, answer) });
+      },
+      async saveSelfCheck(result) {
+        const selfCheck = {
+          ...createDatedRecord(services),
+          ...result,
+          id: getAttempt(result.seed).id,
+        };
+        await selfChecks.saveRecord(selfCheck);
+        set({ latest: selfCheck });
+        void saveAttempt(null);
+      },
+    };
+  });
 }

@@ -12,7 +12,7 @@ const CHOSEN_TRAITS_DRAFT = defineDraft<Trait[]>();
 interface CompanionEditor {
   companion: Companion;
   saveTrait<Name extends Trait>(trait: Name, value: Companion[Name]): Promise<void>;
-  /** Keeps the traits that the user chose. The others take the defaults of `species`. */
+  /** Keeps the name and the traits that the user chose. The others take the defaults of `species`. */
   saveSpecies(species: Species): Promise<void>;
 }
 
@@ -29,7 +29,7 @@ export function useCompanionEditor(): CompanionEditor {
       draftTraits.setValue([...chosenTraits, trait]);
     },
     async saveSpecies(species) {
-      await updateCompanion(changeSpecies(companion, species, chosenTraits));
+      await updateCompanion(changeSpecies(companion, species, ['name', ...chosenTraits]));
       draftTraits.setValue(chosenTraits);
     },
   };

@@ -6,7 +6,11 @@ import { translate } from '../../i18n/translate';
 import { Notice } from '../ui/Notice';
 
 /** Says that a reopened form has unsaved changes, and discards them. It goes above the fields. */
-export function DraftNotice({ draft }: { draft: DraftStatus }): ReactElement | null {
+export function DraftNotice({
+  draft,
+}: {
+  draft: Pick<DraftStatus, 'isRestored' | 'discardDraft'>;
+}): ReactElement | null {
   if (!draft.isRestored) return null;
   return (
     <Notice

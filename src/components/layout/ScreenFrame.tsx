@@ -16,7 +16,7 @@ import { ColorSchemeScope } from '../ui/ColorSchemeScope';
 import { HEADER_MAX_TEXT_SCALE, HeaderButton } from './HeaderButton';
 
 /** The window width, divided by the text scale, that leaves a title room beside both buttons. */
-const TITLE_MIN_WINDOW_WIDTH = 370;
+const TITLE_MIN_WINDOW_WIDTH = 360;
 
 /** A title that does not fit the header. `Screen` shows it above its content. */
 export const OverflowTitleContext = createContext<string | undefined>(undefined);

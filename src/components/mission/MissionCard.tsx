@@ -12,7 +12,7 @@ import { useDailyMission } from './useDailyMission';
 
 export function MissionCard(): ReactElement {
   const navigation = useNavigation();
-  const { record, loadStatus } = useDailyMission('loadMission');
+  const { record, loadStatus } = useDailyMission();
 
   if (loadStatus === 'loading') return <Skeleton rowCount={1} />;
 

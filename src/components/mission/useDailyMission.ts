@@ -16,14 +16,12 @@ interface DailyMissionState {
   loadStatus: LoadStatus;
 }
 
-/** Runs the store action `actionName` for today, on focus and when the date changes. */
-export function useDailyMission(
-  actionName: 'loadMission' | 'createTodayMission',
-): DailyMissionState {
+/** Loads today's record, on focus and when the date changes. */
+export function useDailyMission(): DailyMissionState {
   const today = useToday();
-  const loadDate = useMissionStore((state) => state[actionName]);
+  const loadMission = useMissionStore((state) => state.loadMission);
   const record = useMissionStore(({ recordsByDate }) => recordsByDate[today]);
-  const loadStatus = useLoadOnFocus(useCallback(() => loadDate(today), [loadDate, today]));
+  const loadStatus = useLoadOnFocus(useCallback(() => loadMission(today), [loadMission, today]));
   if (loadStatus === 'failed') return { today, record: null, loadStatus };
   return { today, record: record ?? null, loadStatus: record === undefined ? 'loading' : 'ready' };
 }

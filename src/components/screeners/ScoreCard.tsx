@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useAppearance } from '../../hooks/useAppearance';
+import { findFlagReason } from '../../domain/screeners/screeners';
 import { translate } from '../../i18n/translate';
 import { getScreenerContent } from '../../content/screenerContent';
 import type { Screener } from '../../schemas/screener';
@@ -13,8 +13,8 @@ import { describeScreener } from './describeScreener';
 import { Disclosure } from './Disclosure';
 
 export function ScoreCard({ screener }: { screener: Screener }): ReactElement {
-  const { isLargeText } = useAppearance();
-  const { caption, total, band, flag } = describeScreener(screener);
+  const { caption, total, band } = describeScreener(screener);
+  const flagReason = findFlagReason(screener);
   const { items, options } = getScreenerContent(screener.type);
   return (
     <Card variant="flush">
@@ -22,15 +22,17 @@ export function ScoreCard({ screener }: { screener: Screener }): ReactElement {
         <AppText variant="label" color="textMuted">
           {caption}
         </AppText>
-        <AppText role="heading" variant={isLargeText ? 'heading' : 'title'}>
+        <AppText role="heading" variant="title">
           {total}
         </AppText>
         {/* One element, so that a screen reader never speaks a flagged band alone. */}
         <View accessible className="gap-1">
-          <AppText variant={isLargeText ? 'label' : 'heading'}>{band}</AppText>
-          {flag && (
+          <AppText variant="heading" hasLongWords>
+            {band}
+          </AppText>
+          {flagReason && (
             <AppText variant="label" color="crisis">
-              {flag}
+              {translate(`screeners.result.flag.${flagReason}`)}
             </AppText>
           )}
         </View>

@@ -4,45 +4,91 @@ import Lock from 'lucide-react-native/icons/lock';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactElement } from 'react';
 
+import { useScreenerStore } from '../../hooks/useStores';
+import { formatLongDate } from '../../i18n/formatDate';
 import { translate } from '../../i18n/translate';
 import { getScreenerCredit } from '../../content/screenerContent';
+import type { LocalDate } from '../../schemas/datedRecord';
 import { SCREENER_ITEM_COUNTS, type ScreenerType } from '../../schemas/screener';
+import { hasPendingCorrection } from '../../stores/screenerStore';
+import { DraftNotice } from '../forms/DraftNotice';
 import { Screen } from '../layout/Screen';
 import { UnfinishedAnswersNotice } from '../storage/UnfinishedAnswersNotice';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { FactCard } from '../ui/FactCard';
 import { FactRow } from '../ui/FactRow';
+import { Notice } from '../ui/Notice';
 
 interface ScreenerIntroductionProps {
   type: ScreenerType;
-  answerCount: number;
-  hasResult: boolean;
-  onStart(): void;
-  onReset(): void;
+  /** The date of the unfinished answers, when they are too old to resume without asking. */
+  staleDate: LocalDate | null;
+  /** Opens the step that follows `answerCount` answers. */
+  onStart(answerCount: number): void;
 }
 
 export function ScreenerIntroduction({
   type,
-  answerCount,
-  hasResult,
+  staleDate,
   onStart,
-  onReset,
 }: ScreenerIntroductionProps): ReactElement {
-  const itemCount = SCREENER_ITEM_COUNTS[type];
-  const startLabel = translate(
-    answerCount > 0 ? 'common.continue' : 'screeners.introduction.start',
+  const { attempts, resetAttempt, renewAttempt, discardCorrection } = useScreenerStore(
+    (state) => state,
   );
+  const attempt = attempts[type];
+  const answerCount = attempt.answers.length;
+  const itemCount = SCREENER_ITEM_COUNTS[type];
+  const isCorrecting = hasPendingCorrection(attempt);
+
+  function restartAttempt(): void {
+    resetAttempt(type);
+    onStart(0);
+  }
+
+  function resumeStaleAttempt(): void {
+    renewAttempt(type);
+    onStart(answerCount);
+  }
+
+  const footer = staleDate ? (
+    <>
+      <Button
+        variant="secondary"
+        label={translate('screeners.introduction.resumeStale')}
+        onPress={resumeStaleAttempt}
+      />
+      <Button label={translate('screeners.introduction.restart')} onPress={restartAttempt} />
+    </>
+  ) : (
+    <Button
+      label={translate(answerCount > 0 ? 'common.continue' : 'screeners.introduction.start')}
+      onPress={() => onStart(answerCount)}
+    />
+  );
+
   return (
-    <Screen footer={<Button label={startLabel} onPress={onStart} />}>
+    <Screen footer={footer}>
       <AppText role="heading" variant="title">
         {translate(`screeners.subject.${type}`)}
       </AppText>
       <AppText color="textMuted">{translate('screeners.introduction.lead')}</AppText>
-      {answerCount > 0 && !hasResult && (
+      <DraftNotice
+        draft={{ isRestored: isCorrecting, discardDraft: () => discardCorrection(type) }}
+      />
+      {staleDate && (
+        <Notice
+          message={translate('screeners.introduction.stale', {
+            answerCount,
+            itemCount,
+            date: formatLongDate(staleDate),
+          })}
+        />
+      )}
+      {answerCount > 0 && !attempt.result && !staleDate && (
         <UnfinishedAnswersNotice
           message={translate('screeners.introduction.unfinished', { answerCount, itemCount })}
-          onDiscard={onReset}
+          onDiscard={() => resetAttempt(type)}
         />
       )}
       <FactCard>

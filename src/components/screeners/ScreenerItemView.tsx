@@ -4,13 +4,11 @@ import { View } from 'react-native';
 
 import { isSelfHarmItem } from '../../domain/screeners/screeners';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useAppearance } from '../../hooks/useAppearance';
 import { screeners } from '../../i18n/ptBR/screeners';
 import { translate } from '../../i18n/translate';
 import { getScreenerContent } from '../../content/screenerContent';
 import type { ScreenerType } from '../../schemas/screener';
 import { Screen } from '../layout/Screen';
-import { SaveErrorNotice } from '../storage/SaveErrorNotice';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -26,8 +24,8 @@ interface ScreenerItemViewProps {
   type: ScreenerType;
   itemIndex: number;
   answer: number | undefined;
-  /** The failure to store a correction. */
-  saveError: Error | undefined;
+  /** The attempt has a result, which changes only after the last item. */
+  isCorrection: boolean;
   onSelect(answer: number): void;
   onNext(): void;
   onStop(): void;
@@ -38,13 +36,12 @@ export function ScreenerItemView({
   type,
   itemIndex,
   answer,
-  saveError,
+  isCorrection,
   onSelect,
   onNext,
   onStop,
 }: ScreenerItemViewProps): ReactElement {
   const { stem, items, options } = getScreenerContent(type);
-  const { isLargeText } = useAppearance();
   const number = itemIndex + 1;
   const position = translate('screeners.item.position', { number, itemCount: items.length });
   const explanation = EXPLANATIONS[type][number];
@@ -53,21 +50,23 @@ export function ScreenerItemView({
   return (
     <Screen
       footer={
-        <>
-          <SaveErrorNotice error={saveError ?? null} />
-          <ButtonRow>
-            <Button variant="secondary" label={translate('screeners.item.stop')} onPress={onStop} />
-            <Button
-              label={translate(
-                number < items.length ? 'screeners.item.next' : 'screeners.item.finish',
-              )}
-              isDisabled={answer === undefined}
-              onPress={onNext}
-            />
-          </ButtonRow>
-        </>
+        <ButtonRow>
+          <Button variant="secondary" label={translate('screeners.item.stop')} onPress={onStop} />
+          <Button
+            label={translate(
+              number < items.length ? 'screeners.item.next' : 'screeners.item.finish',
+            )}
+            isDisabled={answer === undefined}
+            onPress={onNext}
+          />
+        </ButtonRow>
       }
     >
+      {isCorrection && (
+        <AppText variant="caption" color="textMuted">
+          {translate('screeners.item.correctionNote')}
+        </AppText>
+      )}
       <Card variant="flush">
         <View className="gap-1.5 p-4">
           <AppText variant="label" color="primary">
@@ -76,13 +75,13 @@ export function ScreenerItemView({
           <AppText variant="caption" color="textMuted">
             {stem}
           </AppText>
-          <AppText role="heading" variant={isLargeText ? 'label' : 'heading'}>
+          <AppText role="heading" variant="heading" hasLongWords>
             {items[itemIndex]}
           </AppText>
         </View>
         {explanation && (
           <Disclosure label={translate('screeners.item.explain')}>
-            <AppText variant={isLargeText ? 'caption' : 'body'}>{explanation}</AppText>
+            <AppText hasLongWords>{explanation}</AppText>
             <AppText variant="caption" color="textMuted">
               {translate('screeners.item.explanationNote')}
             </AppText>

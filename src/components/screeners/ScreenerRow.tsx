@@ -16,10 +16,10 @@ import { SCREENER_ICONS } from './screenerIcons';
 export function ScreenerRow({ screener }: { screener: Screener }): ReactElement {
   const navigation = useNavigation();
   const { isLargeText } = useAppearance();
-  const { caption, total, band, flag } = describeScreener(screener);
+  const { caption, total, band, guidancePointer } = describeScreener(screener);
   return (
     <TouchableCard
-      label={joinLabels(caption, total, band, flag)}
+      label={joinLabels(caption, total, band, guidancePointer)}
       onPress={() => navigation.navigate('ScreenerResult', { screener })}
       className="flex-row items-center gap-3 px-3.5 py-3"
     >
@@ -30,9 +30,9 @@ export function ScreenerRow({ screener }: { screener: Screener }): ReactElement 
         </AppText>
         <AppText variant="strong">{total}</AppText>
         <AppText variant="caption">{band}</AppText>
-        {flag && (
-          <AppText variant="label" color="crisis" className="mt-1">
-            {flag}
+        {guidancePointer && (
+          <AppText variant="label" color="primary" className="mt-1">
+            {guidancePointer}
           </AppText>
         )}
       </View>

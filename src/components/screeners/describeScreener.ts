@@ -8,13 +8,12 @@ interface ScreenerDescription {
   caption: string;
   total: string;
   band: string;
-  /** Set for a flagged result. It must be shown wherever `band` is. */
-  flag: string | undefined;
+  /** Set for a flagged result. A list shows it with `band`, and it names no symptom. */
+  guidancePointer: string | undefined;
 }
 
 export function describeScreener(screener: Screener): ScreenerDescription {
   const { type, date, total, band } = screener;
-  const flagReason = findFlagReason(screener);
   return {
     caption: translate('screeners.result.caption', {
       name: translate(`screeners.name.${type}`),
@@ -22,6 +21,8 @@ export function describeScreener(screener: Screener): ScreenerDescription {
     }),
     total: translate('screeners.result.total', { total, maxTotal: getMaxTotal(type) }),
     band: translate('screeners.result.band', { band: getBandLabel(type, band).toLowerCase() }),
-    flag: flagReason ? translate(`screeners.result.flag.${flagReason}`) : undefined,
+    guidancePointer: findFlagReason(screener)
+      ? translate('screeners.result.guidancePointer')
+      : undefined,
   };
 }

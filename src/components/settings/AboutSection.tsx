@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
-import { useAppearance } from '../../hooks/useAppearance';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconHeading } from '../ui/IconHeading';
@@ -15,12 +14,11 @@ interface AboutSectionProps {
 }
 
 export function AboutSection({ icon, tone, title, paragraphs }: AboutSectionProps): ReactElement {
-  const { isLargeText } = useAppearance();
   return (
     <Card className="gap-3">
       <IconHeading icon={icon} tone={tone} title={title} />
       {paragraphs.map((paragraph) => (
-        <AppText key={paragraph} variant={isLargeText ? 'caption' : 'body'}>
+        <AppText key={paragraph} hasLongWords>
           {paragraph}
         </AppText>
       ))}

@@ -9,7 +9,7 @@ interface UnfinishedAnswersNoticeProps {
   onDiscard(): void;
 }
 
-/** Says that a questionnaire has answers in memory, and discards them after a confirmation. */
+/** Says that a questionnaire has unfinished answers, and discards them after a confirmation. */
 export function UnfinishedAnswersNotice({
   message,
   onDiscard,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import type { ColorToken } from '../../constants/designTokens';
-import { TEXT_STYLES, type TextVariant } from '../../constants/typography';
+import { LONG_WORD_MAX_FONT_SIZE, TEXT_STYLES, type TextVariant } from '../../constants/typography';
 import { useAppearance, useColors } from '../../hooks/useAppearance';
 
 interface AppTextProps extends TextProps {
@@ -10,13 +10,22 @@ interface AppTextProps extends TextProps {
   color?: ColorToken;
   /** Only for text in the header, the tab bar or a drawing, which cannot scroll or wrap. */
   maxScale?: number;
+  /** Stops the growth at the size at which a long word still fits a card on a narrow phone. */
+  hasLongWords?: boolean;
 }
 
 /** Returns the font of `variant`. It includes the phone's font scale: disable `allowFontScaling`. */
-export function useTextStyle(variant: TextVariant, maxScale = Infinity): TextStyle {
+export function useTextStyle(
+  variant: TextVariant,
+  maxScale = Infinity,
+  maxFontSize = Infinity,
+): TextStyle {
   const scale = Math.min(useAppearance().textScale, maxScale);
   const { fontFamily, fontSize, lineHeightRatio, growthRatio } = TEXT_STYLES[variant];
-  const scaledSize = fontSize * (scale > 1 ? 1 + (scale - 1) * growthRatio : scale);
+  const scaledSize = Math.min(
+    fontSize * (scale > 1 ? 1 + (scale - 1) * growthRatio : scale),
+    maxFontSize,
+  );
   return {
     fontFamily,
     fontSize: scaledSize,
@@ -29,16 +38,21 @@ export function AppText({
   variant = 'body',
   color = 'text',
   maxScale,
+  hasLongWords = false,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const textStyle = useTextStyle(variant, maxScale);
+  const textStyle = useTextStyle(
+    variant,
+    maxScale,
+    hasLongWords ? LONG_WORD_MAX_FONT_SIZE : Infinity,
+  );
   const colors = useColors();
   return (
     <Text
       {...textProps}
       allowFontScaling={false}
-      style={[textStyle, { color: colors[color] }, style]}
+      style={[textStyle, { color: colors[color], maxWidth: '100%' }, style]}
     />
   );
 }

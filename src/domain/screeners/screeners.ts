@@ -17,6 +17,7 @@ type ScreenerScore = Pick<Screener, 'type' | 'answers' | 'total' | 'band' | 'cri
 const MAX_ANSWER = 3;
 const SELF_HARM_ITEM_INDEX = 8;
 const PHQ9_CRISIS_TOTAL = 20;
+const ANSWER_MAX_AGE_MS = 24 * 60 * 60 * 1000;
 
 export const BAND_RANGES: Record<ScreenerType, readonly BandRange[]> = {
   PHQ9: [
@@ -83,6 +84,11 @@ export function findFlagReason(screener: ScreenerScore): ScreenerCrisisReason | 
   return (
     findCrisisReason(screener.type, screener.answers) ?? (screener.crisisFlag ? 'total' : null)
   );
+}
+
+/** Returns whether answers begun at `startedAt` are too old to resume without asking. */
+export function areAnswersStale(startedAt: Date, now: Date): boolean {
+  return Math.abs(now.getTime() - startedAt.getTime()) > ANSWER_MAX_AGE_MS;
 }
 
 export function replaceAnswer(

@@ -10,6 +10,8 @@ import {
 import { getThemeId } from '../practice/practice';
 import { shuffleWithSeed } from '../common/shuffle';
 
+const CLOCK_TOLERANCE_MS = 60 * 60 * 1000;
+
 type AnsweredSituations = Pick<SelfCheckResult, 'situationIds' | 'answers'>;
 
 /** Returns one situation id for each theme of `pool`. `seed` determines the ids and their order. */
@@ -43,6 +45,11 @@ export function selectTopThemes(answered: AnsweredSituations): ThemeId[] {
     .sort((first, second) => second.weight - first.weight || first.order - second.order)
     .slice(0, SUGGESTED_THEME_COUNT)
     .map(({ themeId }) => themeId);
+}
+
+/** Returns whether a wrong clock dated `selfCheck` after `now`. */
+export function isFutureSelfCheck({ at }: SelfCheck, now: Date): boolean {
+  return Date.parse(at) - now.getTime() > CLOCK_TOLERANCE_MS;
 }
 
 export function findLatestSelfCheck(selfChecks: readonly SelfCheck[]): SelfCheck | null {

@@ -10,6 +10,8 @@ export const mission = {
     bigger: 'Até 30 minutos',
   },
   optionalNote: 'Você pode trocar quantas vezes quiser. A missão é opcional.',
+  choose: 'Escolher esta para hoje',
+  chosen: 'Esta missão aparece no Início.',
   complete: 'Marcar como feita',
   swap: 'Trocar',
   done: 'Missão de hoje feita',

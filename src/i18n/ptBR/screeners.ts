@@ -19,6 +19,10 @@ export const screeners = {
     start: 'Começar',
     unfinished:
       'Você respondeu %{answerCount} de %{itemCount}. As respostas ficam aqui até o app fechar.',
+    stale:
+      'Você respondeu %{answerCount} de %{itemCount} em %{date}. As perguntas são sobre as últimas 2 semanas, e as respostas podem ter mudado.',
+    restart: 'Apagar e começar de novo',
+    resumeStale: 'Continuar com essas respostas',
   },
   item: {
     position: 'Pergunta %{number} de %{itemCount}',
@@ -29,6 +33,8 @@ export const screeners = {
     stop: 'Parar',
     next: 'Próxima',
     finish: 'Ver resultado',
+    correctionNote:
+      'A correção só vale depois de “Ver resultado”. “Parar” mantém o resultado como estava.',
   },
   /** Keyed by item number. An item that is already literal has no entry. */
   explanations: {
@@ -60,14 +66,14 @@ export const screeners = {
     screening: 'Este resultado é uma triagem, não um diagnóstico.',
     banner: {
       answer:
-        'Você respondeu que pensou em se ferir ou em morrer. Isso merece atenção, mesmo que o total seja baixo. O CVV atende de graça no 188, 24 horas por dia.',
+        'Você respondeu que pensou em se ferir ou em morrer. Isso merece atenção, qualquer que seja o total. O CVV atende de graça no 188, 24 horas por dia.',
       total: 'O total das suas respostas é alto. O CVV atende de graça no 188, 24 horas por dia.',
     },
     flag: {
-      answer:
-        'Inclui pensamentos de se ferir ou morrer. Procure apoio, mesmo que o total seja baixo.',
+      answer: 'Inclui pensamentos de se ferir ou morrer. Procure apoio, qualquer que seja o total.',
       total: 'O total é alto. Procure apoio.',
     },
+    guidancePointer: 'Abra para ler uma orientação.',
     nextStepHeading: 'O que você pode fazer',
     nextStep: {
       minimal:

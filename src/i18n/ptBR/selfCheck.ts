@@ -8,13 +8,16 @@ export const selfCheck = {
     privacy: 'As respostas ficam só neste celular.',
     start: 'Começar',
     resume: 'Continuar de onde parei',
-    attemptNote: 'As respostas que você já deu ficam guardadas enquanto o app estiver aberto.',
+    attemptNote: 'Código em uso: %{seed}. As respostas que você já deu ficam guardadas.',
+    unsavedAttemptNote:
+      'Código em uso: %{seed}. Não foi possível salvar as respostas. Elas ficam aqui só até o app fechar.',
     lastResult: 'Ver último resultado',
     enterSeed: 'Tenho um código',
     enterSeedDetail: 'Enviado por outra pessoa',
   },
   question: {
     step: 'Situação %{number} de %{count}',
+    seed: 'Código %{seed}',
     pause: 'Pausar',
     prompt: 'Como seria para você?',
     hint: 'Se isso não faz parte da sua vida, imagine.',
@@ -59,7 +62,7 @@ export const selfCheck = {
     body: 'Você vai ver as mesmas %{count} situações, na mesma ordem. A outra pessoa não vê suas respostas.',
     label: 'Código da autoavaliação',
     hint: 'Pode ser em maiúsculas ou minúsculas, com espaço ou hífen.',
-    replacesAttempt: 'Responder com outro código apaga as respostas que estão em andamento.',
+    replacesAttempt: 'Começar com outro código apaga as respostas que estão em andamento.',
     problems: {
       length: 'O código tem 8 caracteres, entre letras e números. Confira se falta ou sobra algum.',
       character: 'O código não tem símbolos, os números 0 e 1 nem as letras O, I e L. Confira.',

@@ -20,7 +20,7 @@ export const settings = {
   },
   comfort: {
     textScale: 'Tamanho do texto',
-    textScaleHint: 'O tamanho escolhido no celular também vale no app.',
+    textScaleHint: 'O tamanho de texto do celular também vale no app.',
     smallerText: 'Diminuir o texto',
     largerText: 'Aumentar o texto',
     colorScheme: 'Cores',

@@ -21,10 +21,18 @@ export function WelcomeScreen(): ReactElement {
       title={translate('firstRun.welcome.title')}
       body={translate('firstRun.welcome.body')}
       footer={
-        <Button
-          label={translate('firstRun.welcome.start')}
-          onPress={() => navigation.navigate('FirstRunNickname')}
-        />
+        <>
+          <Button
+            label={translate('firstRun.welcome.start')}
+            onPress={() => navigation.navigate('FirstRunNickname')}
+          />
+          <TextLink
+            icon={Smartphone}
+            label={translate('firstRun.welcome.restore')}
+            onPress={() => navigation.navigate('Restore')}
+            className="mx-auto -mb-2"
+          />
+        </>
       }
     >
       <DeletionNotice />
@@ -32,11 +40,6 @@ export function WelcomeScreen(): ReactElement {
       <View className="gap-2 px-4">
         <FactRow icon={LifeBuoy} tone="crisis" text={translate('firstRun.welcome.crisisButton')} />
         <FactRow icon={Wind} text={translate('firstRun.welcome.sos')} />
-        <TextLink
-          icon={Smartphone}
-          label={translate('firstRun.welcome.restore')}
-          onPress={() => navigation.navigate('Restore')}
-        />
       </View>
     </FirstRunStep>
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Pin from 'lucide-react-native/icons/pin';
 import { type ReactElement } from 'react';
 
 import { Screen } from '../../components/layout/Screen';
@@ -7,12 +8,15 @@ import { OpenMissionButtons } from '../../components/mission/OpenMissionButtons'
 import { CUSTOM_MISSION_DRAFT, useDailyMission } from '../../components/mission/useDailyMission';
 import { LoadGate } from '../../components/storage/LoadGate';
 import { SaveErrorNotice } from '../../components/storage/SaveErrorNotice';
+import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { TextLink } from '../../components/ui/TextLink';
 import { createDailyMission, getOfferedMission } from '../../domain/mission/mission';
 import { useAction } from '../../hooks/useAction';
 import { useDraft } from '../../hooks/useDraft';
 import { useHaptics } from '../../hooks/useHaptics';
+import { useServices } from '../../hooks/useServices';
 import { useMissionStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import { getMissions } from '../../content/bundledContent';
@@ -25,16 +29,21 @@ const LEVEL_CHOICES = MISSION_LEVELS.map((level) => ({
 
 export function MissionScreen(): ReactElement {
   const navigation = useNavigation();
-  const { today, record: storedRecord, loadStatus } = useDailyMission('createTodayMission');
-  const { selectLevel, swapMission, completeMission, reopenMission } = useMissionStore(
-    (state) => state,
-  );
+  const { today, record: storedRecord, loadStatus } = useDailyMission();
+  const { chooseMission, selectLevel, swapMission, completeMission, reopenMission } =
+    useMissionStore((state) => state);
   const customDraft = useDraft(CUSTOM_MISSION_DRAFT, { text: '' });
   const write = useAction((perform: () => Promise<void>) => perform());
+  const { accessibility } = useServices();
   const playImpact = useHaptics();
   const record = storedRecord ?? createDailyMission(getMissions(), today);
   const offeredMission = getOfferedMission(getMissions(), record);
   const isDone = record.status === 'done';
+
+  async function chooseOffered(): Promise<void> {
+    await chooseMission(today);
+    accessibility.announceMessage(translate('mission.chosen'));
+  }
 
   async function markDone(): Promise<void> {
     await completeMission(today);
@@ -88,6 +97,19 @@ export function MissionScreen(): ReactElement {
           />
         )}
         <MissionDetails record={record} offeredMission={offeredMission} />
+        {!isDone &&
+          (storedRecord ? (
+            <AppText variant="caption" color="textMuted" className="py-3 text-center">
+              {translate('mission.chosen')}
+            </AppText>
+          ) : (
+            <TextLink
+              icon={Pin}
+              label={translate('mission.choose')}
+              onPress={() => write.runAction(chooseOffered)}
+              className="mx-auto"
+            />
+          ))}
       </LoadGate>
     </Screen>
   );

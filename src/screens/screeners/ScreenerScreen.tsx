@@ -4,10 +4,12 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { AttemptResultView } from '../../components/screeners/AttemptResultView';
 import { ScreenerIntroduction } from '../../components/screeners/ScreenerIntroduction';
 import { ScreenerItemView } from '../../components/screeners/ScreenerItemView';
+import { useStaleDate } from '../../components/screeners/useStaleDate';
 import { findSelectionCrisisReason } from '../../domain/screeners/screeners';
 import { useBackInterceptor } from '../../hooks/useBackInterceptor';
 import { useScreenerStore } from '../../hooks/useStores';
 import { SCREENER_ITEM_COUNTS, type ScreenerType } from '../../schemas/screener';
+import { hasPendingCorrection } from '../../stores/screenerStore';
 
 const INTRODUCTION_INDEX = -1;
 
@@ -15,16 +17,20 @@ const INTRODUCTION_INDEX = -1;
 export function ScreenerScreen({ route }: StaticScreenProps<{ type: ScreenerType }>): ReactElement {
   const { type } = route.params;
   const navigation = useNavigation();
-  const { attempts, setAnswer, submitAttempt, resetAttempt, closeAttempt } = useScreenerStore(
+  const { attempts, setAnswer, submitAttempt, discardCorrection, closeAttempt } = useScreenerStore(
     (state) => state,
   );
-  const { answers, result, storedResult, saveError } = attempts[type];
+  const attempt = attempts[type];
+  const { answers, result, storedResult, saveError } = attempt;
   const itemCount = SCREENER_ITEM_COUNTS[type];
-  const [stepIndex, setStepIndex] = useState(result ? itemCount : INTRODUCTION_INDEX);
+  const staleDate = useStaleDate(attempt);
+  const hasCurrentResult = result !== undefined && !hasPendingCorrection(attempt);
+  const [stepIndex, setStepIndex] = useState(hasCurrentResult ? itemCount : INTRODUCTION_INDEX);
   // The attempt is empty after its result is removed.
-  const isIntroduction = stepIndex === INTRODUCTION_INDEX || stepIndex > answers.length;
+  const isIntroduction =
+    stepIndex === INTRODUCTION_INDEX || stepIndex > answers.length || staleDate !== null;
 
-  useBackInterceptor(!isIntroduction, () => setStepIndex(stepIndex - 1));
+  useBackInterceptor(!isIntroduction && stepIndex < itemCount, () => setStepIndex(stepIndex - 1));
   useEffect(() => () => closeAttempt(type), [closeAttempt, type]);
 
   function closeScreen(): void {
@@ -34,6 +40,11 @@ export function ScreenerScreen({ route }: StaticScreenProps<{ type: ScreenerType
 
   function showResult(): void {
     submitAttempt(type);
+    setStepIndex(itemCount);
+  }
+
+  function stopCorrection(): void {
+    discardCorrection(type);
     setStepIndex(itemCount);
   }
 
@@ -49,10 +60,10 @@ export function ScreenerScreen({ route }: StaticScreenProps<{ type: ScreenerType
     return (
       <ScreenerIntroduction
         type={type}
-        answerCount={answers.length}
-        hasResult={result !== undefined}
-        onStart={() => setStepIndex(result ? itemCount : Math.min(answers.length, itemCount - 1))}
-        onReset={() => resetAttempt(type)}
+        staleDate={staleDate}
+        onStart={(answerCount) =>
+          setStepIndex(hasCurrentResult ? itemCount : Math.min(answerCount, itemCount - 1))
+        }
       />
     );
   }
@@ -76,9 +87,9 @@ export function ScreenerScreen({ route }: StaticScreenProps<{ type: ScreenerType
       type={type}
       itemIndex={stepIndex}
       answer={answers[stepIndex]}
-      saveError={saveError}
+      isCorrection={result !== undefined}
       onSelect={selectAnswer}
-      onStop={closeScreen}
+      onStop={result ? stopCorrection : closeScreen}
       onNext={stepIndex === itemCount - 1 ? showResult : () => setStepIndex(stepIndex + 1)}
     />
   );

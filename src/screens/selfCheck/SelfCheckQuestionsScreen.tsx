@@ -8,7 +8,7 @@ import { SaveErrorNotice } from '../../components/storage/SaveErrorNotice';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { ChoiceList } from '../../components/ui/ChoiceList';
-import { SectionHeading } from '../../components/ui/SectionHeading';
+import { ScrollTarget } from '../../components/ui/ScrollTarget';
 import { TextLink } from '../../components/ui/TextLink';
 import { selectTopThemes } from '../../domain/selfCheck/selfCheck';
 import { useAction } from '../../hooks/useAction';
@@ -58,21 +58,20 @@ export function SelfCheckQuestionsScreen({
       key={index}
       footer={
         <>
-          {isLast && finish.error && (
-            <>
-              <SaveErrorNotice error={finish.error} />
-              <Button
-                variant="secondary"
-                label={translate('selfCheck.question.finishWithoutSaving')}
-                onPress={() =>
-                  navigation.navigate('SelfCheckResult', {
-                    result: createResult(),
-                    isUnsaved: true,
-                  })
-                }
-              />
-            </>
-          )}
+          <View>
+            <AppText role="heading" variant="strong">
+              {translate('selfCheck.question.prompt')}
+            </AppText>
+            <AppText variant="caption" color="textMuted">
+              {translate('selfCheck.question.hint')}
+            </AppText>
+          </View>
+          <ChoiceList
+            label={translate('selfCheck.question.prompt')}
+            choices={ANSWER_CHOICES}
+            value={answers[index]}
+            onChange={(answer) => setAnswer(seed, index, answer)}
+          />
           <Button
             label={translate(`selfCheck.question.${isLast ? 'finish' : 'next'}`)}
             isDisabled={answers[index] === undefined}
@@ -82,9 +81,14 @@ export function SelfCheckQuestionsScreen({
       }
     >
       <View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-3">
-        <AppText variant="label" color="textMuted">
-          {step}
-        </AppText>
+        <View className="shrink">
+          <AppText variant="label" color="textMuted">
+            {step}
+          </AppText>
+          <AppText variant="small" color="textMuted">
+            {translate('selfCheck.question.seed', { seed })}
+          </AppText>
+        </View>
         <TextLink
           icon={Pause}
           label={translate('selfCheck.question.pause')}
@@ -92,18 +96,21 @@ export function SelfCheckQuestionsScreen({
         />
       </View>
       <AppText variant="scene">{sceneText}</AppText>
-      <View className="mt-auto">
-        <SectionHeading
-          title={translate('selfCheck.question.prompt')}
-          subtitle={translate('selfCheck.question.hint')}
-        />
-      </View>
-      <ChoiceList
-        label={translate('selfCheck.question.prompt')}
-        choices={ANSWER_CHOICES}
-        value={answers[index]}
-        onChange={(answer) => setAnswer(seed, index, answer)}
-      />
+      {isLast && finish.error && (
+        <ScrollTarget>
+          <SaveErrorNotice error={finish.error} />
+          <Button
+            variant="secondary"
+            label={translate('selfCheck.question.finishWithoutSaving')}
+            onPress={() =>
+              navigation.navigate('SelfCheckResult', {
+                result: createResult(),
+                isUnsaved: true,
+              })
+            }
+          />
+        </ScrollTarget>
+      )}
     </Screen>
   );
 }

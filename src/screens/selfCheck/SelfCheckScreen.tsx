@@ -19,18 +19,14 @@ import { LATEST_POOL_VERSION } from '../../content/selfCheckPools';
 export function SelfCheckScreen(): ReactElement {
   const navigation = useNavigation();
   const { random } = useServices();
-  const { latest, attempt, loadLatestSelfCheck, discardAttempt } = useSelfCheckStore(
+  const { latest, attempt, isAttemptUnsaved, loadSelfChecks, startAttempt } = useSelfCheckStore(
     (state) => state,
   );
-  const loadStatus = useLoadOnFocus(loadLatestSelfCheck);
+  const loadStatus = useLoadOnFocus(loadSelfChecks);
 
   function openQuestions(seed = createSeed(LATEST_POOL_VERSION, random.getFraction)): void {
+    startAttempt(seed);
     navigation.navigate('SelfCheckQuestions', { seed });
-  }
-
-  function restartAttempt(): void {
-    discardAttempt();
-    openQuestions();
   }
 
   return (
@@ -38,11 +34,21 @@ export function SelfCheckScreen(): ReactElement {
       footer={
         <Button
           label={translate(`selfCheck.introduction.${attempt ? 'resume' : 'start'}`)}
+          isDisabled={loadStatus === 'loading'}
           onPress={() => openQuestions(attempt?.seed)}
         />
       }
     >
       {loadStatus === 'failed' && <ReadFailureNotice />}
+      {attempt && (
+        <UnfinishedAnswersNotice
+          message={translate(
+            `selfCheck.introduction.${isAttemptUnsaved ? 'unsavedAttemptNote' : 'attemptNote'}`,
+            { seed: attempt.seed },
+          )}
+          onDiscard={() => openQuestions()}
+        />
+      )}
       {latest && (
         <ListRow
           icon={Compass}
@@ -52,12 +58,6 @@ export function SelfCheckScreen(): ReactElement {
         />
       )}
       <SelfCheckOverview />
-      {attempt && (
-        <UnfinishedAnswersNotice
-          message={translate('selfCheck.introduction.attemptNote')}
-          onDiscard={restartAttempt}
-        />
-      )}
       <ListRow
         icon={Users}
         title={translate('selfCheck.introduction.enterSeed')}

@@ -4,7 +4,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ColorSchemeSection } from '../../components/settings/ColorSchemeSection';
 import { SettingSwitch } from '../../components/settings/SettingSwitch';
 import { SpeechRateSection } from '../../components/settings/SpeechRateSection';
-import { TextScaleSection } from '../../components/settings/TextScaleSection';
+import { TextScaleBar } from '../../components/settings/TextScaleBar';
 import { AppText } from '../../components/ui/AppText';
 import { Notice } from '../../components/ui/Notice';
 import { RowGroup } from '../../components/ui/RowGroup';
@@ -25,28 +25,29 @@ export function ComfortScreen(): ReactElement {
   );
 
   return (
-    <Screen>
-      {/* First, so that its buttons move as little as possible when the text above them grows. */}
-      <TextScaleSection />
-      <ColorSchemeSection />
-      <SectionHeading title={translate('settings.comfort.senses')} />
-      <RowGroup>
-        {SWITCH_NAMES.map((name) => (
-          <SettingSwitch
-            key={name}
-            name={name}
-            title={translate(`settings.comfort.${name}.title`)}
-            subtitle={translate(`settings.comfort.${name}.subtitle`)}
-          />
-        ))}
-      </RowGroup>
-      {isBreathingVibrationBlocked && (
-        <Notice message={translate('settings.comfort.breathingNeedsVibration')} />
-      )}
-      <SpeechRateSection />
-      <AppText variant="caption" color="textMuted" className="text-center">
-        {translate('settings.savedAtOnce')}
-      </AppText>
-    </Screen>
+    <>
+      <Screen>
+        <ColorSchemeSection />
+        <SectionHeading title={translate('settings.comfort.senses')} />
+        <RowGroup>
+          {SWITCH_NAMES.map((name) => (
+            <SettingSwitch
+              key={name}
+              name={name}
+              title={translate(`settings.comfort.${name}.title`)}
+              subtitle={translate(`settings.comfort.${name}.subtitle`)}
+            />
+          ))}
+        </RowGroup>
+        {isBreathingVibrationBlocked && (
+          <Notice message={translate('settings.comfort.breathingNeedsVibration')} />
+        )}
+        <SpeechRateSection />
+        <AppText variant="caption" color="textMuted" className="text-center">
+          {`${translate('settings.savedAtOnce')} ${translate('settings.comfort.textScaleHint')}`}
+        </AppText>
+      </Screen>
+      <TextScaleBar />
+    </>
   );
 }

@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { stepTextScale, type StepDirection } from '../../domain/settings/settingSteps';
 import { useSetting } from '../../hooks/useSetting';
 import { translate } from '../../i18n/translate';
 import { SaveErrorNotice } from '../storage/SaveErrorNotice';
 import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
-import { SectionHeading } from '../ui/SectionHeading';
 import { Stepper } from './Stepper';
 
 function formatScale(textScale: number): string {
   return `${Math.round(textScale * 100)}%`;
 }
 
-export function TextScaleSection(): ReactElement {
+/** It is anchored to the bottom of the screen, so its buttons stay in position as the text grows. */
+export function TextScaleBar(): ReactElement {
   const { value, saveValue, saveError } = useSetting('textScale');
 
   function saveStep(direction: StepDirection): void {
@@ -22,9 +22,12 @@ export function TextScaleSection(): ReactElement {
   }
 
   return (
-    <>
-      <SectionHeading title={translate('settings.comfort.textScale')} />
-      <Card className="gap-3">
+    <View className="border-t border-border">
+      <View className="w-full max-w-column gap-2 self-center px-5 py-3">
+        <SaveErrorNotice error={saveError} />
+        <AppText role="heading" variant="label" className="text-center">
+          {translate('settings.comfort.textScale')}
+        </AppText>
         <Stepper
           valueText={formatScale(value)}
           decreaseLabel={translate('settings.comfort.smallerText')}
@@ -32,11 +35,7 @@ export function TextScaleSection(): ReactElement {
           canStep={(direction) => stepTextScale(value, direction) !== value}
           onStep={saveStep}
         />
-        <SaveErrorNotice error={saveError} />
-        <AppText variant="caption" color="textMuted">
-          {translate('settings.comfort.textScaleHint')}
-        </AppText>
-      </Card>
-    </>
+      </View>
+    </View>
   );
 }
