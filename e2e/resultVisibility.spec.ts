@@ -66,11 +66,13 @@ for (let shardIndex = 0; shardIndex < SHARD_COUNT; shardIndex += 1) {
 for (const [name, role, controlName] of [
   ['first-run-welcome', 'button', 'Restaurar dados de outro celular'],
   ['self-check-longest-question', 'radio', 'Seria difícil'],
+  ['screener-longest-item', 'radio', 'Quase todos os dias'],
 ]) {
   test(`${name} shows "${controlName}" without scrolling`, async ({ page, previewUrl }) => {
     await emulateDevice(page, device);
+    const scenario = (await listScenarios(page, previewUrl)).find((item) => item.name === name);
 
-    await openScenario(page, previewUrl, { name }, device);
+    await openScenario(page, previewUrl, scenario, device);
 
     await expect(page.getByRole(role, { name: controlName })).toBeInViewport({ ratio: 1 });
   });

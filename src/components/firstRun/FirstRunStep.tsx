@@ -9,7 +9,7 @@ import { Screen } from '../layout/Screen';
 import { ScenicBanner } from '../scenery/ScenicBanner';
 import { AppText } from '../ui/AppText';
 
-const COMPANION_HEIGHT_RATIO = 0.21;
+const COMPANION_HEIGHT_RATIO = 0.16;
 
 interface FirstRunStepProps extends PropsWithChildren {
   step: 1 | 2 | 3;

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
+import { ScrollTarget } from '../ui/ScrollTarget';
 import { Touchable } from '../ui/Touchable';
 
 /** The last row of a flush card. It shows `children` on request. */
@@ -26,7 +27,7 @@ export function Disclosure({
         </AppText>
         <Icon icon={isOpen ? ChevronUp : ChevronDown} color="primary" size={20} />
       </Touchable>
-      {isOpen && <View className="gap-3 px-4 pb-4">{children}</View>}
+      {isOpen && <ScrollTarget className="gap-3 px-4 pb-4">{children}</ScrollTarget>}
     </View>
   );
 }

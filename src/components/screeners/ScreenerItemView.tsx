@@ -50,25 +50,30 @@ export function ScreenerItemView({
   return (
     <Screen
       footer={
-        <ButtonRow>
-          <Button variant="secondary" label={translate('screeners.item.stop')} onPress={onStop} />
-          <Button
-            label={translate(
-              number < items.length ? 'screeners.item.next' : 'screeners.item.finish',
-            )}
-            isDisabled={answer === undefined}
-            onPress={onNext}
+        <>
+          {' '}
+          <ChoiceList
+            isCompact
+            label={translate('screeners.item.options')}
+            choices={options}
+            value={answer}
+            onChange={onSelect}
           />
-        </ButtonRow>
+          <ButtonRow>
+            <Button variant="secondary" label={translate('screeners.item.stop')} onPress={onStop} />
+            <Button
+              label={translate(
+                number < items.length ? 'screeners.item.next' : 'screeners.item.finish',
+              )}
+              isDisabled={answer === undefined}
+              onPress={onNext}
+            />
+          </ButtonRow>
+        </>
       }
     >
-      {isCorrection && (
-        <AppText variant="caption" color="textMuted">
-          {translate('screeners.item.correctionNote')}
-        </AppText>
-      )}
       <Card variant="flush">
-        <View className="gap-1.5 p-4">
+        <View className="gap-1 px-4 py-3">
           <AppText variant="label" color="primary">
             {position}
           </AppText>
@@ -96,12 +101,11 @@ export function ScreenerItemView({
           message={translate('screeners.item.selfHarmNote')}
         />
       )}
-      <ChoiceList
-        label={translate('screeners.item.options')}
-        choices={options}
-        value={answer}
-        onChange={onSelect}
-      />
+      {isCorrection && (
+        <AppText variant="caption" color="textMuted">
+          {translate('screeners.item.correctionNote')}
+        </AppText>
+      )}
     </Screen>
   );
 }

@@ -20,15 +20,21 @@ export interface ChoiceGroupProps<Value> {
   onChange(value: Value): void;
 }
 
+interface ChoiceListProps<Value> extends ChoiceGroupProps<Value> {
+  /** Uses the lowest rows, for a footer that keeps every choice in view. */
+  isCompact?: boolean;
+}
+
 /** A radio group with one row for each choice. */
 export function ChoiceList<Value extends string | number>({
   label,
   choices,
   value,
   onChange,
-}: ChoiceGroupProps<Value>): ReactElement {
+  isCompact = false,
+}: ChoiceListProps<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className="gap-2.5">
+    <View role="radiogroup" aria-label={label} className={isCompact ? 'gap-1.5 pb-1' : 'gap-2.5'}>
       {choices.map((choice) => {
         const isChecked = choice.value === value;
         return (
@@ -38,7 +44,7 @@ export function ChoiceList<Value extends string | number>({
             variant="row"
             isChecked={isChecked}
             onPress={() => onChange(choice.value)}
-            className="min-h-14 flex-row items-center gap-3"
+            className={`flex-row items-center gap-3 ${isCompact ? 'min-h-12' : 'min-h-14'}`}
           >
             <View className="flex-1">
               <AppText>{choice.label}</AppText>

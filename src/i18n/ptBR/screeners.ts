@@ -29,7 +29,7 @@ export const screeners = {
     options: 'Frequência nas últimas 2 semanas',
     explain: 'O que isso quer dizer',
     explanationNote: 'Explicação do Ao Lado. Não faz parte do questionário.',
-    selfHarmNote: 'Se você pensou nisso, mesmo que uma vez só, pode falar com o CVV, no 188.',
+    selfHarmNote: 'Se pensou nisso, mesmo que uma vez só, pode falar com o CVV (188).',
     stop: 'Parar',
     next: 'Próxima',
     finish: 'Ver resultado',
@@ -73,7 +73,7 @@ export const screeners = {
       answer: 'Inclui pensamentos de se ferir ou morrer. Procure apoio, qualquer que seja o total.',
       total: 'O total é alto. Procure apoio.',
     },
-    guidancePointer: 'Abra para ler uma orientação.',
+    guidancePointer: 'Abra para ler a orientação.',
     nextStepHeading: 'O que você pode fazer',
     nextStep: {
       minimal:

@@ -13,9 +13,14 @@ function countOptions(groupName) {
   return within(group).getAllByRole('radio').length;
 }
 
-it('names nine colours and nine accessories', async () => {
+it('names nine colours', async () => {
   await renderApp({ route });
+
   expect(countOptions('Cor')).toBe(9);
+});
+
+it('names nine accessories', async () => {
+  await renderApp({ route });
 
   await pressControl('Acessório', 'radio');
 
@@ -37,12 +42,15 @@ it('stores a colour and an accessory at once', async () => {
 });
 
 describe('a change of species', () => {
-  it('takes the defaults of the species when the user chose nothing', async () => {
+  it('keeps the name and takes the other defaults when the user chose nothing', async () => {
     const { repositories } = await renderApp({ route });
 
     await pressControl('Gato', 'radio');
 
-    expect(await repositories.companion.readFields()).toEqual(getDefaultCompanion('cat'));
+    expect(await repositories.companion.readFields()).toEqual({
+      ...getDefaultCompanion('cat'),
+      name: 'Bento',
+    });
   });
 
   it('keeps a name, colour and accessory chosen in an earlier launch', async () => {
@@ -65,7 +73,7 @@ describe('a change of species', () => {
     await pressControl('Pato', 'radio');
 
     expect(screen.getByRole('radio', { name: 'Cinza' })).toBeChecked();
-    expect(screen.getByRole('heading', { name: 'Tito' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Bento' })).toBeOnTheScreen();
   });
 });
 
@@ -99,15 +107,24 @@ it('keeps the stored choice and says so when a write fails', async () => {
   expect(screen.getByRole('radio', { name: 'Preto' })).toBeChecked();
 });
 
-it('offers no edit until the stored companion is read', async () => {
-  const { services } = await renderApp({
+function renderWithFailedRead() {
+  return renderApp({
     route,
     async setUp(context) {
       await context.repositories.companion.writeFields({ name: 'Luna' });
       context.services.storage.failingReadKeys = /companion/;
     },
   });
+}
+
+it('offers no edit after a failed read', async () => {
+  await renderWithFailedRead();
+
   expect(screen.queryByRole('radio')).toBeNull();
+});
+
+it('shows the stored companion once a retried read succeeds', async () => {
+  const { services } = await renderWithFailedRead();
 
   services.storage.failingReadKeys = null;
   await pressControl('Tentar de novo');

@@ -12,12 +12,33 @@ function countSignIns({ friendsApi }) {
   return friendsApi.calls.filter(({ name }) => name === 'signIn').length;
 }
 
-it('reaches Home with the crisis button and no sign-up form', async () => {
+it('says that the app does not replace professional care', async () => {
   await renderApp({ isFirstRun: true });
+
   expect(screen.getByText('Este app não substitui atendimento profissional.')).toBeOnTheScreen();
+});
+
+it('has no sign-up form', async () => {
+  await renderApp({ isFirstRun: true });
 
   await goToSpecies();
+
   expect(screen.queryByLabelText(/e-?mail|senha/i, { includeHiddenElements: true })).toBeNull();
+});
+
+it('treats a nickname of invisible characters as blank', async () => {
+  await renderApp({ isFirstRun: true });
+  await goToSpecies('\u200D\uFE0F\u115F');
+
+  await pressControl('Ir para o Início');
+
+  expect(screen.getByRole('heading', { name: 'Olá.' })).toBeOnTheScreen();
+});
+
+it('reaches Home with the crisis button', async () => {
+  await renderApp({ isFirstRun: true });
+  await goToSpecies();
+
   await pressControl('Ir para o Início');
 
   expect(screen.getByRole('heading', { name: 'Olá.' })).toBeOnTheScreen();
@@ -31,6 +52,7 @@ it('keeps the nickname and the species for the next launch', async () => {
   await goToSpecies('  Ana ');
   await pressControl('Gato', 'radio');
   await pressControl('Ir para o Início');
+  screen.unmount();
 
   await renderApp({ services });
 
@@ -58,10 +80,17 @@ it('keeps the nickname after Back', async () => {
   expect(screen.getByDisplayValue('Ana')).toBeOnTheScreen();
 });
 
-it('signs in only when first run ends', async () => {
+it('does not sign in during first run', async () => {
+  const { services } = await renderApp({ isFirstRun: true });
+
+  await goToSpecies();
+
+  expect(countSignIns(services)).toBe(0);
+});
+
+it('signs in when first run ends', async () => {
   const { services } = await renderApp({ isFirstRun: true });
   await goToSpecies();
-  expect(countSignIns(services)).toBe(0);
 
   await pressControl('Ir para o Início');
 
@@ -73,19 +102,29 @@ it('repeats a failed sign-in on the next launch', async () => {
   services.friendsApi.state.failure = 'unreachable';
   await goToSpecies();
   await pressControl('Ir para o Início');
+  screen.unmount();
 
   await renderApp({ services });
 
   expect(countSignIns(services)).toBe(2);
 });
 
-it('opens Home on a full disk', async () => {
+async function finishOnFullDisk() {
   const { services } = await renderApp({ isFirstRun: true });
   services.storage.isFull = true;
   await goToSpecies();
-
   await pressControl('Ir para o Início');
+}
+
+it('reports a full disk', async () => {
+  await finishOnFullDisk();
+
   expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();
+});
+
+it('opens Home on a full disk', async () => {
+  await finishOnFullDisk();
+
   await pressControl('Continuar sem salvar');
 
   expect(screen.getByRole('tab', { name: 'SOS' })).toBeOnTheScreen();

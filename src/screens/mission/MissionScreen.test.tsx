@@ -45,9 +45,19 @@ describe('the mission card', () => {
     expect(screen.getByRole('button', { name: /CVV 188/ })).toBeOnTheScreen();
   });
 
-  it('shows the mission that the user last saw', async () => {
+  it('keeps the empty prompt after the user only opens the mission', async () => {
+    const { repositories } = await renderApp({ route });
+
+    await pressControl('Voltar');
+
+    expect(screen.getByRole('button', { name: EMPTY_PROMPT })).toBeOnTheScreen();
+    expect(await repositories.dailyMissions.readAll()).toEqual([]);
+  });
+
+  it.each(['Escolher esta para hoje', 'Trocar'])('shows the mission after "%s"', async (name) => {
     await renderApp();
     await pressControl(EMPTY_PROMPT);
+    await pressControl(name);
     const { text } = getShownMission();
 
     await pressControl('Voltar');
@@ -57,6 +67,7 @@ describe('the mission card', () => {
 
   it('shows a restored record on the next focus', async () => {
     const { repositories } = await renderApp({ route });
+    await pressControl('Trocar');
     const [record] = await repositories.dailyMissions.readAll();
     await repositories.dailyMissions.saveRecord({ ...record, customText: 'Ler', status: 'done' });
 
@@ -65,11 +76,14 @@ describe('the mission card', () => {
     expect(screen.getByRole('button', { name: `${DONE_STATUS}. Ler` })).toBeOnTheScreen();
   });
 
-  it('shows no empty prompt until a failed read succeeds', async () => {
-    const { services } = await renderApp({
-      setUp: (context) => (context.services.storage.failingReadKeys = /dailyMissions/),
-    });
+  it('shows no empty prompt after a failed read', async () => {
+    await renderApp({ setUp: failReads(/dailyMissions/) });
+
     expect(screen.queryByRole('button', { name: EMPTY_PROMPT })).toBeNull();
+  });
+
+  it('shows the empty prompt once a retried read succeeds', async () => {
+    const { services } = await renderApp({ setUp: failReads(/dailyMissions/) });
 
     services.storage.failingReadKeys = null;
     await pressControl('Tentar de novo');
@@ -92,15 +106,26 @@ describe('swap', () => {
     expect(screen.queryByText(PENALTY_PATTERN)).toBeNull();
   });
 
-  it('keeps the level and the mission of each level after a restart', async () => {
+  async function restartAtBiggerLevel() {
     const { services } = await renderApp({ route });
     await pressControl('Trocar');
     const lightMission = getShownMission();
     await pressControl('Maior', 'radio');
-
+    screen.unmount();
     await renderApp({ services, route });
+    return lightMission;
+  }
+
+  it('keeps the level after a restart', async () => {
+    await restartAtBiggerLevel();
+
     expect(screen.getByRole('radio', { name: 'Maior' })).toBeChecked();
     expect(getShownMission().level).toBe('bigger');
+  });
+
+  it('keeps the mission of another level after a restart', async () => {
+    const lightMission = await restartAtBiggerLevel();
+
     await pressControl('Leve', 'radio');
 
     expect(getShownMission()).toBe(lightMission);
@@ -221,7 +246,7 @@ describe('a custom mission', () => {
     await submitCustomText(text);
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-    expect(await repositories.dailyMissions.readAll()).toMatchObject([{ status: 'open' }]);
+    expect(await repositories.dailyMissions.readAll()).toEqual([]);
   });
 
   it('opens Crisis for crisis text and keeps it as an unsaved draft', async () => {
@@ -243,7 +268,7 @@ describe('a custom mission', () => {
     expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('Descansando');
   });
 
-  it('returns to the earlier mission and keeps the text on undo', async () => {
+  it('returns to the earlier mission on undo', async () => {
     await renderApp({ route });
     await pressControl('Média', 'radio');
     const mission = getShownMission();
@@ -251,7 +276,16 @@ describe('a custom mission', () => {
     await advanceTime(1000);
 
     await pressControl('Desfazer');
+
     expect(getShownMission()).toBe(mission);
+  });
+
+  it('keeps the text on undo', async () => {
+    await renderApp({ route });
+    await submitCustomText('Descansando');
+    await advanceTime(1000);
+    await pressControl('Desfazer');
+
     await pressControl('Já estou fazendo algo que conta');
 
     expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('Descansando');
@@ -264,13 +298,36 @@ describe('the date', () => {
     await pressControl('Trocar');
     const earlierMission = getShownMission();
     services.clock.setNow('2027-01-12T09:00:00-03:00');
-
+    screen.unmount();
     await renderApp({ services });
-    expect(screen.queryByText(PENALTY_PATTERN)).toBeNull();
+
     await pressControl(EMPTY_PROMPT);
 
     expect(getShownMission().id).not.toBe(earlierMission.id);
     expect(screen.queryByText(PENALTY_PATTERN)).toBeNull();
+  });
+
+  it('shows no warning on Home after an open day', async () => {
+    const { services } = await renderApp({ route });
+    await pressControl('Trocar');
+    services.clock.setNow('2027-01-12T09:00:00-03:00');
+    screen.unmount();
+
+    await renderApp({ services });
+
+    expect(screen.queryByText(PENALTY_PATTERN)).toBeNull();
+  });
+
+  it("marks yesterday's typed text as unsaved", async () => {
+    const { services } = await renderApp({ route });
+    await pressControl('Já estou fazendo algo que conta');
+    await fillField(FIELD_LABEL, 'Descansando');
+    await pressControl('Voltar');
+    await resumeAt(services, '2027-01-12T09:00:00-03:00');
+
+    await pressControl('Já estou fazendo algo que conta');
+
+    expect(screen.getByText(/ainda não foram salvas/)).toBeOnTheScreen();
   });
 
   it('is the local one for a mission finished at 21:30 in São Paulo', async () => {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Pin from 'lucide-react-native/icons/pin';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Screen } from '../../components/layout/Screen';
 import { MissionDetails } from '../../components/mission/MissionDetails';

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 import { MOUNT_DELAY_MS } from '../../hooks/useMountDelay';
@@ -108,9 +108,14 @@ describe('an item', () => {
     expect(screen.getByText('Pergunta 2 de 9')).toBeOnTheScreen();
   });
 
+  it('shows no explanation at first', async () => {
+    await answerItems('PHQ9', [0, 0]);
+
+    expect(screen.queryByText(/quer dizer triste/)).toBeNull();
+  });
+
   it('explains figurative wording on request', async () => {
     await answerItems('PHQ9', [0, 0]);
-    expect(screen.queryByText(/quer dizer triste/)).toBeNull();
 
     await pressControl('O que isso quer dizer');
 
@@ -181,22 +186,20 @@ describe('item 9', () => {
     expect(screen.queryByText('Salvo neste celular')).toBeNull();
   });
 
-  it.each(['Corrigir uma resposta', 'Voltar'])(
-    'is corrected in one record after %s',
-    async (name) => {
-      const { repositories, services } = await openItem9();
-      await pressControl(LABELS[1], 'radio');
-      await pressControl('Agora não');
-      services.clock.setNow('2027-02-01T00:01:00-03:00');
+  it('is corrected in one record', async () => {
+    const { repositories, services } = await openItem9();
+    await pressControl(LABELS[1], 'radio');
+    await pressControl('Agora não');
+    services.clock.setNow('2027-02-01T00:01:00-03:00');
+    await pressControl('Corrigir uma resposta');
+    await pressControl(LABELS[0], 'radio');
 
-      await pressControl(name);
-      await pressControl(LABELS[0], 'radio');
+    await pressControl('Ver resultado');
 
-      expect(await repositories.screeners.readAll()).toMatchObject([
-        { date: '2027-01-11', total: 0, crisisFlag: false },
-      ]);
-    },
-  );
+    expect(await repositories.screeners.readAll()).toMatchObject([
+      { date: '2027-01-11', total: 0, crisisFlag: false },
+    ]);
+  });
 });
 
 describe('the PHQ-9 total', () => {
@@ -251,6 +254,15 @@ describe('a new result', () => {
     expect(await repositories.screeners.readAll()).toHaveLength(1);
   });
 
+  it('closes with one Back', async () => {
+    await answerItems('GAD7', GAD7_ANSWERS);
+    await pressControl('Ver resultado');
+
+    await pressControl('Voltar');
+
+    expect(screen.getByRole('button', { name: SUBJECTS.GAD7 })).toBeOnTheScreen();
+  });
+
   it('is followed by an empty attempt', async () => {
     await answerItems('GAD7', GAD7_ANSWERS);
     await pressControl('Ver resultado');
@@ -285,5 +297,67 @@ describe('a new result', () => {
     await pressControl(SUBJECTS.GAD7);
 
     expect(screen.getByRole('button', { name: 'Começar' })).toBeOnTheScreen();
+  });
+});
+
+describe('a correction', () => {
+  async function changeLastAnswer() {
+    const app = await answerItems('GAD7', GAD7_ANSWERS);
+    await pressByLabel('Ver resultado');
+    await pressByLabel('Corrigir uma resposta');
+    await pressByLabel(LABELS[3]);
+    return app;
+  }
+
+  it('leaves the result unchanged after "Parar"', async () => {
+    const { repositories } = await changeLastAnswer();
+
+    await pressControl('Parar');
+
+    expect(screen.getByText('Total: 11 de 21')).toBeOnTheScreen();
+    expect(await repositories.screeners.readAll()).toMatchObject([{ answers: GAD7_ANSWERS }]);
+  });
+
+  it('is reported as unsaved after leaving with Back', async () => {
+    await changeLastAnswer();
+    for (let backCount = 0; backCount < 8; backCount += 1) await pressControl('Voltar');
+
+    await pressControl(SUBJECTS.GAD7);
+
+    expect(screen.getByText(/ainda não foram salvas/)).toBeOnTheScreen();
+  });
+});
+
+describe('answers older than a day', () => {
+  async function returnAfterTwoDays() {
+    const { services } = await answerItems('GAD7', [1, 2]);
+    act(() => services.lifecycle.setForeground(false));
+    services.clock.setNow('2027-01-13T10:00:00-03:00');
+    act(() => services.lifecycle.setForeground(true));
+    await advanceTime();
+  }
+
+  it('are not resumed silently', async () => {
+    await returnAfterTwoDays();
+
+    expect(screen.getByText(/respondeu 2 de 7 em 11 de janeiro de 2027/)).toBeOnTheScreen();
+    expect(screen.queryByRole('radio')).toBeNull();
+  });
+
+  it('are resumed on request', async () => {
+    await returnAfterTwoDays();
+
+    await pressControl('Continuar com essas respostas');
+
+    expect(screen.getByText('Pergunta 3 de 7')).toBeOnTheScreen();
+  });
+
+  it('are discarded on request', async () => {
+    await returnAfterTwoDays();
+
+    await pressControl('Apagar e começar de novo');
+
+    expect(screen.getByText('Pergunta 1 de 7')).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { checked: true })).toBeNull();
   });
 });

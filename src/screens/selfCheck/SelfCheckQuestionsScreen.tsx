@@ -67,6 +67,7 @@ export function SelfCheckQuestionsScreen({
             </AppText>
           </View>
           <ChoiceList
+            isCompact
             label={translate('selfCheck.question.prompt')}
             choices={ANSWER_CHOICES}
             value={answers[index]}

@@ -44,8 +44,8 @@ describe('the introduction', () => {
     expect(screen.getByText('São 11 situações, uma de cada tema.')).toBeOnTheScreen();
   });
 
-  it('reports a failed read and still starts', async () => {
-    await renderApp({
+  function renderWithFailedRead() {
+    return renderApp({
       route: introductionRoute,
       async setUp({ services, repositories }) {
         await repositories.selfChecks.saveRecord(
@@ -54,7 +54,16 @@ describe('the introduction', () => {
         services.storage.failingReadKeys = /selfChecks/;
       },
     });
+  }
+
+  it('reports a failed read', async () => {
+    await renderWithFailedRead();
+
     expect(screen.getByText(/não conseguiu ler/)).toBeOnTheScreen();
+  });
+
+  it('starts after a failed read', async () => {
+    await renderWithFailedRead();
 
     await pressControl('Começar');
 
@@ -71,6 +80,28 @@ describe('the introduction', () => {
     await pressControl('Continuar de onde parei');
 
     expect(screen.getByText('Situação 2 de 11')).toBeOnTheScreen();
+  });
+
+  it('resumes a paused attempt after a restart', async () => {
+    const { services } = await renderApp({ route: questionsRoute });
+    await pressControl(HARD, 'radio');
+    screen.unmount();
+    await renderApp({ services, route: introductionRoute });
+
+    await pressControl('Continuar de onde parei');
+
+    expect(screen.getByText(findSituation(situationIds[1]).text)).toBeOnTheScreen();
+  });
+
+  it('says that paused answers are only in memory after a failed write', async () => {
+    const { services } = await renderApp({ route: introductionRoute });
+    services.storage.isFull = true;
+    await pressControl('Começar');
+    await pressControl(HARD, 'radio');
+
+    await pressControl('Pausar');
+
+    expect(screen.getByText(/só até o app fechar/)).toBeOnTheScreen();
   });
 
   it('discards a paused attempt on request', async () => {
@@ -138,16 +169,26 @@ describe('the result', () => {
     );
   });
 
-  it('is shown unsaved after a failed write, and saved by a retry', async () => {
-    const { services, repositories } = await renderApp({ route: questionsRoute });
+  async function showUnsavedResult() {
+    const app = await renderApp({ route: questionsRoute });
     await answerAll(situationIds);
-    services.storage.isFull = true;
+    app.services.storage.isFull = true;
     await pressControl(FINISH);
-
     await pressControl('Ver sem salvar');
     await advanceTime(1000);
+    return app;
+  }
+
+  it('is shown unsaved after a failed write', async () => {
+    await showUnsavedResult();
+
     expect(screen.getByText('Este resultado não foi salvo.')).toBeOnTheScreen();
+  });
+
+  it('is saved by a retry after a failed write', async () => {
+    const { services, repositories } = await showUnsavedResult();
     services.storage.isFull = false;
+
     await pressControl('Voltar');
     await pressControl(FINISH);
 
@@ -169,7 +210,7 @@ describe('the result', () => {
     expect(screen.getByText('Três temas para começar')).toBeOnTheScreen();
   });
 
-  it.each(['2027-01-10', '2027-01-12', '2021-05-01'])('of %s can be reopened', async (date) => {
+  it.each(['2027-01-10', '2027-01-11', '2021-05-01'])('of %s can be reopened', async (date) => {
     await renderApp({
       route: introductionRoute,
       setUp: ({ repositories }) =>
@@ -182,6 +223,26 @@ describe('the result', () => {
     await pressControl('Ver último resultado');
 
     expect(screen.getByRole('button', { name: /^Família\. .*seria difícil/ })).toBeOnTheScreen();
+  });
+
+  it.each([
+    [
+      'gives way to an earlier one',
+      [createSelfCheck('2020-01-01', ['street', 'friends', 'work'])],
+      /^Rua\./,
+    ],
+    ['opens when no other exists', [], /^Família\./],
+  ])('dated 2099 %s', async (_behavior, otherResults, expectedTheme) => {
+    const futureResult = createSelfCheck('2099-01-01', ['family', 'money', 'noise']);
+    await renderApp({
+      route: introductionRoute,
+      setUp: ({ repositories }) =>
+        repositories.selfChecks.mergeRecords([futureResult, ...otherResults]),
+    });
+
+    await pressControl('Ver último resultado');
+
+    expect(screen.getByRole('button', { name: expectedTheme })).toBeOnTheScreen();
   });
 
   it('of a restore is marked in the list on the next focus', async () => {
@@ -209,6 +270,7 @@ describe('a seed', () => {
     await pressControl('Ver código para outra pessoa');
     await pressControl('Enviar');
     const [selfCheck] = await repositories.selfChecks.readAll();
+    screen.unmount();
 
     await renderApp({ route: introductionRoute });
     await pressControl(/^Tenho um código/);
@@ -217,6 +279,30 @@ describe('a seed', () => {
     await answerAll(selfCheck.situationIds);
 
     expect(screen.getByText('Situação 11 de 11')).toBeOnTheScreen();
+  });
+
+  describe('that is paused before any answer', () => {
+    async function enterSeedAndPause() {
+      await renderApp({ route: introductionRoute });
+      await pressControl(/^Tenho um código/);
+      await fillField(SEED_LABEL, seed);
+      await pressControl('Começar');
+      await pressControl('Pausar');
+    }
+
+    it('is shown as the code in use', async () => {
+      await enterSeedAndPause();
+
+      expect(screen.getByText(/^Código em uso: 3G6QWUKS/)).toBeOnTheScreen();
+    });
+
+    it('resumes with its own situations', async () => {
+      await enterSeedAndPause();
+
+      await pressControl('Continuar de onde parei');
+
+      expect(screen.getByText(findSituation(situationIds[0]).text)).toBeOnTheScreen();
+    });
   });
 
   it('is accepted in lower case with a hyphen', async () => {
