@@ -22,6 +22,17 @@ export const settingsScenarios: Scenario[] = [
   },
   { name: 'settings-comfort', route: { name: 'Comfort' } },
   {
+    name: 'settings-comfort-speaking',
+    route: { name: 'Comfort' },
+    steps: [{ press: 'Ouvir um exemplo' }],
+  },
+  {
+    name: 'settings-comfort-no-voice',
+    route: { name: 'Comfort' },
+    setUp: ({ services }) => (services.speech.problem = 'noVoice'),
+    steps: [{ press: 'Ouvir um exemplo' }],
+  },
+  {
     name: 'settings-comfort-save-failed',
     route: { name: 'Comfort' },
     setUp: failWrites,

@@ -1,4 +1,5 @@
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useAppearance } from '../../hooks/useAppearance';
 import { useBreathing } from '../../hooks/useBreathing';
@@ -8,6 +9,9 @@ import { Screen } from '../layout/Screen';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { CardsRow } from './CardsRow';
+
+/** In a shorter window, the instruction above the orb pushes the cards out of view. */
+const FULL_LAYOUT_MIN_WINDOW_HEIGHT = 720;
 
 interface BreathingStepProps {
   canSkip: boolean;
@@ -22,6 +26,8 @@ export function BreathingStep({
 }: BreathingStepProps): ReactElement {
   const state = useBreathing();
   const { isLargeText } = useAppearance();
+  const { height } = useWindowDimensions();
+  const isCompact = isLargeText || height < FULL_LAYOUT_MIN_WINDOW_HEIGHT;
 
   const reportCompletedCycle = useEffectEvent(onCycleComplete);
   useEffect(() => {
@@ -35,20 +41,20 @@ export function BreathingStep({
     </AppText>
   );
 
-  // Large text would push the orb and the cards out of view, and its hint would move the button.
+  // The compact order keeps the orb and the cards in view, and a change of hint moves no control.
   return (
     <Screen>
-      {!isLargeText && instruction}
+      {!isCompact && instruction}
       <BreathingGuide state={state} />
-      {isLargeText ? <CardsRow /> : skipHint}
+      {isCompact ? <CardsRow /> : skipHint}
       <Button
         label={translate('sos.breathing.skip')}
         variant="secondary"
         isDisabled={!canSkip}
         onPress={onSkip}
       />
-      {isLargeText ? skipHint : <CardsRow />}
-      {isLargeText && instruction}
+      {isCompact ? skipHint : <CardsRow />}
+      {isCompact && instruction}
     </Screen>
   );
 }
