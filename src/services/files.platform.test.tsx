@@ -21,7 +21,8 @@ function renderWithFiles(routeName) {
     { files: deviceFiles },
     {
       route: { name: routeName },
-      setUp: ({ repositories }) => repositories.moodEntries.mergeRecords([createMoodEntry(0, 4, 2)]),
+      setUp: ({ repositories }) =>
+        repositories.moodEntries.mergeRecords([createMoodEntry(0, 4, 2)]),
     },
   );
 }

@@ -41,7 +41,11 @@ function createManipulatorContext(uri) {
       if (!source) throw new Error('Could not load the image');
       const width = targetWidth ?? source.width;
       const size = { width, height: (source.height * width) / source.width };
-      return { ...size, release: jest.fn(), saveAsync: async () => writeImage('ImageManipulator', size) };
+      return {
+        ...size,
+        release: jest.fn(),
+        saveAsync: async () => writeImage('ImageManipulator', size),
+      };
     },
   };
 }

@@ -46,7 +46,9 @@ beforeEach(() => {
   native.scheduleNotificationAsync.mockImplementation(async (request) => {
     phone.requests.set(request.identifier, request);
   });
-  native.cancelAllScheduledNotificationsAsync.mockImplementation(async () => phone.requests.clear());
+  native.cancelAllScheduledNotificationsAsync.mockImplementation(async () =>
+    phone.requests.clear(),
+  );
   native.getLastNotificationResponse.mockImplementation(() => phone.lastResponse);
   native.clearLastNotificationResponse.mockImplementation(() => (phone.lastResponse = null));
   native.addNotificationResponseReceivedListener.mockImplementation((listener) => {
