@@ -22,9 +22,12 @@ const situations = THEME_IDS.flatMap(getSituations);
 const options = situations.flatMap(({ id, options }) =>
   options.map((option) => ({ id, ...option })),
 );
+const followUps = options.flatMap(({ id, followUp }) => (followUp ? [{ id, ...followUp }] : []));
 const allTexts = [
   ...[...situations, ...options, ...getMissions(), ...getPresets()].map(({ text }) => text),
   ...options.map(({ outcome }) => outcome),
+  ...situations.flatMap(({ title, notice }) => (notice ? [title, notice] : [title])),
+  ...followUps.flatMap(({ prompt, reply }) => [prompt, reply]),
 ];
 
 function countWords(text) {
@@ -75,12 +78,46 @@ describe('situations', () => {
     ['scene', situations, 'text', 15, 60],
     ['response', options, 'text', 1, 25],
     ['outcome', options, 'outcome', 15, 50],
+    ['follow-up prompt', followUps, 'prompt', 1, 25],
+    ['follow-up reply', followUps, 'reply', 1, 25],
   ])('keep each %s within its word limits', (_part, records, field, minCount, maxCount) => {
     const violations = records.filter(
       (record) => countWords(record[field]) < minCount || countWords(record[field]) > maxCount,
     );
 
     expect(violations).toEqual([]);
+  });
+
+  it('have unique titles', () => {
+    expect(findDuplicates(situations.map(({ title }) => foldText(title)))).toEqual([]);
+  });
+
+  it('have titles of at most 45 characters', () => {
+    expect(situations.map(({ title }) => title).filter(({ length }) => length > 45)).toEqual([]);
+  });
+
+  it('have no digit in a title, because the self-check result shows titles and no number', () => {
+    expect(situations.map(({ title }) => title).filter((title) => /\d/.test(title))).toEqual([]);
+  });
+
+  it('have a notice exactly when they are sensitive', () => {
+    const listIds = (predicate) => situations.filter(predicate).map(({ id }) => id);
+
+    expect(listIds(({ notice }) => notice !== undefined)).toEqual(listIds(isSensitive));
+  });
+
+  it('share no notice', () => {
+    expect(findDuplicates(situations.flatMap(({ notice }) => notice ?? []))).toEqual([]);
+  });
+
+  it('have at least 700 follow-ups', () => {
+    expect(followUps.length).toBeGreaterThanOrEqual(700);
+  });
+
+  it('have no follow-up in quotation marks, because the screen adds them', () => {
+    const texts = followUps.flatMap(({ prompt, reply }) => [prompt, reply]);
+
+    expect(texts.filter((text) => /^“[^”]*”$/.test(text))).toEqual([]);
   });
 
   it.each(TOPIC_TAGS)('have %s at least 25 times across at least 6 themes', (tag) => {

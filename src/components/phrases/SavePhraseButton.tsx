@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createPhraseId } from '../../domain/practice/phrases';
 import { useAction } from '../../hooks/useAction';
+import { useServices } from '../../hooks/useServices';
 import { usePhraseStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import type { PhraseSource } from '../../schemas/savedPhrase';
 import { SaveErrorNotice } from '../storage/SaveErrorNotice';
-import { StatusLine } from '../ui/StatusLine';
 import { TextLink } from '../ui/TextLink';
 
 /**
@@ -18,7 +19,12 @@ import { TextLink } from '../ui/TextLink';
  */
 export function SavePhraseButton({ source }: { source: PhraseSource }): ReactElement {
   const navigation = useNavigation();
-  const save = useAction(usePhraseStore((state) => state.savePhrase));
+  const { accessibility } = useServices();
+  const savePhrase = usePhraseStore((state) => state.savePhrase);
+  const save = useAction(async () => {
+    await savePhrase(source);
+    accessibility.announceMessage(translate('phrases.saved'));
+  });
   // A restored phrase can have any id, so the comparison uses its source.
   const isSaved = usePhraseStore(({ phrases }) =>
     phrases.some((phrase) => createPhraseId(phrase) === createPhraseId(source)),
@@ -27,20 +33,12 @@ export function SavePhraseButton({ source }: { source: PhraseSource }): ReactEle
 
   return (
     <>
-      {isSaved && (
-        <View className="min-h-12 max-w-full flex-row items-center">
-          <StatusLine
-            message={translate(source.isFollowUp ? 'phrases.savedFollowUp' : 'phrases.saved')}
-          />
-        </View>
-      )}
       <TextLink
-        icon={isSaved ? undefined : Bookmark}
-        label={isSaved ? translate('phrases.open') : saveLabel}
-        onPress={() =>
-          isSaved
-            ? navigation.navigate('Phrases', undefined, { pop: true })
-            : save.runAction(source)
+        icon={isSaved ? BookmarkCheck : Bookmark}
+        tone={isSaved ? 'accent' : 'primary'}
+        label={isSaved ? translate('phrases.openSaved') : saveLabel}
+        onPress={
+          isSaved ? () => navigation.navigate('Phrases', undefined, { pop: true }) : save.runAction
         }
       />
       {save.error && (

@@ -1,4 +1,4 @@
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
@@ -26,7 +26,7 @@ export function ListenActions({
     <View>
       <ActionRow>
         <TextLink
-          icon={isSpeaking ? Square : Volume2}
+          icon={isSpeaking ? CircleStop : Volume2}
           label={translate(isSpeaking ? 'practice.stopListening' : 'speech.listen')}
           accessibleName={isSpeaking ? translate('speech.stop') : accessibleName}
           onPress={toggleSpeech}

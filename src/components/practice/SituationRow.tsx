@@ -43,7 +43,7 @@ export const SituationRow = memo(function SituationRow({
     <Touchable
       label={joinLabels(situation.title, ...details)}
       onPress={() => openSituation(situation, list)}
-      className="flex-row items-center gap-2 py-3 pl-4 pr-3"
+      className="flex-row items-center gap-2 py-2.5 pl-4 pr-3"
     >
       <View className="flex-1 gap-0.5">
         <AppText variant="emphasis">{situation.title}</AppText>

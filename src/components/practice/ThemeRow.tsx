@@ -12,7 +12,7 @@ export function ThemeRow({ theme, subtitle }: { theme: Theme; subtitle: string }
   return (
     <ListRow
       leading={
-        <View className="h-[72px] w-[72px] overflow-hidden rounded-button">
+        <View className="h-14 w-14 overflow-hidden rounded-tile">
           <ThemeIllustration themeId={theme.id} />
         </View>
       }

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppearance } from '../../hooks/useAppearance';
+import { useAppearance, useColors } from '../../hooks/useAppearance';
 import type { ThemeId } from '../../schemas/content';
 import { Artwork } from '../sos/Artwork';
 import { THEME_IMAGES, THEME_SKY_COLORS } from './themeImages';
@@ -38,11 +38,22 @@ export const ThemeIllustration = memo(function ThemeIllustration({
   );
 });
 
-/** Covers its parent with the colour that continues a theme's picture upwards. */
+/**
+ * Covers its parent with the colour that continues a theme's picture upwards. In the dark scheme it
+ * darkens towards the status bar, whose icons are light.
+ */
 export function ThemeSky({ themeId }: { themeId: ThemeId }): ReactElement {
+  const { colorScheme } = useAppearance();
+  const { background } = useColors();
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: THEME_SKY_COLORS[themeId] }]}>
       <DarkSchemeDimming />
+      {colorScheme === 'dark' && (
+        <LinearGradient
+          colors={[`${background}E6`, `${background}00`]}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -31,7 +31,7 @@ export function SpeakButton({
     <View className={`gap-2 ${className}`}>
       <Button
         variant={variant}
-        icon={isSpeaking ? Square : Volume2}
+        icon={isSpeaking ? CircleStop : Volume2}
         label={isSpeaking ? translate('speech.stop') : label}
         accessibleName={isSpeaking ? undefined : accessibleName}
         isDisabled={text.trim() === ''}

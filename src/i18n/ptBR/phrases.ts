@@ -2,10 +2,9 @@ export const phrases = {
   title: 'Minhas frases',
   phraseTitle: 'Frase',
   save: 'Guardar em Minhas frases',
-  saved: 'Resposta guardada.',
+  saved: 'Guardada em Minhas frases.',
   saveFollowUp: 'Guardar esta fala',
-  savedFollowUp: 'Fala guardada.',
-  open: 'Ver Minhas frases',
+  openSaved: 'Guardada. Ver frases',
   introduction: 'Toque em uma frase para copiar, mostrar em tela cheia ou reescrever.',
   empty: {
     title: 'Nenhuma frase guardada',

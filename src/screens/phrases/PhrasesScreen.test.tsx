@@ -5,6 +5,7 @@ import { pressControl, renderApp } from '../../../test/renderApp';
 import { findSituation } from '../../content/bundledContent';
 
 const SAVE = 'Guardar em Minhas frases';
+const OPEN_SAVED = 'Guardada. Ver frases';
 const route = { name: 'Phrases' };
 const dentist = findSituation('health-002');
 const situationRoute = {
@@ -18,7 +19,7 @@ describe('saving a response', () => {
 
     await pressControl(dentist.options[0].text);
     await pressControl(SAVE);
-    await pressControl('Ver Minhas frases');
+    await pressControl(OPEN_SAVED);
 
     expect(
       screen.getByText('Se eu levantar a mão esquerda, você para um pouco?'),
@@ -26,21 +27,30 @@ describe('saving a response', () => {
     expect(screen.getByText(dentist.text)).toBeOnTheScreen();
   });
 
+  it('announces the save', async () => {
+    const { services } = await renderApp({ route: situationRoute });
+    await pressControl(dentist.options[0].text);
+
+    await pressControl(SAVE);
+
+    expect(services.accessibility.announcements.at(-1)).toBe('Guardada em Minhas frases.');
+  });
+
   it('stores one record and stays on the situation on a double tap', async () => {
     const { repositories, user } = await renderApp({ route: situationRoute });
     await pressControl(dentist.options[1].text);
 
     await user.press(screen.getByRole('button', { name: SAVE }));
-    await user.press(screen.getByRole('button', { name: /Minhas frases$/ }));
+    await user.press(screen.getByRole('button', { name: /^Guarda/ }));
 
-    expect(screen.getByText('Resposta guardada.')).toBeOnTheScreen();
+    expect(screen.getByText(OPEN_SAVED)).toBeOnTheScreen();
     expect(await repositories.savedPhrases.readAll()).toMatchObject([
       { situationId: dentist.id, optionIndex: 1, customText: null, date: '2027-01-11' },
     ]);
   });
 
   it.each([
-    [0, 'Resposta guardada.'],
+    [0, OPEN_SAVED],
     [1, SAVE],
   ])('shows for response %d "%s" when an earlier launch saved response 0', async (index, text) => {
     await renderApp({ route: situationRoute, setUp: seedPhrases(PHRASES.quoted) });
@@ -69,7 +79,7 @@ describe('saving a response', () => {
     await pressControl(SAVE);
 
     expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();
-    expect(screen.queryByText('Resposta guardada.')).toBeNull();
+    expect(screen.queryByText(OPEN_SAVED)).toBeNull();
   });
 });
 

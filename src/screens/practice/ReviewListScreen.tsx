@@ -1,8 +1,10 @@
 import Flag from 'lucide-react-native/icons/flag';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import { type ReactElement, useMemo } from 'react';
 
 import { ChooseThemeButton } from '../../components/practice/ChooseThemeButton';
 import { ListBanner } from '../../components/practice/ListBanner';
+import { ListHeading } from '../../components/practice/ListHeading';
 import { SituationList } from '../../components/practice/SituationList';
 import { LoadGate } from '../../components/storage/LoadGate';
 import { ReadProblemNotice } from '../../components/storage/ReadProblemNotice';
@@ -21,19 +23,17 @@ export function ReviewListScreen(): ReactElement {
     <SituationList
       isStartedFromFirst
       situations={loadStatus === 'loading' ? [] : situations}
-      banner={
-        <ListBanner
-          icon={Flag}
-          title={translate('practice.review.title')}
-          description={translate('practice.review.introduction')}
-        />
-      }
+      banner={<ListBanner icon={Flag} />}
     >
+      <ListHeading
+        title={translate('practice.review.title')}
+        description={translate('practice.review.introduction')}
+      />
       <LoadGate status={loadStatus}>
         <ReadProblemNotice />
         {situations.length === 0 && (
           <EmptyState
-            icon={Flag}
+            icon={ListPlus}
             title={translate('practice.emptyFilter.review.title')}
             body={translate('practice.emptyFilter.review.body')}
           >

@@ -163,7 +163,7 @@ describe('a follow-up', () => {
     await pressControl(first.options[0].text);
     await pressControl('Guardar esta fala');
 
-    await pressControl('Ver Minhas frases');
+    await pressControl('Guardada. Ver frases');
 
     expect(screen.getByText(followUp.reply)).toBeOnTheScreen();
   });

@@ -2,8 +2,8 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { FilteredSituationList } from '../../components/practice/FilteredSituationList';
+import { ListHeading } from '../../components/practice/ListHeading';
 import { ThemeBanner } from '../../components/practice/ThemeBanner';
-import { AppText } from '../../components/ui/AppText';
 import { getSituations, getTheme } from '../../content/bundledContent';
 import { getTopicTags } from '../../domain/practice/practice';
 import { translate } from '../../i18n/translate';
@@ -22,9 +22,7 @@ export function ThemeScreen({ route }: StaticScreenProps<{ themeId: ThemeId }>):
       banner={<ThemeBanner themeId={themeId} />}
       getCaption={getFirstTopicTitle}
     >
-      <AppText role="heading" variant="title">
-        {getTheme(themeId).title}
-      </AppText>
+      <ListHeading title={getTheme(themeId).title} />
     </FilteredSituationList>
   );
 }

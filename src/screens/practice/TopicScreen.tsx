@@ -3,6 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 
 import { FilteredSituationList } from '../../components/practice/FilteredSituationList';
 import { ListBanner } from '../../components/practice/ListBanner';
+import { ListHeading } from '../../components/practice/ListHeading';
 import { TOPIC_ICONS } from '../../components/practice/topicIcons';
 import { getTopicSituations } from '../../content/bundledContent';
 import { translate } from '../../i18n/translate';
@@ -12,15 +13,11 @@ export function TopicScreen({ route }: StaticScreenProps<{ tag: TopicTag }>): Re
   const { tag } = route.params;
   const situations = useMemo(() => getTopicSituations(tag), [tag]);
   return (
-    <FilteredSituationList
-      situations={situations}
-      banner={
-        <ListBanner
-          icon={TOPIC_ICONS[tag]}
-          title={translate(`practice.topics.${tag}`)}
-          description={translate(`practice.topicExplanations.${tag}`)}
-        />
-      }
-    />
+    <FilteredSituationList situations={situations} banner={<ListBanner icon={TOPIC_ICONS[tag]} />}>
+      <ListHeading
+        title={translate(`practice.topics.${tag}`)}
+        description={translate(`practice.topicExplanations.${tag}`)}
+      />
+    </FilteredSituationList>
   );
 }
