@@ -41,7 +41,7 @@ describe('saving a response', () => {
     await pressControl(dentist.options[1].text);
 
     await user.press(screen.getByRole('button', { name: SAVE }));
-    await user.press(screen.getByRole('button', { name: /^Guarda/ }));
+    await user.press(screen.getByRole('button', { name: /^Guarda.* frases$/ }));
 
     expect(screen.getByText(OPEN_SAVED)).toBeOnTheScreen();
     expect(await repositories.savedPhrases.readAll()).toMatchObject([

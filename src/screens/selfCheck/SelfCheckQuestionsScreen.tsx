@@ -4,9 +4,11 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Screen } from '../../components/layout/Screen';
+import { SceneText } from '../../components/practice/SceneText';
 import { SaveErrorNotice } from '../../components/storage/SaveErrorNotice';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
 import { ChoiceList } from '../../components/ui/ChoiceList';
 import { ScrollTarget } from '../../components/ui/ScrollTarget';
 import { TextLink } from '../../components/ui/TextLink';
@@ -96,7 +98,11 @@ export function SelfCheckQuestionsScreen({
           onPress={() => navigation.navigate('SelfCheck', undefined, { pop: true })}
         />
       </View>
-      <AppText variant="scene">{sceneText}</AppText>
+      {sceneText && (
+        <Card>
+          <SceneText text={sceneText} />
+        </Card>
+      )}
       {isLast && finish.error && (
         <ScrollTarget>
           <SaveErrorNotice error={finish.error} />

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, fillField, pressControl, renderApp } from '../../../test/renderApp';
 import { getThemeId } from '../../domain/practice/practice';
+import { splitScene } from '../../domain/practice/scene';
 import { findSituation } from '../../content/bundledContent';
 import { getSeedSituationIds } from '../../content/selfCheckPools';
 
@@ -18,10 +19,16 @@ const questionsRoute = { name: 'SelfCheckQuestions', params: { seed } };
 const seedEntryRoute = { name: 'SelfCheckSeedEntry' };
 
 /** Asserts the scene of each of `expectedIds`, answers it, and stops before the last button. */
+function expectScene(situationId) {
+  for (const { text } of splitScene(findSituation(situationId).text)) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+}
+
 async function answerAll(expectedIds, answersByTheme = {}) {
   for (const [index, situationId] of expectedIds.entries()) {
     if (index > 0) await pressControl('Próxima');
-    expect(screen.getByText(findSituation(situationId).text)).toBeOnTheScreen();
+    expectScene(situationId);
     await pressControl(answersByTheme[getThemeId(situationId)] ?? KNOW, 'radio');
   }
 }
@@ -90,7 +97,7 @@ describe('the introduction', () => {
 
     await pressControl('Continuar de onde parei');
 
-    expect(screen.getByText(findSituation(situationIds[1]).text)).toBeOnTheScreen();
+    expectScene(situationIds[1]);
   });
 
   it('says that paused answers are only in memory after a failed write', async () => {
@@ -301,7 +308,7 @@ describe('a seed', () => {
 
       await pressControl('Continuar de onde parei');
 
-      expect(screen.getByText(findSituation(situationIds[0]).text)).toBeOnTheScreen();
+      expectScene(situationIds[0]);
     });
   });
 
@@ -311,7 +318,7 @@ describe('a seed', () => {
     await fillField(SEED_LABEL, '3g6q-wuks');
     await pressControl('Começar');
 
-    expect(screen.getByText(findSituation(situationIds[0]).text)).toBeOnTheScreen();
+    expectScene(situationIds[0]);
   });
 
   it.each([
