@@ -1,3 +1,5 @@
+import { FriendsApiError } from '../src/services/friendsApi';
+
 /** Returns the requests of the callable `name` that the app has sent, oldest first. */
 export function getRequests(services, name: string) {
   return services.friendsApi.calls.filter((call) => call.name === name).map((call) => call.request);
@@ -23,4 +25,16 @@ export function delayNextResponse(services, name: string) {
     return response;
   };
   return releaseResponse;
+}
+
+/** Lets the server perform the next call of `name`, and rejects it with `timeout`. */
+export function loseNextResponse(services, name: string) {
+  const { friendsApi } = services;
+  const originalCall = friendsApi.callFunction;
+  friendsApi.callFunction = async (callName, request) => {
+    const response = await originalCall(callName, request);
+    if (callName !== name) return response;
+    friendsApi.callFunction = originalCall;
+    throw new FriendsApiError('timeout');
+  };
 }

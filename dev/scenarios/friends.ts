@@ -1,6 +1,9 @@
-import { createRefreshPush } from '../../src/services/push';
-import { createFakeFriend, createFakeSignal, type FakeFriendsState } from '../fakes/fakeFriendsApi';
-import type { AppContext } from '../prepareApp';
+import {
+  createFakeFriend,
+  createFakeProfile,
+  createFakeSignal,
+  type FakeFriendsState,
+} from '../fakes/fakeFriendsApi';
 import { createFullFriendList, seedFriends } from '../seeds/seedFriends';
 import type { Scenario } from './scenario';
 
@@ -20,11 +23,18 @@ const activeState: Partial<FakeFriendsState> = {
   ],
 };
 
-/** Uses the production `PushService`, so that the seeded signals cause notices. */
-async function seedActiveFriends(context: AppContext): Promise<void> {
-  await seedFriends(activeState)(context);
-  Object.assign(context.services, createRefreshPush(context.services.friendsApi));
-}
+const seedActiveFriends = seedFriends(activeState);
+const fullList = createFullFriendList();
+const seedBusyFriends = seedFriends({
+  friends: fullList.map((friend, index) => ({
+    ...friend,
+    duo: { ...friend.duo, isDoneByFriend: index < 4 },
+  })),
+  signals: fullList.map(({ id }, index) =>
+    createFakeSignal({ id, friendId: id, ...(index % 2 === 0 && { kind: 'preset', presetId: 1 }) }),
+  ),
+});
+const expiredProfile = createFakeProfile({ inviteCodeExpiresAt: '2027-01-10T12:00:00.000Z' });
 
 const listScreen = { tab: 'Friends' } as const;
 const friendScreen = { route: { name: 'Friend', params: { friendId: rafa.id } } } as const;
@@ -73,13 +83,25 @@ export const friendsScenarios: Scenario[] = [
   { name: 'friends-reset', ...listScreen, setUp: seedFriends({ profile: null, friends: [] }) },
   { name: 'friends-list', ...listScreen, setUp: seedActiveFriends },
   { name: 'friends-full', ...listScreen, setUp: seedFriends({ friends: createFullFriendList() }) },
-  { name: 'friends-home-tile', setUp: seedActiveFriends },
+  { name: 'friends-home-news', setUp: seedActiveFriends },
+  { name: 'friends-home-news-ten', setUp: seedBusyFriends },
   { name: 'friends-code', ...codeScreen, setUp: seedFriends() },
   {
     name: 'friends-code-confirmation',
     ...codeScreen,
     setUp: seedFriends(),
     steps: [{ press: 'Trocar o código' }],
+  },
+  {
+    name: 'friends-code-regenerated',
+    ...codeScreen,
+    setUp: seedFriends(),
+    steps: [{ press: 'Trocar o código' }, { waitMs: 600 }, { press: 'Trocar' }],
+  },
+  {
+    name: 'friends-code-expired',
+    ...codeScreen,
+    setUp: seedFriends({ profile: expiredProfile, failuresByName: { regenerateCode: 'timeout' } }),
   },
   createRedeemScenario('friends-redeem-invalid', 'B4N0'),
   createRedeemScenario('friends-redeem-full', 'B4N9TZ', { friends: createFullFriendList() }),
@@ -101,6 +123,18 @@ export const friendsScenarios: Scenario[] = [
     ...friendScreen,
     setUp: seedFriends({ failuresByName: { sendPaw: 'rate_limited', setDuoDone: 'timeout' } }),
     steps: [{ press: 'Marcar como feita' }, { press: 'Mandar um toque de pata' }],
+  },
+  {
+    name: 'friends-friend-preset-failed',
+    ...friendScreen,
+    setUp: seedFriends({ failuresByName: { sendPreset: 'unreachable' } }),
+    steps: [{ press: 'Pensei em você' }, { press: 'Enviar a mensagem' }],
+  },
+  {
+    name: 'friends-picture',
+    route: { name: 'FriendPicture', params: { friendId: rafa.id } },
+    setUp: seedFriends(),
+    steps: [{ press: 'Capivara' }],
   },
   {
     name: 'friends-friend-remove',

@@ -13,21 +13,7 @@ import turtleImage from '../../assets/illustrations/cute-animals/turtle.svg';
 import animalsTileImage from '../../assets/illustrations/tiles/animals.svg';
 import ballTileImage from '../../assets/illustrations/tiles/ball.svg';
 import farmTileImage from '../../assets/illustrations/tiles/farm.svg';
-
-export const CUTE_ANIMAL_IDS = [
-  'capybara',
-  'sloth',
-  'kitten',
-  'otter',
-  'owl',
-  'rabbit',
-  'fox',
-  'turtle',
-  'penguin',
-  'tamarin',
-] as const;
-
-type CuteAnimalId = (typeof CUTE_ANIMAL_IDS)[number];
+import type { CuteAnimalId } from './animals';
 
 /** Square images with opaque backgrounds. */
 export const CUTE_ANIMAL_IMAGES: Record<CuteAnimalId, number> = {

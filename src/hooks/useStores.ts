@@ -7,6 +7,7 @@ import { createCompanionStore } from '../stores/companionStore';
 import { createDeletionStore } from '../stores/deletionStore';
 import { createDraftStore } from '../stores/draftStore';
 import { createFavoritePersonStore } from '../stores/favoritePersonStore';
+import { createFriendPictureStore } from '../stores/friendPictureStore';
 import { createFriendsStore } from '../stores/friendsStore';
 import { createGalleryStore } from '../stores/galleryStore';
 import { createMissionStore } from '../stores/missionStore';
@@ -41,6 +42,7 @@ export const useCompanionStore = createStoreHook(createCompanionStore);
 export const useDeletionStore = createStoreHook(createDeletionStore);
 export const useDraftStore = createStoreHook(createDraftStore);
 export const useFavoritePersonStore = createStoreHook(createFavoritePersonStore);
+export const useFriendPictureStore = createStoreHook(createFriendPictureStore);
 export const useFriendsStore = createStoreHook((stores) =>
   createFriendsStore(stores, stores.getStore(createSettingsStore)),
 );

@@ -1,4 +1,5 @@
-import type { Friend } from '../../contract/models';
+import type { Friend, Invitation } from '../../contract/models';
+import { getStoreUrl } from '../constants/storeUrl';
 import { countDaysBetween, getLocalDate } from '../domain/common/dates';
 import { foldText } from '../domain/common/text';
 import type { LocalDate } from '../schemas/datedRecord';
@@ -8,7 +9,10 @@ import { translate } from './translate';
 const TAG_LENGTH = 4;
 
 /** "Rafa". The end of the uid is added to a missing or repeated nickname: "Pessoa 7K2Q". */
-export function formatFriendName({ id, nickname }: Friend, friends: Friend[]): string {
+export function formatFriendName(
+  { id, nickname }: Pick<Friend, 'id' | 'nickname'>,
+  friends: Friend[],
+): string {
   const tag = id.slice(-TAG_LENGTH).toUpperCase();
   const foldedNickname = foldText(nickname);
   if (!foldedNickname) return translate('friends.unnamed', { tag });
@@ -18,14 +22,44 @@ export function formatFriendName({ id, nickname }: Friend, friends: Friend[]): s
   return isRepeated ? `${nickname} (${tag})` : nickname;
 }
 
+/** "Rafa, Bia e Caio" */
+export function formatFriendNames(namedFriends: Friend[], friends: Friend[]): string {
+  const names = namedFriends.map((friend) => formatFriendName(friend, friends));
+  const last = names.pop() ?? '';
+  return names.length > 0 ? translate('friends.names', { first: names.join(', '), last }) : last;
+}
+
+function formatDayAtTime(day: string, instant: Date): string {
+  return translate(instant.getHours() <= 1 ? 'friends.time.atSingular' : 'friends.time.atPlural', {
+    day,
+    time: formatTime(instant),
+  });
+}
+
 /** "hoje às 8:12", "ontem à 1:05" or "em 4 de janeiro às 8:12". */
 export function formatSignalTime(at: string, today: LocalDate): string {
   const instant = new Date(at);
   const date = getLocalDate(instant);
   const dayCount = countDaysBetween(date, today);
   const dayKey = (['today', 'yesterday'] as const)[dayCount] ?? 'otherDay';
-  return translate(instant.getHours() <= 1 ? 'friends.time.atSingular' : 'friends.time.atPlural', {
-    day: translate(`friends.time.${dayKey}`, { date: formatDayAndMonth(date) }),
-    time: formatTime(instant),
+  return formatDayAtTime(
+    translate(`friends.time.${dayKey}`, { date: formatDayAndMonth(date) }),
+    instant,
+  );
+}
+
+/** "16 de janeiro às 14:30" */
+export function formatCodeExpiry({ inviteCodeExpiresAt }: Invitation): string {
+  const instant = new Date(inviteCodeExpiresAt);
+  return formatDayAtTime(formatDayAndMonth(getLocalDate(instant)), instant);
+}
+
+/** The text that the share sheet receives. It ends with the store link, if one is configured. */
+export function formatInvitationMessage(invitation: Invitation): string {
+  const message = translate('friends.code.shareMessage', {
+    code: invitation.inviteCode,
+    time: formatCodeExpiry(invitation),
   });
+  const url = getStoreUrl();
+  return url ? `${message}\n\n${translate('friends.code.storeLink', { url })}` : message;
 }

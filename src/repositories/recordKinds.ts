@@ -17,6 +17,7 @@ import { companionSchema } from '../schemas/companion';
 import { dailyMissionSchema } from '../schemas/dailyMission';
 import { instantSchema } from '../schemas/datedRecord';
 import { favoritePersonSchema } from '../schemas/favoritePerson';
+import { friendPictureSchema } from '../schemas/friendPicture';
 import { friendsActivitySchema } from '../schemas/friendsActivity';
 import { galleryPhotoSchema } from '../schemas/galleryPhoto';
 import { moodEntrySchema } from '../schemas/moodEntry';
@@ -138,6 +139,11 @@ export const RECORD_KINDS = {
 
   // Friends and SOS.
   friendsActivity: defineValue({ schema: friendsActivitySchema, section: null }),
+  friendPictures: defineList({
+    schema: friendPictureSchema,
+    maxCount: 1000,
+    section: { label: 'friends.picture.section', mergeRule: keepLatestEdit },
+  }),
   galleryPhotos: defineList({
     schema: galleryPhotoSchema,
     maxCount: GALLERY_PHOTO_MAX_COUNT,

@@ -6,6 +6,8 @@ export const friendsActivitySchema = z.object({
   userId: z.string().nullable(),
   /** The server time of the newest event that the user has seen, for each current friend. */
   seenAtByFriendId: z.record(z.string().datetime()),
+  /** The id of the latest duo mission that the user has seen done by each current friend. */
+  seenDuoIdByFriendId: z.record(z.string()).optional(),
   /** True from the loss of the server profile until the user closes the notice of it. */
   isListReset: z.boolean(),
 });

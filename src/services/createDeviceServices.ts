@@ -13,15 +13,14 @@ import { deviceLifecycle } from './lifecycle';
 import { deviceMediaStore } from './mediaStore';
 import { createDeviceNetwork } from './network';
 import { devicePhotoPicker } from './photoPicker';
-import { createRefreshPush } from './push';
+import { disconnectedPush } from './push';
 import { deviceRandom } from './random';
 import { deviceReminders } from './reminders';
 import { deviceScreenPrivacy } from './screenPrivacy';
 import { createDeviceSpeech } from './speech';
 import { deviceTextSharing } from './textSharing';
 
-export function createDeviceServices(baseFriendsApi: FriendsApi): AppServices {
-  const { friendsApi, push } = createRefreshPush(baseFriendsApi);
+export function createDeviceServices(friendsApi: FriendsApi): AppServices {
   return {
     accessibility: deviceAccessibility,
     audio: createDeviceAudio(),
@@ -36,7 +35,7 @@ export function createDeviceServices(baseFriendsApi: FriendsApi): AppServices {
     mediaStore: deviceMediaStore,
     network: createDeviceNetwork(),
     photoPicker: devicePhotoPicker,
-    push,
+    push: disconnectedPush,
     random: deviceRandom,
     reminders: deviceReminders,
     screenPrivacy: deviceScreenPrivacy,

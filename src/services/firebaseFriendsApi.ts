@@ -1,5 +1,7 @@
 import { signInAnonymously, signOut, type User } from 'firebase/auth';
 
+import { logError } from '../domain/common/logError';
+import { shareInFlightCall } from '../domain/common/shareInFlightCall';
 import { invokeCallable } from './firebaseCallable';
 import type { FirebaseClients } from './firebaseClients';
 import { convertToFriendsApiError, isAccountDeletedError } from './firebaseErrors';
@@ -9,26 +11,25 @@ import { runWithDeadline } from './friendsApiDeadline';
 /** Calls `getClients` once, on first use, so Firebase costs nothing at start-up. */
 export function createFirebaseFriendsApi(getClients: () => FirebaseClients): FriendsApi {
   let clients: FirebaseClients | undefined;
-  let pendingSignIn: Promise<User> | undefined;
-  let pendingDeletion: Promise<void> | undefined;
   let deletionCount = 0;
+  // Concurrent `signInAnonymously` calls would create one user each.
+  const signIn = shareInFlightCall(() => signInAnonymously(loadClients().auth));
+  const deletion = shareInFlightCall(() =>
+    runWithDeadline(deleteCurrentUser).catch((error: unknown) => {
+      throw convertToFriendsApiError(error);
+    }),
+  );
 
   function loadClients(): FirebaseClients {
     clients ??= getClients();
     return clients;
   }
 
-  /** Concurrent `signInAnonymously` calls would create one user each, so they share a promise. */
   async function getOrCreateUser(assertActive: () => void): Promise<User> {
     const { auth } = loadClients();
     await auth.authStateReady();
     assertActive();
-    pendingSignIn ??= signInAnonymously(auth)
-      .then(({ user }) => user)
-      .finally(() => {
-        pendingSignIn = undefined;
-      });
-    return pendingSignIn;
+    return (await signIn.runTask()).user;
   }
 
   async function endSession(user: User): Promise<void> {
@@ -56,7 +57,7 @@ export function createFirebaseFriendsApi(getClients: () => FirebaseClients): Fri
 
   /** Runs `action` signed in, and once more as a new user if the auth user no longer exists. */
   async function runInSession<Result>(action: () => Promise<Result>): Promise<Result> {
-    if (pendingDeletion) throw new FriendsApiError('account_deleted');
+    if (deletion.getPendingResult()) throw new FriendsApiError('account_deleted');
     const initialDeletionCount = deletionCount;
 
     try {
@@ -79,7 +80,7 @@ export function createFirebaseFriendsApi(getClients: () => FirebaseClients): Fri
   async function deleteCurrentUser(assertWithinDeadline: () => void): Promise<void> {
     const { auth, functions } = loadClients();
     await auth.authStateReady();
-    await pendingSignIn?.catch(() => undefined);
+    await signIn.getPendingResult()?.catch((error: unknown) => logError('signIn', error));
     const user = auth.currentUser;
     if (!user) return;
 
@@ -99,14 +100,7 @@ export function createFirebaseFriendsApi(getClients: () => FirebaseClients): Fri
       runInSession(() => invokeCallable(loadClients().functions, name, request)),
     deleteAccount: () => {
       deletionCount += 1;
-      pendingDeletion ??= runWithDeadline(deleteCurrentUser)
-        .catch((error: unknown) => {
-          throw convertToFriendsApiError(error);
-        })
-        .finally(() => {
-          pendingDeletion = undefined;
-        });
-      return pendingDeletion;
+      return deletion.runTask();
     },
   };
 }

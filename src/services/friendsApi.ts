@@ -1,8 +1,16 @@
 import type { CallableName, CallableRequest, CallableResponse } from '../../contract/callables';
 import type { DomainErrorCode } from '../../contract/errors';
 
-/** `unreachable` covers a missing network, a failing server and an invalid response. */
-export type FriendsApiErrorCode = DomainErrorCode | 'unreachable' | 'timeout' | 'not_configured';
+export type FriendsApiErrorCode =
+  | DomainErrorCode
+  /** A missing network, a failing server or an invalid response. */
+  | 'unreachable'
+  | 'timeout'
+  | 'not_configured'
+  /** The user has not accepted Friends, so the app did not send the call. */
+  | 'no_consent'
+  /** The server part of "delete all" has not finished, so the app did not send the call. */
+  | 'deletion_pending';
 
 export class FriendsApiError extends Error {
   readonly code: FriendsApiErrorCode;
@@ -12,6 +20,13 @@ export class FriendsApiError extends Error {
     this.name = 'FriendsApiError';
     this.code = code;
   }
+}
+
+const RETRYABLE_CODES: FriendsApiErrorCode[] = ['timeout', 'unreachable', 'unauthenticated'];
+
+/** Returns false for a refusal, which an immediate retry would only repeat. */
+export function isRetryableError(error: unknown): boolean {
+  return !(error instanceof FriendsApiError) || RETRYABLE_CODES.includes(error.code);
 }
 
 /** Every method rejects only with a `FriendsApiError`. */

@@ -17,7 +17,7 @@ async function createSeededStores(state = {}) {
 describe('the nickname', () => {
   it('is sent once when it changes', async () => {
     const { services, settings, friends } = await createSeededStores();
-    await friends.refreshFriends();
+    await friends.refreshFriends('lifecycle');
 
     await settings.updateSettings({ nickname: 'Ana' });
     await Promise.all([friends.syncProfile(), friends.syncProfile()]);
@@ -32,11 +32,11 @@ describe('the nickname', () => {
       failuresByName: { updateProfile: 'timeout' },
     });
     await settings.updateSettings({ nickname: 'Ana' });
-    await friends.refreshFriends();
+    await friends.refreshFriends('lifecycle');
     await flushPromises();
     services.friendsApi.state.failuresByName = {};
 
-    await friends.refreshFriends();
+    await friends.refreshFriends('lifecycle');
     await flushPromises();
 
     expect(services.friendsApi.state.profile.nickname).toBe('Ana');
@@ -47,7 +47,7 @@ describe('the nickname', () => {
     const { services, friends } = await createSeededStores({ profile });
     services.storage.failingReadKeys = /settings/;
 
-    await friends.refreshFriends();
+    await friends.refreshFriends('lifecycle');
     await flushPromises();
 
     expect(getCallableNames(services)).toEqual(['listFriends']);
@@ -58,11 +58,11 @@ it('applies an addition and a removal to an older listFriends response', async (
   const friendsByCode = { B4N9TZ: createFakeFriend({ id: 'bia' }) };
   const { services, store, friends } = await createSeededStores({ friendsByCode });
   const releaseResponse = delayNextResponse(services, 'listFriends');
-  const refreshed = friends.refreshFriends();
+  const refreshed = friends.refreshFriends('lifecycle');
   await flushPromises();
 
-  await friends.redeemCode('B4N9TZ');
-  await friends.removeFriend('rafa');
+  await friends.startAttempt({ name: 'redeemCode', code: 'B4N9TZ' });
+  await friends.startAttempt({ name: 'removeFriend', friendId: 'rafa' });
   releaseResponse();
   await refreshed;
 
@@ -80,7 +80,7 @@ it('creates no profile when "delete all" finishes during a refresh', async () =>
     return originalCall(name, request);
   };
 
-  await friends.refreshFriends();
+  await friends.refreshFriends('lifecycle');
 
   expect(getCallableNames(services)).toEqual(['listFriends']);
   expect(services.storage.values.size).toBe(0);
@@ -88,12 +88,25 @@ it('creates no profile when "delete all" finishes during a refresh', async () =>
 
 it('keeps no seen entry of a person who has left the list', async () => {
   const { services, repositories, friends } = await createSeededStores();
-  await friends.refreshFriends();
-  friends.markSeen('rafa', '2027-01-11T11:12:00.000Z');
+  await friends.refreshFriends('lifecycle');
+  friends.markSeen(createFakeFriend());
   expect((await repositories.friendsActivity.readValue()).seenAtByFriendId).toHaveProperty('rafa');
   services.friendsApi.state.friends = [];
 
-  await friends.refreshFriends();
+  await friends.refreshFriends('lifecycle');
 
   expect((await repositories.friendsActivity.readValue()).seenAtByFriendId).toEqual({});
+});
+
+it.each([
+  ['no_consent', ({ friendsActivity }) => friendsActivity.removeValue()],
+  ['deletion_pending', ({ pendingDeletion }) => pendingDeletion.updateValue(() => 'server')],
+])('refuses an action with %s and calls nothing', async (code, changeStorage) => {
+  const { services, repositories, store, friends } = await createSeededStores();
+  await changeStorage(repositories);
+
+  await friends.startAttempt({ name: 'sendPaw', friendId: 'rafa' });
+
+  expect(store.getState().attempts).toMatchObject([{ status: 'failed', error: { code } }]);
+  expect(getCallableNames(services)).toEqual([]);
 });

@@ -1,6 +1,9 @@
+import { Mutex } from 'async-mutex';
 import type { StoreApi } from 'zustand';
 
-import { nicknameSchema, type Signal } from '../../contract/models';
+import { nicknameSchema } from '../../contract/models';
+import { logError } from '../domain/common/logError';
+import { shareInFlightCall } from '../domain/common/shareInFlightCall';
 import {
   createProfilePatch,
   reconcileActivity,
@@ -9,25 +12,41 @@ import {
 } from '../domain/friends/friends';
 import { INITIAL_FRIENDS_ACTIVITY, type FriendsActivity } from '../schemas/friendsActivity';
 import { FriendsApiError } from '../services/friendsApi';
-import type { FriendsClient } from './friendsClient';
+import { type Attempt, reconcileAttempts } from './friendsAttempts';
+import type { CallServer } from './friendsClient';
 import type { SettingsState } from './settingsStore';
 import type { StoreContext } from './storeContext';
+
+/** A Friends screen that gains focus refreshes a list of at least this age. */
+export const LIST_MAX_AGE_MS = 60_000;
 
 export interface FriendsData {
   access: 'unknown' | 'deletionPending' | 'introduction' | 'open';
   activity: FriendsActivity;
+  /** The phone's network status, which can be stale. A successful call sets it to true. */
   isOnline: boolean;
   /** Kept only in memory. Null until the first response. */
   list: FriendsList | null;
-  /** The rejection of the latest refresh. */
-  error: Error | null;
-  /** The newest signal of each sender that `PushService` delivered. */
-  pushedSignals: Signal[];
+  /** The phone's time at the latest `listFriends` response, or 0. */
+  refreshedAtMs: number;
+  /** True during a refresh that the user requested. */
+  isRefreshing: boolean;
+  /** The rejection of the latest refresh, or null. */
+  error: unknown;
+  attempts: Attempt[];
 }
+
+/**
+ * - `user`: shows a waiting state, and calls even when `isOnline` is false.
+ * - `lifecycle`: launch, foreground, reconnection or the change of date.
+ * - `focus`: calls only if the list is older than `LIST_MAX_AGE_MS`.
+ * - `background`: a poll or the sequel of an action. Its failure is not shown over a loaded list.
+ */
+export type RefreshTrigger = 'user' | 'lifecycle' | 'focus' | 'background';
 
 export interface FriendsSync {
   /** Never rejects. Concurrent callers share one `listFriends` call. */
-  refreshFriends(): Promise<void>;
+  refreshFriends(trigger: RefreshTrigger): Promise<void>;
   /** Sends the nickname and `pushEnabled` if they differ from the server's. Never rejects. */
   syncProfile(): Promise<void>;
   /** Applies `patch` to the list, and to the response of a refresh that is in flight. */
@@ -38,20 +57,23 @@ export interface FriendsSync {
 /** Keeps the `FriendsData` of `store` synchronized with storage, the settings and the server. */
 export function createFriendsSync(
   { services, repositories }: StoreContext,
-  client: FriendsClient,
+  callServer: CallServer,
   settings: StoreApi<SettingsState>,
   { getState, setState }: { getState(): FriendsData; setState(data: Partial<FriendsData>): void },
 ): FriendsSync {
-  let pendingRefresh: Promise<void> | undefined;
+  const accessLoad = shareInFlightCall(loadAccess);
+  const listLoad = shareInFlightCall(loadList);
+  const profileMutex = new Mutex();
   let patchesSinceRequest: ListPatch[] = [];
-  let profileQueue = Promise.resolve();
 
   function updateActivity(change: (activity: FriendsActivity) => FriendsActivity): void {
     const activity = change(getState().activity);
     if (JSON.stringify(activity) === JSON.stringify(getState().activity)) return;
     setState({ activity });
     // A failed write only means that a notice appears again after the next launch.
-    repositories.friendsActivity.updateValue(() => activity).catch(() => undefined);
+    repositories.friendsActivity
+      .updateValue(() => activity)
+      .catch((error: unknown) => logError('updateActivity', error));
   }
 
   function applyPatch(patch: ListPatch): void {
@@ -77,7 +99,7 @@ export function createFriendsSync(
     // After a failed read the store holds defaults, which must not replace the server's values.
     await settings.getState().loadSettings();
     if (!isProfileOutdated()) return;
-    const { profile } = await client.callServer('updateProfile', getProfileFields());
+    const { profile } = await callServer('updateProfile', getProfileFields());
     applyPatch(
       createProfilePatch({ nickname: profile.nickname, pushEnabled: profile.pushEnabled }),
     );
@@ -85,8 +107,9 @@ export function createFriendsSync(
 
   function syncProfile(): Promise<void> {
     // After a failure the profile still differs, so the next refresh sends it again.
-    profileQueue = profileQueue.then(sendProfile).catch(() => undefined);
-    return profileQueue;
+    return profileMutex
+      .runExclusive(sendProfile)
+      .catch((error: unknown) => logError('syncProfile', error));
   }
 
   async function loadAccess(): Promise<void> {
@@ -104,10 +127,10 @@ export function createFriendsSync(
 
   async function fetchList(): Promise<FriendsList> {
     const isNewProfile = getState().activity.userId === null;
-    if (isNewProfile) await client.callServer('createProfile', getProfileFields());
+    if (isNewProfile) await callServer('createProfile', getProfileFields());
     try {
       patchesSinceRequest = [];
-      return await client.callServer('listFriends', {});
+      return await callServer('listFriends', {});
     } catch (error) {
       const isProfileLost = error instanceof FriendsApiError && error.code === 'no_profile';
       if (!isProfileLost || isNewProfile) throw error;
@@ -118,24 +141,38 @@ export function createFriendsSync(
   }
 
   async function loadList(): Promise<void> {
-    setState({ error: null });
-    await loadAccess();
-    if (getState().access !== 'open' || !getState().isOnline) return;
-
     const response = await fetchList();
     const list = patchesSinceRequest.reduce((patched, patch) => patch(patched), response);
-    setState({ list });
+    setState({
+      list,
+      refreshedAtMs: services.clock.getNow().getTime(),
+      error: null,
+      attempts: reconcileAttempts(getState().attempts, list),
+    });
     updateActivity((activity) => reconcileActivity(activity, list));
     void syncProfile();
   }
 
-  return {
-    refreshFriends: () =>
-      (pendingRefresh ??= loadList()
-        .catch((error: Error) => setState({ error }))
-        .finally(() => (pendingRefresh = undefined))),
-    syncProfile,
-    applyPatch,
-    updateActivity,
-  };
+  function shouldLoadList(trigger: RefreshTrigger): boolean {
+    const { access, isOnline, list, refreshedAtMs } = getState();
+    if (access !== 'open') return false;
+    if (trigger === 'user') return true;
+    const ageMs = Math.abs(services.clock.getNow().getTime() - refreshedAtMs);
+    return isOnline && (trigger !== 'focus' || !list || ageMs >= LIST_MAX_AGE_MS);
+  }
+
+  async function refreshFriends(trigger: RefreshTrigger): Promise<void> {
+    if (trigger === 'user') setState({ isRefreshing: true, error: null });
+    try {
+      await accessLoad.runTask();
+      if (shouldLoadList(trigger)) await listLoad.runTask();
+      else if (getState().access !== 'open') setState({ error: null });
+    } catch (error) {
+      logError('refreshFriends', error);
+      if (trigger !== 'background' || !getState().list) setState({ error });
+    }
+    if (trigger === 'user') setState({ isRefreshing: false });
+  }
+
+  return { refreshFriends, syncProfile, applyPatch, updateActivity };
 }

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -6,7 +5,7 @@ import { useAppearance } from '../../hooks/useAppearance';
 import { translate } from '../../i18n/translate';
 import { ACCESSORY_IDS, FUR_IDS, type CompanionAppearance } from '../../schemas/companion';
 import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
+import { CheckMark } from '../ui/CheckMark';
 import { RadioTile } from '../ui/RadioTile';
 import { CompanionPortrait } from './artwork/CompanionPortrait';
 import { getFurPalette } from './artwork/furPalettes';
@@ -68,11 +67,7 @@ export function TraitPicker({ trait, appearance, onChange }: TraitPickerProps): 
                 {label}
               </AppText>
             </View>
-            {isChecked && (
-              <View className="absolute right-1.5 top-1.5 rounded-full bg-primary p-[3px]">
-                <Icon icon={Check} color="onPrimary" size={12} />
-              </View>
-            )}
+            {isChecked && <CheckMark />}
           </RadioTile>
         );
       })}

@@ -1,33 +1,41 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { DuoMission } from '../../../contract/models';
-import { useAction } from '../../hooks/useAction';
+import type { Friend } from '../../../contract/models';
 import { useFriendsStore } from '../../hooks/useStores';
+import { useToday } from '../../hooks/useToday';
+import { formatDayAndMonth } from '../../i18n/formatDate';
 import { translate } from '../../i18n/translate';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
-import { FriendsErrorNotice } from './FriendsErrorNotice';
+import { AttemptFailure } from './AttemptFailure';
 import { ServerButton } from './ServerButton';
+import { useAttempt } from './useAttempt';
 
 /** Names who has done today's mission, and says nothing of who has not. */
-export function DuoMissionCard({ duo, name }: { duo: DuoMission; name: string }): ReactElement {
-  const setDuoDone = useFriendsStore((state) => state.setDuoDone);
-  const save = useAction(setDuoDone);
-  // A retry repeats this request, even if a refresh has changed `duo` since the failure.
-  const [request, setRequest] = useState({ duoId: duo.id, done: true });
+export function DuoMissionCard({
+  friend: { id: friendId, duo },
+  name,
+}: {
+  friend: Friend;
+  name: string;
+}): ReactElement {
+  const startAttempt = useFriendsStore((state) => state.startAttempt);
+  const attempt = useAttempt('setDuoDone', friendId);
+  const isToday = useToday() === duo.date;
 
   function toggleDone(): void {
-    setRequest({ duoId: duo.id, done: !duo.isDoneBySelf });
-    void save.runAction(duo.id, !duo.isDoneBySelf);
+    void startAttempt({ name: 'setDuoDone', friendId, duoId: duo.id, done: !duo.isDoneBySelf });
   }
 
   return (
     <Card className="gap-3">
       <View className="gap-1">
         <AppText role="heading" variant="label" color="textMuted">
-          {translate('friends.duo.title')}
+          {translate(isToday ? 'friends.duo.title' : 'friends.duo.datedTitle', {
+            date: formatDayAndMonth(duo.date),
+          })}
         </AppText>
         <AppText variant="heading">{duo.text}</AppText>
       </View>
@@ -38,14 +46,11 @@ export function DuoMissionCard({ duo, name }: { duo: DuoMission; name: string })
           variant="secondary"
           className="max-w-full grow"
           label={translate(duo.isDoneBySelf ? 'friends.duo.unmark' : 'friends.duo.markDone')}
-          isPending={save.isPending}
+          isPending={attempt?.status === 'pending'}
           onPress={toggleDone}
         />
       </View>
-      <FriendsErrorNotice
-        error={save.error}
-        onRetry={() => save.runAction(request.duoId, request.done)}
-      />
+      <AttemptFailure attempt={attempt} />
     </Card>
   );
 }

@@ -1,64 +1,62 @@
-import UserMinus from 'lucide-react-native/icons/user-minus';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Friend, Signal } from '../../../contract/models';
+import type { Friend } from '../../../contract/models';
+import { type FriendsList, getSignalsFrom } from '../../domain/friends/friends';
 import { useAppearance } from '../../hooks/useAppearance';
 import { useIsActive } from '../../hooks/useIsActive';
 import { useFriendsStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import { AppText } from '../ui/AppText';
-import { Avatar } from '../ui/Avatar';
-import { ConfirmedServerAction } from './ConfirmedServerAction';
+import { TextLink } from '../ui/TextLink';
+import { AnimalPicture } from './AnimalPicture';
 import { DuoMissionCard } from './DuoMissionCard';
+import { ListRefreshRow } from './ListRefreshRow';
 import { PawButton } from './PawButton';
 import { PresetPicker } from './PresetPicker';
 import { ReceivedSignals } from './ReceivedSignals';
-import { useFriendSummary } from './useFriendSummary';
+import { RemoveFriendControl } from './RemoveFriendControl';
+import { useFriendIdentity } from './useFriendIdentity';
 
-interface FriendDetailsProps {
+export function FriendDetails({
+  friend,
+  list,
+}: {
   friend: Friend;
-  /** What `friend` sent, newest first. */
-  signals: Signal[];
-}
-
-export function FriendDetails({ friend, signals }: FriendDetailsProps): ReactElement {
+  list: FriendsList;
+}): ReactElement {
+  const navigation = useNavigation();
   const { isLargeText } = useAppearance();
-  const { name, summary } = useFriendSummary(friend);
+  const { name, animalId } = useFriendIdentity(friend);
   const markSeen = useFriendsStore((state) => state.markSeen);
-  const removeFriend = useFriendsStore((state) => state.removeFriend);
   const isActive = useIsActive();
-  const newestEventAt = signals[0]?.at ?? friend.createdAt;
 
   useEffect(() => {
-    if (isActive) markSeen(friend.id, newestEventAt);
-  }, [isActive, markSeen, friend.id, newestEventAt]);
+    if (isActive) markSeen(friend);
+  }, [isActive, markSeen, friend, list.signals]);
 
   return (
     <>
-      <View className="flex-row items-center gap-3">
-        {!isLargeText && <Avatar name={friend.nickname || name} size={64} />}
-        <View className="flex-1">
+      <View className={isLargeText ? 'gap-2' : 'flex-row items-center gap-4'}>
+        <AnimalPicture animalId={animalId} size={80} />
+        <View className="shrink">
           <AppText role="heading" variant="title">
             {name}
           </AppText>
-          <AppText variant="caption" color="textMuted">
-            {summary}
-          </AppText>
+          <TextLink
+            label={translate('friends.picture.open')}
+            onPress={() => navigation.navigate('FriendPicture', { friendId: friend.id })}
+          />
         </View>
       </View>
       <PawButton friendId={friend.id} />
-      <DuoMissionCard duo={friend.duo} name={name} />
-      <ReceivedSignals signals={signals} name={name} />
+      <ReceivedSignals friendId={friend.id} signals={getSignalsFrom(list, friend.id)} name={name} />
+      <ListRefreshRow />
+      <DuoMissionCard friend={friend} name={name} />
       <PresetPicker friendId={friend.id} name={name} />
       <View className="mt-3 gap-3 border-t border-border pt-3">
-        <ConfirmedServerAction
-          icon={UserMinus}
-          label={translate('friends.remove.open')}
-          question={translate('friends.remove.question', { name })}
-          confirmLabel={translate('friends.remove.confirm')}
-          onConfirm={() => removeFriend(friend.id)}
-        />
+        <RemoveFriendControl friendId={friend.id} name={name} />
       </View>
     </>
   );

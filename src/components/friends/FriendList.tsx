@@ -5,22 +5,23 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 
 import { FRIEND_MAX_COUNT } from '../../../contract/limits';
-import type { Friend } from '../../../contract/models';
+import type { FriendsList } from '../../domain/friends/friends';
 import { useFriendsStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
 import { FriendRow } from './FriendRow';
 import { FriendsFacts } from './FriendsFacts';
+import { ListRefreshRow } from './ListRefreshRow';
+import { OwnNameRow } from './OwnNameRow';
 import { ServerButton } from './ServerButton';
-import { useFriendNotices } from './useFriendNotices';
 
-export function FriendList({ friends }: { friends: Friend[] }): ReactElement {
+export function FriendList({ list: { friends, profile } }: { list: FriendsList }): ReactElement {
   const navigation = useNavigation();
   const isListReset = useFriendsStore(({ activity }) => activity.isListReset);
   const dismissListReset = useFriendsStore((state) => state.dismissListReset);
-  const notices = useFriendNotices();
   const isFull = friends.length >= FRIEND_MAX_COUNT;
 
   const buttons = (
@@ -30,7 +31,7 @@ export function FriendList({ friends }: { friends: Friend[] }): ReactElement {
         label={translate('friends.redeem.open')}
         onPress={() => navigation.navigate('RedeemCode')}
       />
-      <ServerButton
+      <Button
         variant="secondary"
         icon={KeyRound}
         label={translate('friends.code.title')}
@@ -47,6 +48,7 @@ export function FriendList({ friends }: { friends: Friend[] }): ReactElement {
           action={{ label: translate('common.readProblem.dismiss'), onPress: dismissListReset }}
         />
       )}
+      <ListRefreshRow />
       {friends.length === 0 ? (
         <>
           <EmptyState
@@ -56,23 +58,21 @@ export function FriendList({ friends }: { friends: Friend[] }): ReactElement {
           >
             {buttons}
           </EmptyState>
+          <OwnNameRow profile={profile} />
           <FriendsFacts />
         </>
       ) : (
         <>
-          <AppText color="textMuted">
+          {friends.map((friend) => (
+            <FriendRow key={friend.id} friend={friend} />
+          ))}
+          <AppText variant="caption" color="textMuted">
             {translate(isFull ? 'friends.list.full' : 'friends.list.count', {
               count: friends.length,
             })}
           </AppText>
-          {friends.map((friend) => (
-            <FriendRow
-              key={friend.id}
-              friend={friend}
-              hasNotice={notices.some((notice) => notice.friend.id === friend.id)}
-            />
-          ))}
           {buttons}
+          <OwnNameRow profile={profile} />
         </>
       )}
     </>

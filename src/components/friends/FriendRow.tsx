@@ -3,23 +3,22 @@ import type { ReactElement } from 'react';
 
 import type { Friend } from '../../../contract/models';
 import { translate } from '../../i18n/translate';
-import { Avatar } from '../ui/Avatar';
 import { ListRow } from '../ui/ListRow';
+import { AnimalPicture } from './AnimalPicture';
+import { useFriendIdentity } from './useFriendIdentity';
 import { useFriendSummary } from './useFriendSummary';
+import { useUnseenEvents } from './useUnseenEvents';
 
-interface FriendRowProps {
-  friend: Friend;
-  hasNotice?: boolean;
-}
-
-export function FriendRow({ friend, hasNotice = false }: FriendRowProps): ReactElement {
+export function FriendRow({ friend }: { friend: Friend }): ReactElement {
   const navigation = useNavigation();
-  const { name, summary } = useFriendSummary(friend);
+  const { name, animalId } = useFriendIdentity(friend);
+  const summary = useFriendSummary(friend);
+  const hasNotice = useUnseenEvents()(friend).length > 0;
   return (
     <ListRow
       title={name}
       subtitle={summary}
-      leading={<Avatar name={friend.nickname || name} size={48} />}
+      leading={<AnimalPicture animalId={animalId} size={56} />}
       badge={hasNotice ? translate('friends.list.badge') : undefined}
       onPress={() => navigation.navigate('Friend', { friendId: friend.id })}
     />

@@ -6,8 +6,8 @@ import { translate } from '../../i18n/translate';
 import { CompanionCard } from '../companion/CompanionCard';
 import { SaveErrorNotice } from '../storage/SaveErrorNotice';
 import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
 import { FriendsFacts } from './FriendsFacts';
-import { ServerButton } from './ServerButton';
 
 /** Says what friends and the server will see. No callable is invoked before it is accepted. */
 export function FriendsIntroduction(): ReactElement {
@@ -17,9 +17,9 @@ export function FriendsIntroduction(): ReactElement {
       <CompanionCard scene="friends" title={translate('friends.introduction.title')}>
         <AppText>{translate('friends.introduction.body')}</AppText>
       </CompanionCard>
-      <ServerButton
-        label={translate('friends.introduction.accept')}
-        isPending={accept.isPending}
+      <Button
+        label={translate(accept.isPending ? 'friends.wait' : 'friends.introduction.accept')}
+        isDisabled={accept.isPending}
         onPress={accept.runAction}
       />
       <SaveErrorNotice error={accept.error} />

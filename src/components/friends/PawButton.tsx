@@ -1,34 +1,34 @@
 import PawPrint from 'lucide-react-native/icons/paw-print';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { useAction } from '../../hooks/useAction';
 import { useFriendsStore } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';
 import { formatSignalTime } from '../../i18n/formatFriend';
 import { translate } from '../../i18n/translate';
 import { StatusLine } from '../ui/StatusLine';
-import { FriendsErrorNotice } from './FriendsErrorNotice';
+import { AttemptFailure } from './AttemptFailure';
 import { ServerButton } from './ServerButton';
+import { useAttempt } from './useAttempt';
 
 export function PawButton({ friendId }: { friendId: string }): ReactElement {
-  const sendPaw = useFriendsStore((state) => state.sendPaw);
+  const startAttempt = useFriendsStore((state) => state.startAttempt);
   const today = useToday();
-  const [sentAt, setSentAt] = useState<string | null>(null);
-  const send = useAction(async () => setSentAt(await sendPaw(friendId)));
+  const attempt = useAttempt('sendPaw', friendId);
+  const sentAt = attempt?.result?.sentAt;
   return (
     <>
       <ServerButton
         icon={PawPrint}
         label={translate('friends.paw.send')}
-        isPending={send.isPending}
-        onPress={send.runAction}
+        isPending={attempt?.status === 'pending'}
+        onPress={() => startAttempt({ name: 'sendPaw', friendId })}
       />
       {sentAt && (
         <StatusLine
           message={translate('friends.paw.sent', { time: formatSignalTime(sentAt, today) })}
         />
       )}
-      <FriendsErrorNotice error={send.error} rateLimit="paw" onRetry={send.runAction} />
+      <AttemptFailure attempt={attempt} />
     </>
   );
 }

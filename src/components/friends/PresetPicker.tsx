@@ -1,7 +1,6 @@
 import Send from 'lucide-react-native/icons/send';
 import { type ReactElement, useState } from 'react';
 
-import { useAction } from '../../hooks/useAction';
 import { defineDraft, useDraft } from '../../hooks/useDraft';
 import { useFriendsStore } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';
@@ -12,8 +11,9 @@ import { ChoiceList } from '../ui/ChoiceList';
 import { SectionHeading } from '../ui/SectionHeading';
 import { StatusLine } from '../ui/StatusLine';
 import { TextLink } from '../ui/TextLink';
-import { FriendsErrorNotice } from './FriendsErrorNotice';
+import { AttemptFailure } from './AttemptFailure';
 import { ServerButton } from './ServerButton';
+import { useAttempt } from './useAttempt';
 
 const PRESET_DRAFT = defineDraft<number | null>();
 
@@ -21,21 +21,27 @@ const COLLAPSED_PRESET_COUNT = 3;
 
 /** Selecting a preset sends nothing: the button below the list does. */
 export function PresetPicker({ friendId, name }: { friendId: string; name: string }): ReactElement {
-  const sendPreset = useFriendsStore((state) => state.sendPreset);
+  const startAttempt = useFriendsStore((state) => state.startAttempt);
   const today = useToday();
   const presets = getPresets();
   const selection = useDraft(PRESET_DRAFT, null, friendId);
   const selectedIndex = presets.findIndex(({ id }) => id === selection.value);
   const selectedPreset = presets[selectedIndex];
   const [isExpanded, setIsExpanded] = useState(selectedIndex >= COLLAPSED_PRESET_COUNT);
-  const [sent, setSent] = useState<{ text: string; at: string } | null>(null);
+  const attempt = useAttempt('sendPreset', friendId);
+  const attemptedText = presets.find(({ id }) => id === attempt?.action.presetId)?.text ?? '';
+  const sentAt = attempt?.result?.sentAt;
 
-  const send = useAction(async () => {
+  /** Keeps the selection if the user has chosen another preset since `presetId` was sent. */
+  function clearSelection(presetId: number | undefined): void {
+    selection.updateValue((selectedId) => (selectedId === presetId ? null : selectedId));
+  }
+
+  async function sendPreset(): Promise<void> {
     if (!selectedPreset) return;
-    setSent(null);
-    setSent({ text: selectedPreset.text, at: await sendPreset(friendId, selectedPreset.id) });
-    selection.discardDraft();
-  });
+    const presetId = selectedPreset.id;
+    if (await startAttempt({ name: 'sendPreset', friendId, presetId })) clearSelection(presetId);
+  }
 
   const visiblePresets = isExpanded ? presets : presets.slice(0, COLLAPSED_PRESET_COUNT);
   return (
@@ -61,18 +67,22 @@ export function PresetPicker({ friendId, name }: { friendId: string; name: strin
         icon={Send}
         label={translate('friends.presets.send')}
         isDisabled={!selectedPreset}
-        isPending={send.isPending}
-        onPress={send.runAction}
+        isPending={attempt?.status === 'pending'}
+        onPress={sendPreset}
       />
-      {sent && (
+      {sentAt && (
         <StatusLine
           message={translate('friends.presets.sent', {
-            text: sent.text,
-            time: formatSignalTime(sent.at, today),
+            text: attemptedText,
+            time: formatSignalTime(sentAt, today),
           })}
         />
       )}
-      <FriendsErrorNotice error={send.error} rateLimit="preset" onRetry={send.runAction} />
+      <AttemptFailure
+        attempt={attempt}
+        subject={translate('friends.presets.unconfirmed', { text: attemptedText })}
+        onRetrySuccess={() => clearSelection(attempt?.action.presetId)}
+      />
     </>
   );
 }

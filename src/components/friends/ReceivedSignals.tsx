@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import type { Signal } from '../../../contract/models';
 import { useAppearance } from '../../hooks/useAppearance';
+import { useFriendsStore } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';
 import { formatSignalTime } from '../../i18n/formatFriend';
 import { translate } from '../../i18n/translate';
@@ -23,16 +24,25 @@ function getSignalText({ kind, presetId }: Signal): string {
   return preset?.text ?? translate('friends.received.unknownPreset');
 }
 
-export function ReceivedSignals({
-  signals,
-  name,
-}: {
+interface ReceivedSignalsProps {
+  friendId: string;
+  /** Newest first. */
   signals: Signal[];
   name: string;
-}): ReactElement {
+}
+
+/** The collapsed list has the newest signals, and every preset that was unseen when it mounted. */
+export function ReceivedSignals({ friendId, signals, name }: ReceivedSignalsProps): ReactElement {
   const { isLargeText } = useAppearance();
   const today = useToday();
   const [isExpanded, setIsExpanded] = useState(false);
+  const [initialSeenAt] = useState(
+    useFriendsStore(({ activity }) => activity.seenAtByFriendId[friendId] ?? ''),
+  );
+  const collapsedSignals = signals.filter(
+    ({ kind, at }, index) =>
+      index < COLLAPSED_SIGNAL_COUNT || (kind === 'preset' && at > initialSeenAt),
+  );
   const title = translate('friends.received.title', { name });
   if (signals.length === 0) {
     return <SectionHeading title={title} subtitle={translate('friends.received.empty')} />;
@@ -42,7 +52,7 @@ export function ReceivedSignals({
     <>
       <SectionHeading title={title} />
       <RowGroup>
-        {(isExpanded ? signals : signals.slice(0, COLLAPSED_SIGNAL_COUNT)).map((signal) => (
+        {(isExpanded ? signals : collapsedSignals).map((signal) => (
           <View key={signal.id} accessible className="flex-row items-center gap-3 px-3.5 py-3">
             {!isLargeText && (
               <IconTile tone="accent" icon={signal.kind === 'paw' ? PawPrint : MessageSquareText} />
@@ -55,7 +65,7 @@ export function ReceivedSignals({
             </View>
           </View>
         ))}
-        {signals.length > COLLAPSED_SIGNAL_COUNT && (
+        {signals.length > collapsedSignals.length && (
           <View className="px-4">
             <TextLink
               label={translate(

@@ -4,68 +4,67 @@ import { Keyboard } from 'react-native';
 
 import type { Friend } from '../../../contract/models';
 import { parseInviteCode } from '../../domain/friends/friends';
-import { useAction } from '../../hooks/useAction';
 import { defineDraft, useDraft } from '../../hooks/useDraft';
 import { useFriendsStore } from '../../hooks/useStores';
 import { formatFriendName } from '../../i18n/formatFriend';
 import { translate } from '../../i18n/translate';
+import { DraftNotice } from '../forms/DraftNotice';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { StatusLine } from '../ui/StatusLine';
 import { TextField } from '../ui/TextField';
+import { AttemptFailure } from './AttemptFailure';
 import { FriendRow } from './FriendRow';
-import { FriendsErrorNotice } from './FriendsErrorNotice';
 import { ServerButton } from './ServerButton';
+import { useAttempt } from './useAttempt';
 
 const INVITE_CODE_DRAFT = defineDraft<string>();
 
 /** A malformed code is refused here, so it does not count as a failed guess on the server. */
 export function RedeemCodeForm({ friends }: { friends: Friend[] }): ReactElement {
-  const redeemCode = useFriendsStore((state) => state.redeemCode);
+  const startAttempt = useFriendsStore((state) => state.startAttempt);
   const isOnline = useFriendsStore((state) => state.isOnline);
   const draft = useDraft(INVITE_CODE_DRAFT, '');
-  const [submittedText, setSubmittedText] = useState<string | null>(null);
-  const [addedFriendId, setAddedFriendId] = useState<string | null>(null);
-  const addedFriend = friends.find(({ id }) => id === addedFriendId);
+  const attempt = useAttempt('redeemCode');
+  const [invalidText, setInvalidText] = useState<string | null>(null);
+  const addedFriend = friends.find(({ id }) => id === attempt?.result?.addedFriendId);
   const code = parseInviteCode(draft.value);
-  const isSubmitted = submittedText === draft.value;
 
-  const redeem = useAction(async () => {
+  async function submitCode(): Promise<void> {
     if (!isOnline) return;
-    setSubmittedText(draft.value);
-    setAddedFriendId(null);
+    setInvalidText(code ? null : draft.value);
     if (!code) return;
     Keyboard.dismiss();
-    setAddedFriendId(await redeemCode(code));
-    draft.discardDraft();
-  });
+    if (await startAttempt({ name: 'redeemCode', code })) draft.discardDraft();
+  }
 
   return (
     <>
       <AppText color="textMuted">{translate('friends.redeem.body')}</AppText>
+      <DraftNotice draft={draft} />
       <Card className="gap-3">
         <TextField
           label={translate('friends.redeem.label')}
           hint={translate('friends.redeem.hint')}
-          error={isSubmitted && !code ? translate('friends.redeem.invalid') : undefined}
+          error={invalidText === draft.value ? translate('friends.redeem.invalid') : undefined}
           value={draft.value}
           onChangeText={draft.setValue}
-          onSubmitEditing={() => redeem.runAction()}
+          onSubmitEditing={submitCode}
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
         />
-        {isSubmitted && (
-          <FriendsErrorNotice error={redeem.error} rateLimit="guess" onRetry={redeem.runAction} />
+        {attempt?.action.code === code && (
+          <AttemptFailure attempt={attempt} onRetrySuccess={draft.discardDraft} />
         )}
         <ServerButton
           icon={UserPlus}
           label={translate('friends.redeem.submit')}
-          isPending={redeem.isPending}
-          onPress={redeem.runAction}
+          isPending={attempt?.status === 'pending'}
+          onPress={submitCode}
         />
       </Card>
-      {addedFriend && (
+      {addedFriend && !draft.isChanged && invalidText === null && (
         <>
           <StatusLine
             message={translate('friends.redeem.added', {

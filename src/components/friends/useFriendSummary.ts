@@ -1,22 +1,32 @@
 import type { Friend } from '../../../contract/models';
 import { getLocalDate } from '../../domain/common/dates';
+import { getUnseenSignals } from '../../domain/friends/friendEvents';
 import { useFriendsStore } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';
 import { formatNumericDate } from '../../i18n/formatDate';
-import { formatFriendName, formatSignalTime } from '../../i18n/formatFriend';
+import { formatSignalTime } from '../../i18n/formatFriend';
 import { translate } from '../../i18n/translate';
+import { useUnseenEvents } from './useUnseenEvents';
 
-/** Returns the distinct label of `friend`, and a sentence on the newest event of the friendship. */
-export function useFriendSummary(friend: Friend): { name: string; summary: string } {
-  const list = useFriendsStore((state) => state.list);
+/** Returns one sentence on `friend`: a failed action, what is unseen, or else the newest event. */
+export function useFriendSummary(friend: Friend): string {
+  const { list, activity, attempts } = useFriendsStore((state) => state);
   const today = useToday();
-  const signal = list?.signals.find(({ friendId }) => friendId === friend.id);
-  return {
-    name: formatFriendName(friend, list?.friends ?? []),
-    summary: signal
-      ? translate(`friends.summary.${signal.kind}`, { time: formatSignalTime(signal.at, today) })
-      : translate('friends.summary.friendship', {
-          date: formatNumericDate(getLocalDate(new Date(friend.createdAt))),
-        }),
-  };
+  const unseenKinds = useUnseenEvents()(friend);
+
+  const failure = attempts.find(
+    ({ action, status }) => status === 'failed' && action.friendId === friend.id,
+  );
+  if (failure) return translate(`friends.unconfirmed.${failure.action.name}`);
+
+  const unseenPreset =
+    list && getUnseenSignals(list, activity, friend).find(({ kind }) => kind === 'preset');
+  if (!unseenPreset && unseenKinds.includes('duo')) return translate('friends.summary.duo');
+
+  const signal = unseenPreset ?? list?.signals.find(({ friendId }) => friendId === friend.id);
+  return signal
+    ? translate(`friends.summary.${signal.kind}`, { time: formatSignalTime(signal.at, today) })
+    : translate('friends.summary.friendship', {
+        date: formatNumericDate(getLocalDate(new Date(friend.createdAt))),
+      });
 }

@@ -15,12 +15,14 @@ import { StatusLine } from '../ui/StatusLine';
 
 interface CodeCardProps {
   code: string;
+  /** A line below the code, such as its expiry. */
+  caption?: string;
   /** The sentence that the share sheet receives. It contains `code`. */
   shareMessage: string;
 }
 
 /** Shows a code that another person will type, with buttons to copy it and to send it. */
-export function CodeCard({ code, shareMessage }: CodeCardProps): ReactElement {
+export function CodeCard({ code, caption, shareMessage }: CodeCardProps): ReactElement {
   const { textSharing } = useServices();
   const [copiedCode, setCopiedCode] = useState<string | null>(null);
   const sharing = useExternalApp((perform: () => Promise<void>) => perform());
@@ -43,6 +45,11 @@ export function CodeCard({ code, shareMessage }: CodeCardProps): ReactElement {
           {`${code.slice(0, middleIndex)} ${code.slice(middleIndex)}`}
         </AppText>
       </View>
+      {caption && (
+        <AppText variant="caption" color="textMuted" className="text-center">
+          {caption}
+        </AppText>
+      )}
       <ButtonRow>
         <Button
           variant="secondary"

@@ -1,4 +1,5 @@
-import { CUTE_ANIMAL_IDS, CUTE_ANIMAL_IMAGES } from '../../constants/illustrations';
+import { CUTE_ANIMAL_IDS } from '../../constants/animals';
+import { CUTE_ANIMAL_IMAGES } from '../../constants/illustrations';
 import { translate } from '../../i18n/translate';
 import type { ResolvedPhoto } from '../../stores/galleryStore';
 

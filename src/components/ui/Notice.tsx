@@ -19,6 +19,8 @@ interface NoticeProps {
   isStatic?: boolean;
   /** A link below the message. */
   action?: { label: string; onPress(): void };
+  /** A second link, beside `action`. */
+  secondaryAction?: NoticeProps['action'];
 }
 
 /** An inline message that stays until its cause ends. */
@@ -28,6 +30,7 @@ export function Notice({
   icon = Info,
   isStatic = false,
   action,
+  secondaryAction,
 }: NoticeProps): ReactElement {
   const { isLargeText } = useAppearance();
   useAnnouncement(isStatic ? null : message);
@@ -40,7 +43,10 @@ export function Notice({
       {!isLargeText && <Icon icon={icon} color={tone} size={20} />}
       <View className="flex-1">
         <AppText variant="caption">{message}</AppText>
-        {action && <TextLink {...action} tone={tone} className="py-2.5" />}
+        <View className="flex-row flex-wrap gap-x-5">
+          {action && <TextLink {...action} tone={tone} className="py-2.5" />}
+          {secondaryAction && <TextLink {...secondaryAction} tone={tone} className="py-2.5" />}
+        </View>
       </View>
     </ScrollTarget>
   );

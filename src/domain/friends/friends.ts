@@ -1,8 +1,9 @@
 import type { CallableResponse } from '../../../contract/callables';
 import { INVITE_CODE_LENGTH, isValidInviteCode } from '../../../contract/codes';
 import type { Friend, Profile, Signal } from '../../../contract/models';
+import { DUO_UTC_OFFSET } from '../../../contract/region';
 import type { FriendsActivity } from '../../schemas/friendsActivity';
-import { compareNewestFirst } from '../common/dates';
+import { addDays, compareNewestFirst } from '../common/dates';
 import { extractCode } from '../common/extractCode';
 
 export type FriendsList = CallableResponse<'listFriends'>;
@@ -26,6 +27,13 @@ export function createAdditionPatch(friend: Friend): ListPatch {
       : { ...list, friends: [...list.friends, friend] };
 }
 
+export function createSignalPatch(signal: Signal): ListPatch {
+  return (list) =>
+    list.signals.some(({ id }) => id === signal.id)
+      ? list
+      : { ...list, signals: [signal, ...list.signals].sort(compareNewestFirst) };
+}
+
 export function createRemovalPatch(friendId: string): ListPatch {
   return (list) => ({
     ...list,
@@ -46,54 +54,31 @@ export function getSignalsFrom({ signals }: FriendsList, friendId: string): Sign
   return signals.filter((signal) => signal.friendId === friendId);
 }
 
-/** Records whose `list` this is, and drops the entries of people who have left it. */
+/** Returns the instant at which the server replaces the duo missions of `duoDate`. */
+export function getDuoEndMs(duoDate: string): number {
+  return Date.parse(`${addDays(duoDate, 1)}T00:00:00${DUO_UTC_OFFSET}`);
+}
+
+function filterCurrentFriends(
+  valueByFriendId: Record<string, string>,
+  { friends }: FriendsList,
+): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(valueByFriendId).filter(([friendId]) =>
+      friends.some(({ id }) => id === friendId),
+    ),
+  );
+}
+
+/** Stores the uid of `list` in `activity`, and drops the entries of people who are not in `list`. */
 export function reconcileActivity(activity: FriendsActivity, list: FriendsList): FriendsActivity {
   const { userId } = list.profile;
   const hasUserChanged = activity.userId !== null && activity.userId !== userId;
   return {
     userId,
-    seenAtByFriendId: Object.fromEntries(
-      Object.entries(activity.seenAtByFriendId).filter(([friendId]) =>
-        list.friends.some(({ id }) => id === friendId),
-      ),
-    ),
+    seenAtByFriendId: filterCurrentFriends(activity.seenAtByFriendId, list),
+    seenDuoIdByFriendId:
+      activity.seenDuoIdByFriendId && filterCurrentFriends(activity.seenDuoIdByFriendId, list),
     isListReset: activity.isListReset || hasUserChanged,
   };
-}
-
-/** Keeps only the newest signal of each sender. */
-export function addPushedSignal(signals: Signal[], signal: Signal): Signal[] {
-  const previous = signals.find(({ friendId }) => friendId === signal.friendId);
-  if (previous && previous.at >= signal.at) return signals;
-  return [...signals.filter((other) => other !== previous), signal];
-}
-
-export interface FriendNotice {
-  friend: Friend;
-  kind: Signal['kind'] | 'friendship';
-  at: string;
-}
-
-/**
- * Returns at most one unseen event for each friend, newest first. A friendship that the other
- * person started precedes that person's signals. All times are the server's.
- */
-export function listFriendNotices(
-  friends: Friend[],
-  pushedSignals: Signal[],
-  seenAtByFriendId: Record<string, string>,
-): FriendNotice[] {
-  return friends
-    .flatMap((friend): FriendNotice[] => {
-      const seenAt = seenAtByFriendId[friend.id] ?? '';
-      if (!friend.isAddedBySelf && friend.createdAt > seenAt) {
-        return [{ friend, kind: 'friendship', at: friend.createdAt }];
-      }
-      return pushedSignals
-        .filter(
-          ({ friendId, at }) => friendId === friend.id && at > seenAt && at >= friend.createdAt,
-        )
-        .map(({ kind, at }) => ({ friend, kind, at }));
-    })
-    .sort(compareNewestFirst);
 }

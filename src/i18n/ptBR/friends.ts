@@ -3,8 +3,24 @@ export const friends = {
   wait: 'Aguarde',
   offline:
     'O celular está sem internet. A aba Amigos precisa de conexão. O restante do app funciona.',
-  deletionPending:
-    'A aba Amigos fica fechada até o app terminar de apagar seus dados antigos do servidor. Isso precisa de internet e acontece automaticamente.',
+  names: '%{first} e %{last}',
+  tileSubtitle: 'Até dez pessoas',
+  refresh: {
+    time: 'Atualizado %{time}',
+    action: 'Atualizar',
+    failed: 'A lista não foi atualizada.',
+  },
+  ownName: {
+    current: 'Seus amigos veem você como “%{name}”.',
+    choose: 'Escolher um apelido',
+    change: 'Mudar o apelido',
+  },
+  picture: {
+    title: 'Desenho',
+    open: 'Trocar o desenho',
+    body: 'Escolha um animal para %{name}. A escolha é salva na hora, e só você vê.',
+    section: 'Desenhos de amigos',
+  },
   time: {
     today: 'hoje',
     yesterday: 'ontem',
@@ -38,18 +54,19 @@ export const friends = {
   summary: {
     paw: 'Mandou um toque de pata %{time}.',
     preset: 'Mandou uma mensagem %{time}.',
+    duo: 'Fez a missão em dupla.',
     friendship: 'Na sua lista desde %{date}.',
   },
-  tile: {
-    idle: 'Até dez pessoas',
-    paw: '%{name} mandou um toque de pata.',
-    preset: '%{name} mandou uma mensagem.',
-    friendship: '%{name} entrou na sua lista.',
+  news: {
+    friendship: { one: '%{names} entrou na sua lista.', other: '%{names} entraram na sua lista.' },
+    preset: { one: '%{names} mandou uma mensagem.', other: '%{names} mandaram mensagens.' },
+    duo: { one: '%{names} fez a missão em dupla.', other: '%{names} fizeram a missão em dupla.' },
+    paw: { one: '%{names} mandou um toque de pata.', other: '%{names} mandaram toques de pata.' },
   },
   notices: {
     title: 'Avisos de amigos',
     subtitle:
-      'O Início mostra quando chega um toque de pata ou uma mensagem. Não há aviso com o app fechado.',
+      'O Início mostra toques de pata, mensagens e missões em dupla feitas. Não há aviso com o app fechado.',
   },
   code: {
     title: 'Meu código',
@@ -57,12 +74,17 @@ export const friends = {
     warning:
       'Qualquer pessoa que tiver este código pode entrar na sua lista, sem pedir confirmação.',
     shareMessage:
-      'Meu código no app Ao Lado é %{code}. Para me adicionar, abra a aba Amigos e toque em “Digitar um código”.',
+      'Eu uso o Ao Lado, um app gratuito para praticar situações sociais e cuidar do bem-estar. Meu código é %{code} e vale até %{time}. Para me adicionar, abra a aba Amigos e toque em “Digitar um código”.',
+    storeLink: 'Para instalar: %{url}',
+    expiry: 'Vale até %{time}. Depois disso, o app cria outro.',
+    expired:
+      'Seu código venceu. Cada código vale por sete dias. Quem já está na sua lista continua nela.',
+    renew: 'Criar outro código',
     regenerate: 'Trocar o código',
     regenerateQuestion:
       'O código atual deixa de funcionar, e você recebe outro. Quem já está na sua lista continua nela.',
     regenerateConfirm: 'Trocar',
-    regenerated: 'Código trocado. O anterior não funciona mais.',
+    regenerated: 'Código trocado. O anterior, %{code}, não funciona mais.',
   },
   redeem: {
     open: 'Digitar um código',
@@ -80,6 +102,7 @@ export const friends = {
   },
   duo: {
     title: 'Missão em dupla de hoje',
+    datedTitle: 'Missão em dupla de %{date}',
     doneByFriend: '%{name} fez',
     doneBySelf: 'Você fez',
     markDone: 'Marcar como feita',
@@ -98,6 +121,7 @@ export const friends = {
     notice: '%{name} só vê ao abrir o app. Não use em emergências.',
     showAll: 'Ver as %{count} mensagens',
     send: 'Enviar a mensagem',
+    unconfirmed: 'O envio de “%{text}” não foi confirmado.',
     sent: 'Mensagem enviada %{time}: “%{text}”',
   },
   remove: {
@@ -108,29 +132,43 @@ export const friends = {
     goneBody: 'Para voltar a ter contato pelo app, uma pessoa precisa digitar o código da outra.',
     back: 'Voltar para a lista',
   },
+  unconfirmed: {
+    sendPaw: 'Seu toque de pata não foi confirmado.',
+    sendPreset: 'Sua mensagem não foi confirmada.',
+    setDuoDone: 'A mudança na missão em dupla não foi confirmada.',
+    removeFriend: 'A remoção não foi confirmada.',
+    redeemCode: 'A entrada na lista não foi confirmada.',
+    regenerateCode: 'A troca do código não foi confirmada.',
+    renewExpiredCode: 'O código novo não chegou.',
+  },
   rateLimits: {
-    paw: 'O limite é de um toque de pata por minuto para cada pessoa. Você pode mandar outro daqui a um minuto.',
-    preset:
+    sendPaw:
+      'O limite é de um toque de pata por minuto para cada pessoa. Você pode mandar outro daqui a um minuto.',
+    sendPreset:
       'O limite é de dez mensagens por hora para cada pessoa. Você pode enviar outra daqui a uma hora.',
-    guess:
-      'Na última hora, você digitou dez códigos que não existem. Você pode tentar de novo daqui a uma hora.',
+    redeemCode:
+      'Muitos códigos que não existem foram digitados neste celular ou nesta rede de internet. Você pode tentar de novo daqui a uma hora. Se não funcionar, envie o seu código para a outra pessoa digitar.',
   },
   errors: {
     own_code: 'Este é o seu próprio código. Digite o código da outra pessoa.',
-    not_found: 'Este código não foi encontrado. Ele pode ter sido trocado. Confira com a pessoa.',
+    not_found:
+      'Este código não foi encontrado. Ele pode ter vencido ou sido trocado. Peça o código atual à pessoa.',
     self_full: 'Você já tem dez amigos.',
     other_full: 'Essa pessoa já tem dez amigos.',
-    rate_limited: 'O limite de tentativas foi atingido. Você pode tentar de novo mais tarde.',
+    rate_limited:
+      'Houve muitos pedidos em pouco tempo. Você pode tentar de novo daqui a cinco minutos.',
     no_profile: 'O servidor não reconhece mais este celular. Sua lista começa vazia.',
     not_friends: 'Esta pessoa não está mais na sua lista.',
     duo_expired: 'O dia mudou, e a missão em dupla também. Nada foi marcado.',
     account_deleted: 'Seus dados de Amigos foram apagados do servidor.',
+    no_consent: 'Para usar esta função, abra a aba Amigos e toque em “Usar Amigos”.',
+    deletion_pending:
+      'A aba Amigos fica fechada até o app terminar de apagar seus dados antigos do servidor. Isso precisa de internet e acontece automaticamente.',
     unauthenticated: 'O servidor não conseguiu identificar este celular.',
     invalid_request: 'O servidor não aceitou o pedido. Pode ser preciso atualizar o app.',
     unreachable:
       'Não foi possível conectar. Confira a internet ou tente mais tarde. O restante do app funciona.',
-    timeout:
-      'O servidor não respondeu em 10 segundos. Você pode tentar de novo, e nada será duplicado.',
+    timeout: 'O servidor não respondeu em 10 segundos. Tocar em “Tentar de novo” não duplica nada.',
     not_configured:
       'A aba Amigos não está disponível nesta versão do app. O restante do app funciona.',
   },

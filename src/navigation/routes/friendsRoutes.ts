@@ -1,3 +1,4 @@
+import { FriendPictureScreen } from '../../screens/friends/FriendPictureScreen';
 import { FriendScreen } from '../../screens/friends/FriendScreen';
 import { InviteCodeScreen } from '../../screens/friends/InviteCodeScreen';
 import { RedeemCodeScreen } from '../../screens/friends/RedeemCodeScreen';
@@ -5,6 +6,10 @@ import { createHeaderGetter, defineRoute } from '../defineRoute';
 
 export const friendsRoutes = {
   Friend: defineRoute(() => FriendScreen),
+  FriendPicture: defineRoute(
+    () => FriendPictureScreen,
+    createHeaderGetter('friends.picture.title'),
+  ),
   InviteCode: defineRoute(() => InviteCodeScreen, createHeaderGetter('friends.code.title')),
   RedeemCode: defineRoute(() => RedeemCodeScreen, createHeaderGetter('friends.redeem.title')),
 };

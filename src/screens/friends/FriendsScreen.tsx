@@ -7,7 +7,7 @@ import { Screen } from '../../components/layout/Screen';
 export function FriendsScreen(): ReactElement {
   return (
     <Screen>
-      <FriendsGate>{({ friends }) => <FriendList friends={friends} />}</FriendsGate>
+      <FriendsGate>{(list) => <FriendList list={list} />}</FriendsGate>
     </Screen>
   );
 }

@@ -24,7 +24,13 @@ it('adds the owner of a code typed in lower case with spaces', async () => {
 
   expect(getRequests(services, 'redeemCode')).toEqual([{ code: 'B4N9TZ' }]);
   expect(screen.getByText('Bia está na sua lista.')).toBeOnTheScreen();
+});
+
+it('opens the added friend', async () => {
+  await submitCode('B4N9TZ');
+
   await pressControl(/^Bia/);
+
   expect(screen.getByRole('heading', { name: 'Bia' })).toBeOnTheScreen();
 });
 
@@ -32,7 +38,13 @@ it('refuses an eleventh friend', async () => {
   await submitCode('B4N9TZ', { friends: createFullFriendList() });
 
   expect(screen.getByText('Você já tem dez amigos.')).toBeOnTheScreen();
+});
+
+it('still lists ten friends after an eleventh code', async () => {
+  await submitCode('B4N9TZ', { friends: createFullFriendList() });
+
   await pressControl('Voltar');
+
   expect(screen.getAllByRole('button', { name: /Na sua lista desde/ })).toHaveLength(10);
 });
 
@@ -46,7 +58,7 @@ it('refuses a person who has ten friends', async () => {
 it.each([
   ['own_code', 'K7M2QX', {}, /Este é o seu próprio código/],
   ['not_found', 'ZZZZZZ', {}, /Este código não foi encontrado/],
-  ['rate_limited', 'ZZZZZZ', { redeemCode: 'rate_limited' }, /dez códigos que não existem/],
+  ['rate_limited', 'ZZZZZZ', { redeemCode: 'rate_limited' }, /neste celular ou nesta rede/],
 ])('explains %s and keeps the text', async (_errorCode, code, failuresByName, message) => {
   await submitCode(code, { failuresByName });
 

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CheckInCard } from '../../components/checkIn/CheckInCard';
+import { FriendsNews } from '../../components/friends/FriendsNews';
 import { FriendsTile } from '../../components/friends/FriendsTile';
 import { HomeBanner } from '../../components/home/HomeBanner';
 import { HomeTile } from '../../components/home/HomeTile';
@@ -20,6 +21,7 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen banner={<HomeBanner />}>
       <ReadProblemNotice />
+      <FriendsNews />
       <MissionCard />
       <CheckInCard />
       <View className={`gap-3 ${isLargeText ? 'flex-col' : 'flex-row'}`}>

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { useFriendsStore } from '../../hooks/useStores';
+import { translate } from '../../i18n/translate';
+import { isRetryableError } from '../../services/friendsApi';
+import type { Attempt } from '../../stores/friendsAttempts';
+import { Notice } from '../ui/Notice';
+import { describeFriendsError } from './describeFriendsError';
+
+interface AttemptFailureProps {
+  attempt: Attempt | undefined;
+  /** Replaces the sentence that names what was not confirmed. */
+  subject?: string;
+  onRetrySuccess?(): void;
+}
+
+/** Says why `attempt` failed. If a retry can help, it stays until it is retried or closed. */
+export function AttemptFailure({
+  attempt,
+  subject,
+  onRetrySuccess,
+}: AttemptFailureProps): ReactElement | null {
+  const retryAttempt = useFriendsStore((state) => state.retryAttempt);
+  const dismissAttempts = useFriendsStore((state) => state.dismissAttempts);
+  if (attempt?.status !== 'failed') return null;
+
+  const { name } = attempt.action;
+  const cause = describeFriendsError(attempt.error, name);
+  if (!isRetryableError(attempt.error)) return <Notice message={cause} />;
+
+  const handleRetry = async (): Promise<void> => {
+    if (await retryAttempt(attempt)) onRetrySuccess?.();
+  };
+  return (
+    <Notice
+      message={`${subject ?? translate(`friends.unconfirmed.${name}`)} ${cause}`}
+      action={{ label: translate('common.retry'), onPress: handleRetry }}
+      secondaryAction={{
+        label: translate('common.readProblem.dismiss'),
+        onPress: () => dismissAttempts((other) => other === attempt),
+      }}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { type ReactElement, useEffect } from 'react';
+
+import { type Invitation, isInvitationExpired } from '../../../contract/models';
+import { useServices } from '../../hooks/useServices';
+import { useFriendsStore } from '../../hooks/useStores';
+import { formatCodeExpiry, formatInvitationMessage } from '../../i18n/formatFriend';
+import { translate } from '../../i18n/translate';
+import { CodeCard } from '../sharing/CodeCard';
+import { Notice } from '../ui/Notice';
+import { Skeleton } from '../ui/Skeleton';
+import { AttemptFailure } from './AttemptFailure';
+import { RegenerateCodeControl } from './RegenerateCodeControl';
+import { ServerButton } from './ServerButton';
+import { useAttempt } from './useAttempt';
+
+/** Shows the user's code. An expired code is hidden and renewed. */
+export function InvitationView({ invitation }: { invitation: Invitation }): ReactElement {
+  const { clock } = useServices();
+  const startAttempt = useFriendsStore((state) => state.startAttempt);
+  const isOnline = useFriendsStore((state) => state.isOnline);
+  const renewal = useAttempt('renewExpiredCode');
+  // The phone's clock can be wrong, so the code that the server returns to a renewal is valid.
+  const isExpired =
+    renewal?.status !== 'succeeded' && isInvitationExpired(invitation, clock.getNow().getTime());
+
+  useEffect(() => {
+    if (isExpired && isOnline) void startAttempt({ name: 'renewExpiredCode' });
+  }, [isExpired, isOnline, startAttempt]);
+
+  if (isExpired) {
+    if (renewal?.status === 'pending') return <Skeleton />;
+    return (
+      <>
+        <Notice isStatic message={translate('friends.code.expired')} />
+        <ServerButton
+          label={translate('friends.code.renew')}
+          onPress={() => startAttempt({ name: 'renewExpiredCode' })}
+        />
+        <AttemptFailure attempt={renewal} />
+      </>
+    );
+  }
+  return (
+    <>
+      <CodeCard
+        code={invitation.inviteCode}
+        caption={translate('friends.code.expiry', { time: formatCodeExpiry(invitation) })}
+        shareMessage={formatInvitationMessage(invitation)}
+      />
+      <Notice isStatic message={translate('friends.code.warning')} />
+      <RegenerateCodeControl inviteCode={invitation.inviteCode} />
+    </>
+  );
+}
