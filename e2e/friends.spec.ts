@@ -52,7 +52,7 @@ test('two users go from code to paw to duo mission', async ({ browser, page: ana
     await expect(ana.getByText('Você fez')).toBeVisible();
 
     await rafa.reload();
-    await pressControl(rafa, 'Amigos. Ana mandou um toque de pata.');
+    await pressControl(rafa, 'Amigos. Ana fez a missão em dupla. Ana mandou um toque de pata.');
     await pressControl(rafa, /^Ana\./);
     await expect(rafa.getByText('Ana fez')).toBeVisible();
     expect(await readDuoText(rafa)).toBe(await readDuoText(ana));
@@ -66,7 +66,7 @@ test('two users go from code to paw to duo mission', async ({ browser, page: ana
     await expect(rafa.getByText('Mensagem enviada')).toBeVisible();
 
     await ana.reload();
-    await pressControl(ana, 'Amigos. Rafa mandou uma mensagem.');
+    await pressControl(ana, 'Amigos. Rafa mandou uma mensagem. Rafa fez a missão em dupla.');
     await pressControl(ana, /^Rafa\./);
     await expect(ana.getByText('Rafa fez')).toBeVisible();
     await expect(ana.getByText('Você fez')).toBeVisible();

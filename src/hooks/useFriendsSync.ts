@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
-import { selectIsDeletionPending } from '../stores/deletionStore';
 import { DAY_MS } from '../../contract/limits';
 import { getDuoEndMs } from '../domain/friends/friends';
+import { selectIsDeletionPending } from '../stores/deletionStore';
 import { useIsForeground } from './useIsActive';
 import { useServices } from './useServices';
 import { useDeletionStore, useFriendsStore, useSettingsStore } from './useStores';

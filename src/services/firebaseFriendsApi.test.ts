@@ -7,6 +7,8 @@ import { createFirebaseFriendsApi } from './firebaseFriendsApi';
 import type { FriendsApi } from './friendsApi';
 import { FRIENDS_API_TIMEOUT_MS } from './friendsApiDeadline';
 
+const INVITATION = { inviteCode: 'K7M2QX', inviteCodeExpiresAt: '2027-01-18T12:00:00.000Z' };
+
 // These tests cover timing and failures that the emulators cannot produce.
 jest.mock('firebase/auth', () => ({ signInAnonymously: jest.fn(), signOut: jest.fn() }));
 jest.mock('firebase/functions', () => ({ httpsCallable: jest.fn() }));
@@ -54,7 +56,7 @@ beforeEach(() => {
   getClients.mockReturnValue({ auth, functions: {} } as unknown as FirebaseClients);
   getIdToken.mockResolvedValue('token');
   sendRequest.mockImplementation(async (name) =>
-    name === 'deleteAll' ? {} : { inviteCode: 'K7M2QX' },
+    name === 'deleteAll' ? {} : INVITATION,
   );
   jest
     .mocked(httpsCallable)
@@ -130,13 +132,13 @@ describe('call', () => {
   });
 
   it('rejects an invalid response', async () => {
-    sendRequest.mockResolvedValue({ inviteCode: 7, addedField: true });
+    sendRequest.mockResolvedValue({ ...INVITATION, inviteCode: 7, addedField: true });
 
     expect(await runToCompletion(api.callFunction('regenerateCode', {}))).toEqual(['unreachable']);
   });
 
   it('accepts a response with an added field', async () => {
-    sendRequest.mockResolvedValue({ inviteCode: 'K7M2QX', addedField: true });
+    sendRequest.mockResolvedValue({ ...INVITATION, addedField: true });
 
     expect(await runToCompletion(api.callFunction('regenerateCode', {}))).toEqual(['ok']);
   });
