@@ -39,14 +39,17 @@ describe('listFriends', () => {
   it.each([
     ['Amigos', 2],
     ['Início', 1],
-  ])('has been called, after %s gains focus with an old list, %d times', async (tab, expectedCount) => {
-    const { services } = await renderApp({ tab: 'Practice', setUp: seedFriends() });
-    await advanceTime(LIST_MAX_AGE_MS);
+  ])(
+    'has been called, after %s gains focus with an old list, %d times',
+    async (tab, expectedCount) => {
+      const { services } = await renderApp({ tab: 'Practice', setUp: seedFriends() });
+      await advanceTime(LIST_MAX_AGE_MS);
 
-    await pressControl(tab, 'tab');
+      await pressControl(tab, 'tab');
 
-    expect(getCallableNames(services)).toHaveLength(expectedCount);
-  });
+      expect(getCallableNames(services)).toHaveLength(expectedCount);
+    },
+  );
 
   it('is called on return to the foreground', async () => {
     const { services } = await renderApp({ setUp: seedFriends() });
@@ -81,7 +84,9 @@ describe('Home', () => {
   });
 
   it('names everyone who sent something or did the duo mission', async () => {
-    const [rafa, bia, caio] = ['Rafa', 'Bia', 'Caio'].map((nickname) => createFakeFriend({ id: nickname, nickname }));
+    const [rafa, bia, caio] = ['Rafa', 'Bia', 'Caio'].map((nickname) =>
+      createFakeFriend({ id: nickname, nickname }),
+    );
     const friends = [rafa, bia, { ...caio, duo: { ...caio.duo, isDoneByFriend: true } }];
     const signals = [
       ...friends.map(({ id }) => createFakeSignal({ id, friendId: id })),

@@ -55,9 +55,7 @@ beforeEach(() => {
   auth = { currentUser: createUser('stored'), authStateReady: () => Promise.resolve() };
   getClients.mockReturnValue({ auth, functions: {} } as unknown as FirebaseClients);
   getIdToken.mockResolvedValue('token');
-  sendRequest.mockImplementation(async (name) =>
-    name === 'deleteAll' ? {} : INVITATION,
-  );
+  sendRequest.mockImplementation(async (name) => (name === 'deleteAll' ? {} : INVITATION));
   jest
     .mocked(httpsCallable)
     .mockImplementation(

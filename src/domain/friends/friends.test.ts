@@ -22,12 +22,21 @@ describe('parseInviteCode', () => {
 
 describe('listUnseenEventKinds', () => {
   const rafa = createFakeFriend();
-  const activeFriend = { ...rafa, isAddedBySelf: false, duo: { ...rafa.duo, isDoneByFriend: true } };
+  const activeFriend = {
+    ...rafa,
+    isAddedBySelf: false,
+    duo: { ...rafa.duo, isDoneByFriend: true },
+  };
   const list = { signals: [createFakeSignal(), createFakeSignal({ id: 's2', kind: 'preset' })] };
   const seenActivity = markEventsSeen(list, INITIAL_FRIENDS_ACTIVITY, activeFriend);
 
   it('returns every kind, in order of importance', () => {
-    expect(listUnseenEventKinds(list, INITIAL_FRIENDS_ACTIVITY, activeFriend)).toEqual(['friendship', 'preset', 'duo', 'paw']);
+    expect(listUnseenEventKinds(list, INITIAL_FRIENDS_ACTIVITY, activeFriend)).toEqual([
+      'friendship',
+      'preset',
+      'duo',
+      'paw',
+    ]);
   });
 
   it('omits what has been seen', () => {

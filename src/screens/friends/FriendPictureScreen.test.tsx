@@ -48,5 +48,7 @@ it('survives export and restore', async () => {
 
   const restored = await exportAndRestore(repositories);
 
-  expect(await restored.friendPictures.readAll()).toMatchObject([{ id: 'rafa', animalId: 'turtle' }]);
+  expect(await restored.friendPictures.readAll()).toMatchObject([
+    { id: 'rafa', animalId: 'turtle' },
+  ]);
 });

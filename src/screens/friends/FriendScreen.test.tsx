@@ -223,7 +223,9 @@ describe('the duo mission', () => {
   it("has its date in the heading when it is not today's", async () => {
     await openFriend({ friends: [{ ...rafa, duo: { ...rafa.duo, date: '2027-01-10' } }] });
 
-    expect(screen.getByRole('heading', { name: 'Missão em dupla de 10 de janeiro' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('heading', { name: 'Missão em dupla de 10 de janeiro' }),
+    ).toBeOnTheScreen();
   });
 
   it('is replaced by that of the new date after duo_expired', async () => {
@@ -319,9 +321,10 @@ describe('removal', () => {
     await pressControl('Remover da lista');
     await pressControl('Remover');
 
-    expect(screen.getByText(/A remoção não foi confirmada. Não foi possível conectar/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/A remoção não foi confirmada. Não foi possível conectar/),
+    ).toBeOnTheScreen();
   });
-
 
   async function removeWithoutRefresh() {
     const { services } = await openFriend();

@@ -94,7 +94,8 @@ describe('the list', () => {
       async setUp(context) {
         await seedFriends({ failure: 'hang' })(context);
         const originalCall = context.services.friendsApi.callFunction;
-        context.services.friendsApi.callFunction = (name, request) => runWithDeadline(() => originalCall(name, request));
+        context.services.friendsApi.callFunction = (name, request) =>
+          runWithDeadline(() => originalCall(name, request));
       },
     });
 
