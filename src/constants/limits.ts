@@ -2,5 +2,6 @@ export const COMPANION_NAME_MAX_LENGTH = 20;
 export const PERSON_NAME_MAX_LENGTH = 40;
 export const MISSION_TEXT_MAX_LENGTH = 140;
 export const CARD_TEXT_MAX_LENGTH = 200;
+export const WRITTEN_ANSWER_MAX_LENGTH = 1000;
 export const PHRASE_TEXT_MAX_LENGTH = 200;
 export const GALLERY_PHOTO_MAX_COUNT = 50;

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
-import { createCardStore } from '../stores/cardStore';
+import { createCommunicationCardStore } from '../stores/communicationCardStore';
 import { createCheckInStore } from '../stores/checkInStore';
 import { createCompanionStore } from '../stores/companionStore';
 import { createDeletionStore } from '../stores/deletionStore';
@@ -36,7 +36,7 @@ function createStoreHook<State>(createStore: StoreFactory<State>): StoreHook<Sta
   };
 }
 
-export const useCardStore = createStoreHook(createCardStore);
+export const useCommunicationCardStore = createStoreHook(createCommunicationCardStore);
 export const useCheckInStore = createStoreHook(createCheckInStore);
 export const useCompanionStore = createStoreHook(createCompanionStore);
 export const useDeletionStore = createStoreHook(createDeletionStore);

@@ -2,7 +2,12 @@ import { z } from 'zod/v3';
 
 import { GALLERY_PHOTO_MAX_COUNT } from '../constants/limits';
 import { createPhraseId } from '../domain/practice/phrases';
-import { keepLatestEdit, keepNewerOrBoth, keepStored } from '../domain/userData/mergeRules';
+import {
+  joinIds,
+  keepLatestEdit,
+  keepNewerOrBoth,
+  keepStored,
+} from '../domain/userData/mergeRules';
 import {
   canReplaceCompanion,
   mergeCompanions,
@@ -75,6 +80,10 @@ export const RECORD_KINDS = {
       getContentKey: ({ text }) => text,
       getText: ({ text }) => text,
     },
+  }),
+  pinnedCardIds: defineValue({
+    schema: z.array(z.string()),
+    section: { label: 'cards.pinned.title', mergeRule: joinIds, describeValue: null },
   }),
 
   // Phrases, conversations and consultations.

@@ -1,59 +1,48 @@
 import { useNavigation } from '@react-navigation/native';
-import type { LucideIcon } from 'lucide-react-native';
-import DoorOpen from 'lucide-react-native/icons/door-open';
-import Hand from 'lucide-react-native/icons/hand';
-import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import IdCard from 'lucide-react-native/icons/id-card';
-import InfinityIcon from 'lucide-react-native/icons/infinity';
-import Pencil from 'lucide-react-native/icons/pencil';
-import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
-import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { GRID_CARD_IDS, type GridCardId } from '../../domain/cards/builtInCards';
+import type { GridCardId } from '../../domain/cards/builtInCards';
 import { useAppearance } from '../../hooks/useAppearance';
+import { useContentWidth } from '../../hooks/useContentWidth';
 import { translate } from '../../i18n/translate';
 import { AppText } from '../ui/AppText';
 import { TouchableCard } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
-import type { Tone } from '../ui/tones';
+import { CARD_ICONS } from './cardIcons';
 
-const CARD_ICONS: Record<GridCardId, { icon: LucideIcon; tone: Tone }> = {
-  noTouch: { icon: Hand, tone: 'accent' },
-  time: { icon: Hourglass, tone: 'primary' },
-  quiet: { icon: VolumeX, tone: 'primary' },
-  leave: { icon: DoorOpen, tone: 'accent' },
-  write: { icon: Pencil, tone: 'accent' },
-  yesOrNo: { icon: ThumbsUp, tone: 'primary' },
-  help: { icon: HeartHandshake, tone: 'primary' },
-  autistic: { icon: InfinityIcon, tone: 'accent' },
-  reaching: { icon: IdCard, tone: 'accent' },
-};
+const GAP = 8;
+const MAX_COLUMN_COUNT = 3;
+/** The width that the longest word of a label needs at a text scale of 1. */
+const TILE_MIN_WIDTH = 98;
 
 /** Each tile has an icon and a few words, and one tap shows its full text. */
-export function BuiltInCardGrid(): ReactElement {
+export function BuiltInCardGrid({ cardIds }: { cardIds: readonly GridCardId[] }): ReactElement {
   const navigation = useNavigation();
-  const { isLargeText } = useAppearance();
+  const { textScale } = useAppearance();
+  const rowWidth = useContentWidth() + GAP;
+  const fittingCount = Math.floor(rowWidth / (TILE_MIN_WIDTH * textScale + GAP));
+  const columnCount = Math.min(MAX_COLUMN_COUNT, Math.max(1, fittingCount));
+  const isSingleColumn = columnCount === 1;
+
   return (
-    <View className="flex-row flex-wrap gap-3">
-      {GRID_CARD_IDS.map((id) => {
-        const label = translate(`cards.builtIn.${id}.label`);
-        const text = translate(`cards.builtIn.${id}.text`);
+    <View className="flex-row flex-wrap gap-2">
+      {cardIds.map((cardId) => {
+        const label = translate(`cards.builtIn.${cardId}.label`);
         return (
-          <TouchableCard
-            key={id}
-            label={label}
-            accessibilityHint={text}
-            onPress={() => navigation.navigate('CardDisplay', { cardId: id })}
-            className={`grow p-3.5 ${isLargeText ? 'basis-full flex-row items-center gap-3' : 'basis-2/5 flex-col gap-2'}`}
-          >
-            <IconTile {...CARD_ICONS[id]} />
-            <AppText variant="strong" className="shrink">
-              {label}
-            </AppText>
-          </TouchableCard>
+          <View key={cardId} style={{ width: Math.floor(rowWidth / columnCount - GAP) }}>
+            <TouchableCard
+              label={label}
+              accessibilityHint={translate(`cards.builtIn.${cardId}.text`)}
+              onPress={() => navigation.navigate('CardDisplay', { cardId })}
+              className={`grow items-center py-3 ${isSingleColumn ? 'flex-row gap-3 px-3.5' : 'flex-col gap-1.5 px-1.5'}`}
+            >
+              <IconTile {...CARD_ICONS[cardId]} />
+              <AppText variant="label" className={isSingleColumn ? 'shrink' : 'text-center'}>
+                {label}
+              </AppText>
+            </TouchableCard>
+          </View>
         );
       })}
     </View>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -20,7 +21,6 @@ export function HomeBanner(): ReactElement {
   const name = useCompanionStore(({ companion }) => companion.name);
   const { isLargeText } = useAppearance();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
-  const editLabel = translate('home.editCompanion', { name });
 
   return (
     <ScenicBanner hasTrees={false}>
@@ -29,22 +29,29 @@ export function HomeBanner(): ReactElement {
           <AppText role="heading" variant="title">
             {translate(nickname ? 'home.greetingWithNickname' : 'home.greeting', { nickname })}
           </AppText>
-          <AppText>{translate('home.companionLine', { name })}</AppText>
+          <AppText className="pb-1">{translate('home.companionLine', { name })}</AppText>
           <Touchable
-            label={editLabel}
-            onPress={() => navigation.navigate('CompanionEditor')}
-            className="mt-auto max-w-full justify-center"
+            label={translate('home.cards')}
+            onPress={() => navigation.navigate('Cards')}
+            className="mt-auto max-w-full flex-row items-center gap-2 rounded-card bg-surface px-3.5 py-2"
           >
-            <View className="flex-row items-center gap-1.5 rounded-button bg-surface px-3 py-1.5">
-              <Icon icon={Pencil} size={16} />
-              <AppText variant="label" className="shrink">
-                {editLabel}
-              </AppText>
-            </View>
+            {!isLargeText && <Icon icon={MessageSquareText} color="primary" size={18} />}
+            <AppText variant="label" className="shrink">
+              {translate('home.cards')}
+            </AppText>
           </Touchable>
         </View>
         <View className="self-end">
           <InteractiveCompanion height={isNarrow || isLargeText ? 140 : 164} />
+          <Touchable
+            label={translate('home.editCompanion', { name })}
+            onPress={() => navigation.navigate('CompanionEditor')}
+            className="absolute -right-2 bottom-0 items-center justify-center"
+          >
+            <View className="rounded-full bg-surface p-2">
+              <Icon icon={Pencil} size={16} />
+            </View>
+          </Touchable>
         </View>
       </View>
     </ScenicBanner>

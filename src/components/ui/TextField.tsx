@@ -1,6 +1,7 @@
 import { type ReactElement, useContext, useEffect, useRef, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import type { TextVariant } from '../../constants/typography';
 import { cleanFieldText } from '../../domain/common/text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppearance, useColors } from '../../hooks/useAppearance';
@@ -21,6 +22,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'className'> {
   keepsLines?: boolean;
   /** Each change scrolls to `error` again, because a repeated submission keeps the same error. */
   submitCount?: number;
+  /** The type style of the typed text. */
+  textVariant?: TextVariant;
 }
 
 export function TextField({
@@ -30,12 +33,13 @@ export function TextField({
   maxLength,
   keepsLines = false,
   submitCount,
+  textVariant = 'body',
   multiline = keepsLines,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const colors = useColors();
   const { colorScheme } = useAppearance();
-  const { fontFamily, fontSize } = useTextStyle('body');
+  const { fontFamily, fontSize } = useTextStyle(textVariant);
   const [isFocused, setIsFocused] = useState(false);
   const containerRef = useRef<View>(null);
   const { registerFocusedField, scrollToView } = useContext(ScrollAreaContext);

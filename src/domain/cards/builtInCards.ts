@@ -7,6 +7,8 @@ export const GRID_CARD_IDS = [
   'write',
   'yesOrNo',
   'help',
+  'pain',
+  'callPerson',
   'autistic',
   'reaching',
 ] as const;

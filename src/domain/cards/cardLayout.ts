@@ -1,10 +1,14 @@
-import { cleanText } from '../common/text';
+import { splitCardLines } from './cardLines';
 
 export const CARD_LINE_HEIGHT_RATIO = 1.2;
-export const CARD_MAX_FONT_SIZE = 88;
+export const CARD_MAX_FONT_SIZE = 104;
+/** Text that is too tall at this size scrolls. */
 export const CARD_READABLE_FONT_SIZE = 24;
-/** Only a word that is wider than the screen at this size is broken. */
-export const CARD_MIN_FONT_SIZE = 14;
+/** A word that is wider than the line at this size is broken instead of shrinking the text. */
+export const CARD_MIN_FONT_SIZE = 20;
+/** A word that is wider than the line at this size may wrap at its punctuation. */
+const UNWRAPPED_WORD_FONT_SIZE = 32;
+const ZERO_WIDTH_SPACE = '\u200B';
 
 /** Upper bounds of the advance widths of Inter Bold, in em. The first match applies. */
 const CHARACTER_WIDTHS: readonly [RegExp, number][] = [
@@ -18,16 +22,14 @@ const CHARACTER_WIDTHS: readonly [RegExp, number][] = [
 /** Covers emoji and the scripts that a fallback font draws. */
 const FALLBACK_WIDTH = 1.4;
 
-interface CardArea {
+export interface CardArea {
   width: number;
   height: number;
 }
 
-/** Returns the sentences of `text`. A capitalised abbreviation, as in "Dra. Ana", ends none. */
-export function splitSentences(text: string): string[] {
-  return cleanText(text)
-    .replace(/( [\p{Ll}\d]+[.?!]) (?=\p{Lu})/gu, '$1\n')
-    .split('\n');
+export interface CardLayout {
+  lines: string[];
+  fontSize: number;
 }
 
 /** Returns an upper bound of the width of `text`, in em. */
@@ -40,14 +42,27 @@ export function estimateTextWidth(text: string): number {
   );
 }
 
-function countLines(wordWidths: readonly number[], lineWidth: number): number {
+/** Lets a long e-mail or web address wrap before "@", or else also after its separators. */
+function addWrapPoints(word: string, lineWidth: number): string {
+  const fitsLine = (part: string): boolean =>
+    estimateTextWidth(part) * UNWRAPPED_WORD_FONT_SIZE <= lineWidth;
+  if (fitsLine(word)) return word;
+  return word
+    .split(/(?=@)/)
+    .map((part) =>
+      fitsLine(part) ? part : part.replace(/[._/-](?=[\p{L}\d])/gu, `$&${ZERO_WIDTH_SPACE}`),
+    )
+    .join(ZERO_WIDTH_SPACE);
+}
+
+function countWrappedLines(wordWidths: readonly number[], lineWidth: number): number {
   const spaceWidth = estimateTextWidth(' ');
   let lineCount = 0;
   let usedWidth = Infinity;
   for (const wordWidth of wordWidths) {
     usedWidth += spaceWidth + wordWidth;
     if (usedWidth > lineWidth) {
-      lineCount += 1;
+      lineCount += Math.max(1, Math.ceil(wordWidth / lineWidth));
       usedWidth = wordWidth;
     }
   }
@@ -55,23 +70,32 @@ function countLines(wordWidths: readonly number[], lineWidth: number): number {
 }
 
 /**
- * Returns the largest font size at which `sentences`, each starting a line, fit `area` with no word
- * broken. Text that is still too tall at `CARD_READABLE_FONT_SIZE` scrolls.
+ * Returns the lines of `text` and the largest font size at which they fit `area` with no word
+ * broken. Height alone never takes the size below `readableSize`.
  */
-export function getCardFontSize(sentences: readonly string[], area: CardArea): number {
-  const sentenceWidths = sentences.map((sentence) => sentence.split(' ').map(estimateTextWidth));
-  const widestWordSize = Math.floor(area.width / Math.max(...sentenceWidths.flat()));
+export function layOutCardText(
+  text: string,
+  area: CardArea,
+  readableSize = CARD_READABLE_FONT_SIZE,
+): CardLayout {
+  const lines = splitCardLines(text).map((line) =>
+    line.replace(/\S+/g, (word) => addWrapPoints(word, area.width)),
+  );
+  const lineWordWidths = lines.map((line) => line.split(/[ \u200B]/).map(estimateTextWidth));
+  const wordSizeLimits = lineWordWidths
+    .flat()
+    .map((wordWidth) => Math.floor(area.width / wordWidth))
+    .filter((size) => size >= CARD_MIN_FONT_SIZE);
 
   function estimateHeight(size: number): number {
-    const lineCount = sentenceWidths.reduce(
-      (count, wordWidths) => count + countLines(wordWidths, area.width / size),
+    const lineCount = lineWordWidths.reduce(
+      (count, wordWidths) => count + countWrappedLines(wordWidths, area.width / size),
       0,
     );
     return lineCount * size * CARD_LINE_HEIGHT_RATIO;
   }
 
-  let fontSize = Math.min(CARD_MAX_FONT_SIZE, widestWordSize);
-  while (fontSize > CARD_READABLE_FONT_SIZE && estimateHeight(fontSize) > area.height)
-    fontSize -= 1;
-  return Math.max(fontSize, CARD_MIN_FONT_SIZE);
+  let fontSize = Math.min(CARD_MAX_FONT_SIZE, ...wordSizeLimits);
+  while (fontSize > readableSize && estimateHeight(fontSize) > area.height) fontSize -= 1;
+  return { lines, fontSize };
 }

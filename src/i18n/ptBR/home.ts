@@ -3,6 +3,7 @@ export const home = {
   greetingWithNickname: 'Olá, %{nickname}.',
   companionLine: '%{name} está aqui com você.',
   editCompanion: 'Editar %{name}',
+  cards: 'Não consigo falar',
   settings: 'Ajustes',
   themeCount: '%{count} temas',
 };

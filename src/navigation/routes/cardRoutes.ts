@@ -2,6 +2,7 @@ import { translate } from '../../i18n/translate';
 import { CardDisplayScreen } from '../../screens/cards/CardDisplayScreen';
 import { CardEditorScreen } from '../../screens/cards/CardEditorScreen';
 import { CardsScreen } from '../../screens/cards/CardsScreen';
+import { PinnedCardsScreen } from '../../screens/cards/PinnedCardsScreen';
 import { createHeaderGetter, defineRoute } from '../defineRoute';
 
 export const cardRoutes = {
@@ -9,6 +10,10 @@ export const cardRoutes = {
   CardDisplay: defineRoute(
     () => CardDisplayScreen,
     () => ({ isDark: true }),
+  ),
+  PinnedCards: defineRoute(
+    () => PinnedCardsScreen,
+    createHeaderGetter('cards.pinned.title', { isDark: true }),
   ),
   CardEditor: defineRoute(
     () => CardEditorScreen,

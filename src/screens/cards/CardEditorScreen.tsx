@@ -1,18 +1,17 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 
+import { DraftNotice } from '../../components/forms/DraftNotice';
 import { FormFeedback } from '../../components/forms/FormFeedback';
 import { Screen } from '../../components/layout/Screen';
 import { RemoveControl } from '../../components/storage/RemoveControl';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { TextField } from '../../components/ui/TextField';
-import { TextLink } from '../../components/ui/TextLink';
 import { CARD_TEXT_MAX_LENGTH } from '../../constants/limits';
 import { useRouteActions } from '../../hooks/useRouteActions';
 import { useServices } from '../../hooks/useServices';
-import { useCardStore } from '../../hooks/useStores';
+import { useCommunicationCardStore } from '../../hooks/useStores';
 import { defineTextDraft, useTextForm } from '../../hooks/useTextForm';
 import { translate } from '../../i18n/translate';
 import type { CommunicationCard } from '../../schemas/communicationCard';
@@ -29,16 +28,16 @@ export function CardEditorScreen({ route }: StaticScreenProps<CardEditorParams>)
   const navigation = useNavigation();
   const { closeScreen } = useRouteActions();
   const { accessibility } = useServices();
-  const { saveCard, removeCard } = useCardStore((state) => state);
-  const savedText = card?.text ?? '';
+  const { saveCard, removeCard } = useCommunicationCardStore((state) => state);
   const form = useTextForm({
     draft: CARD_DRAFT,
     draftId: card?.id,
-    initialValue: savedText,
+    initialValue: card?.text,
     maxLength: CARD_TEXT_MAX_LENGTH,
+    keepsLines: true,
     crisisPolicy: 'save',
-    async onSubmit(text) {
-      await saveCard(text, card?.id);
+    async onSubmit(text, recordId) {
+      await saveCard(text, card?.id ?? recordId);
       if (navigation.isFocused()) accessibility.announceMessage(translate('cards.editor.saved'));
       closeScreen();
     },
@@ -49,16 +48,10 @@ export function CardEditorScreen({ route }: StaticScreenProps<CardEditorParams>)
       <AppText variant="caption" color="textMuted">
         {translate('cards.editor.hint')}
       </AppText>
-      <TextField {...form.field} multiline label={translate('cards.editor.label')} />
+      <DraftNotice draft={form} />
+      <TextField {...form.field} label={translate('cards.editor.label')} />
       <FormFeedback form={form} />
       <Button label={translate('common.save')} onPress={form.submitForm} />
-      {form.field.value !== savedText && (
-        <TextLink
-          icon={Undo2}
-          label={translate('cards.editor.discard')}
-          onPress={form.discardDraft}
-        />
-      )}
       {card && (
         <RemoveControl
           label={translate('cards.editor.remove')}

@@ -1,60 +1,76 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { BuiltInCardGrid } from '../../components/cards/BuiltInCardGrid';
-import { OwnCardRow } from '../../components/cards/OwnCardRow';
-import { Screen } from '../../components/layout/Screen';
+import { BuiltInCardRow } from '../../components/cards/BuiltInCardRow';
+import { CommunicationCardRow } from '../../components/cards/CommunicationCardRow';
+import { ListScreen } from '../../components/layout/ListScreen';
 import { LoadGate } from '../../components/storage/LoadGate';
 import { ReadProblemNotice } from '../../components/storage/ReadProblemNotice';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
-import { ListRow } from '../../components/ui/ListRow';
 import { SectionHeading } from '../../components/ui/SectionHeading';
+import { GRID_CARD_IDS } from '../../domain/cards/builtInCards';
+import { listPinnedCards } from '../../domain/cards/pinnedCards';
 import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
-import { useCardStore } from '../../hooks/useStores';
+import { useCommunicationCardStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 
+/** `isFromCrisis` adds the suicide card, which no other entry lists. */
 type CardsParams = { isFromCrisis?: boolean } | undefined;
 
-/** Everything that depends on storage is below the built-in cards, so they never wait or move. */
+/** The built-in cards do not wait for storage, and all of them open after a failed read. */
 export function CardsScreen({ route }: StaticScreenProps<CardsParams>): ReactElement {
   const navigation = useNavigation();
-  const cards = useCardStore((state) => state.cards);
-  const loadStatus = useLoadOnFocus(useCardStore((state) => state.loadCards));
+  const { cards, pinnedCardIds, loadCards } = useCommunicationCardStore((state) => state);
+  const loadStatus = useLoadOnFocus(loadCards);
   const isEmpty = loadStatus === 'ready' && cards.length === 0;
+  const isUnpinned = (id: string): boolean => !pinnedCardIds.includes(id);
 
   return (
-    <Screen>
+    <ListScreen
+      items={cards.filter(({ id }) => isUnpinned(id))}
+      getKey={({ id }) => id}
+      renderItem={(card) => <CommunicationCardRow card={card} />}
+      footer={
+        <View className="gap-2">
+          <LoadGate status={loadStatus} skeletonRowCount={1}>
+            <ReadProblemNotice />
+            <Button
+              variant="secondary"
+              icon={Plus}
+              label={translate('cards.own.add')}
+              onPress={() => navigation.navigate('CardEditor', {})}
+            />
+            <Button
+              variant="plain"
+              icon={ArrowUpToLine}
+              label={translate('cards.pinned.open')}
+              onPress={() => navigation.navigate('PinnedCards')}
+            />
+          </LoadGate>
+        </View>
+      }
+    >
       <AppText variant="caption" color="textMuted">
         {translate('cards.hint')}
       </AppText>
-      {route.params?.isFromCrisis && (
-        <ListRow
-          icon={LifeBuoy}
-          tone="crisis"
-          title={translate('cards.builtIn.suicide.label')}
-          onPress={() => navigation.navigate('CardDisplay', { cardId: 'suicide' })}
-        />
+      {route.params?.isFromCrisis && <BuiltInCardRow cardId="suicide" />}
+      {listPinnedCards(cards, pinnedCardIds).map((card) =>
+        card.text === undefined ? (
+          <BuiltInCardRow key={card.id} cardId={card.id} />
+        ) : (
+          <CommunicationCardRow key={card.id} card={card} />
+        ),
       )}
-      <BuiltInCardGrid />
+      <BuiltInCardGrid cardIds={GRID_CARD_IDS.filter(isUnpinned)} />
       <SectionHeading
         title={translate('cards.own.heading')}
         subtitle={isEmpty ? translate('cards.own.empty') : undefined}
       />
-      {cards.map((card) => (
-        <OwnCardRow key={card.id} card={card} />
-      ))}
-      <LoadGate status={loadStatus} skeletonRowCount={1}>
-        <ReadProblemNotice />
-        <Button
-          variant="secondary"
-          icon={Plus}
-          label={translate('cards.own.add')}
-          onPress={() => navigation.navigate('CardEditor', {})}
-        />
-      </LoadGate>
-    </Screen>
+    </ListScreen>
   );
 }

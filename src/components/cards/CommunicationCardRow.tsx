@@ -10,7 +10,7 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
-export function OwnCardRow({ card }: { card: CommunicationCard }): ReactElement {
+export function CommunicationCardRow({ card }: { card: CommunicationCard }): ReactElement {
   const navigation = useNavigation();
   const { isLargeText } = useAppearance();
   const { text } = card;

@@ -1,0 +1,90 @@
+import Phone from 'lucide-react-native/icons/phone';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactElement, useState } from 'react';
+
+import { formatPhoneNumber } from '../../../domain/common/phoneNumber';
+import { defineDraft, useDraft } from '../../../hooks/useDraft';
+import { useExternalApp } from '../../../hooks/useExternalApp';
+import { useServices } from '../../../hooks/useServices';
+import { translate } from '../../../i18n/translate';
+import { ActionRow } from '../../ui/ActionRow';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { TextLink } from '../../ui/TextLink';
+import { CardDisplay } from '../display/CardDisplay';
+import { ContactChooser } from './ContactChooser';
+import { type CallContact, useCallContacts } from './useCallContacts';
+
+/** The choice lasts until the app closes, so that Back does not lose a typed number. */
+const CHOSEN_CONTACT_DRAFT = defineDraft<CallContact | null>();
+
+/** Asks the reader to call a person: the first stored contact, until the user chooses another. */
+export function CallPersonCard(): ReactElement {
+  const { dialer } = useServices();
+  const contacts = useCallContacts();
+  const chosenContact = useDraft(CHOSEN_CONTACT_DRAFT, null);
+  const [isChoosing, setIsChoosing] = useState(false);
+  const call = useExternalApp((phone: string) => dialer.openCall(phone));
+  const contact = chosenContact.value ?? contacts[0];
+
+  function chooseContact(newContact: CallContact): void {
+    chosenContact.setValue(newContact);
+    setIsChoosing(false);
+  }
+
+  if (isChoosing) {
+    return (
+      <ContactChooser
+        contacts={contacts}
+        onChoose={chooseContact}
+        onCancel={() => setIsChoosing(false)}
+      />
+    );
+  }
+  if (!contact) {
+    return (
+      <CardDisplay
+        draftId="callPerson"
+        text={translate('cards.builtIn.callPerson.text')}
+        links={
+          <Button
+            icon={Users}
+            label={translate('cards.callPerson.choose')}
+            onPress={() => setIsChoosing(true)}
+          />
+        }
+      />
+    );
+  }
+
+  const { name, phone } = contact;
+  const number = formatPhoneNumber(phone);
+  // A voice reads a group of digits as one large number, so each digit is separated.
+  const spokenNumber = number.match(/[+\d]/g)?.join(', ') ?? number;
+  return (
+    <CardDisplay
+      draftId="callPerson"
+      text={translate('cards.callPerson.text', { name, number })}
+      spokenText={translate('cards.callPerson.text', { name, number: spokenNumber })}
+      links={
+        <>
+          <ActionRow>
+            <TextLink
+              icon={Users}
+              label={translate('cards.callPerson.change')}
+              onPress={() => setIsChoosing(true)}
+            />
+            <TextLink
+              icon={Phone}
+              label={translate('cards.callPerson.call')}
+              onPress={() => call.openApp(phone)}
+            />
+          </ActionRow>
+          {call.hasFailed && (
+            <Notice message={translate('cards.callPerson.callFailed', { number })} />
+          )}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,107 @@
+import Eraser from 'lucide-react-native/icons/eraser';
+import { type ReactElement, type ReactNode, useState } from 'react';
+
+import { useBackInterceptor } from '../../../hooks/useBackInterceptor';
+import { defineDraft, useDraft } from '../../../hooks/useDraft';
+import { useHaptics } from '../../../hooks/useHaptics';
+import { translate } from '../../../i18n/translate';
+import { Screen } from '../../layout/Screen';
+import { ActionRow } from '../../ui/ActionRow';
+import { TextLink } from '../../ui/TextLink';
+import { AnswerButtons } from './AnswerButtons';
+import { type Answer, AnswerView } from './AnswerView';
+import { DisplayActions } from './DisplayActions';
+import { LargeText } from './LargeText';
+import { SaveAsCardLink } from './SaveAsCardLink';
+import { TurnableView } from './TurnableView';
+import { LINK_ROW_HEIGHT, useCardArea } from './useCardArea';
+import { WritingView } from './WritingView';
+
+const WRITTEN_ANSWER_DRAFT = defineDraft<string>();
+
+interface CardDisplayProps {
+  text: string;
+  /** Each id has its own typed answer, so that one conversation does not appear in the next. */
+  draftId: string;
+  /** What the voice says instead of `text`. */
+  spokenText?: string;
+  /** Replaces the large `text`. */
+  content?: ReactNode;
+  /** The card's own links, below its text. They do not turn with it. */
+  links?: ReactNode;
+  /** Handles Back while the card is on show. Without it, Back closes the screen. */
+  onBack?(): void;
+}
+
+/** Shows a text to another person, with the controls to answer them. Back returns to the text. */
+export function CardDisplay({
+  text,
+  draftId,
+  spokenText = text,
+  content,
+  links,
+  onBack,
+}: CardDisplayProps): ReactElement {
+  const area = useCardArea(links ? LINK_ROW_HEIGHT : 0);
+  const draft = useDraft(WRITTEN_ANSWER_DRAFT, '', draftId);
+  const playHaptic = useHaptics();
+  const [answer, setAnswer] = useState<Answer | null>(null);
+  const [isWriting, setIsWriting] = useState(false);
+  const [isTurned, setIsTurned] = useState(false);
+
+  function showCard(): void {
+    setAnswer(null);
+    setIsWriting(false);
+  }
+
+  function showAnswer(answerText: string, isWritten = false): void {
+    const repeatCount = !isWritten && answer?.text === answerText ? answer.repeatCount + 1 : 1;
+    setAnswer({ text: answerText, repeatCount, isWritten });
+    setIsWriting(false);
+    playHaptic('light');
+  }
+
+  function clearWrittenAnswer(): void {
+    draft.discardDraft();
+    setIsWriting(true);
+  }
+
+  const handleBack = isWriting || answer ? showCard : onBack;
+  useBackInterceptor(handleBack !== undefined, () => handleBack?.());
+
+  if (isWriting)
+    return <WritingView draft={draft} onShow={(written) => showAnswer(written, true)} />;
+  return (
+    <Screen
+      footer={
+        <>
+          <DisplayActions
+            spokenText={answer?.text ?? spokenText}
+            isTurned={isTurned}
+            onTurn={() => setIsTurned(!isTurned)}
+          />
+          <AnswerButtons onAnswer={showAnswer} onWrite={() => setIsWriting(true)} />
+        </>
+      }
+    >
+      <TurnableView isTurned={isTurned}>
+        {answer ? (
+          <AnswerView answer={answer} cardText={text} onShowCard={showCard} />
+        ) : (
+          (content ?? <LargeText text={text} area={area} />)
+        )}
+      </TurnableView>
+      {!answer && links}
+      {answer?.isWritten && (
+        <ActionRow>
+          <TextLink
+            icon={Eraser}
+            label={translate('cards.writing.clear')}
+            onPress={clearWrittenAnswer}
+          />
+          <SaveAsCardLink text={answer.text} />
+        </ActionRow>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+
+/** Fills the free height. While `isTurned`, it is upside down, to face a person opposite. */
+export function TurnableView({
+  isTurned,
+  children,
+}: PropsWithChildren<{ isTurned: boolean }>): ReactElement {
+  return (
+    <View
+      testID="turnable-view"
+      className="grow justify-center gap-3"
+      style={{ transform: [{ rotate: isTurned ? '180deg' : '0deg' }] }}
+    >
+      {children}
+    </View>
+  );
+}
