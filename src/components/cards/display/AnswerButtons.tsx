@@ -30,6 +30,7 @@ function AnswerButton({ icon, label, onPress }: AnswerButtonProps): ReactElement
     <Touchable
       label={label}
       onPress={onPress}
+      isRepeatable
       className={`grow flex-row items-center justify-center gap-2 rounded-button bg-primaryTint py-5 ${isLargeText ? 'px-4' : 'basis-2/5 px-1'}`}
     >
       {!isLargeText && <Icon icon={icon} color="primary" />}
