@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 
 import { createPhraseId } from '../../domain/practice/phrases';
 import { useAction } from '../../hooks/useAction';
+import { useScrollToView } from '../../hooks/useScrollToView';
 import { useServices } from '../../hooks/useServices';
 import { usePhraseStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
@@ -20,9 +21,12 @@ import { TextLink } from '../ui/TextLink';
 export function SavePhraseButton({ source }: { source: PhraseSource }): ReactElement {
   const navigation = useNavigation();
   const { accessibility } = useServices();
+  const linkRef = useRef<View>(null);
+  const scrollToView = useScrollToView();
   const savePhrase = usePhraseStore((state) => state.savePhrase);
   const save = useAction(async () => {
     await savePhrase(source);
+    scrollToView(linkRef);
     accessibility.announceMessage(translate('phrases.saved'));
   });
   // A restored phrase can have any id, so the comparison uses its source.
@@ -33,14 +37,18 @@ export function SavePhraseButton({ source }: { source: PhraseSource }): ReactEle
 
   return (
     <>
-      <TextLink
-        icon={isSaved ? BookmarkCheck : Bookmark}
-        tone={isSaved ? 'accent' : 'primary'}
-        label={isSaved ? translate('phrases.openSaved') : saveLabel}
-        onPress={
-          isSaved ? () => navigation.navigate('Phrases', undefined, { pop: true }) : save.runAction
-        }
-      />
+      <View ref={linkRef} collapsable={false} className="max-w-full">
+        <TextLink
+          icon={isSaved ? BookmarkCheck : Bookmark}
+          tone={isSaved ? 'accent' : 'primary'}
+          label={isSaved ? translate('phrases.openSaved') : saveLabel}
+          onPress={
+            isSaved
+              ? () => navigation.navigate('Phrases', undefined, { pop: true })
+              : save.runAction
+          }
+        />
+      </View>
       {save.error && (
         <View className="w-full pb-3">
           <SaveErrorNotice error={save.error} />

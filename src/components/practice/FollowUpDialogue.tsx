@@ -18,7 +18,7 @@ interface FollowUpDialogueProps {
 /** What the other person may say next, and a reply that the user can save. */
 export function FollowUpDialogue({ followUp, source }: FollowUpDialogueProps): ReactElement {
   const { isLargeText } = useAppearance();
-  const bubbleClass = `rounded-button bg-surface px-3.5 pt-2.5 ${isLargeText ? 'w-full' : 'max-w-[92%]'}`;
+  const bubbleClass = `rounded-button bg-surface pt-2.5 ${isLargeText ? 'w-full px-2' : 'max-w-[92%] px-3.5'}`;
   return (
     <View className="gap-2 pb-3.5">
       <AppText role="heading" variant="label" color="primary">
@@ -28,13 +28,13 @@ export function FollowUpDialogue({ followUp, source }: FollowUpDialogueProps): R
         <AppText variant="label" color="textMuted">
           {translate('practice.followUp.prompt')}
         </AppText>
-        <AppText>{`“${followUp.prompt}”`}</AppText>
+        <AppText hasLongWords>{`“${followUp.prompt}”`}</AppText>
       </View>
       <View className={`${bubbleClass} self-end rounded-tr border border-primary`}>
         <AppText variant="label" color="textMuted">
           {translate('practice.followUp.reply')}
         </AppText>
-        <AppText variant="emphasis">{`“${followUp.reply}”`}</AppText>
+        <AppText hasLongWords variant="emphasis">{`“${followUp.reply}”`}</AppText>
         <ActionRow>
           <SavePhraseButton source={{ ...source, isFollowUp: true }} />
         </ActionRow>

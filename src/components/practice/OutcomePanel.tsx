@@ -27,7 +27,7 @@ export function OutcomePanel({ option, source }: OutcomePanelProps): ReactElemen
       <AppText role="heading" variant="label" color="primary" className="mb-0.5">
         {heading}
       </AppText>
-      <AppText>{option.outcome}</AppText>
+      <AppText hasLongWords>{option.outcome}</AppText>
       <ListenActions
         text={getSpokenOutcome(option)}
         accessibleName={translate('practice.listenToOutcome')}

@@ -28,7 +28,9 @@ export function ResponseCard({ text, isOpen, onPress, children }: ResponseCardPr
         onPress={onPress}
         className={`justify-center ${isOpen ? 'px-3.5 py-[11px]' : 'px-[15px] py-3'}`}
       >
-        <AppText variant={isOpen ? 'emphasis' : 'body'}>{text}</AppText>
+        <AppText hasLongWords variant={isOpen ? 'emphasis' : 'body'}>
+          {text}
+        </AppText>
       </Touchable>
       {isOpen && <FirstLayout onLayout={() => scrollToView(cardRef)}>{children}</FirstLayout>}
     </View>

@@ -26,7 +26,7 @@ export function SceneCard({ situation }: { situation: Situation }): ReactElement
         </View>
       )}
       <View className="px-4 pb-0.5 pt-3.5">
-        <AppText role="heading" variant="heading" className="mb-1.5">
+        <AppText hasLongWords role="heading" variant="heading" className="mb-1.5">
           {situation.title}
         </AppText>
         <SceneText text={situation.text} />

@@ -11,10 +11,14 @@ export function SceneText({ text }: { text: string }): ReactElement {
       {splitScene(text).map((segment, index) =>
         segment.isSpeech ? (
           <View key={index} className="max-w-full rounded-button rounded-tl bg-input px-3.5 py-2.5">
-            <AppText variant="emphasis">{segment.text}</AppText>
+            <AppText hasLongWords variant="emphasis">
+              {segment.text}
+            </AppText>
           </View>
         ) : (
-          <AppText key={index}>{segment.text}</AppText>
+          <AppText key={index} hasLongWords>
+            {segment.text}
+          </AppText>
         ),
       )}
     </View>

@@ -26,11 +26,13 @@ export function SensitiveNotice({
         </AppText>
       </View>
       <View className="gap-2 p-4 pb-5">
-        <AppText role="heading" variant="heading">
+        <AppText hasLongWords role="heading" variant="heading">
           {title}
         </AppText>
-        <AppText>{notice}</AppText>
-        <AppText color="textMuted">{translate('practice.sensitive.choice')}</AppText>
+        <AppText hasLongWords>{notice}</AppText>
+        <AppText hasLongWords color="textMuted">
+          {translate('practice.sensitive.choice')}
+        </AppText>
       </View>
     </Card>
   );

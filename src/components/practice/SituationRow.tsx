@@ -46,7 +46,9 @@ export const SituationRow = memo(function SituationRow({
       className="flex-row items-center gap-2 py-2.5 pl-4 pr-3"
     >
       <View className="flex-1 gap-0.5">
-        <AppText variant="emphasis">{situation.title}</AppText>
+        <AppText hasLongWords variant="emphasis">
+          {situation.title}
+        </AppText>
         <AppText variant="caption" color="textMuted">
           {details.join(' · ')}
         </AppText>

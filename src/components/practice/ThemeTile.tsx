@@ -35,7 +35,7 @@ export const ThemeTile = memo(function ThemeTile({
         <ThemeIllustration themeId={theme.id} />
         {badge && <Badge label={badge} />}
       </View>
-      <View className="grow justify-between px-3.5 pb-3 pt-2.5">
+      <View className="px-3.5 pb-3 pt-2.5">
         <AppText variant="strong">{theme.title}</AppText>
         <AppText variant="caption" color="textMuted">
           {translate('practice.shortSeenCount', { count: seenCount })}

@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { ListEndView } from '../../components/practice/ListEndView';
 import { SituationView } from '../../components/practice/SituationView';
 import { findSituation, getSituations } from '../../content/bundledContent';
+import { logError } from '../../domain/common/logError';
 import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
 import { useRouteActions } from '../../hooks/useRouteActions';
 import { usePhraseStore, usePracticeStore, useReviewStore } from '../../hooks/useStores';
@@ -37,7 +38,13 @@ export function SituationScreen({ route }: StaticScreenProps<SituationParams>): 
   }
 
   const saveChoice = (choice: PracticeChoice): void => {
-    logChoice(choice).then(() => setSaveError(null), setSaveError);
+    logChoice(choice).then(
+      () => setSaveError(null),
+      (error: Error) => {
+        logError('Practice log write', error);
+        setSaveError(error);
+      },
+    );
   };
   const showNext = (): void => {
     const ids = listIds ?? getSituations(situation.themeId).map(({ id }) => id);

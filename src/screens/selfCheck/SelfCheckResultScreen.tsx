@@ -42,7 +42,6 @@ export function SelfCheckResultScreen({
       <AppText role="heading" variant="title">
         {translate('selfCheck.result.heading')}
       </AppText>
-      <AppText color="textMuted">{translate('selfCheck.result.body')}</AppText>
       {result.topThemes.map((themeId) => (
         <ThemeRow
           key={themeId}
@@ -51,7 +50,7 @@ export function SelfCheckResultScreen({
         />
       ))}
       <AppText variant="caption" color="textMuted">
-        {translate('selfCheck.result.tieNote')}
+        {translate('selfCheck.result.body')} {translate('selfCheck.result.tieNote')}
       </AppText>
       <ReviewOffer result={result} />
     </Screen>
