@@ -59,6 +59,16 @@ describe('a log', () => {
     expect((await moodEntries.readLatest(1)).items).toEqual([createEntry('a')]);
   });
 
+  it('visits months newest first, until the visitor returns false', async () => {
+    const { moodEntries } = setUpRepositories();
+    await moodEntries.mergeRecords(['2025-03-01', '2027-01-01', '2026-06-01'].map((date) => createEntry(date, date)));
+    const months = [];
+
+    await moodEntries.forEachMonth((_entries, month) => months.push(month) < 2);
+
+    expect(months).toEqual(['2027-01', '2026-06']);
+  });
+
   it('keeps no data of a removed record', async () => {
     const { storage, moodEntries } = setUpRepositories();
     await moodEntries.saveRecord(createEntry('a'));
@@ -207,24 +217,69 @@ describe('a full disk', () => {
   });
 });
 
-describe('eraseAndClose', () => {
-  it('keeps the keys of other libraries', async () => {
-    const { storage, moodEntries, database } = setUpRepositories({ 'firebase:user': 'x' });
-    await moodEntries.saveRecord(createEntry('a'));
+describe('a rejected write that iOS stores', () => {
+  async function failSave() {
+    const repositories = setUpRepositories();
+    Object.assign(repositories.storage, { isFull: true, storesRejectedWrites: true });
+    await expect(repositories.moodEntries.saveRecord(createEntry('first'))).rejects.toThrow();
+    repositories.storage.isFull = false;
+    return repositories;
+  }
 
-    await database.eraseAndClose([]);
+  it('does not come back after the user discards the record', async () => {
+    const { moodEntries } = await failSave();
 
-    expect([...storage.values.keys()]).toEqual(['firebase:user']);
+    expect(await moodEntries.readAll()).toEqual([]);
   });
 
-  it('lets no write in flight restore a record', async () => {
-    const { storage, moodEntries, database } = setUpRepositories();
+  it('is not doubled by a retry with another id', async () => {
+    const { moodEntries } = await failSave();
 
-    await Promise.allSettled([
-      moodEntries.saveRecord(createEntry('a')),
-      database.eraseAndClose([]),
-    ]);
+    await moodEntries.saveRecord(createEntry('retry'));
 
+    expect(await moodEntries.readAll()).toEqual([createEntry('retry')]);
+  });
+});
+
+describe('a limit', () => {
+  const createCards = (count) => Array.from({ length: count }, (_, index) => ({ id: `${index}`, text: 'Oi' }));
+
+  it('refuses a record beyond maxCount', async () => {
+    const { communicationCards } = setUpRepositories({ 'aolado:communicationCards': encodeValue(createCards(1000)) });
+
+    await expect(communicationCards.saveRecord({ id: 'new', text: 'Oi' })).rejects.toMatchObject({ code: 'limit_reached' });
+  });
+
+  it('allows an edit in a format 1 list that exceeds maxCount', async () => {
+    const { communicationCards } = setUpRepositories({ 'aolado:communicationCards': encodeValue(createCards(1001), 1) });
+
+    await communicationCards.saveRecord({ id: '0', text: 'Tchau' });
+
+    expect((await communicationCards.readAll())[0].text).toBe('Tchau');
+  });
+
+  it('refuses a value that Android could not read back, counted in bytes', async () => {
+    const { storage, seenSituationIds } = setUpRepositories();
+
+    await expect(seenSituationIds.updateValue(() => ['€'.repeat(700_000)])).rejects.toMatchObject({ code: 'limit_reached' });
     expect(storage.values.size).toBe(0);
   });
+
+  it('refuses a move to a full month before it commits', async () => {
+    const { moodEntries } = setUpRepositories();
+    const entry = createEntry('moved', '2026-12-01');
+    await moodEntries.mergeRecords([entry, ...Array.from({ length: 1000 }, (_, index) => createEntry(`${index}`))]);
+
+    await expect(moodEntries.moveRecord(entry, createEntry('moved'))).rejects.toMatchObject({ code: 'limit_reached' });
+    expect(await moodEntries.readMonth('2026-12')).toEqual([entry]);
+  });
+});
+
+it.each([
+  ['missing', {}],
+  ['damaged', { 'aolado:pendingDeletion': '{' }],
+  ['newer_format', { 'aolado:pendingDeletion': encodeValue('server', 3) }],
+  ['valid', { 'aolado:pendingDeletion': encodeValue('server') }],
+])('inspectValue identifies a %s value', async (status, values) => {
+  expect(await setUpRepositories(values).pendingDeletion.inspectValue()).toMatchObject({ status });
 });

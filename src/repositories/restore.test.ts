@@ -1,52 +1,124 @@
 import { createFakeStorage } from '../../dev/fakes/fakeStorage';
-import { generateHistory, seedHistory } from '../../dev/seeds/generateHistory';
+import { seedHistory } from '../../dev/seeds/generateHistory';
+import { restoreUserData } from '../../dev/seeds/userData';
+import { exportAndRestore } from '../../test/exportAndRestore';
 import exportFixture from '../../test/fixtures/export-v1.json';
-import storedFixture from '../../test/fixtures/stored-data-v1.json';
 import { getDefaultCompanion } from '../domain/companion/companion';
 import { createRepositories } from './createRepositories';
 
 const { data } = exportFixture;
+const EARLIER = '2027-01-10T12:00:00.000Z';
+const LATER = '2027-01-10T10:00:00-03:00';
 
-function createPhone(storedValues = {}) {
+function createPhone() {
   const storage = createFakeStorage();
-  for (const [key, value] of Object.entries(storedValues))
-    storage.values.set(key, JSON.stringify(value));
   const repositories = createRepositories(storage, () => undefined);
-  const restoreFile = (incoming = data, isFirstRun = false) =>
-    mergeUserData(repositories, incoming, { isFirstRun });
+  const restoreFile = (incoming = data, selections = {}) =>
+    restoreUserData(repositories, incoming, { isFirstRun: false, selections });
   return { storage, repositories, restoreFile };
 }
 
-describe('the version 1 stored-data fixture', () => {
-  it('reads as the data of the version 1 export fixture', async () => {
-    expect(await readUserData(createPhone(storedFixture).storage)).toEqual({ data, problem: null });
-  });
+describe.each([
+  ['communicationCards', 'text', { id: 'card-1' }],
+  ['savedPhrases', 'customText', data.savedPhrases[0]],
+])('a record of %s whose text differs', (name, textField, record) => {
+  const createVersion = (text, updatedAt) => ({ ...record, [textField]: text, updatedAt });
 
-  it('opens the values that an export omits', async () => {
-    const { repositories } = createPhone(storedFixture);
+  async function restoreOverPhone(phoneUpdatedAt, fileUpdatedAt) {
+    const phone = createPhone();
+    await phone.repositories[name].saveRecord(createVersion('phone', phoneUpdatedAt));
+    const file = { [name]: [createVersion('file', fileUpdatedAt)] };
+    const [result] = await phone.restoreFile(file);
+    const readTexts = async () => (await phone.repositories[name].readAll()).map((item) => item[textField]);
+    return { ...phone, file, result, readTexts };
+  }
 
-    expect(await repositories.firstRunCompleted.readValue()).toBe(true);
-    expect(await repositories.favoritePerson.readValue()).toMatchObject({ photoId: 'photo-1' });
-    expect(await repositories.galleryPhotos.readAll()).toEqual([{ id: 'photo-2' }]);
-    expect(await repositories.friendsActivity.readValue()).toMatchObject({ userId: 'user-1' });
-    expect(await repositories.seenSituationIds.readValue()).toHaveLength(2);
-  });
-});
-
-describe('readUserData', () => {
   it.each([
-    ['an invalid record', 'damaged', { 'aolado:moodEntries:2026-01': { version: 1, data: [{}] } }],
-    ['an invalid field', 'damaged', { 'aolado:companion': { version: 1, data: { fur: 99 } } }],
-    ['a value that was set aside', 'damaged', { 'aolado:damaged:screeners:2026-01:0': '{' }],
-    ['a newer value', 'newer_format', { 'aolado:settings': { version: 2 }, 'aolado:companion': 0 }],
-  ])('reports %s as %s', async (_name, problem, values) => {
-    const { storage } = createPhone({ ...storedFixture, ...values });
+    [EARLIER, LATER, ['file']],
+    [LATER, EARLIER, ['phone']],
+    [LATER, LATER, ['phone', 'file']],
+    [undefined, LATER, ['phone', 'file']],
+    [LATER, undefined, ['phone', 'file']],
+    [undefined, undefined, ['phone', 'file']],
+  ])('edited at %s on the phone and at %s in the file keeps %j', async (phoneTime, fileTime, texts) => {
+    const { readTexts } = await restoreOverPhone(phoneTime, fileTime);
 
-    expect(await readUserData(storage)).toMatchObject({ problem });
+    expect(await readTexts()).toEqual(texts);
+  });
+
+  it('is quoted when it is skipped', async () => {
+    const { result } = await restoreOverPhone(LATER, EARLIER);
+
+    expect(result.skippedTexts).toEqual(['file']);
+  });
+
+  it('gets no second copy from a repeated restore', async () => {
+    const { restoreFile, file, readTexts } = await restoreOverPhone();
+
+    await restoreFile(file);
+
+    expect(await readTexts()).toEqual(['phone', 'file']);
+  });
+
+  it('reaches a third phone with both versions', async () => {
+    const { repositories } = await restoreOverPhone();
+
+    const thirdPhone = await exportAndRestore(repositories);
+
+    expect(await thirdPhone[name].readAll()).toEqual(await repositories[name].readAll());
   });
 });
 
-describe('mergeUserData', () => {
+describe('a list', () => {
+  it('gives the rewrite to a phrase that the phone saved under another id', async () => {
+    const { repositories, restoreFile } = createPhone();
+    await repositories.savedPhrases.saveRecord({ ...data.savedPhrases[0], id: 'phone-1', customText: null });
+
+    await restoreFile();
+
+    expect(await repositories.savedPhrases.readAll()).toMatchObject([
+      { id: 'phone-1', customText: 'ação 🐕' },
+      data.savedPhrases[1],
+    ]);
+  });
+
+  it('does not repeat a card that the user typed again', async () => {
+    const { repositories, restoreFile } = createPhone();
+    await repositories.communicationCards.saveRecord({ ...data.communicationCards[0], id: 'phone-1' });
+
+    await restoreFile();
+
+    expect(await repositories.communicationCards.readAll()).toMatchObject([{ id: 'phone-1' }]);
+  });
+
+  it('is left out when the phone and the file together exceed its limit', async () => {
+    const { repositories, restoreFile } = createPhone();
+    const createCards = (prefix) =>
+      Array.from({ length: 600 }, (_, index) => ({ id: prefix + index, text: prefix + index }));
+    await repositories.communicationCards.mergeRecords(createCards('phone'));
+
+    const [result] = await restoreFile({ communicationCards: createCards('file') });
+
+    expect(result).toMatchObject({ selection: 'omitted', exceededLimit: { maxCount: 1000 } });
+    expect(await repositories.communicationCards.readAll()).toHaveLength(600);
+  });
+
+  it('is left out when its records exceed the size limit of a key', async () => {
+    const { storage, restoreFile } = createPhone();
+    const savedPhrases = Array.from({ length: 2500 }, (_, index) => ({
+      ...data.savedPhrases[0],
+      id: `phrase-${index}`,
+      customText: '🐕'.repeat(200),
+    }));
+
+    const [result] = await restoreFile({ savedPhrases });
+
+    expect(result.selection).toBe('omitted');
+    expect(storage.values.size).toBe(0);
+  });
+});
+
+describe('a log', () => {
   it('keeps the records of both the phone and the file', async () => {
     const { repositories, restoreFile } = createPhone();
     const { moodEntries } = await seedHistory(repositories, 40, { seed: 99 });
@@ -58,153 +130,154 @@ describe('mergeUserData', () => {
     );
   });
 
-  it.each([
-    ['open', 'done', 'file'],
-    ['done', 'open', 'phone'],
-    ['done', 'done', 'phone'],
-    ['open', 'open', 'phone'],
-  ])(
-    'resolves a mission that is %s on the phone and %s in the file to the %s',
-    async (phoneStatus, fileStatus, expectedText) => {
-      const { repositories, restoreFile } = createPhone();
-      const mission = data.dailyMissions[0];
-      await repositories.dailyMissions.saveRecord({
-        ...mission,
-        status: phoneStatus,
-        customText: 'phone',
-      });
-
-      await restoreFile({
-        ...data,
-        dailyMissions: [{ ...mission, status: fileStatus, customText: 'file' }],
-      });
-
-      expect(await repositories.dailyMissions.readAll()).toMatchObject([
-        { customText: expectedText },
-      ]);
-    },
-  );
-
-  it.each([
-    ['Minha frase', 'Minha frase'],
-    [null, 'ação 🐕'],
-  ])('joins a phrase that the phone saved with customText %s', async (customText, expectedText) => {
+  it.each(['phone', 'file'])('keeps one mood entry that was moved to another month on the %s', async (side) => {
     const { repositories, restoreFile } = createPhone();
-    await repositories.savedPhrases.saveRecord({
-      ...data.savedPhrases[0],
-      id: 'phone-1',
-      customText,
-    });
+    const [entry] = data.moodEntries;
+    const movedEntry = { ...entry, date: '2026-03-05', updatedAt: LATER };
+    await repositories.moodEntries.saveRecord(side === 'phone' ? movedEntry : entry);
 
-    await restoreFile();
+    await restoreFile({ moodEntries: [side === 'phone' ? entry : movedEntry] });
 
-    expect(await repositories.savedPhrases.readAll()).toMatchObject([
-      { id: 'phone-1', customText: expectedText },
-      data.savedPhrases[1],
-    ]);
+    expect(await repositories.moodEntries.readAll()).toEqual([movedEntry]);
   });
 
-  it('does not repeat a card that the user typed again', async () => {
+  const open = { status: 'open', customText: null, swaps: 1 };
+  const done = { status: 'done', customText: null, swaps: 2 };
+  const own = { status: 'done', customText: 'Liguei', swaps: 3 };
+
+  it.each([
+    [open, done, done, []],
+    [done, open, done, []],
+    [open, { ...open, swaps: 5 }, open, []],
+    [done, own, own, []],
+    [own, done, own, []],
+    [own, { ...own, customText: 'Escrevi' }, own, ['Escrevi']],
+  ])('resolves the mission %j and the file’s %j', async (stored, incoming, expected, skippedTexts) => {
     const { repositories, restoreFile } = createPhone();
-    await repositories.communicationCards.saveRecord({
-      ...data.communicationCards[0],
-      id: 'phone-1',
-    });
+    const [mission] = data.dailyMissions;
+    await repositories.dailyMissions.saveRecord({ ...mission, ...stored });
 
-    await restoreFile();
+    const [result] = await restoreFile({ dailyMissions: [{ ...mission, ...incoming }] });
 
-    expect(await repositories.communicationCards.readAll()).toMatchObject([{ id: 'phone-1' }]);
+    expect(await repositories.dailyMissions.readAll()).toMatchObject([expected]);
+    expect(result.skippedTexts).toEqual(skippedTexts);
+  });
+
+  it('derives the total and band of a screener from its answers', async () => {
+    const { repositories, restoreFile } = createPhone();
+    const answers = [2, 2, 2, 2, 2, 2, 2, 2, 0];
+
+    await restoreFile({ screeners: [{ ...data.screeners[0], type: 'PHQ9', answers, total: 0, band: 'minimal' }] });
+
+    expect(await repositories.screeners.readAll()).toMatchObject([{ total: 16, band: 'moderatelySevere' }]);
+  });
+
+  it('accepts an instant with an offset', async () => {
+    const { repositories, restoreFile } = createPhone();
+    const entry = { ...data.moodEntries[0], at: '2026-11-03T09:00:00-03:00', date: '2026-11-03' };
+
+    await restoreFile({ moodEntries: [entry] });
+
+    expect(await repositories.moodEntries.readAll()).toEqual([entry]);
   });
 
   it('marks the situations of both logs as seen when the phone has no seen ids', async () => {
     const { repositories, restoreFile } = createPhone();
-    await repositories.practiceLogs.saveRecord({
-      ...data.practiceLogs[0],
-      id: 'phone-1',
-      situationId: 'work-001',
-    });
+    await repositories.practiceLogs.saveRecord({ ...data.practiceLogs[0], id: 'phone-1', situationId: 'work-001' });
 
     await restoreFile();
 
-    expect(await repositories.seenSituationIds.readValue()).toEqual([
-      'work-001',
-      ...data.practiceLogs.map(({ situationId }) => situationId),
-    ]);
-  });
-
-  it('fills only the settings that the phone has not set', async () => {
-    const { repositories, restoreFile } = createPhone();
-    await repositories.settings.writeFields({ colorScheme: 'light' });
-
-    await restoreFile();
-
-    expect(await repositories.settings.readFields()).toEqual({
-      ...data.settings,
-      colorScheme: 'light',
-    });
-  });
-
-  it("keeps the phone's favourite person and photo", async () => {
-    const { repositories, restoreFile } = createPhone();
-    const person = { name: 'Bia', phone: '+5521987654321', photoId: 'photo-9' };
-    await repositories.favoritePerson.updateValue(() => person);
-
-    await restoreFile();
-
-    expect(await repositories.favoritePerson.readValue()).toEqual(person);
-  });
-
-  it.each([
-    ['replaces the preselected default', getDefaultCompanion('dog'), true],
-    ["replaces the default of the file's species", getDefaultCompanion('cat'), true],
-    ['keeps another species that the user chose', getDefaultCompanion('duck'), false],
-    ['keeps an edited companion', { ...getDefaultCompanion('dog'), name: 'Thor' }, false],
-  ])('%s', async (_name, companion, isReplaced) => {
-    const { repositories, restoreFile } = createPhone();
-    await repositories.companion.writeFields(companion);
-
-    await restoreFile();
-
-    expect(await repositories.companion.readFields()).toEqual(
-      isReplaced ? data.companion : companion,
+    expect(new Set(await repositories.seenSituationIds.readValue())).toEqual(
+      new Set(['work-001', ...data.practiceLogs.map(({ situationId }) => situationId)]),
     );
   });
+});
 
-  it('changes nothing when it is repeated', async () => {
-    const { storage, restoreFile } = createPhone();
-    await restoreFile();
-    const expectedValues = new Map(storage.values);
+describe('settings', () => {
+  it.each([
+    ['phone', 'light'],
+    ['file', 'dark'],
+  ])('are joined, and the %s wins where both are set', async (selection, colorScheme) => {
+    const { repositories, restoreFile } = createPhone();
+    await repositories.settings.writeFields({ colorScheme: 'light', textScale: 1.5 });
 
-    await restoreFile();
+    await restoreFile({ settings: { colorScheme: 'dark', nickname: 'Ana' } }, { settings: selection });
 
-    expect(storage.values).toEqual(expectedValues);
+    expect(await repositories.settings.readFields()).toEqual({ colorScheme, textScale: 1.5, nickname: 'Ana' });
   });
 
-  it('completes after an interruption at any write, and ends first run only then', async () => {
-    const reference = createPhone();
-    await reference.restoreFile(data, true);
+  it('keep the default time of a reminder that is on', async () => {
+    const { repositories, restoreFile } = createPhone();
+    await repositories.settings.writeFields({ isReminderEnabled: true });
 
-    for (let writeCount = 0; writeCount < reference.storage.values.size; writeCount += 1) {
-      const { storage, repositories, restoreFile } = createPhone();
-      Object.defineProperty(storage, 'isFull', {
-        get: () => storage.values.size >= writeCount,
-        configurable: true,
-      });
-      await expect(restoreFile(data, true)).rejects.toMatchObject({ code: 'write_failed' });
-      expect(await repositories.firstRunCompleted.hasValue()).toBe(false);
+    await restoreFile({ settings: { reminderTime: { hour: 19, minute: 5 } } });
 
-      delete storage.isFull;
-      await restoreFile(data, true);
-      expect(storage.values).toEqual(reference.storage.values);
-    }
+    expect(await repositories.settings.readFields()).toMatchObject({ reminderTime: { hour: 9, minute: 0 } });
   });
 
-  it('writes each key of a ten-year history once', async () => {
-    const { storage, restoreFile } = createPhone();
-    const setItem = jest.spyOn(storage, 'setItem');
+  it('get a damaged field repaired', async () => {
+    const { storage, repositories, restoreFile } = createPhone();
+    storage.values.set('aolado:settings', '{"version":1,"data":{"nickname":"Ana","textScale":"huge"}}');
 
-    await restoreFile(generateHistory(3650));
+    await restoreFile({ settings: { nickname: 'Ana', textScale: 1.5 } });
 
-    expect(setItem).toHaveBeenCalledTimes(storage.values.size);
+    expect(await repositories.settings.readFields()).toEqual({ nickname: 'Ana', textScale: 1.5 });
   });
+});
+
+describe('the favourite person', () => {
+  const person = { name: 'João', phone: '+5521987654321', photoId: 'photo-9' };
+
+  it.each([
+    ['stays by default', person, undefined, person],
+    ['takes a changed number and keeps the photo', person, 'file', { ...person, ...data.favoritePerson }],
+    ['loses the photo of another person', { ...person, name: 'Bia' }, 'file', { ...data.favoritePerson, photoId: null }],
+  ])('%s', async (_name, stored, selection, expectedPerson) => {
+    const { repositories, restoreFile } = createPhone();
+    await repositories.favoritePerson.updateValue(() => stored);
+
+    await restoreFile(data, { favoritePerson: selection });
+
+    expect(await repositories.favoritePerson.readValue()).toEqual(expectedPerson);
+  });
+
+  it('takes no photo id from a file', async () => {
+    const { repositories, restoreFile } = createPhone();
+
+    await restoreFile({ favoritePerson: person });
+
+    expect(await repositories.favoritePerson.readValue()).toEqual({ ...person, photoId: null });
+  });
+});
+
+it.each([
+  ['replaces the preselected companion', getDefaultCompanion('dog'), true],
+  ["replaces the default companion of the file's species", getDefaultCompanion('cat'), true],
+  ['keeps another species that the user chose', getDefaultCompanion('duck'), false],
+  ['keeps an edited companion', { ...getDefaultCompanion('dog'), name: 'Thor' }, false],
+])('by default %s', async (_name, companion, isReplaced) => {
+  const { repositories, restoreFile } = createPhone();
+  await repositories.companion.writeFields(companion);
+
+  await restoreFile();
+
+  expect(await repositories.companion.readFields()).toEqual(isReplaced ? data.companion : companion);
+});
+
+it('ignores a section of a kind that is not exported', async () => {
+  const { storage, restoreFile } = createPhone();
+
+  await restoreFile({ pendingDeletion: 'phoneAndServer', galleryPhotos: [{ id: 'photo-1' }] });
+
+  expect(storage.values.size).toBe(0);
+});
+
+it('changes nothing when it is repeated', async () => {
+  const { storage, restoreFile } = createPhone();
+  await restoreFile();
+  const expectedValues = new Map(storage.values);
+
+  await restoreFile();
+
+  expect(storage.values).toEqual(expectedValues);
 });

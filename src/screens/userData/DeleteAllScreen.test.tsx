@@ -5,10 +5,10 @@ import { seedHistory } from '../../../dev/seeds/generateHistory';
 import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 import { DELETION_RETRY_INTERVAL_MS } from '../../hooks/usePendingDeletion';
 
-const ALL_ERASED = 'Seus dados foram apagados deste celular e do servidor.';
+const ALL_DELETED = 'Seus dados foram apagados deste celular e do servidor.';
 const SERVER_PENDING = /Falta apagar os dados do servidor/;
 
-async function renderUsedApp() {
+async function renderSeededApp() {
   const app = await renderApp({
     route: { name: 'DeleteAll' },
     async setUp({ services, repositories }) {
@@ -46,7 +46,7 @@ async function finishFirstRun() {
   await pressControl('Ir para o Início');
 }
 
-function expectErasedPhone(services, expectedKeys = []) {
+function expectEmptyPhone(services, expectedKeys = []) {
   expect(screen.getByRole('button', { name: 'Começar' })).toBeOnTheScreen();
   expect([...services.storage.values.keys()]).toEqual(expectedKeys);
   expect(services.mediaStore.urisById.size).toBe(0);
@@ -56,17 +56,17 @@ function expectErasedPhone(services, expectedKeys = []) {
 
 describe('online', () => {
   it('returns to first run and leaves no profile on the server', async () => {
-    const { services } = await renderUsedApp();
+    const { services } = await renderSeededApp();
 
     await deleteAll();
 
-    expectErasedPhone(services);
+    expectEmptyPhone(services);
     expect(services.friendsApi.state).toMatchObject({ profile: null, friends: [] });
-    expect(screen.getByText(ALL_ERASED)).toBeOnTheScreen();
+    expect(screen.getByText(ALL_DELETED)).toBeOnTheScreen();
   });
 
   it('keeps nothing of the earlier user in memory', async () => {
-    await renderUsedApp();
+    await renderSeededApp();
     await deleteAll();
 
     await finishFirstRun();
@@ -75,31 +75,54 @@ describe('online', () => {
     expect(screen.queryByText(/Ana|Paçoca/)).toBeNull();
   });
 
-  it('repeats a server call that failed', async () => {
-    const { services } = await renderUsedApp();
-    services.friendsApi.state.failure = 'unreachable';
+  it('says that the server part is in progress, not that it waits for the network', async () => {
+    const { services } = await renderSeededApp();
+    services.friendsApi.deleteAccount = () => new Promise(() => undefined);
+
     await deleteAll();
-    expect(screen.getByText(SERVER_PENDING)).toBeOnTheScreen();
 
-    services.friendsApi.state.failure = null;
-    await advanceTime(DELETION_RETRY_INTERVAL_MS);
+    expect(screen.getByText(/Apagando os dados do servidor/)).toBeOnTheScreen();
+    expect(services.accessibility.announcements.join()).not.toMatch(SERVER_PENDING);
+  });
 
-    expect(screen.getByText(ALL_ERASED)).toBeOnTheScreen();
+  describe('after a failed server call', () => {
+    beforeEach(async () => {
+      const { services } = await renderSeededApp();
+      services.friendsApi.state.failure = 'unreachable';
+      await deleteAll();
+      services.friendsApi.state.failure = null;
+    });
+
+    it('says that it failed', () => {
+      expect(screen.getByText(/Não foi possível apagar os dados do servidor/)).toBeOnTheScreen();
+    });
+
+    it('repeats the call after a minute', async () => {
+      await advanceTime(DELETION_RETRY_INTERVAL_MS);
+
+      expect(screen.getByText(ALL_DELETED)).toBeOnTheScreen();
+    });
+
+    it('repeats the call on request', async () => {
+      await pressControl('Tentar de novo', 'link');
+
+      expect(screen.getByText(ALL_DELETED)).toBeOnTheScreen();
+    });
   });
 });
 
 describe('offline', () => {
   async function deleteOffline() {
-    const app = await renderUsedApp();
+    const app = await renderSeededApp();
     await setOnline(app.services, false);
     await deleteAll();
     return app;
   }
 
-  it('erases the phone at once and says that the server part is pending', async () => {
+  it('deletes the phone at once and says that the server part is pending', async () => {
     const { services } = await deleteOffline();
 
-    expectErasedPhone(services, ['aolado:pendingDeletion']);
+    expectEmptyPhone(services, ['aolado:pendingDeletion']);
     expect(screen.getByText(SERVER_PENDING)).toBeOnTheScreen();
     expect(services.friendsApi.state.profile).not.toBeNull();
   });
@@ -109,7 +132,7 @@ describe('offline', () => {
 
     await setOnline(services, true);
 
-    expectErasedPhone(services);
+    expectEmptyPhone(services);
     expect(services.friendsApi.state.profile).toBeNull();
   });
 
@@ -140,8 +163,8 @@ describe('offline', () => {
 });
 
 describe('the confirmation', () => {
-  it('erases nothing on cancel', async () => {
-    const { repositories } = await renderUsedApp();
+  it('deletes nothing on cancel', async () => {
+    const { repositories } = await renderSeededApp();
 
     await pressControl('Apagar tudo');
     await pressControl('Cancelar');
@@ -150,7 +173,7 @@ describe('the confirmation', () => {
   });
 
   it('ignores the second tap of a double tap', async () => {
-    const { repositories } = await renderUsedApp();
+    const { repositories } = await renderSeededApp();
 
     fireEvent.press(screen.getByRole('button', { name: 'Apagar tudo' }));
     fireEvent.press(screen.getByRole('button', { name: 'Sim, apagar tudo' }));
@@ -161,18 +184,18 @@ describe('the confirmation', () => {
 });
 
 describe('a device failure', () => {
-  it('erases the phone and the server on a full disk', async () => {
-    const { services } = await renderUsedApp();
+  it('deletes the phone and the server on a full disk', async () => {
+    const { services } = await renderSeededApp();
     services.storage.isFull = true;
 
     await deleteAll();
 
-    expectErasedPhone(services);
+    expectEmptyPhone(services);
     expect(services.friendsApi.state.profile).toBeNull();
   });
 
   it('says so when the pending server part could not be stored', async () => {
-    const { services } = await renderUsedApp();
+    const { services } = await renderSeededApp();
     services.storage.isFull = true;
     await setOnline(services, false);
 
@@ -181,33 +204,48 @@ describe('a device failure', () => {
     expect(screen.getByText(/não conseguiu guardar esse pedido/)).toBeOnTheScreen();
   });
 
-  it.each([
+  describe.each([
     ['mediaStore', 'removeAll'],
     ['storage', 'getAllKeys'],
-  ])(
-    'reports a failure of %s.%s, and finishes on a second attempt',
-    async (serviceName, method) => {
-      const { services } = await renderUsedApp();
-      const spy = jest
-        .spyOn(services[serviceName], method)
-        .mockRejectedValue(new Error('Simulated'));
-
+    ['storage', 'removeItem'],
+  ])('of %s.%s', (serviceName, method) => {
+    async function failDeletion() {
+      const { services } = await renderSeededApp();
+      const spy = jest.spyOn(services[serviceName], method).mockRejectedValueOnce(new Error('Simulated failure'));
       await deleteAll();
+      spy.mockRestore();
+      return services;
+    }
+
+    it('is reported', async () => {
+      const services = await failDeletion();
 
       expect(screen.getByText(/não conseguiu apagar tudo/)).toBeOnTheScreen();
-      expect(services.accessibility.announcements.join()).not.toMatch(
-        /foram apagados deste celular/,
-      );
+      expect(services.accessibility.announcements.join()).not.toMatch(/foram apagados deste celular/);
+    });
 
-      spy.mockRestore();
+    it('is overcome by a second attempt', async () => {
+      const services = await failDeletion();
+
       await deleteAll();
-      expectErasedPhone(services);
-    },
-  );
+
+      expectEmptyPhone(services);
+    });
+
+    it('is overcome by the next launch', async () => {
+      const services = await failDeletion();
+      screen.unmount();
+
+      await renderApp({ services });
+      await advanceTime();
+
+      expectEmptyPhone(services);
+    });
+  });
 });
 
 it('is not confirmed by a quick tap at another point', async () => {
-  const { repositories } = await renderUsedApp();
+  const { repositories } = await renderSeededApp();
 
   fireEvent.press(screen.getByRole('button', { name: 'Apagar tudo' }));
   await advanceTime(150);
@@ -219,8 +257,8 @@ it('is not confirmed by a quick tap at another point', async () => {
   expect(await repositories.moodEntries.readAll()).not.toEqual([]);
 });
 
-it('leaves Crisis open when the user opens it during the erase', async () => {
-  const { services } = await renderUsedApp();
+it('leaves Crisis open when the user opens it during the deletion', async () => {
+  const { services } = await renderSeededApp();
   services.mediaStore.removeAll = () => new Promise((resolve) => setTimeout(resolve, 2000));
   await deleteAll();
 
