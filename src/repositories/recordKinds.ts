@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 
 import { GALLERY_PHOTO_MAX_COUNT } from '../constants/limits';
 import { createPhraseId } from '../domain/practice/phrases';
+import { rescoreScreener } from '../domain/screeners/screeners';
 import {
   joinIds,
   keepLatestEdit,
@@ -108,7 +109,7 @@ export const RECORD_KINDS = {
 
   // Questionnaires and missions.
   screeners: defineLog({
-    schema: screenerSchema,
+    schema: screenerSchema.transform(rescoreScreener),
     identityField: 'id',
     maxCount: 1000,
     section: { label: 'userData.sections.screeners', mergeRule: keepLatestEdit },

@@ -117,19 +117,25 @@ export function createDeletionStore({
     return runSteps(() => pendingDeletion.updateValue(() => marker));
   }
 
-  async function deleteLocalData(): Promise<LocalDeletionResult> {
-    const isMarkerWritten = await writeMarker('phoneAndServer');
-    // `firstRunCompleted` stays until the rest is gone, so that no welcome hides remaining data.
-    const isDataDeleted = await runSteps(
+  /** `firstRunCompleted` stays until the rest is gone, so that no welcome hides remaining data. */
+  function deleteRecordsAndPhotos(): Promise<boolean> {
+    return runSteps(
       () => database.removeAllKeys(['pendingDeletion', 'firstRunCompleted']),
       () => services.mediaStore.removeAll(),
     );
+  }
+
+  async function deleteLocalData(): Promise<LocalDeletionResult> {
+    if (!(await writeMarker('phoneAndServer'))) {
+      // The disk may be full, so this makes room for the marker.
+      await deleteRecordsAndPhotos();
+      await writeMarker('phoneAndServer');
+    }
+    const isDataDeleted = await deleteRecordsAndPhotos();
     const areCopiesDeleted = await runSteps(
       () => services.files.purgeCachedCopies(),
       () => services.reminders.cancelReminder(),
     );
-    // A disk that was full has room now.
-    if (!isMarkerWritten) await writeMarker('phoneAndServer');
     if (!isDataDeleted || !(await runSteps(() => database.removeAllKeys(['pendingDeletion'])))) {
       return { status: 'localFailed', isMarkerStored: true };
     }

@@ -79,6 +79,12 @@ export function scoreScreener(type: ScreenerType, answers: readonly number[]): S
   };
 }
 
+/** Derives `total` and `band` from the answers, which an edited file may contradict. A flag stays. */
+export function rescoreScreener(screener: Screener): Screener {
+  const score = scoreScreener(screener.type, screener.answers);
+  return { ...screener, ...score, crisisFlag: screener.crisisFlag || score.crisisFlag };
+}
+
 /** Returns why `screener` is flagged, or null. A stored flag holds even if its answers differ. */
 export function findFlagReason(screener: ScreenerScore): ScreenerCrisisReason | null {
   return (
