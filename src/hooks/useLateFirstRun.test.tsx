@@ -10,7 +10,8 @@ async function renderSlowInstall() {
     setUp({ services: { storage } }) {
       const { getItem } = storage;
       storage.values.clear();
-      storage.getItem = (key) => new Promise((resolve) => setTimeout(resolve, READ_DURATION_MS)).then(() => getItem(key));
+      storage.getItem = (key) =>
+        new Promise((resolve) => setTimeout(resolve, READ_DURATION_MS)).then(() => getItem(key));
     },
   });
   await advanceTime(STARTUP_TIMEOUT_MS);

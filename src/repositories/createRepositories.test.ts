@@ -61,7 +61,9 @@ describe('a log', () => {
 
   it('visits months newest first, until the visitor returns false', async () => {
     const { moodEntries } = setUpRepositories();
-    await moodEntries.mergeRecords(['2025-03-01', '2027-01-01', '2026-06-01'].map((date) => createEntry(date, date)));
+    await moodEntries.mergeRecords(
+      ['2025-03-01', '2027-01-01', '2026-06-01'].map((date) => createEntry(date, date)),
+    );
     const months = [];
 
     await moodEntries.forEachMonth((_entries, month) => months.push(month) < 2);
@@ -242,16 +244,23 @@ describe('a rejected write that iOS stores', () => {
 });
 
 describe('a limit', () => {
-  const createCards = (count) => Array.from({ length: count }, (_, index) => ({ id: `${index}`, text: 'Oi' }));
+  const createCards = (count) =>
+    Array.from({ length: count }, (_, index) => ({ id: `${index}`, text: 'Oi' }));
 
   it('refuses a record beyond maxCount', async () => {
-    const { communicationCards } = setUpRepositories({ 'aolado:communicationCards': encodeValue(createCards(1000)) });
+    const { communicationCards } = setUpRepositories({
+      'aolado:communicationCards': encodeValue(createCards(1000)),
+    });
 
-    await expect(communicationCards.saveRecord({ id: 'new', text: 'Oi' })).rejects.toMatchObject({ code: 'limit_reached' });
+    await expect(communicationCards.saveRecord({ id: 'new', text: 'Oi' })).rejects.toMatchObject({
+      code: 'limit_reached',
+    });
   });
 
   it('allows an edit in a format 1 list that exceeds maxCount', async () => {
-    const { communicationCards } = setUpRepositories({ 'aolado:communicationCards': encodeValue(createCards(1001), 1) });
+    const { communicationCards } = setUpRepositories({
+      'aolado:communicationCards': encodeValue(createCards(1001), 1),
+    });
 
     await communicationCards.saveRecord({ id: '0', text: 'Tchau' });
 
@@ -261,16 +270,23 @@ describe('a limit', () => {
   it('refuses a value that Android could not read back, counted in bytes', async () => {
     const { storage, seenSituationIds } = setUpRepositories();
 
-    await expect(seenSituationIds.updateValue(() => ['€'.repeat(700_000)])).rejects.toMatchObject({ code: 'limit_reached' });
+    await expect(seenSituationIds.updateValue(() => ['€'.repeat(700_000)])).rejects.toMatchObject({
+      code: 'limit_reached',
+    });
     expect(storage.values.size).toBe(0);
   });
 
   it('refuses a move to a full month before it commits', async () => {
     const { moodEntries } = setUpRepositories();
     const entry = createEntry('moved', '2026-12-01');
-    await moodEntries.mergeRecords([entry, ...Array.from({ length: 1000 }, (_, index) => createEntry(`${index}`))]);
+    await moodEntries.mergeRecords([
+      entry,
+      ...Array.from({ length: 1000 }, (_, index) => createEntry(`${index}`)),
+    ]);
 
-    await expect(moodEntries.moveRecord(entry, createEntry('moved'))).rejects.toMatchObject({ code: 'limit_reached' });
+    await expect(moodEntries.moveRecord(entry, createEntry('moved'))).rejects.toMatchObject({
+      code: 'limit_reached',
+    });
     expect(await moodEntries.readMonth('2026-12')).toEqual([entry]);
   });
 });

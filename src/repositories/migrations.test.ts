@@ -13,9 +13,15 @@ const LOG_NAMES = ['moodEntries', 'screeners', 'selfChecks', 'practiceLogs', 'da
 
 function openStoredValues(values) {
   const storage = createFakeStorage();
-  storage.values = new Map(Object.entries(values).map(([key, value]) => [key, JSON.stringify(value)]));
+  storage.values = new Map(
+    Object.entries(values).map(([key, value]) => [key, JSON.stringify(value)]),
+  );
   const problems = [];
-  return { storage, problems, repositories: createRepositories(storage, (problem) => problems.push(problem)) };
+  return {
+    storage,
+    problems,
+    repositories: createRepositories(storage, (problem) => problems.push(problem)),
+  };
 }
 
 /** Repeats the first format 1 record of each log on every day of ten years. */
@@ -31,7 +37,11 @@ function createFormat1History() {
 }
 
 describe('migrateData', () => {
-  const migrations = [{ cards: (data) => [...data, 'to 2'] }, {}, { cards: (data) => [...data, 'to 4'] }];
+  const migrations = [
+    { cards: (data) => [...data, 'to 2'] },
+    {},
+    { cards: (data) => [...data, 'to 4'] },
+  ];
 
   it.each([
     [1, ['to 2', 'to 4']],
@@ -69,7 +79,9 @@ describe('the format 1 stored-data fixture', () => {
 
     await repositories.settings.writeFields({ nickname: 'Bia' });
 
-    const migratedEntries = [...storage.values].filter(([, text]) => JSON.parse(text).version === FORMAT_VERSION);
+    const migratedEntries = [...storage.values].filter(
+      ([, text]) => JSON.parse(text).version === FORMAT_VERSION,
+    );
     expect(migratedEntries.map(([key]) => key)).toEqual(['aolado:settings']);
   });
 });
@@ -78,7 +90,9 @@ describe('ten years in format 1', () => {
   const history = createFormat1History();
 
   async function readLogs(repositories) {
-    const logs = await Promise.all(LOG_NAMES.map(async (name) => [name, await repositories[name].readAll()]));
+    const logs = await Promise.all(
+      LOG_NAMES.map(async (name) => [name, await repositories[name].readAll()]),
+    );
     return Object.fromEntries(logs);
   }
 

@@ -29,7 +29,8 @@ describe.each([
     await phone.repositories[name].saveRecord(createVersion('phone', phoneUpdatedAt));
     const file = { [name]: [createVersion('file', fileUpdatedAt)] };
     const [result] = await phone.restoreFile(file);
-    const readTexts = async () => (await phone.repositories[name].readAll()).map((item) => item[textField]);
+    const readTexts = async () =>
+      (await phone.repositories[name].readAll()).map((item) => item[textField]);
     return { ...phone, file, result, readTexts };
   }
 
@@ -40,11 +41,14 @@ describe.each([
     [undefined, LATER, ['phone', 'file']],
     [LATER, undefined, ['phone', 'file']],
     [undefined, undefined, ['phone', 'file']],
-  ])('edited at %s on the phone and at %s in the file keeps %j', async (phoneTime, fileTime, texts) => {
-    const { readTexts } = await restoreOverPhone(phoneTime, fileTime);
+  ])(
+    'edited at %s on the phone and at %s in the file keeps %j',
+    async (phoneTime, fileTime, texts) => {
+      const { readTexts } = await restoreOverPhone(phoneTime, fileTime);
 
-    expect(await readTexts()).toEqual(texts);
-  });
+      expect(await readTexts()).toEqual(texts);
+    },
+  );
 
   it('is quoted when it is skipped', async () => {
     const { result } = await restoreOverPhone(LATER, EARLIER);
@@ -72,7 +76,11 @@ describe.each([
 describe('a list', () => {
   it('gives the rewrite to a phrase that the phone saved under another id', async () => {
     const { repositories, restoreFile } = createPhone();
-    await repositories.savedPhrases.saveRecord({ ...data.savedPhrases[0], id: 'phone-1', customText: null });
+    await repositories.savedPhrases.saveRecord({
+      ...data.savedPhrases[0],
+      id: 'phone-1',
+      customText: null,
+    });
 
     await restoreFile();
 
@@ -84,7 +92,10 @@ describe('a list', () => {
 
   it('does not repeat a card that the user typed again', async () => {
     const { repositories, restoreFile } = createPhone();
-    await repositories.communicationCards.saveRecord({ ...data.communicationCards[0], id: 'phone-1' });
+    await repositories.communicationCards.saveRecord({
+      ...data.communicationCards[0],
+      id: 'phone-1',
+    });
 
     await restoreFile();
 
@@ -130,16 +141,19 @@ describe('a log', () => {
     );
   });
 
-  it.each(['phone', 'file'])('keeps one mood entry that was moved to another month on the %s', async (side) => {
-    const { repositories, restoreFile } = createPhone();
-    const [entry] = data.moodEntries;
-    const movedEntry = { ...entry, date: '2026-03-05', updatedAt: LATER };
-    await repositories.moodEntries.saveRecord(side === 'phone' ? movedEntry : entry);
+  it.each(['phone', 'file'])(
+    'keeps one mood entry that was moved to another month on the %s',
+    async (side) => {
+      const { repositories, restoreFile } = createPhone();
+      const [entry] = data.moodEntries;
+      const movedEntry = { ...entry, date: '2026-03-05', updatedAt: LATER };
+      await repositories.moodEntries.saveRecord(side === 'phone' ? movedEntry : entry);
 
-    await restoreFile({ moodEntries: [side === 'phone' ? entry : movedEntry] });
+      await restoreFile({ moodEntries: [side === 'phone' ? entry : movedEntry] });
 
-    expect(await repositories.moodEntries.readAll()).toEqual([movedEntry]);
-  });
+      expect(await repositories.moodEntries.readAll()).toEqual([movedEntry]);
+    },
+  );
 
   const open = { status: 'open', customText: null, swaps: 1 };
   const done = { status: 'done', customText: null, swaps: 2 };
@@ -152,24 +166,31 @@ describe('a log', () => {
     [done, own, own, []],
     [own, done, own, []],
     [own, { ...own, customText: 'Escrevi' }, own, ['Escrevi']],
-  ])('resolves the mission %j and the file’s %j', async (stored, incoming, expected, skippedTexts) => {
-    const { repositories, restoreFile } = createPhone();
-    const [mission] = data.dailyMissions;
-    await repositories.dailyMissions.saveRecord({ ...mission, ...stored });
+  ])(
+    'resolves the mission %j and the file’s %j',
+    async (stored, incoming, expected, skippedTexts) => {
+      const { repositories, restoreFile } = createPhone();
+      const [mission] = data.dailyMissions;
+      await repositories.dailyMissions.saveRecord({ ...mission, ...stored });
 
-    const [result] = await restoreFile({ dailyMissions: [{ ...mission, ...incoming }] });
+      const [result] = await restoreFile({ dailyMissions: [{ ...mission, ...incoming }] });
 
-    expect(await repositories.dailyMissions.readAll()).toMatchObject([expected]);
-    expect(result.skippedTexts).toEqual(skippedTexts);
-  });
+      expect(await repositories.dailyMissions.readAll()).toMatchObject([expected]);
+      expect(result.skippedTexts).toEqual(skippedTexts);
+    },
+  );
 
   it('derives the total and band of a screener from its answers', async () => {
     const { repositories, restoreFile } = createPhone();
     const answers = [2, 2, 2, 2, 2, 2, 2, 2, 0];
 
-    await restoreFile({ screeners: [{ ...data.screeners[0], type: 'PHQ9', answers, total: 0, band: 'minimal' }] });
+    await restoreFile({
+      screeners: [{ ...data.screeners[0], type: 'PHQ9', answers, total: 0, band: 'minimal' }],
+    });
 
-    expect(await repositories.screeners.readAll()).toMatchObject([{ total: 16, band: 'moderatelySevere' }]);
+    expect(await repositories.screeners.readAll()).toMatchObject([
+      { total: 16, band: 'moderatelySevere' },
+    ]);
   });
 
   it('accepts an instant with an offset', async () => {
@@ -183,7 +204,11 @@ describe('a log', () => {
 
   it('marks the situations of both logs as seen when the phone has no seen ids', async () => {
     const { repositories, restoreFile } = createPhone();
-    await repositories.practiceLogs.saveRecord({ ...data.practiceLogs[0], id: 'phone-1', situationId: 'work-001' });
+    await repositories.practiceLogs.saveRecord({
+      ...data.practiceLogs[0],
+      id: 'phone-1',
+      situationId: 'work-001',
+    });
 
     await restoreFile();
 
@@ -201,9 +226,16 @@ describe('settings', () => {
     const { repositories, restoreFile } = createPhone();
     await repositories.settings.writeFields({ colorScheme: 'light', textScale: 1.5 });
 
-    await restoreFile({ settings: { colorScheme: 'dark', nickname: 'Ana' } }, { settings: selection });
+    await restoreFile(
+      { settings: { colorScheme: 'dark', nickname: 'Ana' } },
+      { settings: selection },
+    );
 
-    expect(await repositories.settings.readFields()).toEqual({ colorScheme, textScale: 1.5, nickname: 'Ana' });
+    expect(await repositories.settings.readFields()).toEqual({
+      colorScheme,
+      textScale: 1.5,
+      nickname: 'Ana',
+    });
   });
 
   it('keep the default time of a reminder that is on', async () => {
@@ -212,12 +244,17 @@ describe('settings', () => {
 
     await restoreFile({ settings: { reminderTime: { hour: 19, minute: 5 } } });
 
-    expect(await repositories.settings.readFields()).toMatchObject({ reminderTime: { hour: 9, minute: 0 } });
+    expect(await repositories.settings.readFields()).toMatchObject({
+      reminderTime: { hour: 9, minute: 0 },
+    });
   });
 
   it('get a damaged field repaired', async () => {
     const { storage, repositories, restoreFile } = createPhone();
-    storage.values.set('aolado:settings', '{"version":1,"data":{"nickname":"Ana","textScale":"huge"}}');
+    storage.values.set(
+      'aolado:settings',
+      '{"version":1,"data":{"nickname":"Ana","textScale":"huge"}}',
+    );
 
     await restoreFile({ settings: { nickname: 'Ana', textScale: 1.5 } });
 
@@ -230,8 +267,18 @@ describe('the favourite person', () => {
 
   it.each([
     ['stays by default', person, undefined, person],
-    ['takes a changed number and keeps the photo', person, 'file', { ...person, ...data.favoritePerson }],
-    ['loses the photo of another person', { ...person, name: 'Bia' }, 'file', { ...data.favoritePerson, photoId: null }],
+    [
+      'takes a changed number and keeps the photo',
+      person,
+      'file',
+      { ...person, ...data.favoritePerson },
+    ],
+    [
+      'loses the photo of another person',
+      { ...person, name: 'Bia' },
+      'file',
+      { ...data.favoritePerson, photoId: null },
+    ],
   ])('%s', async (_name, stored, selection, expectedPerson) => {
     const { repositories, restoreFile } = createPhone();
     await repositories.favoritePerson.updateValue(() => stored);
@@ -261,7 +308,9 @@ it.each([
 
   await restoreFile();
 
-  expect(await repositories.companion.readFields()).toEqual(isReplaced ? data.companion : companion);
+  expect(await repositories.companion.readFields()).toEqual(
+    isReplaced ? data.companion : companion,
+  );
 });
 
 it('ignores a section of a kind that is not exported', async () => {

@@ -21,7 +21,9 @@ function delayNextCall(service, methodName) {
   const callMethod = service[methodName];
   let finishCall;
   const delay = new Promise((resolve) => (finishCall = resolve));
-  jest.spyOn(service, methodName).mockImplementationOnce((...args) => delay.then(() => callMethod(...args)));
+  jest
+    .spyOn(service, methodName)
+    .mockImplementationOnce((...args) => delay.then(() => callMethod(...args)));
   return finishCall;
 }
 
@@ -77,7 +79,9 @@ describe('delete all', () => {
 
   it('accepts new data when only the reminder could not be cancelled', async () => {
     const services = await createSeededServices();
-    jest.spyOn(services.reminders, 'cancelReminder').mockRejectedValue(new Error('Simulated failure'));
+    jest
+      .spyOn(services.reminders, 'cancelReminder')
+      .mockRejectedValue(new Error('Simulated failure'));
     const app = await launchStores(services);
     await app.getDeletion().deleteAll();
 

@@ -71,7 +71,11 @@ function forEachHistory(checkHistory, numRuns = 3) {
     async (dayCount, seed) => {
       const storage = createFakeStorage();
       const options = { seed, lastDate: '2027-01-01' };
-      await checkHistory(storage, await seedHistory(openRepositories(storage), dayCount, options), seed);
+      await checkHistory(
+        storage,
+        await seedHistory(openRepositories(storage), dayCount, options),
+        seed,
+      );
     },
   );
   return fc.assert(property, { seed: 12, numRuns, endOnFailure: true });
@@ -85,7 +89,11 @@ async function expectAtomicWrite(initialStorage, mode, performWrite) {
   await performWrite(openRepositories(reference));
   const dataAfter = await readData(reference);
   expect(dataAfter).not.toEqual(dataBefore);
-  const allowedData = { resolved: [dataAfter], rejected: [dataBefore], killed: [dataBefore, dataAfter] };
+  const allowedData = {
+    resolved: [dataAfter],
+    rejected: [dataBefore],
+    killed: [dataBefore, dataAfter],
+  };
 
   await failEachCall(
     initialStorage,
@@ -102,7 +110,9 @@ async function expectAtomicWrite(initialStorage, mode, performWrite) {
 describe.each(FAILURE_MODES)('with a %s at each storage call', (mode) => {
   it('a save stores its record once or not at all', () =>
     forEachHistory((storage, { moodEntries: [entry] }) =>
-      expectAtomicWrite(storage, mode, ({ moodEntries }) => moodEntries.saveRecord({ ...entry, id: 'new' })),
+      expectAtomicWrite(storage, mode, ({ moodEntries }) =>
+        moodEntries.saveRecord({ ...entry, id: 'new' }),
+      ),
     ));
 
   it('a removal holds or is reported', () =>
@@ -110,10 +120,14 @@ describe.each(FAILURE_MODES)('with a %s at each storage call', (mode) => {
       expectAtomicWrite(storage, mode, ({ screeners }) => screeners.removeRecord(screener)),
     ));
 
-  it.each(['2027-01-01', '2025-05-05'])('a move to %s neither loses nor doubles its record', (date) =>
-    forEachHistory((storage, { moodEntries: [entry] }) =>
-      expectAtomicWrite(storage, mode, ({ moodEntries }) => moodEntries.moveRecord(entry, { ...entry, date })),
-    ),
+  it.each(['2027-01-01', '2025-05-05'])(
+    'a move to %s neither loses nor doubles its record',
+    (date) =>
+      forEachHistory((storage, { moodEntries: [entry] }) =>
+        expectAtomicWrite(storage, mode, ({ moodEntries }) =>
+          moodEntries.moveRecord(entry, { ...entry, date }),
+        ),
+      ),
   );
 
   it('the migration of a format 1 key loses nothing', async () => {
@@ -122,7 +136,9 @@ describe.each(FAILURE_MODES)('with a %s at each storage call', (mode) => {
     });
     const [entry] = await openRepositories(storage).moodEntries.readAll();
 
-    await expectAtomicWrite(storage, mode, ({ moodEntries }) => moodEntries.saveRecord({ ...entry, id: 'new' }));
+    await expectAtomicWrite(storage, mode, ({ moodEntries }) =>
+      moodEntries.saveRecord({ ...entry, id: 'new' }),
+    );
   });
 
   it('a restore keeps the records of the phone, and a repetition completes it', () =>
@@ -131,8 +147,13 @@ describe.each(FAILURE_MODES)('with a %s at each storage call', (mode) => {
       const [card] = history.communicationCards;
       const file = generateHistory(2, { seed: seed + 1, lastDate: '2027-01-02' });
       file.communicationCards.push({ ...card, text: 'Outra versão' });
-      file.moodEntries.push({ ...history.moodEntries[0], date: '2027-01-02', updatedAt: '2027-01-03T12:00:00Z' });
-      const restoreFile = (storage) => restoreUserData(openRepositories(storage), file, { isFirstRun: true });
+      file.moodEntries.push({
+        ...history.moodEntries[0],
+        date: '2027-01-02',
+        updatedAt: '2027-01-03T12:00:00Z',
+      });
+      const restoreFile = (storage) =>
+        restoreUserData(openRepositories(storage), file, { isFirstRun: true });
       const reference = copyStorage(initialStorage);
       await restoreFile(reference);
       const listIds = (records) => records.map(({ id }) => id);
@@ -156,46 +177,61 @@ describe.each(FAILURE_MODES)('with a %s at each storage call', (mode) => {
       );
     }, 2));
 
-  it.each([false, true])('delete all, with isDiskFull %s, ends at the next launch or never looks finished', (isDiskFull) =>
-    forEachHistory(async (initialStorage) => {
-      let services;
-      await failEachCall(
-        initialStorage,
-        mode,
-        async (storage) => {
-          services = createFakeServices();
-          await services.mediaStore.save('file:///photo.jpg');
-          const { setItem } = storage;
-          let hasRoom = !isDiskFull;
-          const app = await launchStores({
-            ...services,
-            storage: {
-              ...storage,
-              setItem: (...args) => (hasRoom ? setItem(...args) : Promise.reject(new Error('Simulated full disk'))),
-              removeItem: (key) => storage.removeItem(key).then(() => (hasRoom ||= !key.includes('pendingDeletion'))),
-            },
-          });
-          return async () => {
-            await app.getDeletion().deleteAll();
+  it.each([false, true])(
+    'delete all, with isDiskFull %s, ends at the next launch or never looks finished',
+    (isDiskFull) =>
+      forEachHistory(async (initialStorage) => {
+        let services;
+        await failEachCall(
+          initialStorage,
+          mode,
+          async (storage) => {
+            services = createFakeServices();
+            await services.mediaStore.save('file:///photo.jpg');
+            const { setItem } = storage;
+            let hasRoom = !isDiskFull;
+            const app = await launchStores({
+              ...services,
+              storage: {
+                ...storage,
+                setItem: (...args) =>
+                  hasRoom ? setItem(...args) : Promise.reject(new Error('Simulated full disk')),
+                removeItem: (key) =>
+                  storage
+                    .removeItem(key)
+                    .then(() => (hasRoom ||= !key.includes('pendingDeletion'))),
+              },
+            });
+            return async () => {
+              await app.getDeletion().deleteAll();
+              await app.getDeletion().resumeServerDeletion({ isOnline: true });
+            };
+          },
+          async (storage, outcome) => {
+            await flushPromises();
+            const hasStarted =
+              outcome === 'resolved' || storage.values.has('aolado:pendingDeletion');
+            const app = await launchStores({ ...services, storage });
             await app.getDeletion().resumeServerDeletion({ isOnline: true });
-          };
-        },
-        async (storage, outcome) => {
-          await flushPromises();
-          const hasStarted = outcome === 'resolved' || storage.values.has('aolado:pendingDeletion');
-          const app = await launchStores({ ...services, storage });
-          await app.getDeletion().resumeServerDeletion({ isOnline: true });
 
-          expect({
-            phase: app.getSession().phase,
-            isPhoneEmpty: storage.values.size + services.mediaStore.urisById.size === 0,
-            isServerCalled: services.friendsApi.calls.some(({ name }) => name === 'deleteAccount'),
-          }).toEqual({ phase: hasStarted ? 'firstRun' : 'ready', isPhoneEmpty: hasStarted, isServerCalled: hasStarted });
-          await app.saveNickname('Bia');
-          await launchStores({ ...services, storage });
-          expect(await openRepositories(storage).settings.readFields()).toMatchObject({ nickname: 'Bia' });
-        },
-      );
-    }, 1),
+            expect({
+              phase: app.getSession().phase,
+              isPhoneEmpty: storage.values.size + services.mediaStore.urisById.size === 0,
+              isServerCalled: services.friendsApi.calls.some(
+                ({ name }) => name === 'deleteAccount',
+              ),
+            }).toEqual({
+              phase: hasStarted ? 'firstRun' : 'ready',
+              isPhoneEmpty: hasStarted,
+              isServerCalled: hasStarted,
+            });
+            await app.saveNickname('Bia');
+            await launchStores({ ...services, storage });
+            expect(await openRepositories(storage).settings.readFields()).toMatchObject({
+              nickname: 'Bia',
+            });
+          },
+        );
+      }, 1),
   );
 });

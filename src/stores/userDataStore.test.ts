@@ -46,7 +46,11 @@ it('removes the photo file of a favourite person whom the file replaces', async 
   const services = createFakeServices();
   const app = await launchStores(services);
   const photoId = await services.mediaStore.save('file:///photo.jpg');
-  await app.stores.repositories.favoritePerson.updateValue(() => ({ name: 'Bia', phone: '+5521987654321', photoId }));
+  await app.stores.repositories.favoritePerson.updateValue(() => ({
+    name: 'Bia',
+    phone: '+5521987654321',
+    photoId,
+  }));
 
   await restoreText(app, services, createFileText(generateHistory(0)), {
     isFirstRun: false,
@@ -66,6 +70,9 @@ it('parses and serializes a year in pieces of less than a tenth of the file', as
   await restoreText(app, services, text, { isFirstRun: true });
   await app.getUserData().exportData({ isIncompleteAllowed: false });
 
-  const pieces = [...parseSpy.mock.calls.flat(), ...stringifySpy.mock.results.map(({ value }) => value)];
+  const pieces = [
+    ...parseSpy.mock.calls.flat(),
+    ...stringifySpy.mock.results.map(({ value }) => value),
+  ];
   expect(pieces.filter((piece) => piece?.length > text.length / 10)).toEqual([]);
 });

@@ -104,7 +104,7 @@ describe('online', () => {
     });
 
     it('repeats the call on request', async () => {
-      await pressControl('Tentar de novo', 'link');
+      await pressControl('Tentar de novo');
 
       expect(screen.getByText(ALL_DELETED)).toBeOnTheScreen();
     });
@@ -211,7 +211,9 @@ describe('a device failure', () => {
   ])('of %s.%s', (serviceName, method) => {
     async function failDeletion() {
       const { services } = await renderSeededApp();
-      const spy = jest.spyOn(services[serviceName], method).mockRejectedValueOnce(new Error('Simulated failure'));
+      const spy = jest
+        .spyOn(services[serviceName], method)
+        .mockRejectedValueOnce(new Error('Simulated failure'));
       await deleteAll();
       spy.mockRestore();
       return services;
@@ -221,7 +223,9 @@ describe('a device failure', () => {
       const services = await failDeletion();
 
       expect(screen.getByText(/não conseguiu apagar tudo/)).toBeOnTheScreen();
-      expect(services.accessibility.announcements.join()).not.toMatch(/foram apagados deste celular/);
+      expect(services.accessibility.announcements.join()).not.toMatch(
+        /foram apagados deste celular/,
+      );
     });
 
     it('is overcome by a second attempt', async () => {

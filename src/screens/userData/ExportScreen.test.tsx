@@ -56,8 +56,16 @@ it('shares once on a double tap', async () => {
 });
 
 describe.each([
-  ['damaged', (storage) => storage.values.set('aolado:moodEntries:2026-03', '{'), /está danificada/],
-  ['unreadable', (storage) => (storage.failingReadKeys = /screeners/), /não conseguiu ler uma parte/],
+  [
+    'damaged',
+    (storage) => storage.values.set('aolado:moodEntries:2026-03', '{'),
+    /está danificada/,
+  ],
+  [
+    'unreadable',
+    (storage) => (storage.failingReadKeys = /screeners/),
+    /não conseguiu ler uma parte/,
+  ],
 ])('with a %s key', (_name, breakStorage, expectedText) => {
   async function startExport() {
     const { services } = await renderExport();
@@ -112,7 +120,9 @@ describe('the row in Ajustes', () => {
   it('shows no date for a file that could not be written', async () => {
     await exportFromSettings(({ services }) => (services.files.isFailing = true));
 
-    expect(screen.getByRole('button', { name: /^Exportar dados/ })).not.toHaveAccessibleName(/Último arquivo/);
+    expect(screen.getByRole('button', { name: /^Exportar dados/ })).not.toHaveAccessibleName(
+      /Último arquivo/,
+    );
   });
 });
 

@@ -60,14 +60,17 @@ describe('on first run', () => {
     expect(screen.getByLabelText('Humor e energia. 2 adicionados')).toBeOnTheScreen();
   });
 
-  it.each(['Ir para o Início', 'Voltar'])('opens Home with the data of the file on %s', async (label) => {
-    await restoreOnFirstRun();
+  it.each(['Ir para o Início', 'Voltar'])(
+    'opens Home with the data of the file on %s',
+    async (label) => {
+      await restoreOnFirstRun();
 
-    await pressControl(label);
+      await pressControl(label);
 
-    expect(screen.getByText('Olá, Ana.')).toBeOnTheScreen();
-    expect(screen.getByText('Paçoca está aqui com você.')).toBeOnTheScreen();
-  });
+      expect(screen.getByText('Olá, Ana.')).toBeOnTheScreen();
+      expect(screen.getByText('Paçoca está aqui com você.')).toBeOnTheScreen();
+    },
+  );
 
   it('does not close Crisis when the restore ends behind it', async () => {
     await restoreOnFirstRun(({ services }) => delayWrites(services, 'settings', 5000));
@@ -88,7 +91,10 @@ describe('on first run', () => {
     const { repositories } = await restoreOnFirstRun(denyPermission);
 
     expect(screen.getByText(/O lembrete da missão continua desligado/)).toBeOnTheScreen();
-    expect(await repositories.settings.readFields()).toEqual({ ...fixture.data.settings, isReminderEnabled: undefined });
+    expect(await repositories.settings.readFields()).toEqual({
+      ...fixture.data.settings,
+      isReminderEnabled: undefined,
+    });
   });
 });
 
@@ -115,16 +121,22 @@ describe('the review', () => {
   });
 
   it('says that both versions of a card will stay', async () => {
-    await pickOverFixture({ communicationCards: [{ ...fixture.data.communicationCards[0], text: 'Outro texto' }] });
+    await pickOverFixture({
+      communicationCards: [{ ...fixture.data.communicationCards[0], text: 'Outro texto' }],
+    });
 
-    expect(screen.getByRole('checkbox', { name: 'Cartões' })).toHaveTextContent(/ficam as duas versões/);
+    expect(screen.getByRole('checkbox', { name: 'Cartões' })).toHaveTextContent(
+      /ficam as duas versões/,
+    );
   });
 
   it('quotes a mission text that it skips', async () => {
     const mission = { ...fixture.data.dailyMissions[0], status: 'done' };
 
-    await pickOverFixture({ dailyMissions: [{ ...mission, customText: 'Liguei' }] }, ({ repositories }) =>
-      repositories.dailyMissions.saveRecord({ ...mission, customText: 'Escrevi' }),
+    await pickOverFixture(
+      { dailyMissions: [{ ...mission, customText: 'Liguei' }] },
+      ({ repositories }) =>
+        repositories.dailyMissions.saveRecord({ ...mission, customText: 'Escrevi' }),
     );
 
     expect(screen.getByText('Missões: “Liguei”')).toBeOnTheScreen();
@@ -204,7 +216,9 @@ it('shows its progress while it writes', async () => {
 
   await pressControl('Restaurar');
 
-  expect(screen.getByRole('progressbar', { name: 'Restaurando' }).props['aria-valuenow']).toBeGreaterThan(0);
+  expect(
+    screen.getByRole('progressbar', { name: 'Restaurando' }).props['aria-valuenow'],
+  ).toBeGreaterThan(0);
 });
 
 describe('a failed write', () => {
@@ -236,7 +250,13 @@ describe('a refused file', () => {
     ['truncated', createPickedFile(text.slice(0, -40)), /está incompleto/],
     ['foreign', createPickedFile('{"items":[]}'), /não foi criado pela opção Exportar dados/],
     ['newer', createPickedFile(JSON.stringify({ ...fixture, version: 3 })), /versão mais nova/],
-    ['over a limit', createPickedFile(createFileText({ communicationCards: Array(10_000).fill({ id: 'a', text: 'Oi' }) })), /limite em Cartões: no máximo 1\.000 registros/],
+    [
+      'over a limit',
+      createPickedFile(
+        createFileText({ communicationCards: Array(10_000).fill({ id: 'a', text: 'Oi' }) }),
+      ),
+      /limite em Cartões: no máximo 1\.000 registros/,
+    ],
     ['invalid', createPickedFile(text.replace('"GAD7"', '"PHQ9"')), /tem dados alterados/],
     [
       'unreadable',
