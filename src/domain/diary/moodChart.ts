@@ -1,10 +1,14 @@
-import { line } from 'd3-shape';
-
 import type { LocalDate } from '../../schemas/datedRecord';
-import { type MoodEntry, SCALE_VALUES, type ScaleValue } from '../../schemas/moodEntry';
-import type { ScaleName } from './checkIn';
+import {
+  type MoodEntry,
+  SCALE_VALUES,
+  type ScaleName,
+  type ScaleValue,
+} from '../../schemas/moodEntry';
 import { addDays, countDaysBetween, listMonths } from '../common/dates';
-import { type DateRange, getAverage, type MoodHistory } from './moodHistory';
+import { buildLinePath, buildMarkerPath, type Point, roundCoordinate } from './chartPaths';
+import { getAverage } from './dayValues';
+import type { DateRange, MoodHistory } from './moodHistory';
 
 /** A longer range has one point a week. */
 const DAILY_MAX_DAY_COUNT = 100;
@@ -12,8 +16,7 @@ const DAILY_MAX_DAY_COUNT = 100;
 const MARKER_MIN_SPACING = 6;
 const VERTICAL_PADDING = 12;
 
-export const LEGEND_SIZE = { width: 28, height: 14 };
-export const SERIES_COLOR_TOKENS = { mood: 'primary', energy: 'accent' } as const;
+export const SCALE_COLOR_TOKENS = { mood: 'primary', energy: 'accent' } as const;
 
 interface ChartSize {
   width: number;
@@ -21,67 +24,31 @@ interface ChartSize {
   maxTickCount: number;
 }
 
-/** SVG path data and stroke. Dashes and marker shape tell the series apart without colour. */
+/** SVG path data. */
 export interface ChartSeries {
-  scale: ScaleName;
   linePath: string;
-  dashArray: string | undefined;
   markerPath: string;
-  isMarkerFilled: boolean;
 }
 
+/** Each scale has its own plot area. Both areas have this geometry. */
 export interface ChartGeometry {
   pointUnit: 'day' | 'week';
   strokeWidth: number;
   gridLines: { value: ScaleValue; y: number }[];
   /** With one point a week, each tick is the first day of a month. */
   ticks: { date: LocalDate; x: number }[];
-  /** In drawing order: at equal values, the mood circle is inside the energy square. */
-  series: ChartSeries[];
+  series: Record<ScaleName, ChartSeries>;
 }
 
-type Point = [x: number, y: number];
-
-function roundCoordinate(coordinate: number): number {
-  return Math.round(coordinate * 10) / 10;
-}
-
-function buildMarkerPath(scale: ScaleName, [x, y]: Point, radius: number): string {
-  if (scale === 'mood') {
-    const arc = `a${radius},${radius} 0 1 0`;
-    return `M${x},${y}m-${radius},0${arc} ${radius * 2},0${arc} -${radius * 2},0`;
-  }
-  const side = radius * 2.5;
-  return `M${x},${y}m-${side / 2},-${side / 2}h${side}v${side}h-${side}z`;
-}
-
-const buildLinePath = line<Point | null>()
-  .defined((point) => point !== null)
-  .x((point) => point?.[0] ?? 0)
-  .y((point) => point?.[1] ?? 0);
-
-function buildSeries(scale: ScaleName, points: (Point | null)[], spacing: number): ChartSeries {
-  const radius = spacing >= 20 ? 4 : 2.4;
-  const markerPaths = points.map((point, index) => {
+function buildSeries(points: (Point | null)[], spacing: number): ChartSeries {
+  const markers = points.filter(
     // A point with no neighbour has no line, so it always needs its marker.
-    const isIsolated = !points[index - 1] && !points[index + 1];
-    const hasMarker = point && (isIsolated || spacing >= MARKER_MIN_SPACING);
-    return hasMarker ? buildMarkerPath(scale, point, radius) : '';
-  });
+    (_, index) => spacing >= MARKER_MIN_SPACING || (!points[index - 1] && !points[index + 1]),
+  );
   return {
-    scale,
-    linePath: buildLinePath(points) ?? '',
-    dashArray: scale === 'energy' ? '4 3' : undefined,
-    markerPath: markerPaths.join(''),
-    isMarkerFilled: scale === 'mood',
+    linePath: buildLinePath(points),
+    markerPath: buildMarkerPath(markers, spacing >= 20 ? 4 : 2.4),
   };
-}
-
-/** Returns the sample of a series that its legend shows, in a box of `LEGEND_SIZE`. */
-export function buildLegendSeries(scale: ScaleName): ChartSeries {
-  const { width, height } = LEGEND_SIZE;
-  const y = height / 2;
-  return { ...buildSeries(scale, [[width / 2, y]], width), linePath: `M0,${y}H${width}` };
 }
 
 function listTickDates(
@@ -100,7 +67,7 @@ function listTickDates(
   return dates.filter((_, index) => index % step === offset);
 }
 
-/** Lays `history` out in a plot area of `size`. A day or week with no entry interrupts the lines. */
+/** Lays `history` out in a plot area of `size`. A day or week with no value interrupts the line. */
 export function buildChartGeometry(history: MoodHistory, size: ChartSize): ChartGeometry {
   const { firstDate, lastDate, entries } = history;
   const dayCount = countDaysBetween(firstDate, lastDate) + 1;
@@ -135,8 +102,9 @@ export function buildChartGeometry(history: MoodHistory, size: ChartSize): Chart
       const daysFromEnd = countDaysBetween(date, lastDate) + 0.5;
       return { date, x: roundCoordinate(size.width - (daysFromEnd / daysPerPoint) * spacing) };
     }),
-    series: (['energy', 'mood'] as const).map((scale) =>
-      buildSeries(scale, listPoints(scale), spacing),
-    ),
+    series: {
+      mood: buildSeries(listPoints('mood'), spacing),
+      energy: buildSeries(listPoints('energy'), spacing),
+    },
   };
 }

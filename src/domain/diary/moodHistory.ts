@@ -1,6 +1,5 @@
 import type { DatedRecord, LocalDate } from '../../schemas/datedRecord';
 import type { MoodEntry } from '../../schemas/moodEntry';
-import type { ScaleName } from './checkIn';
 import { addDays, compareNewestFirst } from '../common/dates';
 
 /** The length of a period that ends today, in days. */
@@ -33,12 +32,6 @@ export function sortNewestFirst<Item extends DatedRecord>(records: readonly Item
       ? compareNewestFirst(first, second)
       : Date.parse(second.date) - Date.parse(first.date),
   );
-}
-
-/** Returns null for no `entries`. */
-export function getAverage(entries: readonly MoodEntry[], scale: ScaleName): number | null {
-  if (entries.length === 0) return null;
-  return entries.reduce((sum, entry) => sum + entry[scale], 0) / entries.length;
 }
 
 /** `entries` are those of `getReadRange(period, today)`, in any order. */

@@ -1,0 +1,41 @@
+export const TAG_GROUPS = ['event', 'body'] as const;
+
+export type TagGroup = (typeof TAG_GROUPS)[number];
+
+/** Entries store these ids, so an id is never changed or reused. They are short to keep a month small. */
+export const BUILT_IN_TAG_IDS = {
+  event: [
+    'noise',
+    'meeting',
+    'crowd',
+    'commute',
+    'masking',
+    'change',
+    'conflict',
+    'demands',
+    'badSleep',
+    'overload',
+    'meltdown',
+    'shutdown',
+    'interest',
+    'alone',
+    'company',
+    'movement',
+    'routine',
+    'goodSleep',
+  ],
+  body: [
+    'headache',
+    'tension',
+    'heart',
+    'breath',
+    'stomach',
+    'hunger',
+    'thirst',
+    'heavy',
+    'senses',
+    'relaxed',
+  ],
+} as const satisfies Record<TagGroup, readonly string[]>;
+
+export type BuiltInTagId = (typeof BUILT_IN_TAG_IDS)[TagGroup][number];
