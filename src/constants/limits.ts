@@ -5,3 +5,6 @@ export const CARD_TEXT_MAX_LENGTH = 200;
 export const WRITTEN_ANSWER_MAX_LENGTH = 1000;
 export const PHRASE_TEXT_MAX_LENGTH = 200;
 export const GALLERY_PHOTO_MAX_COUNT = 50;
+export const NOTE_MAX_LENGTH = 2000;
+export const TAG_NAME_MAX_LENGTH = 30;
+export const OWN_TAG_MAX_COUNT = 60;

@@ -2,15 +2,17 @@ import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
 import { createCommunicationCardStore } from '../stores/communicationCardStore';
-import { createCheckInStore } from '../stores/checkInStore';
+import { createCardStore } from '../stores/cardStore';
 import { createCompanionStore } from '../stores/companionStore';
 import { createDeletionStore } from '../stores/deletionStore';
+import { createDiaryTagStore } from '../stores/diaryTagStore';
 import { createDraftStore } from '../stores/draftStore';
 import { createFavoritePersonStore } from '../stores/favoritePersonStore';
 import { createFriendPictureStore } from '../stores/friendPictureStore';
 import { createFriendsStore } from '../stores/friendsStore';
 import { createGalleryStore } from '../stores/galleryStore';
 import { createMissionStore } from '../stores/missionStore';
+import { createMoodEntryStore } from '../stores/moodEntryStore';
 import { createPhraseStore } from '../stores/phraseStore';
 import { createPracticeStore } from '../stores/practiceStore';
 import { createReadProblemStore } from '../stores/readProblemStore';
@@ -37,9 +39,10 @@ function createStoreHook<State>(createStore: StoreFactory<State>): StoreHook<Sta
 }
 
 export const useCommunicationCardStore = createStoreHook(createCommunicationCardStore);
-export const useCheckInStore = createStoreHook(createCheckInStore);
+export const useCardStore = createStoreHook(createCardStore);
 export const useCompanionStore = createStoreHook(createCompanionStore);
 export const useDeletionStore = createStoreHook(createDeletionStore);
+export const useDiaryTagStore = createStoreHook(createDiaryTagStore);
 export const useDraftStore = createStoreHook(createDraftStore);
 export const useFavoritePersonStore = createStoreHook(createFavoritePersonStore);
 export const useFriendPictureStore = createStoreHook(createFriendPictureStore);
@@ -48,6 +51,7 @@ export const useFriendsStore = createStoreHook((stores) =>
 );
 export const useGalleryStore = createStoreHook(createGalleryStore);
 export const useMissionStore = createStoreHook(createMissionStore);
+export const useMoodEntryStore = createStoreHook(createMoodEntryStore);
 export const usePhraseStore = createStoreHook(createPhraseStore);
 export const usePracticeStore = createStoreHook(createPracticeStore);
 export const useReadProblemStore = createStoreHook(createReadProblemStore);

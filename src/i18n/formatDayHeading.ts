@@ -1,6 +1,8 @@
 import { addDays } from '../domain/common/dates';
+import type { Timestamp } from '../domain/common/localTime';
+import { getYear } from '../domain/diary/calendar';
 import type { LocalDate } from '../schemas/datedRecord';
-import { formatDayAndMonth, formatLongDate, formatWeekday } from './formatDate';
+import { formatDayAndMonth, formatLongDate, formatMonth, formatRecordTime, formatWeekday } from './formatDate';
 import { translate } from './translate';
 
 /** Names `date` in a list: the year appears only when it is not that of `today`. */
@@ -10,10 +12,30 @@ export function formatDayHeading(
 ): { title: string; subtitle: string } {
   const weekday = formatWeekday(date);
   const day =
-    date.slice(0, 4) === today.slice(0, 4) ? formatDayAndMonth(date) : formatLongDate(date);
+    getYear(date) === getYear(today) ? formatDayAndMonth(date) : formatLongDate(date);
   if (date !== today && date !== addDays(today, -1)) return { title: day, subtitle: weekday };
   return {
     title: translate(date === today ? 'diary.today' : 'diary.yesterday'),
     subtitle: `${weekday}, ${day}`,
   };
+}
+
+/** "Janeiro", for a `month` given as YYYY-MM. */
+export function formatMonthName(month: string): string {
+  const name = formatMonth(`${month}-01`);
+  return name.charAt(0).toUpperCase() + name.slice(1);
+}
+
+/** "Janeiro de 2027" */
+export function formatMonthHeading(month: string): string {
+  return translate('diary.calendar.monthAndYear', {
+    month: formatMonthName(month),
+    year: getYear(month),
+  });
+}
+
+/** "Ontem, 18:30" */
+export function formatTimestamp(timestamp: Timestamp, today: LocalDate): string {
+  const { title } = formatDayHeading(timestamp.date, today);
+  return [title, formatRecordTime(timestamp)].filter(Boolean).join(', ');
 }

@@ -1,14 +1,22 @@
-import type { ScaleName } from '../domain/diary/checkIn';
-import type { ScaleValue } from '../schemas/moodEntry';
+import type { ScaleAnswer, ScaleName } from '../schemas/moodEntry';
 import { translate } from './translate';
 
-/** "muito ruim" */
-export function getValueLabel(scale: ScaleName, value: ScaleValue): string {
-  return translate(`checkIn.${scale}.values.${value}`);
+/** "muito ruim", or "não sei" for null. */
+export function getValueLabel(scale: ScaleName, answer: ScaleAnswer): string {
+  return answer === null
+    ? translate('diary.unknown').toLowerCase()
+    : translate(`diary.${scale}.values.${answer}`);
 }
 
-/** "Humor: muito ruim", or "Humor" without a `value`. */
-export function getScaleLabel(scale: ScaleName, value?: ScaleValue): string {
-  const name = translate(`checkIn.${scale}.name`);
-  return value ? `${name}: ${getValueLabel(scale, value)}` : name;
+/** "Humor: muito ruim", or "Humor" without an `answer`. */
+export function getScaleLabel(scale: ScaleName, answer?: ScaleAnswer): string {
+  const name = translate(`diary.${scale}.name`);
+  return answer === undefined ? name : `${name}: ${getValueLabel(scale, answer)}`;
+}
+
+/** "Humor muito ruim", or "Humor: não sei" for null. */
+export function describeAnswer(scale: ScaleName, answer: ScaleAnswer): string {
+  return answer === null
+    ? getScaleLabel(scale, null)
+    : `${getScaleLabel(scale)} ${getValueLabel(scale, answer)}`;
 }

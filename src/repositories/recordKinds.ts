@@ -22,6 +22,7 @@ import { communicationCardSchema } from '../schemas/communicationCard';
 import { companionSchema } from '../schemas/companion';
 import { dailyMissionSchema } from '../schemas/dailyMission';
 import { instantSchema } from '../schemas/datedRecord';
+import { diaryTagSchema } from '../schemas/diaryTag';
 import { favoritePersonSchema } from '../schemas/favoritePerson';
 import { friendPictureSchema } from '../schemas/friendPicture';
 import { friendsActivitySchema } from '../schemas/friendsActivity';
@@ -104,7 +105,16 @@ export const RECORD_KINDS = {
   moodEntries: defineMovableLog({
     schema: moodEntrySchema,
     maxCount: 1000,
-    section: { label: 'userData.sections.moodEntries', mergeRule: keepLatestEdit },
+    section: { label: 'userData.sections.moodEntries', mergeRule: keepLatestEdit, getText: ({ note }) => note ?? null },
+  }),
+  diaryTags: defineList({
+    schema: diaryTagSchema,
+    maxCount: 500,
+    section: {
+      label: 'userData.sections.diaryTags',
+      mergeRule: keepLatestEdit,
+      getText: ({ name }) => name,
+    },
   }),
 
   // Questionnaires and missions.

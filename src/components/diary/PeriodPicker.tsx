@@ -4,16 +4,14 @@ import type { Period } from '../../domain/diary/moodHistory';
 import { translate } from '../../i18n/translate';
 import { SegmentedControl } from '../ui/SegmentedControl';
 
-const DIARY_PERIODS: readonly Period[] = [7, 30, 365];
-
 interface PeriodPickerProps {
-  periods?: readonly Period[];
+  periods: readonly Period[];
   value: Period;
   onChange(period: Period): void;
 }
 
 export function PeriodPicker({
-  periods = DIARY_PERIODS,
+  periods,
   value,
   onChange,
 }: PeriodPickerProps): ReactElement {

@@ -10,6 +10,7 @@ interface IconButtonProps {
   label: string;
   onPress(): void;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 /** An action on the row that it is in. Only for a conventional icon, such as an arrow or a cross. */
@@ -18,12 +19,14 @@ export function IconButton({
   label,
   onPress,
   isDisabled = false,
+  isRepeatable,
 }: IconButtonProps): ReactElement {
   return (
     <Touchable
       label={label}
       onPress={onPress}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       className={`items-center justify-center ${isDisabled ? 'opacity-40' : 'opacity-100'}`}
     >
       <Icon icon={icon} color={isDisabled ? 'textMuted' : 'primary'} size={20} />

@@ -1,4 +1,4 @@
-import type { DatedRecord } from '../../schemas/datedRecord';
+import type { DatedRecord, LocalDate } from '../../schemas/datedRecord';
 import {
   hasBothAnswers,
   type MoodEntry,
@@ -6,7 +6,8 @@ import {
   type ScaleAnswers,
   type ScaleName,
 } from '../../schemas/moodEntry';
-import type { Timestamp } from '../common/localTime';
+import { addDays } from '../common/dates';
+import { getTimestampOnDate } from './entryTimestamp';
 
 /** Until this time after the latest tap, another tap corrects the entry without a question. */
 export const CORRECTION_TIMEOUT_MS = 60_000;
@@ -23,6 +24,10 @@ export interface CheckInWrite {
 export interface CheckInState {
   /** The taps that are not part of an entry yet. */
   answers: ScaleAnswers;
+  /** The user chose "Ontem" for the entry that does not exist yet. */
+  isYesterday: boolean;
+  /** The past day to which the user adds entries. Null means the current day. */
+  pastDate: LocalDate | null;
   /** The versions of the entry, the current one last. Undo removes the last. */
   versions: MoodEntry[];
   changedAtMs: number | null;
@@ -32,25 +37,23 @@ export interface CheckInState {
   writeResult: { error: Error | null } | null;
 }
 
-/** `record` has the id and timestamp that the entry gets if the action creates one. */
+/** A new id with the current timestamp. */
+type CurrentRecord = Required<DatedRecord>;
+
 export type CheckInAction =
-  | { type: 'select'; scale: ScaleName; answer: ScaleAnswer; record: DatedRecord; nowMs: number }
-  | { type: 'chooseNewEntry'; record: DatedRecord; nowMs: number }
-  | { type: 'chooseCorrection'; nowMs: number }
-  | { type: 'move'; timestamp: Timestamp }
+  | { type: 'select'; scale: ScaleName; answer: ScaleAnswer; now: CurrentRecord }
+  | { type: 'chooseNewEntry'; now: CurrentRecord }
+  | { type: 'chooseCorrection'; now: CurrentRecord }
+  | { type: 'selectDay'; isYesterday: boolean; now: CurrentRecord }
   | { type: 'undo' }
   | { type: 'retry' }
   | { type: 'finishWrite'; write: CheckInWrite; error: Error | null }
   | { type: 'leave' }
   | { type: 'return'; nowMs: number };
 
-export const INITIAL_CHECK_IN: CheckInState = {
-  answers: {},
-  versions: [],
-  changedAtMs: null,
-  write: null,
-  writeResult: null,
-};
+export function createCheckIn(pastDate: LocalDate | null): CheckInState {
+  return { answers: {}, isYesterday: false, pastDate, versions: [], changedAtMs: null, write: null, writeResult: null };
+}
 
 /** Returns whether the user must say if the latest taps are a new entry or a correction. */
 export function isChoiceOpen({ answers, versions }: CheckInState): boolean {
@@ -69,11 +72,17 @@ function startWrite(state: CheckInState, versions: MoodEntry[], write: CheckInWr
   return { ...state, answers: {}, versions, write, writeResult: null };
 }
 
-function startEntry(answers: ScaleAnswers, record: DatedRecord, nowMs: number): CheckInState {
-  const state = { ...INITIAL_CHECK_IN, answers, changedAtMs: nowMs };
-  if (!hasBothAnswers(answers)) return state;
-  const entry = { ...record, ...answers };
-  return startWrite(state, [entry], { kind: 'saved', entry });
+function getEntryDate({ pastDate, isYesterday }: CheckInState, now: CurrentRecord): LocalDate {
+  return pastDate ?? (isYesterday ? addDays(now.date, -1) : now.date);
+}
+
+/** Creates an entry from `state.answers`, or waits for the other scale. */
+function startEntry(state: CheckInState, now: CurrentRecord): CheckInState {
+  const { answers, isYesterday, pastDate } = state;
+  const next = { ...createCheckIn(pastDate), changedAtMs: Date.parse(now.at) };
+  if (!hasBothAnswers(answers)) return { ...next, answers, isYesterday };
+  const entry = { id: now.id, ...getTimestampOnDate(getEntryDate(state, now), now), ...answers };
+  return startWrite(next, [entry], { kind: 'saved', entry });
 }
 
 function correctEntry(state: CheckInState, changes: Partial<MoodEntry>): CheckInState {
@@ -88,14 +97,17 @@ function correctEntry(state: CheckInState, changes: Partial<MoodEntry>): CheckIn
 
 function selectAnswer(
   state: CheckInState,
-  { scale, answer, record, nowMs }: Extract<CheckInAction, { type: 'select' }>,
+  { scale, answer, now }: Extract<CheckInAction, { type: 'select' }>,
 ): CheckInState {
   const change = { [scale]: answer };
-  if (hasElapsed(state, nowMs, CHECK_IN_TIMEOUT_MS)) return startEntry(change, record, nowMs);
+  const nowMs = Date.parse(now.at);
+  if (hasElapsed(state, nowMs, CHECK_IN_TIMEOUT_MS)) {
+    return startEntry({ ...createCheckIn(state.pastDate), answers: change }, now);
+  }
 
   const current = state.versions.at(-1);
   const answers = { ...state.answers, ...change };
-  if (!current) return startEntry(answers, record, nowMs);
+  if (!current) return startEntry({ ...state, answers }, now);
 
   const next = { ...state, changedAtMs: nowMs };
   if (state.writeResult?.error) return correctEntry(next, change);
@@ -103,6 +115,19 @@ function selectAnswer(
     return { ...next, answers };
   }
   return current[scale] === answer ? next : correctEntry(next, change);
+}
+
+function selectDay(state: CheckInState, isYesterday: boolean, now: CurrentRecord): CheckInState {
+  const current = state.versions.at(-1);
+  const nowMs = Date.parse(now.at);
+  const isExpired = hasElapsed(state, nowMs, CHECK_IN_TIMEOUT_MS);
+  if (!current || isExpired) {
+    const answers = isExpired ? {} : state.answers;
+    return startEntry({ ...state, answers, isYesterday }, now);
+  }
+  const date = getEntryDate({ ...state, isYesterday }, now);
+  if (date === current.date) return state;
+  return correctEntry({ ...state, changedAtMs: nowMs }, getTimestampOnDate(date, now));
 }
 
 function undoVersion(state: CheckInState): CheckInState {
@@ -123,11 +148,11 @@ export function reduceCheckIn(state: CheckInState, action: CheckInAction): Check
     case 'select':
       return selectAnswer(state, action);
     case 'chooseNewEntry':
-      return startEntry(state.answers, action.record, action.nowMs);
+      return startEntry(state, action.now);
     case 'chooseCorrection':
-      return correctEntry({ ...state, changedAtMs: action.nowMs }, state.answers);
-    case 'move':
-      return isChoiceOpen(state) ? state : correctEntry(state, action.timestamp);
+      return correctEntry({ ...state, changedAtMs: Date.parse(action.now.at) }, state.answers);
+    case 'selectDay':
+      return selectDay(state, action.isYesterday, action.now);
     case 'undo':
       return undoVersion(state);
     case 'retry':
@@ -135,10 +160,21 @@ export function reduceCheckIn(state: CheckInState, action: CheckInAction): Check
     case 'finishWrite':
       return action.write === state.write ? { ...state, writeResult: { error: action.error } } : state;
     case 'leave':
-      return isWritten && !isChoiceOpen(state) ? INITIAL_CHECK_IN : state;
+      return isWritten && !isChoiceOpen(state) ? createCheckIn(state.pastDate) : state;
     case 'return': {
       const isExpired = hasElapsed(state, action.nowMs, CHECK_IN_TIMEOUT_MS);
-      return isExpired && (isWritten || !state.write) ? INITIAL_CHECK_IN : state;
+      return isExpired && (isWritten || !state.write) ? createCheckIn(state.pastDate) : state;
     }
   }
+}
+
+/** Returns the entry once storage holds its current version and no choice is open. */
+export function findStoredEntry(state: CheckInState): MoodEntry | undefined {
+  return state.writeResult?.error === null && !isChoiceOpen(state) ? state.versions.at(-1) : undefined;
+}
+
+/** Returns whether the entry, or the one that the next taps create, is for the day before `today`. */
+export function isForYesterday(state: CheckInState, today: LocalDate): boolean {
+  const current = state.versions.at(-1);
+  return current && !isChoiceOpen(state) ? current.date < today : state.isYesterday;
 }

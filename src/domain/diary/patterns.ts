@@ -163,3 +163,10 @@ export function analyzePatterns(entries: readonly MoodEntry[]): PatternAnalysis 
     hasComparison: comparisons.length > 0,
   };
 }
+
+/** Returns what an `analysis` without a pattern lacks first. */
+export function getMissingInput(analysis: PatternAnalysis): 'entries' | 'tags' | 'days' | 'evidence' {
+  if (analysis.dayCount === 0) return 'entries';
+  if (analysis.tagCounts.length === 0) return 'tags';
+  return analysis.hasComparison ? 'evidence' : 'days';
+}

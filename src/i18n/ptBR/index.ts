@@ -1,7 +1,6 @@
 import { about } from './about';
 import { breathing } from './breathing';
 import { cards } from './cards';
-import { checkIn } from './checkIn';
 import { common } from './common';
 import { companion } from './companion';
 import { companionEditor } from './companionEditor';
@@ -29,7 +28,6 @@ export const ptBR = {
   about,
   breathing,
   cards,
-  checkIn,
   common,
   companion,
   companionEditor,

@@ -3,7 +3,7 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { CheckInCard } from '../../components/checkIn/CheckInCard';
+import { CheckInCard } from '../../components/diary/checkIn/CheckInCard';
 import { FriendsNews } from '../../components/friends/FriendsNews';
 import { FriendsTile } from '../../components/friends/FriendsTile';
 import { HomeBanner } from '../../components/home/HomeBanner';

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import { type ReactElement, useCallback, useState } from 'react';
 
+import { ScreenerCharts } from '../../components/diary/charts/ScreenerCharts';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { ScreenerRow } from '../../components/screeners/ScreenerRow';
 import { LoadGate } from '../../components/storage/LoadGate';
@@ -40,6 +41,7 @@ export function ScreenerHistoryScreen(): ReactElement {
     >
       <LoadGate status={loadStatus}>
         <ReadProblemNotice />
+        <ScreenerCharts results={results} minCount={2} />
         {results.length > 0 ? (
           <AppText variant="caption" color="textMuted">
             {translate('screeners.history.note')}

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
+import { View } from 'react-native';
+
+import { getTimestamp } from '../../../domain/common/localTime';
+import { isLateNight } from '../../../domain/diary/entryTimestamp';
+import { useIsActive } from '../../../hooks/useIsActive';
+import { useServices } from '../../../hooks/useServices';
+import { useToday } from '../../../hooks/useToday';
+import { translate } from '../../../i18n/translate';
+import { AppText } from '../../ui/AppText';
+import { Card } from '../../ui/Card';
+import { TextLink } from '../../ui/TextLink';
+import { CheckInFields } from './CheckInFields';
+import { useCheckIn } from './useCheckIn';
+
+/** Home's check-in. It is cleared when the user leaves the screen after a save. */
+export function CheckInCard(): ReactElement {
+  const navigation = useNavigation();
+  const { clock } = useServices();
+  const checkIn = useCheckIn();
+  const { state, dispatch } = checkIn;
+  const isActive = useIsActive();
+  // The card renders again at midnight, when it starts to offer "Ontem".
+  useToday();
+
+  useEffect(() => {
+    dispatch(isActive ? { type: 'return', nowMs: clock.getNow().getTime() } : { type: 'leave' });
+  }, [clock, dispatch, isActive, state.writeResult]);
+
+  return (
+    <Card variant="flush" className="gap-1.5 px-4 pb-2.5">
+      <View className="-mb-2.5 flex-row flex-wrap items-center justify-between gap-x-2">
+        <AppText role="heading" variant="strong" className="shrink py-3">
+          {translate('diary.checkIn.question')}
+        </AppText>
+        <TextLink label={translate('diary.shortcuts.screeners')} onPress={() => navigation.navigate('Screeners')} />
+      </View>
+      <CheckInFields
+        checkIn={checkIn}
+        hasDayChoice={state.isYesterday || isLateNight(getTimestamp(clock.getNow()))}
+        onOpenDetails={(entry) => navigation.navigate('MoodEntry', { entry })}
+      />
+    </Card>
+  );
+}

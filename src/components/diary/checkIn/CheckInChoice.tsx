@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { formatRecordTime } from '../../../i18n/formatDate';
+import { translate } from '../../../i18n/translate';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { ScrollTarget } from '../../ui/ScrollTarget';
+import type { CheckIn } from './useCheckIn';
+
+const CHOICES = ['chooseNewEntry', 'chooseCorrection'] as const;
+
+/** Asks whether taps made minutes after a save are a new entry or a correction. */
+export function CheckInChoice({ checkIn }: { checkIn: CheckIn }): ReactElement {
+  const { state, dispatch, createCurrentRecord } = checkIn;
+  const entry = state.versions.at(-1);
+  const message = translate('diary.checkIn.choice', { time: (entry && formatRecordTime(entry)) ?? '' });
+  useAnnouncement(message);
+  return (
+    <ScrollTarget className="gap-2 py-1">
+      <AppText variant="caption">{message}</AppText>
+      <ButtonRow>
+        {CHOICES.map((type) => (
+          <Button
+            key={type}
+            variant="secondary"
+            label={translate(`diary.checkIn.${type}`)}
+            onPress={() => dispatch({ type, now: createCurrentRecord() })}
+          />
+        ))}
+      </ButtonRow>
+    </ScrollTarget>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { useMoodEntryStore } from '../../../hooks/useStores';
+import { getScaleLabel } from '../../../i18n/formatScale';
+import { translate } from '../../../i18n/translate';
+import { SCALE_NAMES } from '../../../schemas/moodEntry';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+
+/** Chooses the scale that the month and the year draw. */
+export function ScaleSwitch(): ReactElement {
+  const { scale, setScale } = useMoodEntryStore((state) => state);
+  return (
+    <SegmentedControl
+      label={translate('diary.calendar.scale')}
+      choices={SCALE_NAMES.map((value) => ({ value, label: getScaleLabel(value) }))}
+      value={scale}
+      onChange={setScale}
+    />
+  );
+}

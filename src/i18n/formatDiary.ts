@@ -1,0 +1,64 @@
+import { detectCrisisText } from '../domain/crisis/crisisText';
+import { type GuidedNoteAnswers } from '../domain/diary/guidedNote';
+import type { Pattern } from '../domain/diary/patterns';
+import { isBuiltInTagId } from '../domain/diary/tags';
+import type { DiaryTag } from '../schemas/diaryTag';
+import { translate } from './translate';
+
+/** Returns the user's `text` if a list may show it, and undefined if it has a sign of crisis. */
+export function getListableText(text: string): string | undefined {
+  return detectCrisisText(text) === null ? text : undefined;
+}
+
+/** Returns the name of `tag` for a screen on which the user edits an entry or the tags. */
+export function getTagName({ id, name }: DiaryTag): string {
+  return name ?? (isBuiltInTagId(id) ? translate(`diary.tags.names.${id}`) : id);
+}
+
+/** Returns the name of `tag` for a list, in which a name with a sign of crisis is concealed. */
+export function getListedTagName(tag: DiaryTag): string {
+  if (tag.name === null) return getTagName(tag);
+  return getListableText(tag.name) ?? translate('diary.tags.concealed');
+}
+
+export interface PatternDescription {
+  /** "Energia baixa em", "8 de 9" and "dias com reunião.", which form one sentence. */
+  finding: [lead: string, frequency: string, condition: string];
+  /** "Nos outros dias, em 3 de 17." */
+  comparison: string;
+}
+
+export function describePattern(pattern: Pattern, tag: DiaryTag): PatternDescription {
+  const { scale, level, timing, tagged, other } = pattern;
+  const name = getListedTagName(tag);
+  return {
+    finding: [
+      translate('diary.patterns.lead', {
+        outcome: translate(`diary.patterns.outcomes.${scale}.${level}`),
+      }),
+      translate('diary.patterns.frequency', { ...tagged }),
+      // The user's own names are quoted, because they may not be nouns.
+      translate(`diary.patterns.condition.${timing}`, {
+        tag: tag.name === null ? name.toLowerCase() : `“${name}”`,
+      }),
+    ],
+    comparison: translate('diary.patterns.comparison', {
+      frequency: translate('diary.patterns.frequency', { ...other }),
+    }),
+  };
+}
+
+/** Returns the text of the note: each answered question, with its answer on the next line. */
+export function formatGuidedNote(answers: GuidedNoteAnswers): string {
+  const { facts, assumptions, decision, action } = answers;
+  const decisionText = decision && `${translate(`diary.guidedNote.decisions.${decision}`)}.`;
+  const sections = [
+    ['facts', facts],
+    ['assumptions', assumptions],
+    ['action', [decisionText, action].filter(Boolean).join(' ')],
+  ] as const;
+  return sections
+    .filter(([, answer]) => answer !== '')
+    .map(([question, answer]) => `${translate(`diary.guidedNote.questions.${question}`)}\n${answer}`)
+    .join('\n\n');
+}

@@ -1,0 +1,57 @@
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand';
+
+import type { CheckInWrite } from '../domain/diary/checkIn';
+import type { LocalDate } from '../schemas/datedRecord';
+import type { MoodEntry, ScaleName } from '../schemas/moodEntry';
+import { createDiaryReads, type DiaryReads } from './diaryReads';
+import type { StoreContext } from './storeContext';
+
+/** What Diário shows. A null `date` means that no day of `month` is selected. */
+export interface DiarySelection {
+  month: string;
+  date: LocalDate | null;
+}
+
+export interface MoodEntryState extends DiaryReads {
+  /** Null follows the current day. */
+  selection: DiarySelection | null;
+  /** The scale that the month and the year draw. */
+  scale: ScaleName;
+  setSelection(selection: DiarySelection | null): void;
+  setScale(scale: ScaleName): void;
+  /** Adds `entry`, or replaces `previous`, which has its id and may have another date. */
+  saveEntry(entry: MoodEntry, previous?: MoodEntry): Promise<void>;
+  removeEntry(entry: MoodEntry): Promise<void>;
+  /** Applies `write` after the earlier writes of any check-in have settled. */
+  applyCheckInWrite(write: CheckInWrite): Promise<void>;
+}
+
+export function createMoodEntryStore({ services, repositories }: StoreContext): StoreApi<MoodEntryState> {
+  const checkInMutex = new Mutex();
+  /** The stored version of each check-in's entry. A write that failed does not change it. */
+  const storedEntriesById = new Map<string, MoodEntry>();
+
+  const saveEntry: MoodEntryState['saveEntry'] = (entry, previous) => {
+    if (!previous) return repositories.moodEntries.saveRecord(entry);
+    const updatedAt = services.clock.getNow().toISOString();
+    return repositories.moodEntries.moveRecord(previous, { ...entry, updatedAt });
+  };
+
+  return createStore((set) => ({
+    ...createDiaryReads(repositories, () => checkInMutex.waitForUnlock()),
+    selection: null,
+    scale: 'mood',
+    setSelection: (selection) => set({ selection }),
+    setScale: (scale) => set({ scale }),
+    saveEntry,
+    removeEntry: (entry) => repositories.moodEntries.removeRecord(entry),
+    applyCheckInWrite: ({ kind, entry }) =>
+      checkInMutex.runExclusive(async () => {
+        const storedEntry = storedEntriesById.get(entry.id);
+        if (kind === 'removed') return repositories.moodEntries.removeRecord(storedEntry ?? entry);
+        await saveEntry(entry, storedEntry);
+        storedEntriesById.set(entry.id, entry);
+      }),
+  }));
+}
