@@ -84,7 +84,7 @@ test('an offline check-in reaches the report, where markup in the nickname is te
   await page.getByRole('radio', { name: 'Energia: baixa' }).click();
   await expect(page.getByText(/^Salvo às/)).toBeVisible();
   await page.getByRole('tab', { name: 'Diário' }).click();
-  await page.getByRole('button', { name: 'Resumo para consulta' }).click();
+  await page.getByRole('button', { name: 'Consulta' }).click();
   await page.getByRole('switch', { name: 'Seu apelido' }).click();
 
   const download = page.waitForEvent('download');

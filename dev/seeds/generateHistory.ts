@@ -1,12 +1,14 @@
 import { addDays } from '../../src/domain/common/dates';
+import { joinLocalTime } from '../../src/domain/common/localTime';
 import { scoreScreener } from '../../src/domain/screeners/screeners';
 import { getMissions, getSituations } from '../../src/content/bundledContent';
 import type { Repositories } from '../../src/repositories/createRepositories';
 import { THEME_IDS } from '../../src/schemas/content';
 import type { DatedRecord, LocalDate } from '../../src/schemas/datedRecord';
-import { SCALE_VALUES } from '../../src/schemas/moodEntry';
+import { type MoodEntry, SCALE_VALUES } from '../../src/schemas/moodEntry';
 import { SCREENER_ITEM_COUNTS, SCREENER_TYPES } from '../../src/schemas/screener';
 import { createFakeRandom } from '../fakes/fakeRandom';
+import { generateNote, generateTagIds, OWN_TAG } from './generateDiaryDetails';
 import { SAMPLE_TODAY } from './sampleDiary';
 import { restoreUserData, type UserData } from './userData';
 
@@ -19,19 +21,23 @@ const CUSTOM_TEXT = 'ação 🐕';
 interface HistoryOptions {
   /** The default is the day before the fake clock starts. */
   lastDate?: LocalDate;
+  /** Later entries have no note. The default is `lastDate`. */
+  lastNoteDate?: LocalDate;
   /** Histories with different seeds share no id. */
   seed?: number;
 }
 
 /**
  * Returns the data of a user who, on each of `dayCount` days, made 3 check-ins, practised 10
- * situations and had a mission. Equal arguments give equal data.
+ * situations and had a mission. The day's last entry has tags and a note, which is long once a week.
+ * Equal arguments give equal data.
  */
 export function generateHistory(
   dayCount: number,
-  { lastDate = addDays(SAMPLE_TODAY, -1), seed = 7 }: HistoryOptions = {},
+  { lastDate = addDays(SAMPLE_TODAY, -1), lastNoteDate = lastDate, seed = 7 }: HistoryOptions = {},
 ): UserData {
   const random = createFakeRandom(seed);
+  const detailRandom = createFakeRandom(seed + 1);
   const situations = THEME_IDS.flatMap(getSituations);
   const dates = Array.from({ length: dayCount }, (_, index) =>
     addDays(lastDate, index + 1 - dayCount),
@@ -47,7 +53,13 @@ export function generateHistory(
 
   function createRecord(date: LocalDate, hour: number, minute = 0): DatedRecord {
     const at = new Date(Date.parse(`${date}T00:00:00-03:00`) + (hour * 60 + minute) * 60_000);
-    return { id: random.createId(), at: at.toISOString(), date };
+    return { id: random.createId(), at: at.toISOString(), date, time: joinLocalTime({ hour, minute }) };
+  }
+
+  function createDetails(date: LocalDate, dayIndex: number): Partial<MoodEntry> {
+    const details = { tagIds: generateTagIds(detailRandom), updatedAt: `${date}T23:30:00.000Z` };
+    if (date > lastNoteDate) return details;
+    return { ...details, note: generateNote(detailRandom, dayIndex % 7 === 0 ? 35 : 5) };
   }
 
   function selectDates(intervalDays: number): LocalDate[] {
@@ -88,11 +100,13 @@ export function generateHistory(
         swaps: pickIndex(3),
       };
     }),
-    moodEntries: dates.flatMap((date) =>
+    diaryTags: [OWN_TAG],
+    moodEntries: dates.flatMap((date, dayIndex) =>
       CHECK_IN_HOURS.map((hour) => ({
         ...createRecord(date, hour),
         mood: pickItem(SCALE_VALUES),
         energy: pickItem(SCALE_VALUES),
+        ...(hour === CHECK_IN_HOURS.at(-1) && createDetails(date, dayIndex)),
       })),
     ),
     practiceLogs: dates.flatMap((date) =>

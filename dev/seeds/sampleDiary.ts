@@ -1,7 +1,8 @@
 import { addDays } from '../../src/domain/common/dates';
+import { roundToScale } from '../../src/domain/diary/dayValues';
 import { scoreScreener } from '../../src/domain/screeners/screeners';
 import type { DatedRecord } from '../../src/schemas/datedRecord';
-import { type MoodEntry, SCALE_VALUES, type ScaleValue } from '../../src/schemas/moodEntry';
+import type { MoodEntry, ScaleAnswer } from '../../src/schemas/moodEntry';
 import type { Screener, ScreenerType } from '../../src/schemas/screener';
 import { FAKE_START_TIME } from '../fakes/fakeClock';
 import type { AppContext } from '../prepareApp';
@@ -11,13 +12,13 @@ export const SAMPLE_TODAY = FAKE_START_TIME.slice(0, 10);
 function createRecord(idPrefix: string, daysAgo: number, time: string): DatedRecord {
   const date = addDays(SAMPLE_TODAY, -daysAgo);
   const at = new Date(`${date}T${time}:00-03:00`).toISOString();
-  return { id: `${idPrefix}-${at}`, at, date };
+  return { id: `${idPrefix}-${at}`, at, date, time };
 }
 
 export function createMoodEntry(
   daysAgo: number,
-  mood: ScaleValue,
-  energy: ScaleValue,
+  mood: ScaleAnswer,
+  energy: ScaleAnswer,
   time = '08:15',
 ): MoodEntry {
   return { ...createRecord('mood', daysAgo, time), mood, energy };
@@ -37,10 +38,6 @@ export function createDailyResults(dayCount: number): Screener[] {
   ]).flat();
 }
 
-function roundToScale(value: number): ScaleValue {
-  return SCALE_VALUES.find((scaleValue) => value < scaleValue + 0.5) ?? 5;
-}
-
 /** Returns a deterministic history with blank days, and a blank month about half a year ago. */
 export function createMoodEntries(dayCount: number): MoodEntry[] {
   return Array.from({ length: dayCount }, (_, daysAgo) => daysAgo)
@@ -53,6 +50,25 @@ export function createMoodEntries(dayCount: number): MoodEntry[] {
         roundToScale(2.5 + Math.sin(daysAgo / 41) * 0.7 + Math.sin(daysAgo * 1.1 - 0.6)),
       ),
     );
+}
+
+/**
+ * Returns one entry a day. Energy is mostly low on the days with a meeting, and mood is mostly good
+ * on the days with the user's interest. Noise has no effect.
+ */
+export function createTaggedEntries(dayCount: number): MoodEntry[] {
+  return Array.from({ length: dayCount }, (_, daysAgo) => {
+    const hasMeeting = [1, 4, 9, 11, 17, 18].includes(daysAgo % 19);
+    const hasInterest = [0, 5, 6, 13, 15, 20, 21].includes(daysAgo % 23);
+    const hasNoise = daysAgo % 5 === 2;
+    const isEnergyLow = hasMeeting !== (daysAgo % 8 === 3);
+    const isMoodGood = hasInterest !== (daysAgo % 10 === 7);
+    const tags = { meeting: hasMeeting, interest: hasInterest, noise: hasNoise };
+    return {
+      ...createMoodEntry(daysAgo, isMoodGood ? 4 : 3, isEnergyLow ? 2 : 3),
+      tagIds: Object.entries(tags).flatMap(([tagId, isPresent]) => (isPresent ? [tagId] : [])),
+    };
+  });
 }
 
 export function seedMoodEntries(entries: MoodEntry[]): (context: AppContext) => Promise<void> {

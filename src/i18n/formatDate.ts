@@ -1,4 +1,5 @@
 import { getLocalNoon } from '../domain/common/dates';
+import { findRecordTime, splitLocalTime, type Timestamp } from '../domain/common/localTime';
 import type { LocalDate } from '../schemas/datedRecord';
 import { calendar } from './ptBR/calendar';
 
@@ -11,6 +12,14 @@ export function formatClockTime(hour: number, minute: number): string {
 export function formatTime(instant: Date | string): string {
   const time = new Date(instant);
   return formatClockTime(time.getHours(), time.getMinutes());
+}
+
+/** "9:41", the local time at which a record was made. Undefined when it cannot be known. */
+export function formatRecordTime(timestamp: Timestamp): string | undefined {
+  const time = findRecordTime(timestamp);
+  if (time === null) return undefined;
+  const { hour, minute } = splitLocalTime(time);
+  return formatClockTime(hour, minute);
 }
 
 /** "janeiro" */

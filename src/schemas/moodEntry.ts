@@ -20,6 +20,11 @@ const scaleAnswerSchema = z.custom<ScaleAnswer | undefined>(
   (value) => value === undefined || value === null || SCALE_VALUES.includes(value),
 );
 
+/** False for an entry that has only a note. */
+export function hasScaleAnswer({ mood, energy }: ScaleAnswers): boolean {
+  return mood !== undefined || energy !== undefined;
+}
+
 export function hasBothAnswers({ mood, energy }: ScaleAnswers): boolean {
   return mood !== undefined && energy !== undefined;
 }

@@ -11,6 +11,7 @@ import { buildReportHtml } from '../documents/report/buildReportHtml';
 import { translate } from '../i18n/translate';
 import * as wording from '../content/screenerContent';
 import type { LocalDate } from '../schemas/datedRecord';
+import { hasScaleAnswer } from '../schemas/moodEntry';
 import type { StoreContext } from './storeContext';
 
 export interface ReportState {
@@ -33,7 +34,7 @@ export function createReportStore({ services, repositories }: StoreContext): Sto
         repositories.screeners.readRange(firstDate, lastDate),
       ]);
       if (loadNumber !== loadCount) return;
-      const history = createMoodHistory(period, today, entries);
+      const history = createMoodHistory(period, today, entries.filter(hasScaleAnswer));
       set({ data: { ...history, lastDate: getLastDate(history.lastDate, screeners), screeners } });
     },
     async shareReport(data, options, nickname) {

@@ -1,8 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { stepReminderTime } from '../../domain/settings/settingSteps';
-import { useAppearance } from '../../hooks/useAppearance';
 import { useSetting } from '../../hooks/useSetting';
 import { formatReminderSummary } from '../../i18n/formatReminder';
 import { translate } from '../../i18n/translate';
@@ -12,7 +9,7 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { SectionHeading } from '../ui/SectionHeading';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { Stepper } from './Stepper';
+import { TimeSteppers } from './TimeSteppers';
 
 const PRESETS = [
   { name: 'morning', hour: 9 },
@@ -20,12 +17,9 @@ const PRESETS = [
   { name: 'evening', hour: 19 },
 ] as const;
 
-const UNITS = ['hour', 'minute'] as const;
-
 /** Inline, because the system's time dialog would cover the crisis button. */
 export function ReminderTimePicker(): ReactElement {
   const { value: time, saveValue, saveError } = useSetting('reminderTime');
-  const { isLargeText } = useAppearance();
 
   function saveTime(nextTime: ReminderTime): void {
     void saveValue(nextTime, formatReminderSummary(nextTime));
@@ -44,19 +38,7 @@ export function ReminderTimePicker(): ReactElement {
           value={time.minute === 0 ? time.hour : null}
           onChange={(hour) => saveTime({ hour, minute: 0 })}
         />
-        {UNITS.map((unit) => (
-          <View key={unit} className={isLargeText ? 'flex-col gap-1' : 'flex-row items-center'}>
-            <AppText variant="strong" className={isLargeText ? 'w-full' : 'w-1/3'}>
-              {translate(`reminder.${unit}.label`)}
-            </AppText>
-            <Stepper
-              valueText={String(time[unit]).padStart(2, '0')}
-              decreaseLabel={translate(`reminder.${unit}.decrease`)}
-              increaseLabel={translate(`reminder.${unit}.increase`)}
-              onStep={(direction) => saveTime(stepReminderTime(time, unit, direction))}
-            />
-          </View>
-        ))}
+        <TimeSteppers time={time} onChange={saveTime} />
         <SaveErrorNotice error={saveError} />
         <AppText variant="caption" color="textMuted">
           {translate('reminder.timeHint')}

@@ -35,12 +35,12 @@ export const report = {
     name: 'Nome',
     origin: 'Registros feitos pela própria pessoa no app Ao Lado.',
     moodCount: '%{entryCount} em %{dayCount}.',
-    dayCount: { one: '1 dia', other: '%{count} dias' },
     blankMeaning: {
       day: 'Dias sem registro ficam em branco.',
       week: 'Semanas sem registro ficam em branco.',
     },
     scaleSummary: 'média %{average} (mínimo %{min}, máximo %{max})',
+    unknownCount: '%{count} “não sei”, fora da média',
     screenersHeading: 'Questionários de rastreio',
     screeningNote:
       'São resultados de rastreio, não são um diagnóstico. Precisam de avaliação profissional.',
