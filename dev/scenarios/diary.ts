@@ -29,7 +29,11 @@ const results = [
 ];
 
 async function seedDiary({ repositories }: AppContext): Promise<void> {
-  await repositories.moodEntries.mergeRecords([...createMoodEntries(365).slice(2), taggedEntry, notedEntry]);
+  await repositories.moodEntries.mergeRecords([
+    ...createMoodEntries(365).slice(2),
+    taggedEntry,
+    notedEntry,
+  ]);
   await repositories.diaryTags.saveRecord(OWN_TAG);
   await repositories.screeners.mergeRecords(results);
   await repositories.dailyMissions.saveRecord({
@@ -62,7 +66,10 @@ export const diaryScenarios: Scenario[] = [
     steps: [{ press: 'Humor: muito ruim' }, { press: 'Energia: muito baixa' }],
   },
   { name: 'check-in-undone', steps: [...checkInSteps, { press: 'Desfazer' }] },
-  { name: 'check-in-choice', steps: [...checkInSteps, { skipMs: 300_000 }, { press: 'Humor: ruim' }] },
+  {
+    name: 'check-in-choice',
+    steps: [...checkInSteps, { skipMs: 300_000 }, { press: 'Humor: ruim' }],
+  },
   {
     name: 'check-in-after-midnight',
     setUp: ({ services }) => services.clock.setNow(`${SAMPLE_TODAY}T00:20:00-03:00`),
@@ -70,10 +77,18 @@ export const diaryScenarios: Scenario[] = [
   },
   { name: 'check-in-save-failed', setUp: failWrites, steps: checkInSteps },
   { name: 'check-in-screen', route: checkInRoute },
-  { name: 'check-in-past-day', route: { name: 'CheckIn', params: { pastDate: '2027-01-04' } }, steps: checkInSteps },
+  {
+    name: 'check-in-past-day',
+    route: { name: 'CheckIn', params: { pastDate: '2027-01-04' } },
+    steps: checkInSteps,
+  },
   { name: 'diary-empty', tab: 'Diary' },
   { name: 'diary-month', ...diary },
-  { name: 'diary-month-energy', ...diary, steps: [{ press: 'Mês anterior' }, { press: 'Energia' }] },
+  {
+    name: 'diary-month-energy',
+    ...diary,
+    steps: [{ press: 'Mês anterior' }, { press: 'Energia' }],
+  },
   { name: 'diary-day', ...diary, steps: [{ press: 'Mês anterior' }, { press: '24 de dezembro' }] },
   {
     name: 'diary-loading',
@@ -86,9 +101,16 @@ export const diaryScenarios: Scenario[] = [
   { name: 'diary-read-failed', tab: 'Diary', setUp: failReads(/moodEntries/) },
   { name: 'diary-year', ...year },
   { name: 'diary-entry', ...editor },
-  { name: 'diary-entry-note', ...createRouteScenario({ name: 'MoodEntry', params: { entry: notedEntry } }) },
+  {
+    name: 'diary-entry-note',
+    ...createRouteScenario({ name: 'MoodEntry', params: { entry: notedEntry } }),
+  },
   { name: 'diary-entry-move', ...editor, steps: [{ press: 'Mudar' }] },
-  { name: 'diary-entry-future', ...editor, steps: [{ press: 'Mudar' }, { press: 'Hoje' }, { press: 'Concluir' }] },
+  {
+    name: 'diary-entry-future',
+    ...editor,
+    steps: [{ press: 'Mudar' }, { press: 'Hoje' }, { press: 'Concluir' }],
+  },
   { name: 'diary-entry-new-tag', ...editor, steps: [{ press: 'Ver todas' }, { press: 'Outro' }] },
   { name: 'diary-entry-remove', ...editor, steps: [{ press: 'Apagar registro' }] },
   { name: 'diary-tags', ...createRouteScenario({ name: 'DiaryTags' }) },
@@ -101,7 +123,11 @@ export const diaryScenarios: Scenario[] = [
   { name: 'diary-chart-empty', route: chart.route },
   { name: 'diary-chart-results', ...createRouteScenario({ name: 'ScreenerHistory' }) },
   { name: 'diary-patterns', route: patternsRoute, setUp: seedMoodEntries(createTaggedEntries(90)) },
-  { name: 'diary-patterns-few-days', route: patternsRoute, setUp: seedMoodEntries(createTaggedEntries(8)) },
+  {
+    name: 'diary-patterns-few-days',
+    route: patternsRoute,
+    setUp: seedMoodEntries(createTaggedEntries(8)),
+  },
   { name: 'diary-guided-note', route: guidedNoteRoute },
   {
     name: 'diary-guided-note-saved',

@@ -2,7 +2,12 @@ import { BUILT_IN_TAG_IDS } from '../../src/constants/diaryTags';
 import type { DiaryTag } from '../../src/schemas/diaryTag';
 import type { Random } from '../../src/services/random';
 
-export const OWN_TAG: DiaryTag = { id: 'own-choir', group: 'event', name: 'Coral', isHidden: false };
+export const OWN_TAG: DiaryTag = {
+  id: 'own-choir',
+  group: 'event',
+  name: 'Coral',
+  isHidden: false,
+};
 
 const TAG_IDS = [...BUILT_IN_TAG_IDS.event, ...BUILT_IN_TAG_IDS.body, OWN_TAG.id];
 const TAGS_PER_ENTRY = 3;
@@ -19,7 +24,10 @@ const SENTENCES = [
 ];
 
 function pickItems(random: Random, items: readonly string[], count: number): string[] {
-  return Array.from({ length: count }, () => items[Math.floor(random.getFraction() * items.length)] ?? '');
+  return Array.from(
+    { length: count },
+    () => items[Math.floor(random.getFraction() * items.length)] ?? '',
+  );
 }
 
 export function generateTagIds(random: Random): string[] {

@@ -53,7 +53,12 @@ export function generateHistory(
 
   function createRecord(date: LocalDate, hour: number, minute = 0): DatedRecord {
     const at = new Date(Date.parse(`${date}T00:00:00-03:00`) + (hour * 60 + minute) * 60_000);
-    return { id: random.createId(), at: at.toISOString(), date, time: joinLocalTime({ hour, minute }) };
+    return {
+      id: random.createId(),
+      at: at.toISOString(),
+      date,
+      time: joinLocalTime({ hour, minute }),
+    };
   }
 
   function createDetails(date: LocalDate, dayIndex: number): Partial<MoodEntry> {

@@ -2,7 +2,13 @@ import { addDays } from '../domain/common/dates';
 import type { Timestamp } from '../domain/common/localTime';
 import { getYear } from '../domain/diary/calendar';
 import type { LocalDate } from '../schemas/datedRecord';
-import { formatDayAndMonth, formatLongDate, formatMonth, formatRecordTime, formatWeekday } from './formatDate';
+import {
+  formatDayAndMonth,
+  formatLongDate,
+  formatMonth,
+  formatRecordTime,
+  formatWeekday,
+} from './formatDate';
 import { translate } from './translate';
 
 /** Names `date` in a list: the year appears only when it is not that of `today`. */
@@ -11,8 +17,7 @@ export function formatDayHeading(
   today: LocalDate,
 ): { title: string; subtitle: string } {
   const weekday = formatWeekday(date);
-  const day =
-    getYear(date) === getYear(today) ? formatDayAndMonth(date) : formatLongDate(date);
+  const day = getYear(date) === getYear(today) ? formatDayAndMonth(date) : formatLongDate(date);
   if (date !== today && date !== addDays(today, -1)) return { title: day, subtitle: weekday };
   return {
     title: translate(date === today ? 'diary.today' : 'diary.yesterday'),

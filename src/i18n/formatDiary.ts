@@ -59,6 +59,8 @@ export function formatGuidedNote(answers: GuidedNoteAnswers): string {
   ] as const;
   return sections
     .filter(([, answer]) => answer !== '')
-    .map(([question, answer]) => `${translate(`diary.guidedNote.questions.${question}`)}\n${answer}`)
+    .map(
+      ([question, answer]) => `${translate(`diary.guidedNote.questions.${question}`)}\n${answer}`,
+    )
     .join('\n\n');
 }

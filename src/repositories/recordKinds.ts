@@ -105,7 +105,11 @@ export const RECORD_KINDS = {
   moodEntries: defineMovableLog({
     schema: moodEntrySchema,
     maxCount: 1000,
-    section: { label: 'userData.sections.moodEntries', mergeRule: keepLatestEdit, getText: ({ note }) => note ?? null },
+    section: {
+      label: 'userData.sections.moodEntries',
+      mergeRule: keepLatestEdit,
+      getText: ({ note }) => note ?? null,
+    },
   }),
   diaryTags: defineList({
     schema: diaryTagSchema,

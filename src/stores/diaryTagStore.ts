@@ -11,7 +11,10 @@ export interface DiaryTagState {
   saveTag(tag: DiaryTag): Promise<void>;
 }
 
-export function createDiaryTagStore({ services, repositories }: StoreContext): StoreApi<DiaryTagState> {
+export function createDiaryTagStore({
+  services,
+  repositories,
+}: StoreContext): StoreApi<DiaryTagState> {
   return createStore((set) => ({
     tags: listTags([]),
     loadTags: async () => set({ tags: listTags(await repositories.diaryTags.readAll()) }),

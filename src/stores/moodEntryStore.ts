@@ -27,7 +27,10 @@ export interface MoodEntryState extends DiaryReads {
   applyCheckInWrite(write: CheckInWrite): Promise<void>;
 }
 
-export function createMoodEntryStore({ services, repositories }: StoreContext): StoreApi<MoodEntryState> {
+export function createMoodEntryStore({
+  services,
+  repositories,
+}: StoreContext): StoreApi<MoodEntryState> {
   const checkInMutex = new Mutex();
   /** The stored version of each check-in's entry. A write that failed does not change it. */
   const storedEntriesById = new Map<string, MoodEntry>();

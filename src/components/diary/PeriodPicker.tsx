@@ -10,11 +10,7 @@ interface PeriodPickerProps {
   onChange(period: Period): void;
 }
 
-export function PeriodPicker({
-  periods,
-  value,
-  onChange,
-}: PeriodPickerProps): ReactElement {
+export function PeriodPicker({ periods, value, onChange }: PeriodPickerProps): ReactElement {
   return (
     <SegmentedControl
       label={translate('diary.period')}

@@ -20,19 +20,19 @@ export function TimeSteppers({ time, onChange }: TimeSteppersProps): ReactElemen
   const { isLargeText } = useAppearance();
   return (
     <>
-        {UNITS.map((unit) => (
-          <View key={unit} className={isLargeText ? 'flex-col gap-1' : 'flex-row items-center'}>
-            <AppText variant="strong" className={isLargeText ? 'w-full' : 'w-1/3'}>
-              {translate(`reminder.${unit}.label`)}
-            </AppText>
-            <Stepper
-              valueText={String(time[unit]).padStart(2, '0')}
-              decreaseLabel={translate(`reminder.${unit}.decrease`)}
-              increaseLabel={translate(`reminder.${unit}.increase`)}
-              onStep={(direction) => onChange(stepReminderTime(time, unit, direction))}
-            />
-          </View>
-        ))}
+      {UNITS.map((unit) => (
+        <View key={unit} className={isLargeText ? 'flex-col gap-1' : 'flex-row items-center'}>
+          <AppText variant="strong" className={isLargeText ? 'w-full' : 'w-1/3'}>
+            {translate(`reminder.${unit}.label`)}
+          </AppText>
+          <Stepper
+            valueText={String(time[unit]).padStart(2, '0')}
+            decreaseLabel={translate(`reminder.${unit}.decrease`)}
+            increaseLabel={translate(`reminder.${unit}.increase`)}
+            onStep={(direction) => onChange(stepReminderTime(time, unit, direction))}
+          />
+        </View>
+      ))}
     </>
   );
 }

@@ -24,7 +24,8 @@ function buildPlot(scale: ScaleName, top: number, geometry: ChartGeometry): stri
     `<g transform="translate(0 ${top})" fill="${color}">`,
     `<text x="-156" y="16" font-weight="bold">${getScaleLabel(scale)}</text>`,
     ...gridLines.map(
-      ({ value, y }) => `<text x="-100" y="${y + 4}">${value} ${getValueLabel(scale, value)}</text>`,
+      ({ value, y }) =>
+        `<text x="-100" y="${y + 4}">${value} ${getValueLabel(scale, value)}</text>`,
     ),
     `<path d="${gridLines.map(({ y }) => `M0,${y}H${PLOT_SIZE.width}`).join('')}" stroke="${PRINT_COLORS.border}"/>`,
     `<path d="${series[scale].linePath}" fill="none" stroke="${color}" stroke-width="${strokeWidth}" stroke-linejoin="round"/>`,

@@ -52,7 +52,15 @@ export type CheckInAction =
   | { type: 'return'; nowMs: number };
 
 export function createCheckIn(pastDate: LocalDate | null): CheckInState {
-  return { answers: {}, isYesterday: false, pastDate, versions: [], changedAtMs: null, write: null, writeResult: null };
+  return {
+    answers: {},
+    isYesterday: false,
+    pastDate,
+    versions: [],
+    changedAtMs: null,
+    write: null,
+    writeResult: null,
+  };
 }
 
 /** Returns whether the user must say if the latest taps are a new entry or a correction. */
@@ -158,7 +166,9 @@ export function reduceCheckIn(state: CheckInState, action: CheckInAction): Check
     case 'retry':
       return { ...state, write: state.write && { ...state.write }, writeResult: null };
     case 'finishWrite':
-      return action.write === state.write ? { ...state, writeResult: { error: action.error } } : state;
+      return action.write === state.write
+        ? { ...state, writeResult: { error: action.error } }
+        : state;
     case 'leave':
       return isWritten && !isChoiceOpen(state) ? createCheckIn(state.pastDate) : state;
     case 'return': {
@@ -170,7 +180,9 @@ export function reduceCheckIn(state: CheckInState, action: CheckInAction): Check
 
 /** Returns the entry once storage holds its current version and no choice is open. */
 export function findStoredEntry(state: CheckInState): MoodEntry | undefined {
-  return state.writeResult?.error === null && !isChoiceOpen(state) ? state.versions.at(-1) : undefined;
+  return state.writeResult?.error === null && !isChoiceOpen(state)
+    ? state.versions.at(-1)
+    : undefined;
 }
 
 /** Returns whether the entry, or the one that the next taps create, is for the day before `today`. */

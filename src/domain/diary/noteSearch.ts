@@ -36,7 +36,10 @@ export function getNoteExcerpt(note: string, query: string): string {
   const matchIndex = foldText(note)
     .split(' ')
     .findIndex((word) => terms.some((term) => word.includes(term)));
-  const startIndex = Math.max(0, Math.min(matchIndex - LEADING_WORD_COUNT, words.length - EXCERPT_WORD_COUNT));
+  const startIndex = Math.max(
+    0,
+    Math.min(matchIndex - LEADING_WORD_COUNT, words.length - EXCERPT_WORD_COUNT),
+  );
   const endIndex = startIndex + EXCERPT_WORD_COUNT;
   const excerpt = words.slice(startIndex, endIndex).join(' ');
   return `${startIndex > 0 ? '… ' : ''}${excerpt}${endIndex < words.length ? ' …' : ''}`;

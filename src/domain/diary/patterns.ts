@@ -109,7 +109,9 @@ function listComparisons(days: Day[], scale: ScaleName): Comparison[] {
 
 function getSerialPValue({ pattern, observations }: Comparison): number {
   return getPrewhitenedPValue(
-    new Map(observations.map(({ dayIndex, tagIds }) => [dayIndex, Number(tagIds.has(pattern.tagId))])),
+    new Map(
+      observations.map(({ dayIndex, tagIds }) => [dayIndex, Number(tagIds.has(pattern.tagId))]),
+    ),
     new Map(observations.map(({ dayIndex, isMatch }) => [dayIndex, Number(isMatch)])),
   );
 }
@@ -165,7 +167,9 @@ export function analyzePatterns(entries: readonly MoodEntry[]): PatternAnalysis 
 }
 
 /** Returns what an `analysis` without a pattern lacks first. */
-export function getMissingInput(analysis: PatternAnalysis): 'entries' | 'tags' | 'days' | 'evidence' {
+export function getMissingInput(
+  analysis: PatternAnalysis,
+): 'entries' | 'tags' | 'days' | 'evidence' {
   if (analysis.dayCount === 0) return 'entries';
   if (analysis.tagCounts.length === 0) return 'tags';
   return analysis.hasComparison ? 'evidence' : 'days';

@@ -41,7 +41,9 @@ function mapSeries(
   series: DaySeries,
   transformValue: (value: number, dayIndex: number) => number,
 ): DaySeries {
-  return new Map(Array.from(series, ([dayIndex, value]) => [dayIndex, transformValue(value, dayIndex)]));
+  return new Map(
+    Array.from(series, ([dayIndex, value]) => [dayIndex, transformValue(value, dayIndex)]),
+  );
 }
 
 function subtractMean(series: DaySeries): DaySeries {

@@ -87,7 +87,8 @@ export const diary = {
     closeTimestampLabel: 'Fechar a escolha de dia e hora',
     note: 'Anotação (opcional)',
     inFuture: 'Este horário ainda não chegou. Escolha um dia ou uma hora anterior.',
-    empty: 'Escreva uma anotação ou escolha o humor e a energia. Você também pode apagar o registro.',
+    empty:
+      'Escreva uma anotação ou escolha o humor e a energia. Você também pode apagar o registro.',
     remove: 'Apagar registro',
     removeQuestion: 'Apagar este registro? Não é possível desfazer.',
     removeConfirm: 'Apagar',
@@ -105,7 +106,8 @@ export const diary = {
     newName: 'Nome da nova etiqueta',
     rename: 'Mudar o nome',
     renameLabel: 'Novo nome',
-    renameHint: 'O nome muda também nos registros antigos. Para outro assunto, crie outra etiqueta.',
+    renameHint:
+      'O nome muda também nos registros antigos. Para outro assunto, crie outra etiqueta.',
     saveName: 'Salvar etiqueta',
     duplicate: 'Já existe uma etiqueta com esse nome.',
     tooMany: 'O limite é de %{maxCount} etiquetas criadas por você. Use uma que já existe.',

@@ -24,7 +24,9 @@ function getQuestion(date: LocalDate, today: LocalDate): string {
 }
 
 /** The two-tap check-in for today, yesterday or `pastDate`. */
-export function CheckInScreen({ route }: StaticScreenProps<{ pastDate?: LocalDate }>): ReactElement {
+export function CheckInScreen({
+  route,
+}: StaticScreenProps<{ pastDate?: LocalDate }>): ReactElement {
   const { pastDate } = route.params;
   const today = useToday();
   const { closeScreen, replaceScreen } = useRouteActions();
@@ -43,7 +45,11 @@ export function CheckInScreen({ route }: StaticScreenProps<{ pastDate?: LocalDat
       footer={
         entry && (
           <>
-            <Button variant="secondary" label={translate('diary.checkIn.addDetails')} onPress={() => replaceScreen('MoodEntry', { entry })} />
+            <Button
+              variant="secondary"
+              label={translate('diary.checkIn.addDetails')}
+              onPress={() => replaceScreen('MoodEntry', { entry })}
+            />
             <Button label={translate('diary.finish')} onPress={closeScreen} />
           </>
         )

@@ -40,10 +40,26 @@ export function DiaryScreen(): ReactElement {
     <Screen>
       <WideColumn>
         <ShortcutRow>
-          <ShortcutTile icon={Plus} label={translate('diary.shortcuts.checkIn')} onPress={() => navigation.navigate('CheckIn', {})} />
-          <ShortcutTile icon={ChartNoAxesColumn} label={translate('diary.shortcuts.patterns')} onPress={() => navigation.navigate('Patterns')} />
-          <ShortcutTile icon={ClipboardList} label={translate('diary.shortcuts.screeners')} onPress={() => navigation.navigate('Screeners')} />
-          <ShortcutTile icon={Stethoscope} label={translate('diary.shortcuts.report')} onPress={() => navigation.navigate('Report')} />
+          <ShortcutTile
+            icon={Plus}
+            label={translate('diary.shortcuts.checkIn')}
+            onPress={() => navigation.navigate('CheckIn', {})}
+          />
+          <ShortcutTile
+            icon={ChartNoAxesColumn}
+            label={translate('diary.shortcuts.patterns')}
+            onPress={() => navigation.navigate('Patterns')}
+          />
+          <ShortcutTile
+            icon={ClipboardList}
+            label={translate('diary.shortcuts.screeners')}
+            onPress={() => navigation.navigate('Screeners')}
+          />
+          <ShortcutTile
+            icon={Stethoscope}
+            label={translate('diary.shortcuts.report')}
+            onPress={() => navigation.navigate('Report')}
+          />
         </ShortcutRow>
         {status !== 'loading' && (
           <LoadGate status={status}>
@@ -83,7 +99,10 @@ export function DiaryScreen(): ReactElement {
           <AppText variant="caption" color="textMuted">
             {translate('diary.localOnly')}
           </AppText>
-          <TextLink label={translate('diary.changePhone')} onPress={() => navigation.navigate('ChangePhone')} />
+          <TextLink
+            label={translate('diary.changePhone')}
+            onPress={() => navigation.navigate('ChangePhone')}
+          />
         </View>
       </WideColumn>
     </Screen>

@@ -46,7 +46,11 @@ export function DiarySearchScreen({ route }: StaticScreenProps<{ tagId?: string 
           <>
             {search.isSearching && <Skeleton rowCount={1} />}
             {search.showOlder && (
-              <Button variant="secondary" label={translate('diary.search.showOlder')} onPress={search.showOlder} />
+              <Button
+                variant="secondary"
+                label={translate('diary.search.showOlder')}
+                onPress={search.showOlder}
+              />
             )}
           </>
         )
@@ -56,7 +60,11 @@ export function DiarySearchScreen({ route }: StaticScreenProps<{ tagId?: string 
         label={translate('diary.search.field')}
         value={input}
         onChangeText={setInput}
-        error={isTooLong ? translate('common.textProblem.tooLong', { maxLength: QUERY_MAX_LENGTH }) : undefined}
+        error={
+          isTooLong
+            ? translate('common.textProblem.tooLong', { maxLength: QUERY_MAX_LENGTH })
+            : undefined
+        }
         returnKeyType="search"
         autoCapitalize="none"
         autoComplete="off"
@@ -66,10 +74,16 @@ export function DiarySearchScreen({ route }: StaticScreenProps<{ tagId?: string 
       <TagFilter selectedIds={tagIds} onChange={setTagIds} />
       {search.status === 'failed' ? <ReadFailureNotice /> : <ReadProblemNotice />}
       {entries.length > 0 && (
-        <SectionHeading title={translate(hasFilter ? 'diary.search.results' : 'diary.search.allNotes')} />
+        <SectionHeading
+          title={translate(hasFilter ? 'diary.search.results' : 'diary.search.allNotes')}
+        />
       )}
       {isEmpty && !isTooLong && (
-        <EmptyState icon={SearchIcon} title={translate(`diary.search.${emptyKey}Title`)} body={translate(`diary.search.${emptyKey}Body`)} />
+        <EmptyState
+          icon={SearchIcon}
+          title={translate(`diary.search.${emptyKey}Title`)}
+          body={translate(`diary.search.${emptyKey}Body`)}
+        />
       )}
     </ListScreen>
   );

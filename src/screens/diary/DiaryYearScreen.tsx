@@ -45,8 +45,14 @@ export function DiaryYearScreen({ route }: StaticScreenProps<{ year: string }>):
         <ReadProblemNotice />
         <Card variant="flush" className="gap-1 px-2.5 pb-4">
           <PeriodHeader
-            previous={{ label: translate('diary.year.previous'), target: years.filter((other) => other < year).at(-1) }}
-            next={{ label: translate('diary.year.next'), target: years.find((other) => other > year) }}
+            previous={{
+              label: translate('diary.year.previous'),
+              target: years.filter((other) => other < year).at(-1),
+            }}
+            next={{
+              label: translate('diary.year.next'),
+              target: years.find((other) => other > year),
+            }}
             onChange={setYear}
           >
             <AppText role="heading" variant="heading" aria-live="polite">

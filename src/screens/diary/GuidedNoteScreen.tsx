@@ -29,7 +29,11 @@ export function GuidedNoteScreen(): ReactElement {
   if (!isSaved) return <GuidedNoteForm onSaved={showEnding} />;
   return (
     <Screen footer={<Button label={translate('diary.finish')} onPress={closeScreen} />}>
-      <EmptyState icon={NotebookPen} title={translate('diary.guidedNote.saved')} body={translate('diary.guidedNote.ending')} />
+      <EmptyState
+        icon={NotebookPen}
+        title={translate('diary.guidedNote.saved')}
+        body={translate('diary.guidedNote.ending')}
+      />
       <ListRow
         icon={Wind}
         title={translate('diary.breathe')}

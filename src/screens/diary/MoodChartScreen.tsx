@@ -41,7 +41,11 @@ export function MoodChartScreen(): ReactElement {
         {history?.entries.some(hasScaleAnswer) ? (
           <MoodChart history={history} />
         ) : (
-          <EmptyState icon={ChartLine} title={translate('diary.chart.emptyTitle')} body={translate('diary.chart.emptyBody')} />
+          <EmptyState
+            icon={ChartLine}
+            title={translate('diary.chart.emptyTitle')}
+            body={translate('diary.chart.emptyBody')}
+          />
         )}
         {results.length > 0 && (
           <>
@@ -49,7 +53,11 @@ export function MoodChartScreen(): ReactElement {
             <AppText variant="caption" color="textMuted">
               {translate('diary.chart.screenerNote')}
             </AppText>
-            <TextLink label={translate('diary.chart.openResults')} onPress={() => navigation.navigate('ScreenerHistory')} className="-mt-3" />
+            <TextLink
+              label={translate('diary.chart.openResults')}
+              onPress={() => navigation.navigate('ScreenerHistory')}
+              className="-mt-3"
+            />
           </>
         )}
       </LoadGate>

@@ -44,7 +44,10 @@ export function MoodEntryScreen({ route }: StaticScreenProps<{ entry: MoodEntry 
   }
 
   const noteSection = (
-    <><TextField {...form.getField('note')} label={translate('diary.entry.note')} /><FormFeedback form={form} /></>
+    <>
+      <TextField {...form.getField('note')} label={translate('diary.entry.note')} />
+      <FormFeedback form={form} />
+    </>
   );
   // An existing note is what the user opens the entry to read, so it precedes the tags.
   const isNoteFirst = entry.note !== undefined;
@@ -56,9 +59,19 @@ export function MoodEntryScreen({ route }: StaticScreenProps<{ entry: MoodEntry 
       {isNoteFirst && noteSection}
       <LoadGate status={tagStatus}>
         {TAG_GROUPS.map((group) => (
-          <TagPicker key={group} group={group} selectedIds={form.value.tagIds} onChange={(tagIds) => form.setFields({ tagIds })} />
+          <TagPicker
+            key={group}
+            group={group}
+            selectedIds={form.value.tagIds}
+            onChange={(tagIds) => form.setFields({ tagIds })}
+          />
         ))}
-        <TextLink icon={Tags} label={translate('diary.tags.edit')} onPress={() => navigation.navigate('DiaryTags')} className="-my-1" />
+        <TextLink
+          icon={Tags}
+          label={translate('diary.tags.edit')}
+          onPress={() => navigation.navigate('DiaryTags')}
+          className="-my-1"
+        />
       </LoadGate>
       {!isNoteFirst && noteSection}
       <RemoveControl

@@ -49,7 +49,9 @@ export function PatternsScreen(): ReactElement {
           <EmptyState
             icon={ChartNoAxesColumn}
             title={translate('diary.patterns.noneTitle')}
-            body={translate(`diary.patterns.missing.${getMissingInput(analysis)}`, { minDayCount: GROUP_MIN_DAY_COUNT })}
+            body={translate(`diary.patterns.missing.${getMissingInput(analysis)}`, {
+              minDayCount: GROUP_MIN_DAY_COUNT,
+            })}
           />
         )}
         <ChartLink />

@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 
+import { GuidedNoteLink } from '../../components/diary/entry/GuidedNoteLink';
 import { FilteredSituationList } from '../../components/practice/FilteredSituationList';
 import { ListBanner } from '../../components/practice/ListBanner';
 import { ListHeading } from '../../components/practice/ListHeading';
@@ -18,6 +19,7 @@ export function TopicScreen({ route }: StaticScreenProps<{ tag: TopicTag }>): Re
         title={translate(`practice.topics.${tag}`)}
         description={translate(`practice.topicExplanations.${tag}`)}
       />
+      {tag === 'rumination' && <GuidedNoteLink />}
     </FilteredSituationList>
   );
 }

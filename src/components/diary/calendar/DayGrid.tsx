@@ -75,7 +75,11 @@ export function DayGrid({ month, selectedDate, findMark, onSelect }: DayGridProp
 
   if (isLargeText) {
     return (
-      <View role="radiogroup" aria-label={translate('diary.calendar.days')} className="flex-row flex-wrap px-2">
+      <View
+        role="radiogroup"
+        aria-label={translate('diary.calendar.days')}
+        className="flex-row flex-wrap px-2"
+      >
         {listMonthDates(month).map(renderDay)}
       </View>
     );
@@ -93,7 +97,11 @@ export function DayGrid({ month, selectedDate, findMark, onSelect }: DayGridProp
       {listMonthWeeks(month).map((week, rowIndex) => (
         <View key={rowIndex} className="flex-row">
           {week.map((date, columnIndex) =>
-            date ? renderDay(date) : <View key={columnIndex} className="flex-1 border-[1.5px] border-transparent" />,
+            date ? (
+              renderDay(date)
+            ) : (
+              <View key={columnIndex} className="flex-1 border-[1.5px] border-transparent" />
+            ),
           )}
         </View>
       ))}

@@ -26,7 +26,13 @@ interface MonthTileProps {
 }
 
 /** One month of the year view, with a dot for each day that has an entry. */
-export function MonthTile({ month, entries, scale, isDisabled, onPress }: MonthTileProps): ReactElement {
+export function MonthTile({
+  month,
+  entries,
+  scale,
+  isDisabled,
+  onPress,
+}: MonthTileProps): ReactElement {
   const colors = useColors();
   const { isLargeText } = useAppearance();
   const entryCount = translate('diary.entryCount', { count: entries.length });
@@ -56,14 +62,20 @@ export function MonthTile({ month, entries, scale, isDisabled, onPress }: MonthT
         </AppText>
       ) : (
         <Svg aria-hidden width={7 * DOT_PITCH} height={6 * DOT_PITCH}>
-          {Array.from(groupBy(dots, ({ value }) => value), ([value, valueDots]) => (
-            <Path
-              key={value}
-              d={buildMarkerPath(valueDots.map(({ point }) => point), value ? DOT_RADIUS : DOT_RADIUS - 1)}
-              fill={value ? DAY_DOT_COLORS[scale][value] : 'none'}
-              stroke={value ? 'none' : colors.outline}
-            />
-          ))}
+          {Array.from(
+            groupBy(dots, ({ value }) => value),
+            ([value, valueDots]) => (
+              <Path
+                key={value}
+                d={buildMarkerPath(
+                  valueDots.map(({ point }) => point),
+                  value ? DOT_RADIUS : DOT_RADIUS - 1,
+                )}
+                fill={value ? DAY_DOT_COLORS[scale][value] : 'none'}
+                stroke={value ? 'none' : colors.outline}
+              />
+            ),
+          )}
         </Svg>
       )}
     </Touchable>

@@ -18,7 +18,12 @@ interface PeriodHeaderProps extends PropsWithChildren {
 }
 
 /** The title of a month or a year, between the buttons that open the previous and the next. */
-export function PeriodHeader({ previous, next, onChange, children }: PeriodHeaderProps): ReactElement {
+export function PeriodHeader({
+  previous,
+  next,
+  onChange,
+  children,
+}: PeriodHeaderProps): ReactElement {
   function renderStep({ label, target }: Step, icon: typeof ChevronLeft): ReactElement {
     return (
       <IconButton

@@ -38,7 +38,8 @@ export function MoodChart({ history }: { history: MoodHistory }): ReactElement {
 
   function renderPlot(scale: ScaleName): ReactElement {
     const count = listScaleValues(history.entries, scale).length;
-    if (count === 0) return <AppText color="textMuted">{translate('diary.chart.noValues')}</AppText>;
+    if (count === 0)
+      return <AppText color="textMuted">{translate('diary.chart.noValues')}</AppText>;
     return (
       <View
         accessible
@@ -51,18 +52,34 @@ export function MoodChart({ history }: { history: MoodHistory }): ReactElement {
       >
         <View className="self-end">
           <Svg width={width} height={PLOT_HEIGHT}>
-            <Path d={gridLines.map(({ y }) => `M0,${y}H${width}`).join('')} stroke={colors.border} />
-            <SeriesPaths series={series[scale]} color={colors[SCALE_COLOR_TOKENS[scale]]} strokeWidth={strokeWidth} />
+            <Path
+              d={gridLines.map(({ y }) => `M0,${y}H${width}`).join('')}
+              stroke={colors.border}
+            />
+            <SeriesPaths
+              series={series[scale]}
+              color={colors[SCALE_COLOR_TOKENS[scale]]}
+              strokeWidth={strokeWidth}
+            />
           </Svg>
         </View>
         {gridLines.map(({ value, y }) => (
-          <ChartLabel key={value} text={getValueLabel(scale, value)} style={{ top: y - CHART_LABEL_HEIGHT / 2 }} />
+          <ChartLabel
+            key={value}
+            text={getValueLabel(scale, value)}
+            style={{ top: y - CHART_LABEL_HEIGHT / 2 }}
+          />
         ))}
         {ticks.map(({ date, x }) => (
           <ChartLabel
             key={date}
             text={hasWeekdays ? formatWeekday(date).slice(0, 3) : formatTickDate(date, pointUnit)}
-            style={{ bottom: 0, left: AXIS_WIDTH + x - TICK_LABEL_WIDTH / 2, width: TICK_LABEL_WIDTH, textAlign: 'center' }}
+            style={{
+              bottom: 0,
+              left: AXIS_WIDTH + x - TICK_LABEL_WIDTH / 2,
+              width: TICK_LABEL_WIDTH,
+              textAlign: 'center',
+            }}
           />
         ))}
       </View>

@@ -19,13 +19,21 @@ const PLOT_HEIGHTS: Record<ScreenerType, number> = { PHQ9: 196, GAD7: 132 };
 const AXIS_WIDTH = 112;
 
 /** `results` are of `type`, oldest first. */
-function ScreenerChart({ type, results }: { type: ScreenerType; results: Screener[] }): ReactElement {
+function ScreenerChart({
+  type,
+  results,
+}: {
+  type: ScreenerType;
+  results: Screener[];
+}): ReactElement {
   const colors = useColors();
   const cardWidth = useCardWidth();
   const size = { width: cardWidth - AXIS_WIDTH, height: PLOT_HEIGHTS[type] };
   const geometry = buildScreenerChart(type, results, size);
   const name = translate(`screeners.name.${type}`);
-  const [firstDate = '', lastDate] = new Set([results[0], results.at(-1)].map((result) => result && formatNumericDate(result.date)));
+  const [firstDate = '', lastDate] = new Set(
+    [results[0], results.at(-1)].map((result) => result && formatNumericDate(result.date)),
+  );
   const totals = results.map(({ total }) => total).join(', ');
 
   return (
@@ -38,17 +46,32 @@ function ScreenerChart({ type, results }: { type: ScreenerType; results: Screene
           {lastDate ? translate('diary.dateRange', { firstDate, lastDate }) : firstDate}
         </AppText>
       </View>
-      <View accessible role="img" aria-label={translate('diary.chart.screenerLabel', { name, totals })}>
+      <View
+        accessible
+        role="img"
+        aria-label={translate('diary.chart.screenerLabel', { name, totals })}
+      >
         <Svg width={cardWidth} height={size.height}>
           {geometry.bands.map(({ band, top, height }) => (
-            <Rect key={band} y={top + 1} width={cardWidth} height={height - 2} rx={6} fill={colors.input} />
+            <Rect
+              key={band}
+              y={top + 1}
+              width={cardWidth}
+              height={height - 2}
+              rx={6}
+              fill={colors.input}
+            />
           ))}
           <G transform={`translate(${AXIS_WIDTH} 0)`}>
             <SeriesPaths series={geometry} color={colors.primary} strokeWidth={2} />
           </G>
         </Svg>
         {geometry.bands.map(({ band, min, max, top, height }) => (
-          <View key={band} className="absolute left-1.5 justify-center" style={{ top, height, width: AXIS_WIDTH + 4 }}>
+          <View
+            key={band}
+            className="absolute left-1.5 justify-center"
+            style={{ top, height, width: AXIS_WIDTH + 4 }}
+          >
             <AppText variant="small" color="textMuted" maxScale={1}>
               {`${getBandLabel(type, band)} ${min}–${max}`}
             </AppText>
@@ -63,13 +86,23 @@ function ScreenerChart({ type, results }: { type: ScreenerType; results: Screene
 }
 
 /** One chart for each questionnaire that has at least `minCount` of `results`. */
-export function ScreenerCharts({ results, minCount = 1 }: { results: readonly Screener[]; minCount?: number }): ReactElement {
+export function ScreenerCharts({
+  results,
+  minCount = 1,
+}: {
+  results: readonly Screener[];
+  minCount?: number;
+}): ReactElement {
   const oldestFirst = sortNewestFirst(results).reverse();
   return (
     <>
       {SCREENER_TYPES.map((type) => {
         const typeResults = oldestFirst.filter((result) => result.type === type);
-        return typeResults.length >= minCount && <ScreenerChart key={type} type={type} results={typeResults} />;
+        return (
+          typeResults.length >= minCount && (
+            <ScreenerChart key={type} type={type} results={typeResults} />
+          )
+        );
       })}
     </>
   );

@@ -13,7 +13,13 @@ interface SeriesPathsProps {
 export function SeriesPaths({ series, color, strokeWidth }: SeriesPathsProps): ReactElement {
   return (
     <>
-      <Path d={series.linePath} fill="none" stroke={color} strokeWidth={strokeWidth} strokeLinejoin="round" />
+      <Path
+        d={series.linePath}
+        fill="none"
+        stroke={color}
+        strokeWidth={strokeWidth}
+        strokeLinejoin="round"
+      />
       <Path d={series.markerPath} fill={color} />
     </>
   );

@@ -34,7 +34,10 @@ export function CheckInCard(): ReactElement {
         <AppText role="heading" variant="strong" className="shrink py-3">
           {translate('diary.checkIn.question')}
         </AppText>
-        <TextLink label={translate('diary.shortcuts.screeners')} onPress={() => navigation.navigate('Screeners')} />
+        <TextLink
+          label={translate('diary.shortcuts.screeners')}
+          onPress={() => navigation.navigate('Screeners')}
+        />
       </View>
       <CheckInFields
         checkIn={checkIn}

@@ -15,7 +15,9 @@ const CHOICES = ['chooseNewEntry', 'chooseCorrection'] as const;
 export function CheckInChoice({ checkIn }: { checkIn: CheckIn }): ReactElement {
   const { state, dispatch, createCurrentRecord } = checkIn;
   const entry = state.versions.at(-1);
-  const message = translate('diary.checkIn.choice', { time: (entry && formatRecordTime(entry)) ?? '' });
+  const message = translate('diary.checkIn.choice', {
+    time: (entry && formatRecordTime(entry)) ?? '',
+  });
   useAnnouncement(message);
   return (
     <ScrollTarget className="gap-2 py-1">

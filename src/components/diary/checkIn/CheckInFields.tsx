@@ -20,7 +20,11 @@ interface CheckInFieldsProps {
 }
 
 /** Logs mood and energy in two taps, in either order. */
-export function CheckInFields({ checkIn, hasDayChoice, onOpenDetails }: CheckInFieldsProps): ReactElement {
+export function CheckInFields({
+  checkIn,
+  hasDayChoice,
+  onOpenDetails,
+}: CheckInFieldsProps): ReactElement {
   const { state, dispatch, createCurrentRecord } = checkIn;
   const today = useToday();
   const answers = getVisibleAnswers(state);
@@ -31,7 +35,9 @@ export function CheckInFields({ checkIn, hasDayChoice, onOpenDetails }: CheckInF
           key={scale}
           scale={scale}
           answer={answers[scale]}
-          onChange={(answer) => dispatch({ type: 'select', scale, answer, now: createCurrentRecord() })}
+          onChange={(answer) =>
+            dispatch({ type: 'select', scale, answer, now: createCurrentRecord() })
+          }
         />
       ))}
       {hasDayChoice && !isChoiceOpen(state) && (
@@ -42,7 +48,9 @@ export function CheckInFields({ checkIn, hasDayChoice, onOpenDetails }: CheckInF
               selectionRole="radio"
               label={translate(isYesterday ? 'diary.yesterday' : 'diary.today')}
               isSelected={isYesterday === isForYesterday(state, today)}
-              onPress={() => dispatch({ type: 'selectDay', isYesterday, now: createCurrentRecord() })}
+              onPress={() =>
+                dispatch({ type: 'selectDay', isYesterday, now: createCurrentRecord() })
+              }
             />
           ))}
         </ChipGroup>

@@ -66,7 +66,10 @@ export function CheckInStatus({ checkIn, onOpenDetails }: CheckInStatusProps): R
       {storedEntry && (
         <View className="shrink flex-row flex-wrap gap-x-3">
           {onOpenDetails && (
-            <TextLink label={translate('diary.checkIn.details')} onPress={() => onOpenDetails(storedEntry)} />
+            <TextLink
+              label={translate('diary.checkIn.details')}
+              onPress={() => onOpenDetails(storedEntry)}
+            />
           )}
           <TextLink label={translate('common.undo')} onPress={() => dispatch({ type: 'undo' })} />
         </View>

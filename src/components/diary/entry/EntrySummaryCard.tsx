@@ -16,7 +16,13 @@ import { TimestampPicker } from './TimestampPicker';
 import type { MoodEntryForm } from './useMoodEntryForm';
 
 /** The day, time, mood and energy of the entry that `form` edits. */
-export function EntrySummaryCard({ entry, form }: { entry: MoodEntry; form: MoodEntryForm }): ReactElement {
+export function EntrySummaryCard({
+  entry,
+  form,
+}: {
+  entry: MoodEntry;
+  form: MoodEntryForm;
+}): ReactElement {
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const timestamp = form.value.timestamp ?? entry;
@@ -48,7 +54,10 @@ export function EntrySummaryCard({ entry, form }: { entry: MoodEntry; form: Mood
       </Card>
       {form.errors.timestamp && <Notice tone="crisis" message={form.errors.timestamp} />}
       {isPickerOpen && (
-        <TimestampPicker timestamp={timestamp} onChange={(value) => form.setFields({ timestamp: value })} />
+        <TimestampPicker
+          timestamp={timestamp}
+          onChange={(value) => form.setFields({ timestamp: value })}
+        />
       )}
     </>
   );

@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { cleanText } from '../../../domain/common/text';
-import { DECISIONS, GUIDED_ANSWER_MAX_LENGTH, type GuidedNoteAnswers } from '../../../domain/diary/guidedNote';
+import {
+  DECISIONS,
+  GUIDED_ANSWER_MAX_LENGTH,
+  type GuidedNoteAnswers,
+} from '../../../domain/diary/guidedNote';
 import { shortenId } from '../../../domain/diary/shortId';
 import { defineDraft } from '../../../hooks/useDraft';
 import { useForm } from '../../../hooks/useForm';
@@ -33,7 +37,9 @@ export function GuidedNoteForm({ onSaved }: { onSaved(): void }): ReactElement {
     textFields: { facts: ANSWER_RULES, assumptions: ANSWER_RULES, action: ANSWER_RULES },
     crisisPolicy: 'save',
     findErrors: ({ facts, assumptions, action }) =>
-      cleanText(facts + assumptions + action) === '' ? { facts: translate('diary.guidedNote.empty') } : {},
+      cleanText(facts + assumptions + action) === ''
+        ? { facts: translate('diary.guidedNote.empty') }
+        : {},
     async onSubmit(answers, recordId) {
       const note = formatGuidedNote(answers);
       await saveEntry({ ...createDatedRecord(services), id: shortenId(recordId), note });
@@ -43,7 +49,9 @@ export function GuidedNoteForm({ onSaved }: { onSaved(): void }): ReactElement {
   const actionQuestion = translate('diary.guidedNote.questions.action');
 
   return (
-    <Screen footer={<Button label={translate('diary.guidedNote.save')} onPress={form.submitForm} />}>
+    <Screen
+      footer={<Button label={translate('diary.guidedNote.save')} onPress={form.submitForm} />}
+    >
       <AppText color="textMuted">{translate('diary.guidedNote.introduction')}</AppText>
       <DraftNotice draft={form} />
       {OPENING_QUESTIONS.map((question) => (
@@ -68,7 +76,10 @@ export function GuidedNoteForm({ onSaved }: { onSaved(): void }): ReactElement {
       </ChipGroup>
       {(form.value.decision === 'yes' || form.value.action !== '') && (
         <ScrollTarget>
-          <TextField {...form.getField('action')} label={translate('diary.guidedNote.actionLabel')} />
+          <TextField
+            {...form.getField('action')}
+            label={translate('diary.guidedNote.actionLabel')}
+          />
         </ScrollTarget>
       )}
       <FormFeedback form={form} />

@@ -43,7 +43,10 @@ export function MoodEntryRow({ entry, query }: MoodEntryRowProps): ReactElement 
           [formatRecordTime(entry), firstAnswer ?? translate('diary.entry.noteOnly')],
           [joinParts([secondAnswer, firstAnswer && noteText]), tagNames],
         ]
-      : [[formatTimestamp(entry, today)], [joinParts([firstAnswer, secondAnswer]), tagNames, noteText]];
+      : [
+          [formatTimestamp(entry, today)],
+          [joinParts([firstAnswer, secondAnswer]), tagNames, noteText],
+        ];
   // The battery stands for an entry whose mood is "Não sei".
   const pictureScale = !entry.mood && entry.energy ? 'energy' : 'mood';
 

@@ -67,7 +67,11 @@ export function TimestampPicker({ timestamp, onChange }: TimestampPickerProps): 
       <WideColumn>
         <Card variant="flush">
           <MonthHeader month={month} onChange={setMonth} />
-          <DayGrid month={month} selectedDate={date} onSelect={(day) => changeTimestamp(day, time)} />
+          <DayGrid
+            month={month}
+            selectedDate={date}
+            onSelect={(day) => changeTimestamp(day, time)}
+          />
           <View className="mt-2 gap-2 border-t border-border p-4">
             <TimeSteppers
               time={splitLocalTime(time)}

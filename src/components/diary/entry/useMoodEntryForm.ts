@@ -21,7 +21,10 @@ export type MoodEntryForm = Form<MoodEntryFields, 'note'>;
 const MOOD_ENTRY_DRAFT = defineDraft<MoodEntryFields>();
 
 /** Edits a stored `entry`. `onSaved` receives the entry as it is stored afterwards. */
-export function useMoodEntryForm(entry: MoodEntry, onSaved: (entry: MoodEntry) => void): MoodEntryForm {
+export function useMoodEntryForm(
+  entry: MoodEntry,
+  onSaved: (entry: MoodEntry) => void,
+): MoodEntryForm {
   const { clock } = useServices();
   const saveEntry = useMoodEntryStore((state) => state.saveEntry);
   const { mood, energy, tagIds = [], note = '' } = entry;

@@ -13,7 +13,10 @@ interface DayDotsProps {
 }
 
 /** One dot for each day, filled for a match. The sentence above it gives the same counts. */
-export function DayDots({ frequency: { matchCount, dayCount }, pitch }: DayDotsProps): ReactElement {
+export function DayDots({
+  frequency: { matchCount, dayCount },
+  pitch,
+}: DayDotsProps): ReactElement {
   const colors = useColors();
   const width = useCardWidth();
   const columnCount = Math.floor(width / pitch);
@@ -25,7 +28,12 @@ export function DayDots({ frequency: { matchCount, dayCount }, pitch }: DayDotsP
   return (
     <Svg aria-hidden width={width} height={Math.ceil(dayCount / columnCount) * pitch}>
       <Path d={buildMarkerPath(points.slice(0, matchCount), radius)} fill={colors.primary} />
-      <Path d={buildMarkerPath(points.slice(matchCount), radius - 0.5)} fill="none" stroke={colors.outline} strokeWidth={1.2} />
+      <Path
+        d={buildMarkerPath(points.slice(matchCount), radius - 0.5)}
+        fill="none"
+        stroke={colors.outline}
+        strokeWidth={1.2}
+      />
     </Svg>
   );
 }

@@ -18,7 +18,10 @@ function getDotPitch(dayCount: number): number {
 }
 
 export function PatternCard({ pattern, tag }: { pattern: Pattern; tag: DiaryTag }): ReactElement {
-  const { finding: [lead, frequency, condition], comparison } = describePattern(pattern, tag);
+  const {
+    finding: [lead, frequency, condition],
+    comparison,
+  } = describePattern(pattern, tag);
   const name = getListedTagName(tag);
   const pitch = getDotPitch(Math.max(pattern.tagged.dayCount, pattern.other.dayCount));
   return (

@@ -18,7 +18,8 @@ interface AnswerMarkProps {
 /** The picture of an answer, centred in a box of height `size`. It is decorative. */
 export function AnswerMark({ scale, answer, size }: AnswerMarkProps): ReactElement {
   function renderPicture(): ReactElement {
-    if (answer === undefined) return <Icon icon={NotebookPen} color="textMuted" size={size * 0.7} />;
+    if (answer === undefined)
+      return <Icon icon={NotebookPen} color="textMuted" size={size * 0.7} />;
     if (answer === null) return <Icon icon={CircleQuestionMark} color="outline" size={size} />;
     if (scale === 'mood') return <MoodFace value={answer} size={size} />;
     return <EnergyBattery value={answer} size={size * 1.1} />;

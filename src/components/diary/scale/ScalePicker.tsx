@@ -38,7 +38,11 @@ export function ScalePicker({ scale, answer, onChange }: ScalePickerProps): Reac
         className={`items-center justify-center rounded-button border-2 ${isChecked ? 'border-primary bg-primaryTint' : `border-transparent ${restingClass}`} ${className}`}
       >
         {option === null ? (
-          <AppText variant="small" color={isChecked ? 'primary' : 'textMuted'} className="text-center">
+          <AppText
+            variant="small"
+            color={isChecked ? 'primary' : 'textMuted'}
+            className="text-center"
+          >
             {translate('diary.unknown').replace(' ', isCompact ? '\n' : ' ')}
           </AppText>
         ) : (

@@ -37,7 +37,9 @@ export function TagNameForm({ group, tag, onClose }: TagNameFormProps): ReactEle
   function findError(name: string): string | undefined {
     if (findOtherTag(name)) return tag && translate('diary.tags.duplicate');
     const isFull = tags.filter((other) => other.name !== null).length >= OWN_TAG_MAX_COUNT;
-    return isFull && !tag ? translate('diary.tags.tooMany', { maxCount: OWN_TAG_MAX_COUNT }) : undefined;
+    return isFull && !tag
+      ? translate('diary.tags.tooMany', { maxCount: OWN_TAG_MAX_COUNT })
+      : undefined;
   }
 
   const form = useTextForm({
@@ -71,7 +73,11 @@ export function TagNameForm({ group, tag, onClose }: TagNameFormProps): ReactEle
       <FormFeedback form={form} />
       <ButtonRow>
         <Button variant="plain" label={translate('common.cancel')} onPress={cancelForm} />
-        <Button variant="secondary" label={translate('diary.tags.saveName')} onPress={form.submitForm} />
+        <Button
+          variant="secondary"
+          label={translate('diary.tags.saveName')}
+          onPress={form.submitForm}
+        />
       </ButtonRow>
     </ScrollTarget>
   );

@@ -37,7 +37,9 @@ export function TagSettingsRow({ tag }: { tag: DiaryTag }): ReactElement {
       {(isRenaming || save.error) && (
         <View className="gap-3 px-4 pb-4">
           <SaveErrorNotice error={save.error} />
-          {isRenaming && <TagNameForm group={tag.group} tag={tag} onClose={() => setIsRenaming(false)} />}
+          {isRenaming && (
+            <TagNameForm group={tag.group} tag={tag} onClose={() => setIsRenaming(false)} />
+          )}
         </View>
       )}
     </>
