@@ -19,14 +19,16 @@ export function CheckInCard(): ReactElement {
   const navigation = useNavigation();
   const { clock } = useServices();
   const checkIn = useCheckIn();
-  const { state, dispatch } = checkIn;
+  const { state, dispatchAction } = checkIn;
   const isActive = useIsActive();
   // The card renders again at midnight, when it starts to offer "Ontem".
   useToday();
 
   useEffect(() => {
-    dispatch(isActive ? { type: 'return', nowMs: clock.getNow().getTime() } : { type: 'leave' });
-  }, [clock, dispatch, isActive, state.writeResult]);
+    dispatchAction(
+      isActive ? { type: 'return', nowMs: clock.getNow().getTime() } : { type: 'leave' },
+    );
+  }, [clock, dispatchAction, isActive, state.writeResult]);
 
   return (
     <Card variant="flush" className="gap-1.5 px-4 pb-2.5">

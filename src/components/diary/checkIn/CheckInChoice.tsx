@@ -13,7 +13,7 @@ const CHOICES = ['chooseNewEntry', 'chooseCorrection'] as const;
 
 /** Asks whether taps made minutes after a save are a new entry or a correction. */
 export function CheckInChoice({ checkIn }: { checkIn: CheckIn }): ReactElement {
-  const { state, dispatch, createCurrentRecord } = checkIn;
+  const { state, dispatchAction, createCurrentRecord } = checkIn;
   const entry = state.versions.at(-1);
   const message = translate('diary.checkIn.choice', {
     time: (entry && formatRecordTime(entry)) ?? '',
@@ -28,7 +28,7 @@ export function CheckInChoice({ checkIn }: { checkIn: CheckIn }): ReactElement {
             key={type}
             variant="secondary"
             label={translate(`diary.checkIn.${type}`)}
-            onPress={() => dispatch({ type, now: createCurrentRecord() })}
+            onPress={() => dispatchAction({ type, now: createCurrentRecord() })}
           />
         ))}
       </ButtonRow>

@@ -25,7 +25,7 @@ export function CheckInFields({
   hasDayChoice,
   onOpenDetails,
 }: CheckInFieldsProps): ReactElement {
-  const { state, dispatch, createCurrentRecord } = checkIn;
+  const { state, dispatchAction, createCurrentRecord } = checkIn;
   const today = useToday();
   const answers = getVisibleAnswers(state);
   return (
@@ -36,7 +36,7 @@ export function CheckInFields({
           scale={scale}
           answer={answers[scale]}
           onChange={(answer) =>
-            dispatch({ type: 'select', scale, answer, now: createCurrentRecord() })
+            dispatchAction({ type: 'select', scale, answer, now: createCurrentRecord() })
           }
         />
       ))}
@@ -49,7 +49,7 @@ export function CheckInFields({
               label={translate(isYesterday ? 'diary.yesterday' : 'diary.today')}
               isSelected={isYesterday === isForYesterday(state, today)}
               onPress={() =>
-                dispatch({ type: 'selectDay', isYesterday, now: createCurrentRecord() })
+                dispatchAction({ type: 'selectDay', isYesterday, now: createCurrentRecord() })
               }
             />
           ))}

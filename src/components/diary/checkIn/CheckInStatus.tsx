@@ -30,7 +30,7 @@ function describeWrite({ kind, entry }: CheckInWrite, today: LocalDate): string 
 
 /** Says which tap is missing, or what was written. It keeps one height from tap to tap. */
 export function CheckInStatus({ checkIn, onOpenDetails }: CheckInStatusProps): ReactElement | null {
-  const { state, dispatch } = checkIn;
+  const { state, dispatchAction } = checkIn;
   const { answers, write, writeResult } = state;
   const today = useToday();
   const storedEntry = findStoredEntry(state);
@@ -47,7 +47,10 @@ export function CheckInStatus({ checkIn, onOpenDetails }: CheckInStatusProps): R
         ) : (
           <SaveErrorNotice error={writeResult.error} />
         )}
-        <TextLink label={translate('common.retry')} onPress={() => dispatch({ type: 'retry' })} />
+        <TextLink
+          label={translate('common.retry')}
+          onPress={() => dispatchAction({ type: 'retry' })}
+        />
       </ScrollTarget>
     );
   }
@@ -71,7 +74,10 @@ export function CheckInStatus({ checkIn, onOpenDetails }: CheckInStatusProps): R
               onPress={() => onOpenDetails(storedEntry)}
             />
           )}
-          <TextLink label={translate('common.undo')} onPress={() => dispatch({ type: 'undo' })} />
+          <TextLink
+            label={translate('common.undo')}
+            onPress={() => dispatchAction({ type: 'undo' })}
+          />
         </View>
       )}
     </ScrollTarget>

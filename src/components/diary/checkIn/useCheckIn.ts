@@ -15,7 +15,7 @@ import { createDatedRecord } from '../../../stores/createDatedRecord';
 
 export interface CheckIn {
   state: CheckInState;
-  dispatch(action: CheckInAction): void;
+  dispatchAction(action: CheckInAction): void;
   /** Returns the `now` of an action. */
   createCurrentRecord(): Required<DatedRecord>;
 }
@@ -24,23 +24,23 @@ export interface CheckIn {
 export function useCheckIn(pastDate: LocalDate | null = null): CheckIn {
   const services = useServices();
   const applyCheckInWrite = useMoodEntryStore((store) => store.applyCheckInWrite);
-  const [state, dispatch] = useReducer(reduceCheckIn, pastDate, createCheckIn);
+  const [state, dispatchAction] = useReducer(reduceCheckIn, pastDate, createCheckIn);
   const { write } = state;
 
   useEffect(() => {
     if (!write) return;
     applyCheckInWrite(write).then(
-      () => dispatch({ type: 'finishWrite', write, error: null }),
+      () => dispatchAction({ type: 'finishWrite', write, error: null }),
       (error: Error) => {
         logError('applyCheckInWrite', error);
-        dispatch({ type: 'finishWrite', write, error });
+        dispatchAction({ type: 'finishWrite', write, error });
       },
     );
   }, [applyCheckInWrite, write]);
 
   return {
     state,
-    dispatch,
+    dispatchAction,
     createCurrentRecord() {
       const record = createDatedRecord(services);
       return { ...record, id: shortenId(record.id) };
