@@ -2,7 +2,6 @@ import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
 import { createCommunicationCardStore } from '../stores/communicationCardStore';
-import { createCardStore } from '../stores/cardStore';
 import { createCompanionStore } from '../stores/companionStore';
 import { createDeletionStore } from '../stores/deletionStore';
 import { createDiaryTagStore } from '../stores/diaryTagStore';
@@ -39,7 +38,6 @@ function createStoreHook<State>(createStore: StoreFactory<State>): StoreHook<Sta
 }
 
 export const useCommunicationCardStore = createStoreHook(createCommunicationCardStore);
-export const useCardStore = createStoreHook(createCardStore);
 export const useCompanionStore = createStoreHook(createCompanionStore);
 export const useDeletionStore = createStoreHook(createDeletionStore);
 export const useDiaryTagStore = createStoreHook(createDiaryTagStore);
