@@ -4,7 +4,7 @@ import { LONG_PERSON_NAME, seedFavoritePerson } from '../seeds/seedFavoritePerso
 import { failReads } from '../fakes/simulateFailures';
 import type { Scenario, ScenarioStep } from './scenario';
 
-const OPEN_OPTIONS: ScenarioStep[] = [{ waitMs: 9500 }, { press: 'Ver outras opções' }];
+const OPEN_OPTIONS: ScenarioStep[] = [{ skipMs: 10_000 }, { press: 'Ver outras opções' }];
 const GALLERY_ROUTE = { name: 'CuteAnimals' } as const;
 
 /** Returns a 4:3 landscape whose colours depend on `index`. */
@@ -23,7 +23,7 @@ async function seedPhotos({ services, repositories }: AppContext, count: number)
 
 export const sosScenarios: Scenario[] = [
   { name: 'sos-breathing', tab: 'Sos', steps: [{ waitMs: 2500 }] },
-  { name: 'sos-breathing-skippable', tab: 'Sos', steps: [{ waitMs: 18_000 }] },
+  { name: 'sos-breathing-skippable', tab: 'Sos', steps: [{ skipMs: 18_000 }] },
   { name: 'sos-options', tab: 'Sos', steps: OPEN_OPTIONS },
   {
     name: 'sos-options-long-name',

@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { fillField, pressControl, renderApp } from '../../test/renderApp';
+import { renderComponent } from '../../test/renderComponent';
+import { Button } from '../components/ui/Button';
+import { defineTextDraft, useTextForm } from './useTextForm';
 
 const UNSAVED_NOTICE = 'Há alterações que ainda não foram salvas.';
 
@@ -106,5 +109,33 @@ describe('crisis text', () => {
 
     expect(screen.queryByRole('button', { name: /^Ligar para 188/ })).toBeNull();
     expect(await repositories.dailyMissions.readAll()).toMatchObject([{ status: 'done' }]);
+  });
+});
+
+describe('the record id', () => {
+  const NOTE_DRAFT = defineTextDraft();
+
+  function NoteForm({ onSubmit }) {
+    const form = useTextForm({ draft: NOTE_DRAFT, maxLength: 20, isOptional: true, onSubmit });
+    return <Button label="Salvar" onPress={form.submitForm} />;
+  }
+
+  async function submitTwice(onSubmit) {
+    await renderComponent(<NoteForm onSubmit={onSubmit} />);
+    await pressControl('Salvar');
+    await pressControl('Salvar');
+    return onSubmit.mock.calls.map(([, recordId]) => recordId);
+  }
+
+  it('is the same on the retry of a failed save', async () => {
+    const recordIds = await submitTwice(jest.fn().mockRejectedValueOnce(new Error('write failed')));
+
+    expect(recordIds).toEqual([expect.any(String), recordIds[0]]);
+  });
+
+  it('is new after a successful save', async () => {
+    const recordIds = await submitTwice(jest.fn());
+
+    expect(new Set(recordIds).size).toBe(2);
   });
 });

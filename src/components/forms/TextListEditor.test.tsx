@@ -1,13 +1,8 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
-import { prepareApp } from '../../../dev/prepareApp';
 import { fillField, pressControl } from '../../../test/renderApp';
-import { LastTapContext } from '../../hooks/useDoubleTapFilter';
-import { ServicesContext } from '../../hooks/useServices';
-import { StoresContext } from '../../hooks/useStores';
-import { createStores } from '../../stores/createStores';
+import { renderComponent } from '../../../test/renderComponent';
 import { TextListEditor } from './TextListEditor';
 
 const FIELD_LABEL = 'Com as suas palavras';
@@ -28,20 +23,8 @@ function EditorHost({ initialItems, saveItems }) {
   );
 }
 
-async function renderEditor(initialItems, saveItems = () => Promise.resolve()) {
-  jest.useFakeTimers();
-  const { services } = await prepareApp({});
-  render(
-    <ServicesContext value={services}>
-      <StoresContext value={createStores(services, jest.fn())}>
-        <LastTapContext value={{ current: null }}>
-          <NavigationContainer>
-            <EditorHost initialItems={initialItems} saveItems={saveItems} />
-          </NavigationContainer>
-        </LastTapContext>
-      </StoresContext>
-    </ServicesContext>,
-  );
+function renderEditor(initialItems, saveItems = () => Promise.resolve()) {
+  return renderComponent(<EditorHost initialItems={initialItems} saveItems={saveItems} />);
 }
 
 function listItems() {
