@@ -108,7 +108,7 @@ export const screeners = {
     note: 'São triagens, não diagnósticos. Toque em um resultado para ver ou apagar.',
     emptyTitle: 'Nenhum resultado salvo',
     showOlder: 'Ver resultados mais antigos',
-    emptyAction: 'Ver os questionários',
+    emptyAction: 'Voltar à lista',
     emptyBody: 'Quando você termina um questionário, o resultado aparece aqui.',
   },
 };
