@@ -22,6 +22,16 @@ export const settingsScenarios: Scenario[] = [
   },
   { name: 'settings-comfort', route: { name: 'Comfort' } },
   {
+    name: 'settings-comfort-muted',
+    route: { name: 'Comfort' },
+    steps: [{ press: 'Cores suaves' }, { press: 'Mais espaço entre linhas' }],
+  },
+  {
+    name: 'settings-muted-home',
+    setUp: ({ repositories }) =>
+      repositories.settings.writeFields({ isPaletteMuted: true, isLineSpacingWide: true }),
+  },
+  {
     name: 'settings-comfort-speaking',
     route: { name: 'Comfort' },
     steps: [{ press: 'Ouvir um exemplo' }],

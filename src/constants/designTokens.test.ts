@@ -1,5 +1,5 @@
 import { LANDSCAPE_PALETTES, SKY_TOP_COLORS } from '../components/scenery/landscapePalettes';
-import { designTokens } from './designTokens';
+import { designTokens, mutedTokens } from './designTokens';
 
 /** Returns the WCAG 2 relative luminance of a #RRGGBB colour. */
 function getLuminance(color) {
@@ -28,9 +28,12 @@ const TEXT_PAIRS = Object.entries({
   onFill: ['heroStart', 'heroEnd', 'crisisFill'],
 }).flatMap(([foreground, backgrounds]) => backgrounds.map((token) => [foreground, token]));
 
-describe.each(['light', 'dark'])('the %s scheme', (colorScheme) => {
-  const colors = designTokens[colorScheme];
-
+describe.each([
+  ['standard', 'light', designTokens.light],
+  ['standard', 'dark', designTokens.dark],
+  ['muted', 'light', mutedTokens.light],
+  ['muted', 'dark', mutedTokens.dark],
+])('the %s palette of the %s scheme', (_paletteName, colorScheme, colors) => {
   it.each(TEXT_PAIRS)('has a contrast of at least 4.5 for %s on %s', (foreground, background) => {
     expect(getContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(4.5);
   });

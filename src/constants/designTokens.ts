@@ -51,6 +51,52 @@ const dark: Colors = {
 
 export const designTokens: Record<ColorScheme, Colors> = { light, dark };
 
+/** The palette with less saturation, and with less difference between text and background. */
+export const mutedTokens: Record<ColorScheme, Colors> = {
+  light: {
+    ...light,
+    background: '#ECEAE5',
+    surface: '#F5F4F0',
+    input: '#E4E2DC',
+    border: '#D9D6CE',
+    outline: '#747E83',
+    text: '#38444A',
+    textMuted: '#525D63',
+    primary: '#44626A',
+    onPrimary: '#F5F4F0',
+    primaryTint: '#DCE3E3',
+    accent: '#695B3C',
+    accentTint: '#E7E2D5',
+    crisis: '#7F4E42',
+    crisisTint: '#EBDFDA',
+    heroStart: '#4A676F',
+    heroEnd: '#425C63',
+    crisisFill: '#7F4E42',
+    onFill: '#F5F4F0',
+  },
+  dark: {
+    ...dark,
+    background: '#181C22',
+    surface: '#21262E',
+    input: '#2A3039',
+    border: '#343B46',
+    outline: '#77818E',
+    text: '#CDD2D8',
+    textMuted: '#A2AAB4',
+    primary: '#93B2B8',
+    onPrimary: '#161F22',
+    primaryTint: '#27343A',
+    accent: '#BFB293',
+    accentTint: '#322F29',
+    crisis: '#CDACA2',
+    crisisTint: '#392D2D',
+    heroStart: '#3A535A',
+    heroEnd: '#33494F',
+    crisisFill: '#69423A',
+    onFill: '#E3E6E8',
+  },
+};
+
 export const RADII = { tile: 14, button: 18, option: 22, card: 26, header: 36 } as const;
 
 export const COLUMN_MAX_WIDTH = 600;

@@ -34,5 +34,8 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 /** The largest font size at which "moderadamente" fits a card in a window 320 points wide. */
 export const LONG_WORD_MAX_FONT_SIZE = 28;
 
+/** Added to each `lineHeightRatio` when the wide line spacing is on. */
+export const WIDE_LINE_SPACING_RATIO = 0.3;
+
 /** From this text scale on, rows stack and decoration is hidden. */
 export const LARGE_TEXT_SCALE = 1.4;

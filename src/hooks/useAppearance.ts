@@ -1,9 +1,16 @@
 import { createContext, useContext } from 'react';
 
-import { type Colors, type ColorScheme, designTokens } from '../constants/designTokens';
+import {
+  type Colors,
+  type ColorScheme,
+  designTokens,
+  mutedTokens,
+} from '../constants/designTokens';
 
 export interface Appearance {
   colorScheme: ColorScheme;
+  isPaletteMuted: boolean;
+  isLineSpacingWide: boolean;
   /** The phone's font scale combined with the in-app text size. */
   textScale: number;
   isLargeText: boolean;
@@ -13,6 +20,8 @@ export interface Appearance {
 
 export const AppearanceContext = createContext<Appearance>({
   colorScheme: 'light',
+  isPaletteMuted: false,
+  isLineSpacingWide: false,
   textScale: 1,
   isLargeText: false,
   isMotionReduced: true,
@@ -22,7 +31,11 @@ export function useAppearance(): Appearance {
   return useContext(AppearanceContext);
 }
 
+export function getColors({ colorScheme, isPaletteMuted }: Appearance): Colors {
+  return (isPaletteMuted ? mutedTokens : designTokens)[colorScheme];
+}
+
 /** Returns the colour tokens, for props that take no `className`. */
 export function useColors(): Colors {
-  return designTokens[useAppearance().colorScheme];
+  return getColors(useAppearance());
 }

@@ -10,6 +10,8 @@ export const TEXT_SCALE_MAX = 2;
 export const settingsSchema = z.object({
   nickname: createTextSchema(NICKNAME_MAX_LENGTH).or(z.literal('')),
   colorScheme: z.enum(COLOR_SCHEME_PREFERENCES),
+  isPaletteMuted: z.boolean(),
+  isLineSpacingWide: z.boolean(),
   textScale: z.number().min(1).max(TEXT_SCALE_MAX),
   isMotionEnabled: z.boolean(),
   isSoundEnabled: z.boolean(),
@@ -32,6 +34,8 @@ export type ReminderTime = Settings['reminderTime'];
 export const DEFAULT_SETTINGS: Settings = {
   nickname: '',
   colorScheme: 'system',
+  isPaletteMuted: false,
+  isLineSpacingWide: false,
   textScale: 1,
   isMotionEnabled: true,
   isSoundEnabled: true,

@@ -19,9 +19,17 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactElemen
   const colorScheme = settings.colorScheme === 'system' ? systemScheme : settings.colorScheme;
   const textScale = combineTextScales(fontScale, settings.textScale);
   const isMotionReduced = isSystemMotionReduced || !settings.isMotionEnabled;
+  const { isPaletteMuted, isLineSpacingWide } = settings;
   const appearance = useMemo<Appearance>(
-    () => ({ colorScheme, textScale, isLargeText: textScale >= LARGE_TEXT_SCALE, isMotionReduced }),
-    [colorScheme, textScale, isMotionReduced],
+    () => ({
+      colorScheme,
+      isPaletteMuted,
+      isLineSpacingWide,
+      textScale,
+      isLargeText: textScale >= LARGE_TEXT_SCALE,
+      isMotionReduced,
+    }),
+    [colorScheme, isPaletteMuted, isLineSpacingWide, textScale, isMotionReduced],
   );
 
   return <AppearanceContext value={appearance}>{children}</AppearanceContext>;

@@ -6,8 +6,7 @@ import { createContext, type PropsWithChildren, type ReactElement } from 'react'
 import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { designTokens } from '../../constants/designTokens';
-import { useAppearance } from '../../hooks/useAppearance';
+import { getColors, useAppearance } from '../../hooks/useAppearance';
 import { useIsScreenFocused } from '../../hooks/useIsActive';
 import { translate } from '../../i18n/translate';
 import { SKY_TOP_COLORS } from '../scenery/landscapePalettes';
@@ -59,7 +58,9 @@ export function ScreenFrame({
   const colorScheme = isDark ? 'dark' : appearance.colorScheme;
   const systemBarStyle = colorScheme === 'dark' ? 'light' : 'dark';
   const isTitleInHeader = !onBack || width / appearance.textScale >= TITLE_MIN_WINDOW_WIDTH;
-  const headerColor = isScenic ? SKY_TOP_COLORS[colorScheme] : designTokens[colorScheme].background;
+  const headerColor = isScenic
+    ? SKY_TOP_COLORS[colorScheme]
+    : getColors({ ...appearance, colorScheme }).background;
 
   return (
     <ColorSchemeScope isDark={isDark} className="flex-1 bg-background">

@@ -2,7 +2,12 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import type { ColorToken } from '../../constants/designTokens';
-import { LONG_WORD_MAX_FONT_SIZE, TEXT_STYLES, type TextVariant } from '../../constants/typography';
+import {
+  LONG_WORD_MAX_FONT_SIZE,
+  TEXT_STYLES,
+  type TextVariant,
+  WIDE_LINE_SPACING_RATIO,
+} from '../../constants/typography';
 import { useAppearance, useColors } from '../../hooks/useAppearance';
 
 interface AppTextProps extends TextProps {
@@ -20,7 +25,10 @@ export function useTextStyle(
   maxScale = Infinity,
   maxFontSize = Infinity,
 ): TextStyle {
-  const scale = Math.min(useAppearance().textScale, maxScale);
+  const { textScale, isLineSpacingWide } = useAppearance();
+  const scale = Math.min(textScale, maxScale);
+  // Text with a `maxScale` cannot scroll, so it keeps its height.
+  const extraRatio = isLineSpacingWide && maxScale === Infinity ? WIDE_LINE_SPACING_RATIO : 0;
   const { fontFamily, fontSize, lineHeightRatio, growthRatio } = TEXT_STYLES[variant];
   const scaledSize = Math.min(
     fontSize * (scale > 1 ? 1 + (scale - 1) * growthRatio : scale),
@@ -29,7 +37,7 @@ export function useTextStyle(
   return {
     fontFamily,
     fontSize: scaledSize,
-    lineHeight: Math.round(scaledSize * lineHeightRatio),
+    lineHeight: Math.round(scaledSize * (lineHeightRatio + extraRatio)),
     letterSpacing: fontSize >= 20 ? -0.4 : 0,
   };
 }

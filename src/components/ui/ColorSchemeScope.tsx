@@ -2,19 +2,14 @@ import { vars } from 'nativewind';
 import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { type Colors, type ColorScheme, designTokens } from '../../constants/designTokens';
-import { AppearanceContext, useAppearance } from '../../hooks/useAppearance';
+import type { Colors, ColorScheme } from '../../constants/designTokens';
+import { AppearanceContext, getColors, useAppearance } from '../../hooks/useAppearance';
 
 function createColorVariables(colors: Colors): ReturnType<typeof vars> {
   return vars(
     Object.fromEntries(Object.entries(colors).map(([token, value]) => [`--color-${token}`, value])),
   );
 }
-
-const COLOR_VARIABLES = {
-  light: createColorVariables(designTokens.light),
-  dark: createColorVariables(designTokens.dark),
-};
 
 interface ColorSchemeScopeProps extends PropsWithChildren {
   /** Forces the dark scheme on `children`, whatever the user's scheme is. */
@@ -34,9 +29,11 @@ export function ColorSchemeScope({
     () => ({ ...parentAppearance, colorScheme }),
     [parentAppearance, colorScheme],
   );
+  const colors = getColors(appearance);
+  const colorVariables = useMemo(() => createColorVariables(colors), [colors]);
   return (
     <AppearanceContext value={appearance}>
-      <View className={className} style={COLOR_VARIABLES[colorScheme]}>
+      <View className={className} style={colorVariables}>
         {children}
       </View>
     </AppearanceContext>

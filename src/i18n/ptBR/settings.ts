@@ -26,6 +26,15 @@ export const settings = {
     colorScheme: 'Cores',
     colorSchemeHint: '“Sistema” segue o celular. O SOS é sempre escuro.',
     colorSchemes: { system: 'Sistema', light: 'Claro', dark: 'Escuro' },
+    isPaletteMuted: { title: 'Cores suaves', subtitle: 'Menos vivas, no claro e no escuro.' },
+    isLineSpacingWide: {
+      title: 'Mais espaço entre linhas',
+      subtitle: 'Vale para todos os textos.',
+    },
+    sample: {
+      title: 'Exemplo',
+      text: 'Os textos e as cores do app ficam assim. Cada mudança aparece aqui na hora.',
+    },
     senses: 'Movimento, som e vibração',
     isMotionEnabled: {
       title: 'Movimento',

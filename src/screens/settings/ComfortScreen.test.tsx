@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressControl, renderApp } from '../../../test/renderApp';
-import { designTokens } from '../../constants/designTokens';
+import { designTokens, mutedTokens } from '../../constants/designTokens';
 
 const route = { name: 'Comfort' };
 
@@ -13,6 +13,31 @@ it('applies the dark scheme to other screens at once', async () => {
   await pressControl('Voltar');
 
   expect(screen.getByText('Apelido')).toHaveStyle({ color: designTokens.dark.text });
+});
+
+it('shows the sample in the muted palette at once', async () => {
+  await renderApp({ route });
+
+  await pressControl('Cores suaves', 'switch');
+
+  expect(screen.getByText('Exemplo')).toHaveStyle({ color: mutedTokens.light.primary });
+});
+
+it('keeps the muted palette on a screen that is always dark', async () => {
+  await renderApp({
+    route: { name: 'Ball' },
+    setUp: ({ repositories }) => repositories.settings.writeFields({ isPaletteMuted: true }),
+  });
+
+  expect(screen.getByText('CVV 188')).toHaveStyle({ color: mutedTokens.dark.crisis });
+});
+
+it('shows the sample with the wide line spacing at once', async () => {
+  await renderApp({ route });
+
+  await pressControl('Mais espaço entre linhas', 'switch');
+
+  expect(screen.getByText(/^Os textos e as cores/)).toHaveStyle({ lineHeight: 28 });
 });
 
 it('raises the text size up to 200% and announces each step', async () => {

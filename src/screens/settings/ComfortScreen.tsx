@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '../../components/layout/Screen';
 import { ColorSchemeSection } from '../../components/settings/ColorSchemeSection';
+import { ComfortSample } from '../../components/settings/ComfortSample';
 import { SettingSwitch } from '../../components/settings/SettingSwitch';
 import { SpeechRateSection } from '../../components/settings/SpeechRateSection';
 import { TextScaleBar } from '../../components/settings/TextScaleBar';
@@ -12,12 +13,26 @@ import { SectionHeading } from '../../components/ui/SectionHeading';
 import { useSettingsStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 
-const SWITCH_NAMES = [
+const DISPLAY_SWITCH_NAMES = ['isPaletteMuted', 'isLineSpacingWide'] as const;
+const SENSE_SWITCH_NAMES = [
   'isMotionEnabled',
   'isSoundEnabled',
   'isVibrationEnabled',
   'isBreathingVibrationEnabled',
 ] as const;
+
+type SwitchName = (typeof DISPLAY_SWITCH_NAMES | typeof SENSE_SWITCH_NAMES)[number];
+
+function renderSwitch(name: SwitchName): ReactElement {
+  return (
+    <SettingSwitch
+      key={name}
+      name={name}
+      title={translate(`settings.comfort.${name}.title`)}
+      subtitle={translate(`settings.comfort.${name}.subtitle`)}
+    />
+  );
+}
 
 export function ComfortScreen(): ReactElement {
   const isBreathingVibrationBlocked = useSettingsStore(
@@ -28,17 +43,10 @@ export function ComfortScreen(): ReactElement {
     <>
       <Screen>
         <ColorSchemeSection />
+        <RowGroup>{DISPLAY_SWITCH_NAMES.map(renderSwitch)}</RowGroup>
+        <ComfortSample />
         <SectionHeading title={translate('settings.comfort.senses')} />
-        <RowGroup>
-          {SWITCH_NAMES.map((name) => (
-            <SettingSwitch
-              key={name}
-              name={name}
-              title={translate(`settings.comfort.${name}.title`)}
-              subtitle={translate(`settings.comfort.${name}.subtitle`)}
-            />
-          ))}
-        </RowGroup>
+        <RowGroup>{SENSE_SWITCH_NAMES.map(renderSwitch)}</RowGroup>
         {isBreathingVibrationBlocked && (
           <Notice message={translate('settings.comfort.breathingNeedsVibration')} />
         )}
