@@ -21,7 +21,9 @@ export function CommunicationCardRow({ card }: { card: CommunicationCard }): Rea
         onPress={() => navigation.navigate('CardDisplay', { text })}
         className={`justify-center p-4 ${isLargeText ? 'grow-0' : 'flex-1'}`}
       >
-        <AppText variant={isLargeText ? 'label' : 'strong'}>{text}</AppText>
+        <AppText variant="strong" hasLongWords>
+          {text}
+        </AppText>
       </Touchable>
       <Touchable
         label={translate('cards.own.editLabel', { text })}

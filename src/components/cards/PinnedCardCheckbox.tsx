@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { ListedCard } from '../../domain/cards/pinnedCards';
 import { useAction } from '../../hooks/useAction';
 import { useCommunicationCardStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import { SaveErrorNotice } from '../storage/SaveErrorNotice';
-import { Card } from '../ui/Card';
 import { CheckboxRow } from '../ui/CheckboxRow';
 
 interface PinnedCardCheckboxProps {
@@ -20,20 +18,19 @@ export function PinnedCardCheckbox({ card, pinnedIndex }: PinnedCardCheckboxProp
   const save = useAction((isPinned: boolean) => setCardPinned(card.id, isPinned));
   const isPinned = pinnedIndex >= 0;
   return (
-    <View className="gap-2">
-      <Card variant="flush">
-        <CheckboxRow
-          title={card.text === undefined ? translate(`cards.builtIn.${card.id}.label`) : card.text}
-          subtitle={
-            isPinned
-              ? translate('cards.pinned.position', { position: pinnedIndex + 1 })
-              : translate('cards.pinned.defaultPosition')
-          }
-          isChecked={isPinned}
-          onChange={save.runAction}
-        />
-      </Card>
+    <>
+      <CheckboxRow
+        title={card.text === undefined ? translate(`cards.builtIn.${card.id}.label`) : card.text}
+        subtitle={
+          isPinned
+            ? translate('cards.pinned.position', { position: pinnedIndex + 1 })
+            : translate('cards.pinned.defaultPosition')
+        }
+        isChecked={isPinned}
+        onChange={save.runAction}
+      />
+
       <SaveErrorNotice error={save.error} />
-    </View>
+    </>
   );
 }

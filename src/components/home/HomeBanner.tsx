@@ -33,9 +33,9 @@ export function HomeBanner(): ReactElement {
           <Touchable
             label={translate('home.cards')}
             onPress={() => navigation.navigate('Cards')}
-            className="mt-auto max-w-full flex-row items-center gap-2 rounded-card bg-surface px-3.5 py-2"
+            className="-mr-3 mt-auto flex-row items-center gap-1.5 rounded-card bg-surface px-3 py-2"
           >
-            {!isLargeText && <Icon icon={MessageSquareText} color="primary" size={18} />}
+            {!isLargeText && <Icon icon={MessageSquareText} color="primary" size={16} />}
             <AppText variant="label" className="shrink">
               {translate('home.cards')}
             </AppText>
@@ -46,9 +46,9 @@ export function HomeBanner(): ReactElement {
           <Touchable
             label={translate('home.editCompanion', { name })}
             onPress={() => navigation.navigate('CompanionEditor')}
-            className="absolute -right-2 bottom-0 items-center justify-center"
+            className="absolute -right-5 -top-1 items-center justify-center"
           >
-            <View className="rounded-full bg-surface p-2">
+            <View className="rounded-full bg-surface p-1.5">
               <Icon icon={Pencil} size={16} />
             </View>
           </Touchable>

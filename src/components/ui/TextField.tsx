@@ -55,6 +55,7 @@ export function TextField({
     if (error) scrollToView(containerRef);
   }, [error, submitCount, scrollToView]);
 
+  const multilineHeightClass = textVariant === 'body' ? 'min-h-32' : 'min-h-48';
   const restingBorderClass = isFocused ? 'border-primary' : 'border-outline';
   const length = countCharacters(cleanFieldText(inputProps.value, keepsLines));
   return (
@@ -74,7 +75,7 @@ export function TextField({
         textAlignVertical={multiline ? 'top' : 'center'}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        className={`rounded-button border-[1.5px] bg-surface px-4 py-3 text-text ${multiline ? 'min-h-32' : 'min-h-14'} ${error ? 'border-crisis' : restingBorderClass}`}
+        className={`rounded-button border-[1.5px] bg-surface px-4 py-3 text-text ${multiline ? multilineHeightClass : 'min-h-14'} ${error ? 'border-crisis' : restingBorderClass}`}
         style={{ fontFamily, fontSize }}
       />
       {error && (

@@ -7,7 +7,7 @@ import {
 } from './cardLayout';
 
 /** The room above the answer buttons on a phone of 360 × 740. */
-const COMMON_AREA = { width: 320, height: 418 };
+const COMMON_AREA = { width: 320, height: 410 };
 const NARROW_AREA = { width: 280, height: 456 };
 
 function getFontSize(text, area = NARROW_AREA) {

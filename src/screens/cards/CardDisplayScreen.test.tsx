@@ -100,7 +100,7 @@ describe('the display', () => {
 });
 
 describe('an answer', () => {
-  it.each(['Sim', 'Não', 'Não sei'])('shows "%s" at 72 points or more', async (answer) => {
+  it.each(['Sim', 'Não', 'Não sei'])('shows "%s" larger than 72 points', async (answer) => {
     await renderText();
 
     await pressControl(answer);
@@ -275,8 +275,8 @@ describe('the pain card', () => {
 });
 
 describe('the call card', () => {
-  async function typeContact(phone) {
-    await pressControl('Escolher a pessoa');
+  async function typeContact(phone, chooserControl = 'Escolher a pessoa') {
+    await pressControl(chooserControl);
     await fillField('Nome', ' Rafa ');
     await fillField('Telefone com DDD', phone);
     await pressControl('Mostrar o cartão');
@@ -311,6 +311,16 @@ describe('the call card', () => {
     await typeContact('+55 81 8832-0000');
 
     expect(screen.getByText('Por favor, ligue para Rafa. (81) 98832-0000')).toBeOnTheScreen();
+  });
+
+  it('returns to the favourite person after a typed one', async () => {
+    await renderCard('callPerson', savePerson);
+    await typeContact('(21) 98765-4321', 'Outra pessoa');
+    await pressControl('Outra pessoa');
+
+    await pressControl(/^Mari/);
+
+    expect(screen.getByText(/ligue para Mari/)).toBeOnTheScreen();
   });
 
   it('names the problem of a typed number', async () => {

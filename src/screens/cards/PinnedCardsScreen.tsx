@@ -17,6 +17,7 @@ export function PinnedCardsScreen(): ReactElement {
 
   return (
     <ListScreen
+      isGrouped
       items={loadStatus === 'ready' ? listAllCards(cards) : []}
       getKey={({ id }) => id}
       renderItem={(card) => (

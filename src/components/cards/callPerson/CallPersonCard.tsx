@@ -15,20 +15,25 @@ import { CardDisplay } from '../display/CardDisplay';
 import { ContactChooser } from './ContactChooser';
 import { type CallContact, useCallContacts } from './useCallContacts';
 
-/** The choice lasts until the app closes, so that Back does not lose a typed number. */
-const CHOSEN_CONTACT_DRAFT = defineDraft<CallContact | null>();
+/** A typed contact is kept until the app closes, so that Back does not lose it. */
+const TYPED_CONTACT_DRAFT = defineDraft<CallContact | null>();
 
 /** Asks the reader to call a person: the first stored contact, until the user chooses another. */
 export function CallPersonCard(): ReactElement {
   const { dialer } = useServices();
   const contacts = useCallContacts();
-  const chosenContact = useDraft(CHOSEN_CONTACT_DRAFT, null);
+  const typedContact = useDraft(TYPED_CONTACT_DRAFT, null);
+  const [storedContactIndex, setStoredContactIndex] = useState(0);
   const [isChoosing, setIsChoosing] = useState(false);
   const call = useExternalApp((phone: string) => dialer.openCall(phone));
-  const contact = chosenContact.value ?? contacts[0];
+  const contact = typedContact.value ?? contacts[storedContactIndex];
 
   function chooseContact(newContact: CallContact): void {
-    chosenContact.setValue(newContact);
+    const index = contacts.findIndex(
+      ({ name, phone }) => name === newContact.name && phone === newContact.phone,
+    );
+    typedContact.setValue(index === -1 ? newContact : null);
+    setStoredContactIndex(Math.max(index, 0));
     setIsChoosing(false);
   }
 

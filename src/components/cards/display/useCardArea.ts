@@ -8,9 +8,9 @@ import { useContentWidth } from '../../../hooks/useContentWidth';
 /** The header and the vertical padding of `Screen`. */
 const FRAME_HEIGHT = 92;
 /** The speech and turn links, the two rows of answers and their padding. */
-const CONTROLS_HEIGHT = 206;
-/** A row of links and the gap above it. */
-export const LINK_ROW_HEIGHT = 60;
+const CONTROLS_HEIGHT = 214;
+/** A row of links or a button, and the gap above it. */
+export const LINK_ROW_HEIGHT = 68;
 
 /**
  * Returns the room for the text of a card, less `reservedHeight`. It comes from the window and not
