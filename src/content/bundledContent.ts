@@ -12,6 +12,7 @@ import {
   themeSchema,
   type TopicTag,
 } from '../schemas/content';
+import { conversationTemplateSchema } from '../schemas/conversationTemplate';
 
 /** Returns a getter that loads and validates a bundled JSON array on its first call. */
 function createLoader<Item>(schema: z.ZodType<Item>, loadJson: () => unknown): () => Item[] {
@@ -41,6 +42,9 @@ const SITUATION_LOADERS: Record<ThemeId, () => Situation[]> = {
 export const getThemes = createLoader(themeSchema, () => require('../../content/themes.json'));
 export const getMissions = createLoader(missionSchema, () =>
   require('../../content/missions.json'),
+);
+export const getConversationTemplates = createLoader(conversationTemplateSchema, () =>
+  require('../../content/conversationTemplates.json'),
 );
 export const getPresets = createLoader(presetSchema, () => require('../../content/presets.json'));
 

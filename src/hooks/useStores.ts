@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { createCommunicationCardStore } from '../stores/communicationCardStore';
 import { createCompanionStore } from '../stores/companionStore';
+import { createConversationStore } from '../stores/conversationStore';
 import { createDeletionStore } from '../stores/deletionStore';
 import { createDiaryTagStore } from '../stores/diaryTagStore';
 import { createDraftStore } from '../stores/draftStore';
@@ -39,6 +40,7 @@ function createStoreHook<State>(createStore: StoreFactory<State>): StoreHook<Sta
 
 export const useCommunicationCardStore = createStoreHook(createCommunicationCardStore);
 export const useCompanionStore = createStoreHook(createCompanionStore);
+export const useConversationStore = createStoreHook(createConversationStore);
 export const useDeletionStore = createStoreHook(createDeletionStore);
 export const useDiaryTagStore = createStoreHook(createDiaryTagStore);
 export const useDraftStore = createStoreHook(createDraftStore);

@@ -1,12 +1,15 @@
 import { z } from 'zod/v3';
 
+import { CONVERSATION_MAX_COUNT } from '../constants/conversationLimits';
 import { GALLERY_PHOTO_MAX_COUNT } from '../constants/limits';
+import { getScriptTexts } from '../domain/conversations/script';
 import { createPhraseId } from '../domain/practice/phrases';
 import { rescoreScreener } from '../domain/screeners/screeners';
 import {
   joinIds,
   keepLatestEdit,
   keepNewerOrBoth,
+  keepPreferred,
   keepStored,
 } from '../domain/userData/mergeRules';
 import {
@@ -20,8 +23,9 @@ import {
 import { describeCompanion, describeFavoritePerson, describeSettings } from '../i18n/describeValue';
 import { communicationCardSchema } from '../schemas/communicationCard';
 import { companionSchema } from '../schemas/companion';
+import { conversationSchema } from '../schemas/conversation';
 import { dailyMissionSchema } from '../schemas/dailyMission';
-import { instantSchema } from '../schemas/datedRecord';
+import { idSchema, instantSchema } from '../schemas/datedRecord';
 import { diaryTagSchema } from '../schemas/diaryTag';
 import { favoritePersonSchema } from '../schemas/favoritePerson';
 import { friendPictureSchema } from '../schemas/friendPicture';
@@ -98,6 +102,23 @@ export const RECORD_KINDS = {
       getMatchKey: createPhraseId,
       getContentKey: (phrase) => `${createPhraseId(phrase)} ${phrase.customText ?? ''}`,
       getText: ({ customText }) => customText,
+    },
+  }),
+  conversations: defineList({
+    schema: conversationSchema,
+    maxCount: CONVERSATION_MAX_COUNT,
+    section: {
+      label: 'conversations.sections.conversations',
+      mergeRule: keepNewerOrBoth,
+      getText: (conversation) => [conversation.title, ...getScriptTexts(conversation)].join('\n'),
+    },
+  }),
+  pinnedConversationId: defineValue({
+    schema: idSchema,
+    section: {
+      label: 'conversations.sections.pinned',
+      mergeRule: keepPreferred,
+      describeValue: null,
     },
   }),
 

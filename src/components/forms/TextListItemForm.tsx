@@ -3,30 +3,19 @@ import type { ReactElement } from 'react';
 import type { CrisisPolicy } from '../../hooks/useCrisisText';
 import { defineTextDraft, useTextForm } from '../../hooks/useTextForm';
 import { translate } from '../../i18n/translate';
-import { Button } from '../ui/Button';
-import { ButtonRow } from '../ui/ButtonRow';
-import { Card } from '../ui/Card';
-import { ScrollTarget } from '../ui/ScrollTarget';
 import { TextField } from '../ui/TextField';
-import { DraftNotice } from './DraftNotice';
-import { FormFeedback } from './FormFeedback';
+import type { ListItemFormProps } from './ListEditor';
+import { ListItemFormCard } from './ListItemFormCard';
 
 const ITEM_DRAFT = defineTextDraft();
 
-interface TextListItemFormProps {
-  listDraftId: string;
-  /** The text to rewrite, or an empty string for a new item. */
-  item: string;
+interface TextListItemFormProps extends ListItemFormProps<string> {
   maxLength: number;
   crisisPolicy: CrisisPolicy;
-  findError(text: string): string | undefined;
-  onSubmit(text: string): unknown;
-  onClose(): void;
 }
 
 /** Writes one item of a `TextListEditor`. */
 export function TextListItemForm({
-  listDraftId,
   item,
   onSubmit,
   onClose,
@@ -35,34 +24,12 @@ export function TextListItemForm({
   const form = useTextForm({
     ...formOptions,
     draft: ITEM_DRAFT,
-    draftId: `${listDraftId}:${item}`,
     initialValue: item,
-    async onSubmit(text) {
-      await onSubmit(text);
-      onClose();
-    },
+    onSubmit: (text) => onSubmit(text).then(onClose),
   });
-
-  function cancelEditing(): void {
-    form.discardDraft();
-    onClose();
-  }
-
   return (
-    <ScrollTarget>
-      <Card className="gap-3">
-        <DraftNotice draft={form} />
-        <TextField {...form.field} multiline label={translate('forms.list.field')} />
-        <FormFeedback form={form} />
-        <ButtonRow>
-          <Button variant="plain" label={translate('common.cancel')} onPress={cancelEditing} />
-          <Button
-            variant="secondary"
-            label={translate(item ? 'forms.list.replace' : 'forms.list.add')}
-            onPress={form.submitForm}
-          />
-        </ButtonRow>
-      </Card>
-    </ScrollTarget>
+    <ListItemFormCard form={form} isNew={!item} onClose={onClose}>
+      <TextField {...form.field} multiline label={translate('forms.list.field')} />
+    </ListItemFormCard>
   );
 }

@@ -10,16 +10,29 @@ import { IconButton } from '../ui/IconButton';
 
 interface TextListRowProps extends PropsWithChildren {
   text: string;
+  /** A second text, below `text`. */
+  detail?: string;
   onEdit(): void;
   onRemove(): void;
 }
 
-/** An item of a `TextListEditor`. `children` are further controls, which put all below the text. */
-export function TextListRow({ text, onEdit, onRemove, children }: TextListRowProps): ReactElement {
-  const isStacked = useAppearance().isLargeText || Boolean(children);
+/** An item of a `ListEditor`. `children` are further controls, which put all below the text. */
+export function TextListRow({
+  text,
+  detail,
+  onEdit,
+  onRemove,
+  children,
+}: TextListRowProps): ReactElement {
+  const isStacked = useAppearance().isLargeText || Boolean(children) || Boolean(detail);
   return (
     <View className={`pl-4 pr-1 ${isStacked ? 'flex-col' : 'flex-row items-center'}`}>
       <AppText className={isStacked ? 'pr-3 pt-3' : 'flex-1 py-3'}>{text}</AppText>
+      {detail && (
+        <AppText variant="emphasis" color="primary" className="pr-3 pt-1">
+          {detail}
+        </AppText>
+      )}
       <View className="flex-row justify-end">
         {children}
         <IconButton icon={Pencil} label={translate('forms.list.edit', { text })} onPress={onEdit} />

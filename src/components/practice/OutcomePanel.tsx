@@ -6,6 +6,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { translate } from '../../i18n/translate';
 import type { SituationOption } from '../../schemas/content';
 import type { PhraseSource } from '../../schemas/savedPhrase';
+import { PrepareConversationLink } from '../conversations/PrepareConversationLink';
 import { SavePhraseButton } from '../phrases/SavePhraseButton';
 import { AppText } from '../ui/AppText';
 import { FollowUpDialogue } from './FollowUpDialogue';
@@ -33,6 +34,7 @@ export function OutcomePanel({ option, source }: OutcomePanelProps): ReactElemen
         accessibleName={translate('practice.listenToOutcome')}
       >
         {hasSpeech(option.text) && <SavePhraseButton source={source} />}
+        {hasSpeech(option.text) && <PrepareConversationLink source={source} />}
       </ListenActions>
       {option.followUp && <FollowUpDialogue followUp={option.followUp} source={source} />}
     </View>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Compass from 'lucide-react-native/icons/compass';
 import Flag from 'lucide-react-native/icons/flag';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 
 import { translate } from '../../i18n/translate';
@@ -15,6 +16,11 @@ export function PracticeShortcuts(): ReactElement {
         icon={Compass}
         label={translate('practice.shortcuts.selfCheck')}
         onPress={() => navigation.navigate('SelfCheck')}
+      />
+      <ShortcutTile
+        icon={MessageSquareText}
+        label={translate('conversations.shortcut')}
+        onPress={() => navigation.navigate('Conversations')}
       />
       <ShortcutTile
         icon={Bookmark}

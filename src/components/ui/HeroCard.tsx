@@ -1,10 +1,10 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useAppearance, useColors } from '../../hooks/useAppearance';
+import { useAppearance } from '../../hooks/useAppearance';
 import { AppText } from './AppText';
+import { HeroGradient } from './HeroGradient';
 import { Icon } from './Icon';
 import { joinLabels } from './joinLabels';
 import { Touchable } from './Touchable';
@@ -19,7 +19,6 @@ interface HeroCardProps {
 
 /** The gradient card of a screen's main action. */
 export function HeroCard({ eyebrow, title, subtitle, icon, onPress }: HeroCardProps): ReactElement {
-  const colors = useColors();
   const { isLargeText } = useAppearance();
   return (
     <Touchable
@@ -27,12 +26,7 @@ export function HeroCard({ eyebrow, title, subtitle, icon, onPress }: HeroCardPr
       onPress={onPress}
       className="flex-row items-center gap-3 overflow-hidden rounded-card px-4 py-[18px]"
     >
-      <LinearGradient
-        colors={[colors.heroStart, colors.heroEnd]}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
-        style={StyleSheet.absoluteFill}
-      />
+      <HeroGradient />
       <View className="flex-1 gap-0.5">
         {eyebrow && (
           <AppText variant="label" color="onFill">

@@ -4,6 +4,7 @@ import { cards } from './cards';
 import { common } from './common';
 import { companion } from './companion';
 import { companionEditor } from './companionEditor';
+import { conversations } from './conversations';
 import { crisis } from './crisis';
 import { diary } from './diary';
 import { favoritePerson } from './favoritePerson';
@@ -31,6 +32,7 @@ export const ptBR = {
   common,
   companion,
   companionEditor,
+  conversations,
   crisis,
   diary,
   favoritePerson,

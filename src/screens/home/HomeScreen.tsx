@@ -3,6 +3,7 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { PinnedConversationRow } from '../../components/conversations/PinnedConversationRow';
 import { CheckInCard } from '../../components/diary/checkIn/CheckInCard';
 import { FriendsNews } from '../../components/friends/FriendsNews';
 import { FriendsTile } from '../../components/friends/FriendsTile';
@@ -21,6 +22,7 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen banner={<HomeBanner />}>
       <ReadProblemNotice />
+      <PinnedConversationRow />
       <FriendsNews />
       <MissionCard />
       <CheckInCard />

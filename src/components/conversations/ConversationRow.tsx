@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Pin from 'lucide-react-native/icons/pin';
+import type { ReactElement } from 'react';
+
+import { useConversationStore } from '../../hooks/useStores';
+import { translate } from '../../i18n/translate';
+import type { Conversation } from '../../schemas/conversation';
+import { ListRow } from '../ui/ListRow';
+
+const SUBTITLE_VALUE_COUNT = 3;
+
+/** Opens one of the user's conversations. Its blanks distinguish two from the same template. */
+export function ConversationRow({ conversation }: { conversation: Conversation }): ReactElement {
+  const navigation = useNavigation();
+  const isPinned = useConversationStore(({ pinnedId }) => pinnedId === conversation.id);
+  const facts = [
+    ...(isPinned ? [translate('conversations.list.pinned')] : []),
+    ...Object.values(conversation.blankValues),
+  ];
+  return (
+    <ListRow
+      variant="grouped"
+      icon={isPinned ? Pin : MessageSquareText}
+      title={conversation.title}
+      subtitle={facts.slice(0, SUBTITLE_VALUE_COUNT).join(' · ') || undefined}
+      onPress={() => navigation.navigate('Conversation', { conversationId: conversation.id })}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import type { ColorToken } from '../../constants/designTokens';
+import { translate } from '../../i18n/translate';
+import { AppText } from '../ui/AppText';
+import { Touchable } from '../ui/Touchable';
+
+interface ScriptLineProps {
+  text: string;
+  color?: ColorToken;
+  className?: string;
+}
+
+/** Words that the user says, in large text. A tap shows them in the full-screen display. */
+export function ScriptLine({ text, color, className = '' }: ScriptLineProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      label={text}
+      accessibilityHint={translate('conversations.page.displayAction')}
+      onPress={() => navigation.navigate('CardDisplay', { text })}
+      className={`justify-center ${className}`}
+    >
+      <AppText variant="scene" color={color}>
+        {text}
+      </AppText>
+    </Touchable>
+  );
+}

@@ -1,0 +1,4 @@
+import { createConversationScreen } from '../../components/conversations/ConversationGate';
+import { Rehearsal } from '../../components/conversations/Rehearsal';
+
+export const ConversationRehearsalScreen = createConversationScreen(Rehearsal);

@@ -1,0 +1,55 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
+
+import { ConversationRow } from '../../components/conversations/ConversationRow';
+import { TemplateBrowser } from '../../components/conversations/TemplateBrowser';
+import { ListScreen } from '../../components/layout/ListScreen';
+import { ReadFailureNotice } from '../../components/storage/ReadFailureNotice';
+import { Button } from '../../components/ui/Button';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { Skeleton } from '../../components/ui/Skeleton';
+import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
+import { useConversationStore } from '../../hooks/useStores';
+import { translate } from '../../i18n/translate';
+
+const TABS = ['own', 'templates'] as const;
+
+export function ConversationsScreen(): ReactElement {
+  const status = useLoadOnFocus(useConversationStore((state) => state.loadConversations));
+  const conversations = useConversationStore((state) => state.conversations);
+  const [tab, setTab] = useState<(typeof TABS)[number]>('own');
+  const hasConversations = conversations.length > 0;
+  const showsOwn = hasConversations && tab === 'own';
+
+  return (
+    <ListScreen
+      isGrouped
+      items={showsOwn ? conversations : []}
+      getKey={({ id }) => id}
+      renderItem={(conversation) => <ConversationRow conversation={conversation} />}
+      actions={
+        showsOwn && (
+          <Button
+            icon={Plus}
+            label={translate('conversations.prepare')}
+            onPress={() => setTab('templates')}
+          />
+        )
+      }
+    >
+      {status === 'failed' && <ReadFailureNotice />}
+      {hasConversations && (
+        <SegmentedControl
+          label={translate('conversations.list.tabs.label')}
+          choices={TABS.map((value) => ({
+            value,
+            label: translate(`conversations.list.tabs.${value}`),
+          }))}
+          value={tab}
+          onChange={setTab}
+        />
+      )}
+      {!showsOwn && (status === 'loading' ? <Skeleton /> : <TemplateBrowser />)}
+    </ListScreen>
+  );
+}
