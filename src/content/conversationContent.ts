@@ -10,10 +10,10 @@ import type { PhraseSource } from '../schemas/savedPhrase';
 import { findSituation, getConversationTemplates } from './bundledContent';
 
 /** What a new conversation starts from. With neither property, it starts empty. */
-export interface ConversationOrigin {
+export type ConversationOrigin = {
   templateId?: string;
   source?: PhraseSource;
-}
+};
 
 const EMPTY_CONVERSATION: Conversation = {
   ...EMPTY_SCRIPT,

@@ -3,14 +3,35 @@ import { foldText } from '../common/text';
 
 const SEGMENT_PATTERN = /\[([^\]{|]*)\{(\w+)\}([^\]|]*)(?:\|([^\]]*))?\]/g;
 const SENTENCE_START_PATTERN = /(^|[.?]\s+)$/;
+const TRAILING_PUNCTUATION_PATTERN = /[\s.,;:!?]+$/;
+const CURRENCY_PATTERN = /^r\$\s*|\s*reais$/gi;
+const ARTICLE_PATTERN = /^[oa]s?$/;
 
-/** Adapts `value` to the text `before` and `after` it: no repeated word or doubled punctuation. */
-function adaptValue(value: string, before: string, after: string): string {
+/** The stem that each preposition takes before a definite article: "de" and "o" become "do". */
+const CONTRACTION_STEMS = new Map([
+  ['de', 'd'],
+  ['em', 'n'],
+  ['por', 'pel'],
+]);
+
+/** Returns `value` without the punctuation and the currency that the pattern supplies. */
+function trimValue(value: string, suffix: string): string {
+  const text = value.replace(TRAILING_PUNCTUATION_PATTERN, '');
+  return suffix.startsWith(' reais') ? text.replace(CURRENCY_PATTERN, '') : text;
+}
+
+/** Joins `value` to `text` with a capital, a contraction or without a repeated word, as needed. */
+function appendValue(text: string, value: string): string {
+  if (SENTENCE_START_PATTERN.test(text)) {
+    return text + value.charAt(0).toUpperCase() + value.slice(1);
+  }
+  const lastWord = /\S+(?= $)/.exec(text)?.[0];
   const [firstWord = '', ...otherWords] = value.split(' ');
-  const repeatsWord = otherWords.length > 0 && foldText(before).endsWith(` ${foldText(firstWord)}`);
-  const words = repeatsWord ? otherWords.join(' ') : value;
-  const text = /^[.,?]/.test(after) ? words.replace(/[\s.,;:!?]+$/, '') : words;
-  return SENTENCE_START_PATTERN.test(before) ? text.charAt(0).toUpperCase() + text.slice(1) : text;
+  if (!lastWord || otherWords.length === 0) return text + value;
+  if (foldText(lastWord) === foldText(firstWord)) return text + otherWords.join(' ');
+
+  const stem = ARTICLE_PATTERN.test(firstWord) && CONTRACTION_STEMS.get(lastWord);
+  return stem ? text.slice(0, -lastWord.length - 1) + stem + value : text + value;
 }
 
 /**
@@ -24,9 +45,8 @@ export function fillBlanks(pattern: string, values: BlankValues): string {
     const [segment, prefix = '', name = '', suffix = '', fallback = ''] = match;
     text += pattern.slice(patternIndex, match.index);
     patternIndex = match.index + segment.length;
-    const following = suffix + pattern.slice(patternIndex);
-    const value = adaptValue(values[name] ?? '', text + prefix, following);
-    text += value ? prefix + value + suffix : fallback;
+    const value = trimValue(values[name] ?? '', suffix);
+    text = value ? appendValue(text + prefix, value) + suffix : text + fallback;
   }
   return text + pattern.slice(patternIndex);
 }

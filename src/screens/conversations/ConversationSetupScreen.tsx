@@ -12,10 +12,10 @@ import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
 import { useRouteActions } from '../../hooks/useRouteActions';
 import { useConversationStore } from '../../hooks/useStores';
 
-interface ConversationSetupParams extends ConversationOrigin {
+type ConversationSetupParams = ConversationOrigin & {
   /** Edits this conversation instead of creating one. */
   conversationId?: string;
-}
+};
 
 function NewConversationSetup(origin: ConversationOrigin): ReactElement {
   const { replaceScreen } = useRouteActions();

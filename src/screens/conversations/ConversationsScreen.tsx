@@ -13,11 +13,12 @@ import { useConversationStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 
 const TABS = ['own', 'templates'] as const;
+type Tab = (typeof TABS)[number];
 
 export function ConversationsScreen(): ReactElement {
   const status = useLoadOnFocus(useConversationStore((state) => state.loadConversations));
   const conversations = useConversationStore((state) => state.conversations);
-  const [tab, setTab] = useState<(typeof TABS)[number]>('own');
+  const [tab, setTab] = useState<Tab>('own');
   const hasConversations = conversations.length > 0;
   const showsOwn = hasConversations && tab === 'own';
 
@@ -39,7 +40,7 @@ export function ConversationsScreen(): ReactElement {
     >
       {status === 'failed' && <ReadFailureNotice />}
       {hasConversations && (
-        <SegmentedControl
+        <SegmentedControl<Tab>
           label={translate('conversations.list.tabs.label')}
           choices={TABS.map((value) => ({
             value,
