@@ -45,6 +45,14 @@ describe('a topic', () => {
     expect(screen.getByText(getTopicSituations(tag)[0].title)).toBeOnTheScreen();
   });
 
+  it('offers the guided note for repetitive thoughts', async () => {
+    await renderApp({ route: { name: 'Topic', params: { tag: 'rumination' } } });
+
+    await pressControl(/^Nota guiada/);
+
+    expect(screen.getByText('O que estou supondo?')).toBeOnTheScreen();
+  });
+
   it('is the list that "Pular" follows', async () => {
     await renderApp({ route: { name: 'Topic', params: { tag: 'rumination' } } });
     await pressControl('Começar');
