@@ -10,7 +10,7 @@ import { getScaleLabel, getValueLabel } from '../../i18n/formatScale';
 import { translate } from '../../i18n/translate';
 import { type MoodEntry, SCALE_NAMES, type ScaleName } from '../../schemas/moodEntry';
 import { translateToHtml } from '../markup';
-import { PRINT_COLORS } from './styles';
+import { PRINT_COLORS } from '../page';
 
 const PLOT_SIZE = { width: 480, height: 88, maxTickCount: 12 };
 const PLOT_GAP = 8;

@@ -1,4 +1,5 @@
 import { formatLongDate } from '../../i18n/formatDate';
+import { translate } from '../../i18n/translate';
 import { layOutResults, listIncludedResults, type ReportData } from '../../domain/report/report';
 import { buildMoodSection } from './buildMoodSection';
 import {
@@ -8,6 +9,7 @@ import {
   type ScreenerContext,
 } from './buildScreenerSection';
 import { escapeHtml, translateToHtml } from '../markup';
+import { buildDocument } from '../page';
 import { REPORT_CSS } from './styles';
 
 const BLANK_NAME = '_'.repeat(48);
@@ -39,7 +41,6 @@ export function buildReportHtml(input: ReportInput): string {
     const isFirst = index === 0;
     const isLast = index === pages.length - 1;
     return [
-      '<section>',
       buildHeader(input),
       isFirst && options.mood && buildMoodSection(data),
       isFirst && buildScreenerIntroduction(results, input),
@@ -50,15 +51,11 @@ export function buildReportHtml(input: ReportInput): string {
       '<footer>',
       isLast && results.length > 0 && `<p>${credit}</p>`,
       `<p>${translateToHtml('report.pdf.origin')} ${translateToHtml('report.pdf.footer', { page: index + 1, pageCount: pages.length })}</p>`,
-      '</footer></section>',
+      '</footer>',
     ]
       .filter(Boolean)
       .join('\n');
   });
 
-  return `<!DOCTYPE html>
-<html lang="pt-BR"><head><meta charset="utf-8">
-<meta name="viewport" content="width=device-width,initial-scale=1">
-<title>${translateToHtml('report.title')}</title><style>${REPORT_CSS}</style></head>
-<body>${sections.join('')}</body></html>`;
+  return buildDocument({ title: translate('report.title'), css: REPORT_CSS, pages: sections });
 }
