@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 
 import { getLocalDate } from '../domain/common/dates';
 import { parseJsonInChunks } from '../domain/userData/parseJsonInChunks';
+import type { TranslationKey } from '../i18n/translate';
 import { EXPORT_FORMAT, type ExportFile, exportFileSchema } from '../schemas/exportFile';
 import { DAMAGED_KEY_PREFIX, type Database, type ReadProblem } from './database';
 import { FORMAT_VERSION } from './migrations';
@@ -19,8 +20,7 @@ type RefusalCause =
   | 'newer_format'
   | 'invalid';
 
-export type Refusal =
-  { refusalCause: RefusalCause } | { refusalCause: 'over_limit'; limit: SectionLimit };
+export type Refusal = { refusalCause: RefusalCause } | { refusalCause: 'invalid_section'; label: TranslationKey } | { refusalCause: 'over_limit'; limit: SectionLimit };
 
 /** A UTF-8 decoder substitutes this character for each byte sequence of another encoding. */
 const REPLACEMENT_CHARACTER = '\uFFFD';

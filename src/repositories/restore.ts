@@ -1,5 +1,3 @@
-import { ZodError } from 'zod/v3';
-
 import { createTimeSlicer } from '../domain/common/timeSlicer';
 import { listSeenIds } from '../domain/practice/practice';
 import type { TranslationKey } from '../i18n/translate';
@@ -46,14 +44,14 @@ export interface RestoreOptions {
 
 /** Returns a listener for each section in turn, which reports the progress of all of them. */
 function divideProgress(
-  recordCounts: number[],
+  sections: FileSection[],
   reportProgress: ProgressListener | undefined,
 ): (sectionIndex: number) => ProgressListener {
-  const sumCounts = (counts: number[]): number => counts.reduce((sum, count) => sum + count, 0);
+  const countRecords = (sectionCount: number): number =>
+    sections.slice(0, sectionCount).reduce((sum, { recordCount }) => sum + recordCount, 0);
   return (sectionIndex) => (fraction) => {
-    const doneCount = sumCounts(recordCounts.slice(0, sectionIndex));
-    const sectionCount = recordCounts[sectionIndex] ?? 0;
-    reportProgress?.((doneCount + fraction * sectionCount) / sumCounts(recordCounts));
+    const doneCount = countRecords(sectionIndex) + fraction * (sections[sectionIndex]?.recordCount ?? 0);
+    reportProgress?.(doneCount / Math.max(1, countRecords(sections.length)));
   };
 }
 
@@ -69,25 +67,19 @@ export async function validateSections(
     const records = isList && Array.isArray(sectionData) ? sectionData : null;
     return [{ name, label, content: createContent(), records, recordCount: records?.length ?? 1 }];
   });
-  const getListener = divideProgress(
-    sections.map(({ recordCount }) => recordCount),
-    reportProgress,
-  );
+  const getListener = divideProgress(sections, reportProgress);
 
-  try {
-    for (const [sectionIndex, { name, content, records, recordCount }] of sections.entries()) {
-      for (let start = 0; start < recordCount; start += VALIDATION_BATCH_SIZE) {
-        const batch = records?.slice(start, start + VALIDATION_BATCH_SIZE) ?? data[name];
+  for (const [sectionIndex, { name, label, content, records, recordCount }] of sections.entries()) {
+    for (let start = 0; start < recordCount; start += VALIDATION_BATCH_SIZE) {
+      const batch = records?.slice(start, start + VALIDATION_BATCH_SIZE) ?? data[name];
+      try {
         content.addData(migrateData(name, batch, version));
-        getListener(sectionIndex)(start / recordCount);
-        await yieldIfDue();
+      } catch (error) {
+        return error instanceof SectionLimitError ? { refusalCause: 'over_limit', limit: error.limit } : { refusalCause: 'invalid_section', label };
       }
+      getListener(sectionIndex)(start / recordCount);
+      await yieldIfDue();
     }
-  } catch (error) {
-    if (error instanceof SectionLimitError)
-      return { refusalCause: 'over_limit', limit: error.limit };
-    if (error instanceof ZodError) return { refusalCause: 'invalid' };
-    throw error;
   }
   return sections.map(({ records: _records, ...section }) => section);
 }
@@ -98,10 +90,7 @@ export async function reviewSections(
   sections: FileSection[],
   { isFirstRun, reportProgress }: RestoreOptions,
 ): Promise<SectionReview[]> {
-  const getListener = divideProgress(
-    sections.map(({ recordCount }) => recordCount),
-    reportProgress,
-  );
+  const getListener = divideProgress(sections, reportProgress);
   const reviews: SectionReview[] = [];
   for (const [sectionIndex, { name, label, content }] of sections.entries()) {
     const plan = await content.planMerge(database, isFirstRun);
@@ -137,10 +126,7 @@ export async function restoreSections(
   sections: FileSection[],
   { isFirstRun, selections = {}, reportProgress }: RestoreOptions,
 ): Promise<SectionResult[]> {
-  const getListener = divideProgress(
-    sections.map(({ recordCount }) => recordCount),
-    reportProgress,
-  );
+  const getListener = divideProgress(sections, reportProgress);
   const results: SectionResult[] = [];
   for (const [sectionIndex, { name, label, content }] of sections.entries()) {
     const plan = await content.planMerge(repositories.database, isFirstRun);

@@ -5,8 +5,13 @@ export const localDateSchema = z.string().date();
 
 export const idSchema = z.string().min(1).max(64);
 
+/** Rewrites a space before the time, and an offset without a colon, in the form that `Date.parse` defines. */
+function normalizeInstant(text: string): string {
+  return text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+}
+
 /** An ISO 8601 instant, in UTC or with an offset. Compare instants with `Date.parse`. */
-export const instantSchema = z.string().datetime({ offset: true });
+export const instantSchema = z.string().transform(normalizeInstant).pipe(z.string().datetime({ offset: true }));
 
 /** Each save of a record that the user can edit sets `updatedAt`, by which a restore finds the newer. */
 export const editableRecordSchema = z.object({ updatedAt: instantSchema.optional() });

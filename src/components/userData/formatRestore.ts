@@ -17,15 +17,13 @@ function formatLimit({ maxCount, isMonthly }: SectionLimit): string {
   });
 }
 
+function getRefusalValues(refusal: Refusal): Record<string, string | number> {
+  if ('limit' in refusal) return { section: translate(refusal.limit.label), limit: formatLimit(refusal.limit) };
+  return 'label' in refusal ? { section: translate(refusal.label) } : { maxSizeMb: EXPORT_MAX_SIZE_MB };
+}
+
 export function formatRefusal(refusal: Refusal): string {
-  const values =
-    refusal.refusalCause === 'over_limit'
-      ? { section: translate(refusal.limit.label), limit: formatLimit(refusal.limit) }
-      : undefined;
-  const cause = translate(`userData.restore.refusal.${refusal.refusalCause}`, {
-    maxSizeMb: EXPORT_MAX_SIZE_MB,
-    ...values,
-  });
+  const cause = translate(`userData.restore.refusal.${refusal.refusalCause}`, getRefusalValues(refusal));
   return translate('userData.restore.refused', { cause });
 }
 

@@ -65,25 +65,24 @@ export async function parseJsonInChunks(
     if (opening !== '{' && opening !== '[') throw new SyntaxError(`No container at index ${index}`);
     const isArray = opening === '[';
     const closing = isArray ? ']' : '}';
-    const chunks: object[] = [];
+    const items: unknown[] = [];
+    const entries: [string, unknown][] = [];
     do {
       index += 1;
       const chunkEnd = findChunkEnd(depth);
       if (valueCount > MAX_VALUE_COUNT) {
         throw new RangeError(`valueCount exceeds MAX_VALUE_COUNT ${MAX_VALUE_COUNT}`);
       }
-      if (chunkEnd === null) {
-        chunks.push(await parseLongMember(isArray, depth));
-      } else {
-        chunks.push(JSON.parse(opening + text.slice(index, chunkEnd) + closing));
-        index = chunkEnd;
-      }
+      const chunk: object = chunkEnd === null ? await parseLongMember(isArray, depth) : JSON.parse(opening + text.slice(index, chunkEnd) + closing);
+      index = chunkEnd ?? index;
+      if (Array.isArray(chunk)) for (const item of chunk) items.push(item);
+      else for (const entry of Object.entries(chunk)) entries.push(entry);
       reportProgress(index / text.length);
       await yieldIfDue();
     } while (text[index] === ',');
     if (text[index] !== closing) throw new SyntaxError(`Expected ${closing} at index ${index}`);
     index += 1;
-    return isArray ? chunks.flat() : Object.fromEntries(chunks.flatMap(Object.entries));
+    return isArray ? items : Object.fromEntries(entries);
   }
 
   const root = await parseContainer(1);

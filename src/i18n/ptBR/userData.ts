@@ -28,9 +28,9 @@ export const userData = {
     healthData:
       'O arquivo tem dados de saúde e não tem senha. Quem abrir o arquivo pode ler tudo. Guarde em um lugar que só você acessa.',
     included: 'Vai no arquivo',
-    health: 'Humor, energia e questionários',
-    practice: 'Prática, autoavaliações, missões, frases e cartões',
-    preferences: 'Companheiro, apelido, ajustes e o contato da pessoa favorita',
+    health: 'Diário, questionários, plano de segurança e Sobre mim',
+    practice: 'Prática, autoavaliações, missões, frases, conversas e cartões',
+    preferences: 'Companheiro, apelido, ajustes e contatos',
     excluded: 'Não vai no arquivo',
     photos: 'Fotos',
     friends: 'Amigos',
@@ -156,6 +156,7 @@ export const userData = {
         'Este arquivo foi salvo por outro programa, com uma codificação diferente de UTF-8. Use o arquivo original ou exporte de novo.',
       newer_format:
         'Este arquivo é de uma versão mais nova do Ao Lado. Atualize o app e tente de novo.',
+      invalid_section: 'Este arquivo tem dados alterados em %{section}, que o app não reconhece. Use o arquivo original ou exporte de novo.',
       over_limit: 'Este arquivo passa do limite em %{section}: %{limit}.',
       invalid:
         'Este arquivo tem dados alterados, que o app não reconhece. Use o arquivo original ou exporte de novo.',
@@ -192,8 +193,8 @@ export const userData = {
     heading: 'O app volta ao começo',
     body: 'Não é possível desfazer. Se quiser guardar uma cópia, exporte os dados antes.',
     erased: 'O que é apagado',
-    records: 'Humor, energia, questionários, prática, autoavaliações, missões, frases e cartões',
-    preferences: 'Companheiro, pessoa favorita, ajustes e lembrete',
+    records: 'Diário, questionários, plano de segurança, prática e tudo o que você escreveu',
+    preferences: 'Companheiro, contatos, ajustes e lembrete',
     photos: 'As fotos que você colocou no app',
     server: 'No servidor: seu apelido, seu código, suas amizades e sua conta anônima',
     kept: 'O que não é apagado',

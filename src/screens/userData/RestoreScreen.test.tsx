@@ -257,7 +257,7 @@ describe('a refused file', () => {
       ),
       /limite em Cartões: no máximo 1\.000 registros/,
     ],
-    ['invalid', createPickedFile(text.replace('"GAD7"', '"PHQ9"')), /tem dados alterados/],
+    ['invalid', createPickedFile(text.replace('"GAD7"', '"PHQ9"')), /tem dados alterados em Questionários/],
     [
       'unreadable',
       { sizeBytes: 1, readText: () => Promise.reject(new Error()) },
