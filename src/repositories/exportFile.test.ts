@@ -55,7 +55,8 @@ describe('reading a file', () => {
     ['a list in place of a value', 'invalid_section', replaceData({ companion: [] })],
     ['one invalid record', 'invalid_section', text.replace(/"mood":\d/, '"mood":6')],
     [
-      '300,000 empty mood entries', 'invalid_section',
+      '300,000 empty mood entries',
+      'invalid_section',
       replaceData({ moodEntries: Array(300_000).fill({}) }),
     ],
     ['a 10 MB nested array', 'foreign', '['.repeat(5e6) + ']'.repeat(5e6)],

@@ -20,7 +20,10 @@ type RefusalCause =
   | 'newer_format'
   | 'invalid';
 
-export type Refusal = { refusalCause: RefusalCause } | { refusalCause: 'invalid_section'; label: TranslationKey } | { refusalCause: 'over_limit'; limit: SectionLimit };
+export type Refusal =
+  | { refusalCause: RefusalCause }
+  | { refusalCause: 'invalid_section'; label: TranslationKey }
+  | { refusalCause: 'over_limit'; limit: SectionLimit };
 
 /** A UTF-8 decoder substitutes this character for each byte sequence of another encoding. */
 const REPLACEMENT_CHARACTER = '\uFFFD';

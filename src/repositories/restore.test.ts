@@ -193,13 +193,18 @@ describe('a log', () => {
     ]);
   });
 
-  it.each(['2026-11-03T09:00:00-03:00', '2026-11-03T09:00:00-0300', '2026-11-03 09:00:00-03:00'])('accepts the instant %s', async (at) => {
-    const { repositories, restoreFile } = createPhone();
+  it.each(['2026-11-03T09:00:00-03:00', '2026-11-03T09:00:00-0300', '2026-11-03 09:00:00-03:00'])(
+    'accepts the instant %s',
+    async (at) => {
+      const { repositories, restoreFile } = createPhone();
 
-    await restoreFile({ moodEntries: [{ ...data.moodEntries[0], at, date: '2026-11-03' }] });
+      await restoreFile({ moodEntries: [{ ...data.moodEntries[0], at, date: '2026-11-03' }] });
 
-    expect(await repositories.moodEntries.readAll()).toMatchObject([{ at: '2026-11-03T09:00:00-03:00' }]);
-  });
+      expect(await repositories.moodEntries.readAll()).toMatchObject([
+        { at: '2026-11-03T09:00:00-03:00' },
+      ]);
+    },
+  );
 
   it('marks the situations of both logs as seen when the phone has no seen ids', async () => {
     const { repositories, restoreFile } = createPhone();

@@ -50,7 +50,8 @@ function divideProgress(
   const countRecords = (sectionCount: number): number =>
     sections.slice(0, sectionCount).reduce((sum, { recordCount }) => sum + recordCount, 0);
   return (sectionIndex) => (fraction) => {
-    const doneCount = countRecords(sectionIndex) + fraction * (sections[sectionIndex]?.recordCount ?? 0);
+    const doneCount =
+      countRecords(sectionIndex) + fraction * (sections[sectionIndex]?.recordCount ?? 0);
     reportProgress?.(doneCount / Math.max(1, countRecords(sections.length)));
   };
 }
@@ -75,7 +76,9 @@ export async function validateSections(
       try {
         content.addData(migrateData(name, batch, version));
       } catch (error) {
-        return error instanceof SectionLimitError ? { refusalCause: 'over_limit', limit: error.limit } : { refusalCause: 'invalid_section', label };
+        return error instanceof SectionLimitError
+          ? { refusalCause: 'over_limit', limit: error.limit }
+          : { refusalCause: 'invalid_section', label };
       }
       getListener(sectionIndex)(start / recordCount);
       await yieldIfDue();

@@ -11,7 +11,10 @@ function normalizeInstant(text: string): string {
 }
 
 /** An ISO 8601 instant, in UTC or with an offset. Compare instants with `Date.parse`. */
-export const instantSchema = z.string().transform(normalizeInstant).pipe(z.string().datetime({ offset: true }));
+export const instantSchema = z
+  .string()
+  .transform(normalizeInstant)
+  .pipe(z.string().datetime({ offset: true }));
 
 /** Each save of a record that the user can edit sets `updatedAt`, by which a restore finds the newer. */
 export const editableRecordSchema = z.object({ updatedAt: instantSchema.optional() });

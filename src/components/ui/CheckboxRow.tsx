@@ -35,7 +35,7 @@ export function CheckboxRow({
         {isChecked && <Icon icon={Check} color="onPrimary" size={16} />}
       </View>
       <View className="flex-1">
-        <AppText>{title}</AppText>
+        <AppText hasLongWords>{title}</AppText>
         {subtitle && (
           <AppText variant="caption" color="textMuted">
             {subtitle}

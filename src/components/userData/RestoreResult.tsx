@@ -63,6 +63,7 @@ export function RestoreResult({ outcome, isFirstRun }: RestoreResultProps): Reac
       {isReminderLeftOff && (
         <Notice isStatic icon={Bell} message={translate('userData.restore.reminderLeftOff')} />
       )}
+      <SkippedTexts reviews={results} />
       {results.length > 0 && (
         <RowGroup>
           {results.map((result) => (
@@ -74,7 +75,6 @@ export function RestoreResult({ outcome, isFirstRun }: RestoreResultProps): Reac
           ))}
         </RowGroup>
       )}
-      <SkippedTexts reviews={results} />
     </Screen>
   );
 }

@@ -126,7 +126,7 @@ export function RestoreReview({
         <>
           <SectionHeading
             title={translate('userData.restore.changes')}
-            subtitle={translate('userData.restore.changesHint')}
+            subtitle={translate(`userData.restore.${isFirstRun ? 'firstRunHint' : 'changesHint'}`)}
           />
           <RowGroup>
             {changedReviews.map((review) => (
@@ -142,6 +142,8 @@ export function RestoreReview({
         </>
       )}
 
+      <SkippedTexts reviews={reviews} />
+
       {unchangedReviews.length > 0 && (
         <>
           <SectionHeading title={translate('userData.restore.unchanged')} />
@@ -156,7 +158,6 @@ export function RestoreReview({
           </RowGroup>
         </>
       )}
-      <SkippedTexts reviews={reviews} />
       <Button
         variant="plain"
         label={translate('userData.restore.pickAnother')}

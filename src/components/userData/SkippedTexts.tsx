@@ -1,6 +1,8 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 
+import { getNoteExcerpt } from '../../domain/diary/noteSearch';
+import { getListableText } from '../../i18n/formatDiary';
 import { translate } from '../../i18n/translate';
 import type { SectionReview } from '../../repositories/restore';
 import { AppText } from '../ui/AppText';
@@ -9,21 +11,32 @@ import { FactRow } from '../ui/FactRow';
 
 const SHOWN_TEXT_COUNT = 10;
 
+function quoteText(text: string): string {
+  return getListableText(text)
+    ? `“${getNoteExcerpt(text, '')}”`
+    : translate('userData.restore.concealedText');
+}
+
 /** Quotes the user's texts that stay only in the file, because the phone has another version. */
 export function SkippedTexts({ reviews }: { reviews: SectionReview[] }): ReactElement | null {
-  const lines = reviews.flatMap(({ label, skippedTexts }) =>
-    skippedTexts.map((text) => `${translate(label)}: “${text}”`),
+  const texts = reviews.flatMap(({ label, skippedTexts }) =>
+    skippedTexts.map((text) => ({ label, text })),
   );
-  if (lines.length === 0) return null;
+  if (texts.length === 0) return null;
   return (
     <FactCard title={translate('userData.restore.skippedTexts')}>
-      {lines.slice(0, SHOWN_TEXT_COUNT).map((line, index) => (
-        <FactRow key={index} icon={FileText} tone="accent" text={line} />
+      {texts.slice(0, SHOWN_TEXT_COUNT).map(({ label, text }, index) => (
+        <FactRow
+          key={index}
+          icon={FileText}
+          tone="accent"
+          text={`${translate(label)}: ${quoteText(text)}`}
+        />
       ))}
-      {lines.length > SHOWN_TEXT_COUNT && (
+      {texts.length > SHOWN_TEXT_COUNT && (
         <AppText variant="caption" color="textMuted">
           {translate('userData.restore.moreSkippedTexts', {
-            count: lines.length - SHOWN_TEXT_COUNT,
+            count: texts.length - SHOWN_TEXT_COUNT,
           })}
         </AppText>
       )}

@@ -17,7 +17,7 @@ export function SourceChoice({ review, selection, onChange }: SourceChoiceProps)
   const title = translate(review.label);
   return (
     <View className="gap-2">
-      <AppText role="heading" variant="strong" className="px-1">
+      <AppText role="heading" variant="strong">
         {title}
       </AppText>
       <ChoiceList<SectionSelection>

@@ -18,12 +18,18 @@ function formatLimit({ maxCount, isMonthly }: SectionLimit): string {
 }
 
 function getRefusalValues(refusal: Refusal): Record<string, string | number> {
-  if ('limit' in refusal) return { section: translate(refusal.limit.label), limit: formatLimit(refusal.limit) };
-  return 'label' in refusal ? { section: translate(refusal.label) } : { maxSizeMb: EXPORT_MAX_SIZE_MB };
+  if ('limit' in refusal)
+    return { section: translate(refusal.limit.label), limit: formatLimit(refusal.limit) };
+  return 'label' in refusal
+    ? { section: translate(refusal.label) }
+    : { maxSizeMb: EXPORT_MAX_SIZE_MB };
 }
 
 export function formatRefusal(refusal: Refusal): string {
-  const cause = translate(`userData.restore.refusal.${refusal.refusalCause}`, getRefusalValues(refusal));
+  const cause = translate(
+    `userData.restore.refusal.${refusal.refusalCause}`,
+    getRefusalValues(refusal),
+  );
   return translate('userData.restore.refused', { cause });
 }
 

@@ -73,7 +73,10 @@ export async function parseJsonInChunks(
       if (valueCount > MAX_VALUE_COUNT) {
         throw new RangeError(`valueCount exceeds MAX_VALUE_COUNT ${MAX_VALUE_COUNT}`);
       }
-      const chunk: object = chunkEnd === null ? await parseLongMember(isArray, depth) : JSON.parse(opening + text.slice(index, chunkEnd) + closing);
+      const chunk: object =
+        chunkEnd === null
+          ? await parseLongMember(isArray, depth)
+          : JSON.parse(opening + text.slice(index, chunkEnd) + closing);
       index = chunkEnd ?? index;
       if (Array.isArray(chunk)) for (const item of chunk) items.push(item);
       else for (const entry of Object.entries(chunk)) entries.push(entry);

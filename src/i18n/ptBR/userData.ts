@@ -33,7 +33,7 @@ export const userData = {
     preferences: 'Companheiro, apelido, ajustes e contatos',
     excluded: 'Não vai no arquivo',
     photos: 'Fotos',
-    friends: 'Amigos',
+    friends: 'A lista de amigos',
     start: 'Exportar arquivo',
     pending: 'Criando o arquivo',
     startIncomplete: 'Exportar sem essa parte',
@@ -74,6 +74,8 @@ export const userData = {
     useFile: 'Do arquivo',
     changes: 'Vem do arquivo',
     changesHint: 'Inclui o que você apagou depois de exportar. Desmarque o que não quiser trazer.',
+    firstRunHint: 'Desmarque o que não quiser trazer.',
+    concealedText: 'um texto que não aparece nesta lista',
     unchanged: 'Não muda',
     skippedTexts: 'Textos que ficam só no arquivo',
     moreSkippedTexts: { one: 'E mais 1 texto.', other: 'E mais %{count} textos.' },
@@ -89,7 +91,7 @@ export const userData = {
         skipped: 'Diferente: fica o deste celular',
       },
       records: {
-        added: { one: '1 novo', other: '%{countText} novos' },
+        added: { one: '1 registro novo', other: '%{countText} registros novos' },
         replaced: {
           one: '1 diferente: fica o do arquivo, que é mais novo',
           other: '%{countText} diferentes: ficam os do arquivo, que são mais novos',
@@ -113,8 +115,8 @@ export const userData = {
         skipped: 'Ficou o deste celular',
       },
       records: {
-        added: { one: '1 adicionado', other: '%{countText} adicionados' },
-        replaced: { one: '1 atualizado', other: '%{countText} atualizados' },
+        added: { one: '1 registro adicionado', other: '%{countText} registros adicionados' },
+        replaced: { one: '1 registro atualizado', other: '%{countText} registros atualizados' },
         duplicated: {
           one: '1 ficou com as duas versões',
           other: '%{countText} ficaram com as duas versões',
@@ -156,7 +158,8 @@ export const userData = {
         'Este arquivo foi salvo por outro programa, com uma codificação diferente de UTF-8. Use o arquivo original ou exporte de novo.',
       newer_format:
         'Este arquivo é de uma versão mais nova do Ao Lado. Atualize o app e tente de novo.',
-      invalid_section: 'Este arquivo tem dados alterados em %{section}, que o app não reconhece. Use o arquivo original ou exporte de novo.',
+      invalid_section:
+        'Este arquivo tem dados alterados em %{section}, que o app não reconhece. Use o arquivo original ou exporte de novo.',
       over_limit: 'Este arquivo passa do limite em %{section}: %{limit}.',
       invalid:
         'Este arquivo tem dados alterados, que o app não reconhece. Use o arquivo original ou exporte de novo.',

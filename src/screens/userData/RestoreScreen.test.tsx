@@ -57,7 +57,7 @@ describe('on first run', () => {
     await restoreOnFirstRun();
 
     expect(screen.getByText('Os dados foram restaurados.')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Humor e energia. 2 adicionados')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Registros do Diário. 2 registros adicionados')).toBeOnTheScreen();
   });
 
   it.each(['Ir para o Início', 'Voltar'])(
@@ -103,7 +103,9 @@ describe('the review', () => {
     const { services, initialValues } = await pickFile();
 
     expect(screen.getByText('Arquivo criado em 11 de janeiro de 2027.')).toBeOnTheScreen();
-    expect(screen.getByRole('checkbox', { name: 'Humor e energia' })).toHaveTextContent(/2 novos/);
+    expect(screen.getByRole('checkbox', { name: 'Registros do Diário' })).toHaveTextContent(
+      /2 registros novos/,
+    );
     expect(services.storage.values).toEqual(initialValues);
   });
 
@@ -117,7 +119,9 @@ describe('the review', () => {
     await pickOverFixture();
 
     expect(screen.getByText('O arquivo não tem nada novo para este celular.')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Humor e energia. 2 já estão neste celular')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Registros do Diário. 2 já estão neste celular'),
+    ).toBeOnTheScreen();
   });
 
   it('says that both versions of a card will stay', async () => {
@@ -142,6 +146,15 @@ describe('the review', () => {
     expect(screen.getByText('Missões: “Liguei”')).toBeOnTheScreen();
   });
 
+  it('does not quote a skipped text that has a sign of crisis', async () => {
+    const [entry] = fixture.data.moodEntries;
+
+    await pickOverFixture({ moodEntries: [{ ...entry, note: 'quero me matar' }] });
+
+    expect(screen.getByText(/um texto que não aparece nesta lista/)).toBeOnTheScreen();
+    expect(screen.queryByText(/me matar/)).toBeNull();
+  });
+
   it('returns to the first step on Back', async () => {
     await pickFile();
 
@@ -162,7 +175,9 @@ describe('after the user removed the favourite person and a screener', () => {
     await pickAfterRemovals();
 
     expect(screen.getByRole('checkbox', { name: 'Pessoa favorita' })).toHaveTextContent(/João/);
-    expect(screen.getByRole('checkbox', { name: 'Questionários' })).toHaveTextContent(/1 novo/);
+    expect(screen.getByRole('checkbox', { name: 'Questionários' })).toHaveTextContent(
+      /1 registro novo/,
+    );
   });
 
   it('leaves out an unchecked section, and says so', async () => {
@@ -257,7 +272,11 @@ describe('a refused file', () => {
       ),
       /limite em Cartões: no máximo 1\.000 registros/,
     ],
-    ['invalid', createPickedFile(text.replace('"GAD7"', '"PHQ9"')), /tem dados alterados em Questionários/],
+    [
+      'invalid',
+      createPickedFile(text.replace('"GAD7"', '"PHQ9"')),
+      /tem dados alterados em Questionários/,
+    ],
     [
       'unreadable',
       { sizeBytes: 1, readText: () => Promise.reject(new Error()) },
