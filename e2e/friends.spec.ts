@@ -61,7 +61,7 @@ test('two users go from code to paw to duo mission', async ({ browser, page: ana
   await test.step('Rafa completes it and sends a preset', async () => {
     await pressControl(rafa, 'Marcar como feita');
     await expect(rafa.getByText('Você fez')).toBeVisible();
-    await rafa.getByRole('radio', { name: 'Pensei em você' }).click();
+    await pressControl(rafa, 'Pensei em você', 'radio');
     await pressControl(rafa, 'Enviar a mensagem');
     await expect(rafa.getByText('Mensagem enviada')).toBeVisible();
 

@@ -121,8 +121,14 @@ export const friendsScenarios: Scenario[] = [
   {
     name: 'friends-friend-failed',
     ...friendScreen,
-    setUp: seedFriends({ failuresByName: { sendPaw: 'rate_limited', setDuoDone: 'timeout' } }),
-    steps: [{ press: 'Marcar como feita' }, { press: 'Mandar um toque de pata' }],
+    setUp: seedFriends({ failuresByName: { sendPaw: 'rate_limited' } }),
+    steps: [{ press: 'Mandar um toque de pata' }],
+  },
+  {
+    name: 'friends-friend-duo-failed',
+    ...friendScreen,
+    setUp: seedFriends({ failuresByName: { setDuoDone: 'timeout' } }),
+    steps: [{ press: 'Marcar como feita' }],
   },
   {
     name: 'friends-friend-preset-failed',

@@ -100,19 +100,29 @@ describe('redeemCode', () => {
     expect(await countFriendships(ana.id)).toBe(1);
   });
 
-  it('refuses even a valid code for an hour after ten failed guesses', async () => {
-    const [ana, bia] = await Promise.all([createUser(), createUser()]);
-    for (const code of ['', 'a/b', ...Array<string>(8).fill('222222')]) {
-      expect(await getOutcome(ana.callFunction('redeemCode', { code }))).toBe('not_found');
-    }
-    const request = { code: bia.inviteCode };
-    const windowEndMs = NOW_MS + FAILED_GUESS_RATE_LIMIT.windowMs;
+  it.each(['', 'a/b', '222222'])('answers the unknown code "%s" with not_found', async (code) => {
+    const ana = await createUser();
 
-    expect(await getOutcome(ana.callFunction('redeemCode', request, windowEndMs - 1))).toBe(
-      'rate_limited',
-    );
-    expect(await getOutcome(ana.callFunction('redeemCode', request, windowEndMs))).toBe('ok');
+    expect(await getOutcome(ana.callFunction('redeemCode', { code }))).toBe('not_found');
   });
+
+  it.each([
+    [-1, 'rate_limited'],
+    [0, 'ok'],
+  ])(
+    'answers a valid code an hour + %d ms after ten failed guesses with %s',
+    async (offsetMs, expected) => {
+      const [ana, bia] = await Promise.all([createUser(), createUser()]);
+      for (const code of ['', 'a/b', ...Array<string>(8).fill('222222')]) {
+        await getOutcome(ana.callFunction('redeemCode', { code }));
+      }
+      const nowMs = NOW_MS + FAILED_GUESS_RATE_LIMIT.windowMs + offsetMs;
+
+      expect(
+        await getOutcome(ana.callFunction('redeemCode', { code: bia.inviteCode }, nowMs)),
+      ).toBe(expected);
+    },
+  );
 });
 
 describe('removeFriend', () => {

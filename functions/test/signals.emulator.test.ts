@@ -19,16 +19,27 @@ it('delivers signals to the recipient only, newest first', async () => {
   expect((await ana.callFunction('listFriends', {})).signals).toEqual([]);
 });
 
-it('rejects a second paw within a minute', async () => {
-  const { ana, bia } = await createFriendPair();
-  const request = { friendId: bia.id };
-  const windowEndMs = NOW_MS + PAW_RATE_LIMIT.windowMs;
-  await ana.callFunction('sendPaw', request);
+describe.each([
+  [-1, 'rate_limited'],
+  [0, 'ok'],
+])('at window end + %d ms', (offsetMs, expected) => {
+  it(`answers a second paw with ${expected}`, async () => {
+    const { ana, bia } = await createFriendPair();
+    const request = { friendId: bia.id };
+    await ana.callFunction('sendPaw', request);
+    const nowMs = NOW_MS + PAW_RATE_LIMIT.windowMs + offsetMs;
 
-  expect(await getOutcome(ana.callFunction('sendPaw', request, windowEndMs - 1))).toBe(
-    'rate_limited',
-  );
-  expect(await getOutcome(ana.callFunction('sendPaw', request, windowEndMs))).toBe('ok');
+    expect(await getOutcome(ana.callFunction('sendPaw', request, nowMs))).toBe(expected);
+  });
+
+  it(`answers an eleventh preset with ${expected}`, async () => {
+    const { ana, bia } = await createFriendPair();
+    const request = { friendId: bia.id, presetId: 1 };
+    for (let index = 0; index < 10; index += 1) await ana.callFunction('sendPreset', request);
+    const nowMs = NOW_MS + PRESET_RATE_LIMIT.windowMs + offsetMs;
+
+    expect(await getOutcome(ana.callFunction('sendPreset', request, nowMs))).toBe(expected);
+  });
 });
 
 it('limits paws separately for each sender and recipient', async () => {
@@ -99,18 +110,6 @@ it('accepts one of two concurrent paws', async () => {
   expect(outcomes.sort()).toEqual(['ok', 'rate_limited']);
 });
 
-it('rejects the eleventh preset to one friend within an hour', async () => {
-  const { ana, bia } = await createFriendPair();
-  const request = { friendId: bia.id, presetId: 1 };
-  const windowEndMs = NOW_MS + PRESET_RATE_LIMIT.windowMs;
-  for (let index = 0; index < 10; index += 1) await ana.callFunction('sendPreset', request);
-
-  expect(await getOutcome(ana.callFunction('sendPreset', request, windowEndMs - 1))).toBe(
-    'rate_limited',
-  );
-  expect(await getOutcome(ana.callFunction('sendPreset', request, windowEndMs))).toBe('ok');
-});
-
 it('stores one signal for each requestId', async () => {
   const { ana, bia } = await createFriendPair();
   const pawRequest = { friendId: bia.id, requestId: 'a' };
@@ -123,12 +122,14 @@ it('stores one signal for each requestId', async () => {
   expect((await bia.callFunction('listFriends', {})).signals).toHaveLength(2);
 });
 
-it('omits a signal after 30 days', async () => {
+it.each([
+  [-1, 1],
+  [0, 0],
+])('lists, 30 days + %d ms after a paw, %d signals', async (offsetMs, expectedCount) => {
   const { ana, bia } = await createFriendPair();
   await ana.callFunction('sendPaw', { friendId: bia.id });
 
-  expect(
-    (await bia.callFunction('listFriends', {}, NOW_MS + RETENTION_MS - 1)).signals,
-  ).toHaveLength(1);
-  expect((await bia.callFunction('listFriends', {}, NOW_MS + RETENTION_MS)).signals).toEqual([]);
+  const { signals } = await bia.callFunction('listFriends', {}, NOW_MS + RETENTION_MS + offsetMs);
+
+  expect(signals).toHaveLength(expectedCount);
 });

@@ -40,7 +40,7 @@ export interface FriendsData {
  * - `user`: shows a waiting state, and calls even when `isOnline` is false.
  * - `lifecycle`: launch, foreground, reconnection or the change of date.
  * - `focus`: calls only if the list is older than `LIST_MAX_AGE_MS`.
- * - `background`: a poll or the sequel of an action. Its failure is not shown over a loaded list.
+ * - `background`: a poll, or the refresh after an action. Its failure is not shown over a loaded list.
  */
 export type RefreshTrigger = 'user' | 'lifecycle' | 'focus' | 'background';
 

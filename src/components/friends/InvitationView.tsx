@@ -6,15 +6,22 @@ import { useFriendsStore } from '../../hooks/useStores';
 import { formatCodeExpiry, formatInvitationMessage } from '../../i18n/formatFriend';
 import { translate } from '../../i18n/translate';
 import { CodeCard } from '../sharing/CodeCard';
+import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 import { Skeleton } from '../ui/Skeleton';
-import { AttemptFailure } from './AttemptFailure';
+import { describeFriendsError } from './describeFriendsError';
 import { RegenerateCodeControl } from './RegenerateCodeControl';
 import { ServerButton } from './ServerButton';
 import { useAttempt } from './useAttempt';
 
 /** Shows the user's code. An expired code is hidden and renewed. */
-export function InvitationView({ invitation }: { invitation: Invitation }): ReactElement {
+export function InvitationView({
+  invitation,
+  isListFull,
+}: {
+  invitation: Invitation;
+  isListFull: boolean;
+}): ReactElement {
   const { clock } = useServices();
   const startAttempt = useFriendsStore((state) => state.startAttempt);
   const isOnline = useFriendsStore((state) => state.isOnline);
@@ -31,17 +38,20 @@ export function InvitationView({ invitation }: { invitation: Invitation }): Reac
     if (renewal?.status === 'pending') return <Skeleton />;
     return (
       <>
-        <Notice isStatic message={translate('friends.code.expired')} />
+        <AppText color="textMuted">{translate('friends.code.expired')}</AppText>
+        {renewal?.status === 'failed' && <Notice message={describeFriendsError(renewal.error)} />}
         <ServerButton
-          label={translate('friends.code.renew')}
+          label={translate(renewal ? 'common.retry' : 'friends.code.renew')}
           onPress={() => startAttempt({ name: 'renewExpiredCode' })}
         />
-        <AttemptFailure attempt={renewal} />
       </>
     );
   }
   return (
     <>
+      <AppText color="textMuted">
+        {translate(isListFull ? 'friends.list.full' : 'friends.code.body')}
+      </AppText>
       <CodeCard
         code={invitation.inviteCode}
         caption={translate('friends.code.expiry', { time: formatCodeExpiry(invitation) })}

@@ -1,4 +1,4 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 
 import { useFriendsStore } from '../../hooks/useStores';
@@ -28,7 +28,7 @@ export function RegenerateCodeControl({ inviteCode }: { inviteCode: string }): R
         renderTrigger={(showQuestion) => (
           <ServerButton
             variant="plain"
-            icon={RefreshCw}
+            icon={KeyRound}
             label={translate('friends.code.regenerate')}
             isPending={attempt?.status === 'pending'}
             onPress={showQuestion}

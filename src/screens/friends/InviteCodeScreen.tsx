@@ -6,8 +6,6 @@ import { InvitationView } from '../../components/friends/InvitationView';
 import { JoinedFriends } from '../../components/friends/JoinedFriends';
 import { ListRefreshRow } from '../../components/friends/ListRefreshRow';
 import { Screen } from '../../components/layout/Screen';
-import { AppText } from '../../components/ui/AppText';
-import { translate } from '../../i18n/translate';
 
 export function InviteCodeScreen(): ReactElement {
   return (
@@ -15,12 +13,7 @@ export function InviteCodeScreen(): ReactElement {
       <FriendsGate>
         {({ profile, friends }) => (
           <>
-            <AppText color="textMuted">
-              {translate(
-                friends.length >= FRIEND_MAX_COUNT ? 'friends.list.full' : 'friends.code.body',
-              )}
-            </AppText>
-            <InvitationView invitation={profile} />
+            <InvitationView invitation={profile} isListFull={friends.length >= FRIEND_MAX_COUNT} />
             <JoinedFriends friends={friends} />
             <ListRefreshRow />
           </>
