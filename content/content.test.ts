@@ -1,7 +1,14 @@
 import { PRESET_COUNT } from '../contract/limits';
 import { isSensitive } from '../src/domain/practice/practice';
 import { foldText } from '../src/domain/common/text';
-import { getMissions, getPresets, getSituations, getThemes } from '../src/content/bundledContent';
+import {
+  getConversationTemplates,
+  getMissions,
+  getPresets,
+  getSituations,
+  getThemes,
+} from '../src/content/bundledContent';
+import { createTemplateScript, getScriptTexts } from '../src/domain/conversations/script';
 import { MISSION_LEVELS, THEME_IDS, TOPIC_TAGS } from '../src/schemas/content';
 
 const BANNED_PHRASES = [
@@ -24,6 +31,11 @@ const options = situations.flatMap(({ id, options }) =>
 );
 const followUps = options.flatMap(({ id, followUp }) => (followUp ? [{ id, ...followUp }] : []));
 const allTexts = [
+  ...getConversationTemplates().flatMap((template) => [
+    template.title,
+    template.overview,
+    ...getScriptTexts(createTemplateScript(template, {})),
+  ]),
   ...[...situations, ...options, ...getMissions(), ...getPresets()].map(({ text }) => text),
   ...options.map(({ outcome }) => outcome),
   ...situations.flatMap(({ title, notice }) => (notice ? [title, notice] : [title])),

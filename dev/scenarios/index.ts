@@ -1,5 +1,6 @@
 import { cardScenarios } from './card';
 import { companionScenarios } from './companion';
+import { conversationScenarios } from './conversation';
 import { crisisScenarios } from './crisis';
 import { diaryScenarios } from './diary';
 import { favoritePersonScenarios } from './favoritePerson';
@@ -21,6 +22,7 @@ import type { Scenario } from './scenario';
 export const SCENARIOS: Scenario[] = [
   ...cardScenarios,
   ...companionScenarios,
+  ...conversationScenarios,
   ...crisisScenarios,
   ...diaryScenarios,
   ...favoritePersonScenarios,

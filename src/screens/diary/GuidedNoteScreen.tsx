@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Wind from 'lucide-react-native/icons/wind';
 import { type ReactElement, useState } from 'react';
@@ -39,6 +40,12 @@ export function GuidedNoteScreen(): ReactElement {
         title={translate('diary.breathe')}
         subtitle={translate('diary.guidedNote.breatheDetail')}
         onPress={() => navigation.navigate('Breathing')}
+      />
+      <ListRow
+        icon={MessageSquareText}
+        title={translate('diary.guidedNote.conversation')}
+        subtitle={translate('diary.guidedNote.conversationDetail')}
+        onPress={() => navigation.navigate('Conversations')}
       />
     </Screen>
   );
