@@ -26,6 +26,7 @@ export const TEXT_STYLES = {
   body: { fontFamily: regular, fontSize: 16, lineHeightRatio: 1.45, growthRatio: 1 },
   label: { fontFamily: semiBold, fontSize: 14, lineHeightRatio: 1.35, growthRatio: 1 },
   caption: { fontFamily: regular, fontSize: 14, lineHeightRatio: 1.45, growthRatio: 1 },
+  footnote: { fontFamily: regular, fontSize: 12, lineHeightRatio: 1.35, growthRatio: 1 },
   small: { fontFamily: semiBold, fontSize: 12, lineHeightRatio: 1.35, growthRatio: 1 },
 } satisfies Record<string, TextStyleToken>;
 

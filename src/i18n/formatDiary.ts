@@ -1,8 +1,9 @@
 import { detectCrisisText } from '../domain/crisis/crisisText';
-import { type GuidedNoteAnswers } from '../domain/diary/guidedNote';
+import type { GuidedNoteAnswers } from '../domain/diary/guidedNote';
 import type { Pattern } from '../domain/diary/patterns';
-import { isBuiltInTagId } from '../domain/diary/tags';
+import { findTags, isBuiltInTagId } from '../domain/diary/tags';
 import type { DiaryTag } from '../schemas/diaryTag';
+import type { MoodEntry } from '../schemas/moodEntry';
 import { translate } from './translate';
 
 /** Returns the user's `text` if a list may show it, and undefined if it has a sign of crisis. */
@@ -19,6 +20,11 @@ export function getTagName({ id, name }: DiaryTag): string {
 export function getListedTagName(tag: DiaryTag): string {
   if (tag.name === null) return getTagName(tag);
   return getListableText(tag.name) ?? translate('diary.tags.concealed');
+}
+
+/** "Reunião, Dor de cabeça", for a list. `tags` are all the tags. */
+export function formatEntryTags({ tagIds }: MoodEntry, tags: readonly DiaryTag[]): string {
+  return findTags(tags, tagIds).map(getListedTagName).join(', ');
 }
 
 export interface PatternDescription {

@@ -1,4 +1,4 @@
-import type { ScaleAnswer, ScaleName } from '../schemas/moodEntry';
+import { SCALE_NAMES, type ScaleAnswer, type ScaleAnswers, type ScaleName } from '../schemas/moodEntry';
 import { translate } from './translate';
 
 /** "muito ruim", or "não sei" for null. */
@@ -19,4 +19,12 @@ export function describeAnswer(scale: ScaleName, answer: ScaleAnswer): string {
   return answer === null
     ? getScaleLabel(scale, null)
     : `${getScaleLabel(scale)} ${getValueLabel(scale, answer)}`;
+}
+
+/** Returns `describeAnswer` for each scale that has an answer. */
+export function describeAnswers(answers: ScaleAnswers): string[] {
+  return SCALE_NAMES.flatMap((scale) => {
+    const answer = answers[scale];
+    return answer === undefined ? [] : [describeAnswer(scale, answer)];
+  });
 }

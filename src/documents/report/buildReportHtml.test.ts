@@ -1,6 +1,7 @@
 import {
   createDailyResults,
   createMoodEntries,
+  createMoodEntry,
   createResult,
   SAMPLE_TODAY,
 } from '../../../dev/seeds/sampleDiary';
@@ -27,6 +28,15 @@ function listRows(html) {
 }
 
 describe('buildReportHtml', () => {
+  it('counts "Não sei" apart from the average, the minimum and the maximum', () => {
+    const entries = [createMoodEntry(0, 5, null), createMoodEntry(1, 4, null), createMoodEntry(2, null, null)];
+
+    const html = buildHtml({ entries });
+
+    expect(html).toContain('Humor:</strong> média 4,5 (mínimo 4, máximo 5); 1 “não sei”');
+    expect(html).toContain('Energia:</strong> 3 “não sei”');
+  });
+
   it('prints the date, band and total of a result, with the screening note and credit', () => {
     const html = buildHtml({ screeners: [createResult(0, 'GAD7', '2222200')] });
 

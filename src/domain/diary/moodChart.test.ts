@@ -8,8 +8,7 @@ const size = { width: 700, height: 124, maxTickCount: 7 };
 function buildChart(dayCount, entries, chartSize = size) {
   const firstDate = addDays(SAMPLE_TODAY, 1 - dayCount);
   const geometry = buildChartGeometry({ firstDate, lastDate: SAMPLE_TODAY, entries }, chartSize);
-  const [energy, mood] = geometry.series;
-  return { ...geometry, energy, mood };
+  return { ...geometry, ...geometry.series };
 }
 
 describe('buildChartGeometry', () => {
@@ -32,11 +31,13 @@ describe('buildChartGeometry', () => {
     expect(buildChart(30, []).mood).toMatchObject({ linePath: '', markerPath: '' });
   });
 
-  it('gives the series different dashes and markers', () => {
-    const { mood, energy } = buildChart(7, [createMoodEntry(0, 3, 3)]);
+  it('leaves "Não sei" out of its own scale only', () => {
+    const entries = [createMoodEntry(1, null, 5), createMoodEntry(0, null, 5), createMoodEntry(0, 1, null, '20:00')];
 
-    expect(mood.dashArray).not.toBe(energy.dashArray);
-    expect(mood.markerPath).not.toBe(energy.markerPath);
+    const { mood, energy } = buildChart(7, entries);
+
+    expect(mood.markerPath.match(/M[\d,]+/g)).toEqual(['M650,112']);
+    expect(energy.linePath).toBe('M550,12L650,12');
   });
 
   it('has one point a week for a year, and leaves the blank weeks blank', () => {

@@ -175,6 +175,7 @@ export const diary = {
     closeFilter: 'Fechar a lista de etiquetas',
     allNotes: 'Suas anotações',
     results: 'Resultados',
+    concealedNote: 'Abra o registro para ler a anotação.',
     showOlder: 'Ver registros mais antigos',
     noMatchTitle: 'Nenhum registro encontrado',
     noMatchBody: 'Você pode usar menos palavras ou tirar uma etiqueta.',

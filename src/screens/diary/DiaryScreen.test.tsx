@@ -211,7 +211,7 @@ describe('a day', () => {
       },
     });
 
-    expect(screen.getByText(/Com anotação\sEtiqueta pessoal/)).toBeOnTheScreen();
+    expect(screen.getByText(/Etiqueta pessoal\sCom anotação/)).toBeOnTheScreen();
     expect(screen.queryByText(/morrer|ferir/i)).toBeNull();
     expect(screen.queryByLabelText(/morrer|ferir/i)).toBeNull();
   });

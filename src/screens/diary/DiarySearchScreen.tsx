@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import SearchIcon from 'lucide-react-native/icons/search';
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { MoodEntryRow } from '../../components/diary/entry/MoodEntryRow';
+import { SearchResultCard } from '../../components/diary/entry/SearchResultCard';
 import { useEntrySearch } from '../../components/diary/entry/useEntrySearch';
 import { TagFilter } from '../../components/diary/tags/TagFilter';
 import { useTags } from '../../components/diary/tags/useTags';
@@ -40,7 +40,7 @@ export function DiarySearchScreen({ route }: StaticScreenProps<{ tagId?: string 
     <ListScreen
       items={entries}
       getKey={({ id }) => id}
-      renderItem={(entry) => <MoodEntryRow entry={entry} query={query} />}
+      renderItem={(entry) => <SearchResultCard entry={entry} query={query} />}
       footer={
         !isTooLong && (
           <>

@@ -22,7 +22,7 @@ export interface DayMark {
 interface DayGridProps {
   month: string;
   selectedDate: LocalDate | null;
-  /** With it, every day has room for a mark. A future day is selectable only if it has one. */
+  /** With it, each selectable day has room for a mark. A future day is selectable only if it has one. */
   findMark?(date: LocalDate): DayMark | undefined;
   onSelect(date: LocalDate): void;
 }
@@ -39,7 +39,7 @@ export function DayGrid({ month, selectedDate, findMark, onSelect }: DayGridProp
     const restingColor = isSelectable ? 'text' : 'textMuted';
     const content = (
       <>
-        {findMark && <View style={{ height: DAY_MARK_SIZE }}>{mark?.picture}</View>}
+        {findMark && isSelectable && <View style={{ height: DAY_MARK_SIZE }}>{mark?.picture}</View>}
         <AppText
           variant={findMark ? 'small' : 'label'}
           color={isSelected || date === today ? 'primary' : restingColor}
@@ -49,11 +49,11 @@ export function DayGrid({ month, selectedDate, findMark, onSelect }: DayGridProp
         </AppText>
       </>
     );
-    const cellClass = `items-center justify-center rounded-tile border-[1.5px] ${isLargeText ? 'w-1/4 py-1' : 'flex-1'} ${isSelected ? 'border-primary bg-primaryTint' : 'border-transparent bg-transparent'}`;
+    const cellClass = `items-center rounded-tile border-[1.5px] py-0.5 ${findMark ? 'justify-end' : 'justify-center'} ${isLargeText ? 'w-1/4' : 'flex-1'} ${isSelected ? 'border-primary bg-primaryTint' : 'border-transparent bg-transparent'}`;
 
     if (!isSelectable) {
       return isLargeText ? null : (
-        <View key={date} aria-hidden className={`min-h-12 ${cellClass}`}>
+        <View key={date} aria-hidden className={`min-h-7 ${cellClass}`}>
           {content}
         </View>
       );

@@ -8,7 +8,7 @@ export const CHART_LABEL_HEIGHT = 16;
 /** A label at a fixed position in a chart. Like all text inside a drawing, it does not grow. */
 export function ChartLabel({ text, style }: { text: string; style: TextStyle }): ReactElement {
   return (
-    <AppText variant="small" color="textMuted" maxScale={1} className="absolute" style={style}>
+    <AppText variant="footnote" color="textMuted" maxScale={1} className="absolute" style={style}>
       {text}
     </AppText>
   );

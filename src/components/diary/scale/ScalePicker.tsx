@@ -57,9 +57,9 @@ export function ScalePicker({ scale, answer, onChange }: ScalePickerProps): Reac
   if (isCompact) {
     return (
       <View role="radiogroup" aria-label={getScaleLabel(scale)} className="gap-0.5">
-        <View className="flex-row items-baseline justify-between">
+        <View className="-mx-0.5 flex-row items-baseline justify-between">
           <AppText variant="label">{getScaleLabel(scale, answer)}</AppText>
-          <AppText aria-hidden variant="small" color="textMuted">
+          <AppText aria-hidden variant="footnote" color="textMuted">
             {translate('diary.scaleRange', ends)}
           </AppText>
         </View>
