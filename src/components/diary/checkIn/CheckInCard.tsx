@@ -32,8 +32,8 @@ export function CheckInCard(): ReactElement {
 
   return (
     <Card variant="flush" className="gap-1.5 px-4 pb-2.5">
-      <View className="-mb-2.5 flex-row flex-wrap items-center justify-between gap-x-2">
-        <AppText role="heading" variant="strong" className="shrink py-3">
+      <View className="-mb-2.5 flex-row flex-wrap items-center justify-between">
+        <AppText role="heading" variant="strong" className="shrink py-3 pr-1">
           {translate('diary.checkIn.question')}
         </AppText>
         <TextLink

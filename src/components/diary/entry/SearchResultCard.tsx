@@ -16,6 +16,9 @@ import { TouchableCard } from '../../ui/Card';
 import { joinLabels } from '../../ui/joinLabels';
 import { EntryMark } from './EntryMark';
 
+/** Only a note with very long words reaches it. */
+const EXCERPT_MAX_LINE_COUNT = 12;
+
 /** An entry that matches `query`. A note with a sign of crisis is not quoted. */
 export function SearchResultCard({ entry, query }: { entry: MoodEntry; query: string }): ReactElement {
   const navigation = useNavigation();
@@ -46,7 +49,7 @@ export function SearchResultCard({ entry, query }: { entry: MoodEntry; query: st
           )}
         </View>
       </View>
-      {excerpt && <AppText color={listableNote ? 'text' : 'textMuted'}>{excerpt}</AppText>}
+      {excerpt && <AppText numberOfLines={EXCERPT_MAX_LINE_COUNT} color={listableNote ? 'text' : 'textMuted'}>{excerpt}</AppText>}
       {tagNames !== '' && (
         <AppText variant="small" color="primary">
           {tagNames}
