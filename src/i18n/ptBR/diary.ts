@@ -195,7 +195,7 @@ export const diary = {
     noValues: 'Nenhum valor neste período.',
     emptyTitle: 'Nenhum registro neste período',
     emptyBody: 'O gráfico aparece quando você escolhe um humor ou uma energia.',
-    screenerTitle: 'Totais do %{name}',
+    screenerTitle: '%{name}: totais',
     screenerLabel: 'Gráfico dos totais do %{name}, do mais antigo ao mais recente: %{totals}.',
     screenerNote: 'São triagens, não diagnósticos.',
     screenerFlag: 'Há orientação de apoio em um destes resultados.',

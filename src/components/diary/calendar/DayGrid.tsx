@@ -49,7 +49,7 @@ export function DayGrid({ month, selectedDate, findMark, onSelect }: DayGridProp
         </AppText>
       </>
     );
-    const cellClass = `items-center rounded-tile border-[1.5px] py-0.5 ${findMark ? 'justify-end' : 'justify-center'} ${isLargeText ? 'w-1/4' : 'flex-1'} ${isSelected ? 'border-primary bg-primaryTint' : 'border-transparent bg-transparent'}`;
+    const cellClass = `items-center rounded-tile border-[1.5px] py-0.5 ${findMark ? 'justify-end' : 'justify-center'} ${isLargeText ? 'mb-2 w-1/4' : 'flex-1'} ${isSelected ? 'border-primary bg-primaryTint' : 'border-transparent bg-transparent'}`;
 
     if (!isSelectable) {
       return isLargeText ? null : (

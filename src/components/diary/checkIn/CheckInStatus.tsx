@@ -62,7 +62,7 @@ export function CheckInStatus({ checkIn, onOpenDetails }: CheckInStatusProps): R
       {write && writeResult ? (
         <StatusLine message={describeWrite(write, today)} />
       ) : (
-        <AppText variant="caption" color="textMuted" className="shrink">
+        <AppText variant="caption" color="textMuted" className="shrink py-2">
           {hint ?? translate('diary.checkIn.saving')}
         </AppText>
       )}

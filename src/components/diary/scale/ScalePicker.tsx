@@ -12,6 +12,8 @@ import { AnswerMark } from './AnswerMark';
 
 /** Six 48-point options fit in one row of a card from this content width on. */
 const COMPACT_MIN_CONTENT_WIDTH = 320;
+/** At that width, the longest answer and the two ends share one line only when condensed. */
+const CONDENSED_STYLE = { letterSpacing: -0.35 };
 
 interface ScalePickerProps {
   scale: ScaleName;
@@ -57,9 +59,9 @@ export function ScalePicker({ scale, answer, onChange }: ScalePickerProps): Reac
   if (isCompact) {
     return (
       <View role="radiogroup" aria-label={getScaleLabel(scale)} className="gap-0.5">
-        <View className="-mx-0.5 flex-row items-baseline justify-between">
-          <AppText variant="label">{getScaleLabel(scale, answer)}</AppText>
-          <AppText aria-hidden variant="footnote" color="textMuted">
+        <View className="flex-row items-baseline justify-between">
+          <AppText variant="label" style={CONDENSED_STYLE}>{getScaleLabel(scale, answer)}</AppText>
+          <AppText aria-hidden variant="footnote" color="textMuted" style={CONDENSED_STYLE}>
             {translate('diary.scaleRange', ends)}
           </AppText>
         </View>
@@ -73,7 +75,7 @@ export function ScalePicker({ scale, answer, onChange }: ScalePickerProps): Reac
 
   // Larger text could wrap above the options and move them under the finger, so the answer is last.
   return (
-    <View role="radiogroup" aria-label={getScaleLabel(scale)} className="gap-1">
+    <View role="radiogroup" aria-label={getScaleLabel(scale)} className="gap-1 py-1.5">
       <AppText variant="label">{getScaleLabel(scale)}</AppText>
       <View className="flex-row justify-between">{valueOptions}</View>
       <View aria-hidden className="flex-row justify-between gap-6">
