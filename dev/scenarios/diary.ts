@@ -7,6 +7,7 @@ import {
   createMoodEntry,
   createResult,
   createTaggedEntries,
+  DONE_MISSION,
   SAMPLE_TODAY,
   seedMoodEntries,
 } from '../seeds/sampleDiary';
@@ -36,13 +37,7 @@ async function seedDiary({ repositories }: AppContext): Promise<void> {
   ]);
   await repositories.diaryTags.saveRecord(OWN_TAG);
   await repositories.screeners.mergeRecords(results);
-  await repositories.dailyMissions.saveRecord({
-    date: SAMPLE_TODAY,
-    missionId: null,
-    customText: 'Regar as plantas',
-    status: 'done',
-    swaps: 0,
-  });
+  await repositories.dailyMissions.saveRecord(DONE_MISSION);
 }
 
 function createRouteScenario(route: Scenario['route']): Pick<Scenario, 'tab' | 'route' | 'setUp'> {

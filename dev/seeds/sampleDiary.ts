@@ -1,6 +1,7 @@
 import { addDays } from '../../src/domain/common/dates';
 import { roundToScale } from '../../src/domain/diary/dayValues';
 import { scoreScreener } from '../../src/domain/screeners/screeners';
+import type { DailyMission } from '../../src/schemas/dailyMission';
 import type { DatedRecord } from '../../src/schemas/datedRecord';
 import type { MoodEntry, ScaleAnswer } from '../../src/schemas/moodEntry';
 import type { Screener, ScreenerType } from '../../src/schemas/screener';
@@ -8,6 +9,14 @@ import { FAKE_START_TIME } from '../fakes/fakeClock';
 import type { AppContext } from '../prepareApp';
 
 export const SAMPLE_TODAY = FAKE_START_TIME.slice(0, 10);
+
+export const DONE_MISSION: DailyMission = {
+  date: SAMPLE_TODAY,
+  missionId: null,
+  customText: 'Regar as plantas',
+  status: 'done',
+  swaps: 0,
+};
 
 function createRecord(idPrefix: string, daysAgo: number, time: string): DatedRecord {
   const date = addDays(SAMPLE_TODAY, -daysAgo);

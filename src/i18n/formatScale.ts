@@ -1,4 +1,9 @@
-import { SCALE_NAMES, type ScaleAnswer, type ScaleAnswers, type ScaleName } from '../schemas/moodEntry';
+import {
+  SCALE_NAMES,
+  type ScaleAnswer,
+  type ScaleAnswers,
+  type ScaleName,
+} from '../schemas/moodEntry';
 import { translate } from './translate';
 
 /** "muito ruim", or "não sei" for null. */

@@ -24,7 +24,10 @@ function openStore() {
 describe('the size of a month', () => {
   it('is at most 16 KB with three check-ins a day, tags on one of them and no notes', async () => {
     const { repositories, saveEntry, getMonthByteCount } = openStore();
-    const { moodEntries } = generateHistory(31, { lastDate: '2027-01-31', lastNoteDate: '2026-12-31' });
+    const { moodEntries } = generateHistory(31, {
+      lastDate: '2027-01-31',
+      lastNoteDate: '2026-12-31',
+    });
     await repositories.moodEntries.mergeRecords(moodEntries);
 
     await saveEntry(createMoodEntry(0, 3, 3));
@@ -38,7 +41,12 @@ describe('the size of a month', () => {
 
     await repositories.moodEntries.mergeRecords(
       listMonthDates('2027-01').flatMap((date) =>
-        Array.from({ length: 5 }, (_, index) => ({ ...createMoodEntry(0, 3, 3), id: date + index, date, note })),
+        Array.from({ length: 5 }, (_, index) => ({
+          ...createMoodEntry(0, 3, 3),
+          id: date + index,
+          date,
+          note,
+        })),
       ),
     );
 

@@ -29,7 +29,11 @@ function listRows(html) {
 
 describe('buildReportHtml', () => {
   it('counts "Não sei" apart from the average, the minimum and the maximum', () => {
-    const entries = [createMoodEntry(0, 5, null), createMoodEntry(1, 4, null), createMoodEntry(2, null, null)];
+    const entries = [
+      createMoodEntry(0, 5, null),
+      createMoodEntry(1, 4, null),
+      createMoodEntry(2, null, null),
+    ];
 
     const html = buildHtml({ entries });
 

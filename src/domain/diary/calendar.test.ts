@@ -22,7 +22,11 @@ describe('listMonthDates', () => {
 
 describe('listMonthWeeks', () => {
   it('starts each row on Sunday', () => {
-    expect(listMonthWeeks('2027-01')[0]).toEqual([...Array(5).fill(null), '2027-01-01', '2027-01-02']);
+    expect(listMonthWeeks('2027-01')[0]).toEqual([
+      ...Array(5).fill(null),
+      '2027-01-01',
+      '2027-01-02',
+    ]);
   });
 
   it.each([

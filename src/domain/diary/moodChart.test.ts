@@ -32,7 +32,11 @@ describe('buildChartGeometry', () => {
   });
 
   it('leaves "Não sei" out of its own scale only', () => {
-    const entries = [createMoodEntry(1, null, 5), createMoodEntry(0, null, 5), createMoodEntry(0, 1, null, '20:00')];
+    const entries = [
+      createMoodEntry(1, null, 5),
+      createMoodEntry(0, null, 5),
+      createMoodEntry(0, 1, null, '20:00'),
+    ];
 
     const { mood, energy } = buildChart(7, entries);
 

@@ -2,7 +2,11 @@ import { createMoodEntry } from '../../../dev/seeds/sampleDiary';
 import { createEntryMatcher, getNoteExcerpt } from './noteSearch';
 
 describe('createEntryMatcher', () => {
-  const entry = { ...createMoodEntry(0, 3, 3), note: 'Passeio com o 🐕 (à noite)', tagIds: ['alone'] };
+  const entry = {
+    ...createMoodEntry(0, 3, 3),
+    note: 'Passeio com o 🐕 (à noite)',
+    tagIds: ['alone'],
+  };
 
   it.each([
     ['🐕', [], true],

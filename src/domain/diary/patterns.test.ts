@@ -29,23 +29,34 @@ describe.each([
   it.each([
     ['sameDay', 0],
     ['nextDay', 1],
-  ])('finds a strong %s effect for at least 80%% of users with 90 days', (timing, plantedLagDays) => {
-    const share = getUserShare({ ...options, dayCount: 90, plantedLagDays }, (entries) =>
-      analyzePatterns(entries).patterns.some(
-        (pattern) => pattern.tagId === PLANTED_TAG_ID && pattern.scale === 'energy' && pattern.timing === timing,
-      ),
-    );
+  ])(
+    'finds a strong %s effect for at least 80%% of users with 90 days',
+    (timing, plantedLagDays) => {
+      const share = getUserShare({ ...options, dayCount: 90, plantedLagDays }, (entries) =>
+        analyzePatterns(entries).patterns.some(
+          (pattern) =>
+            pattern.tagId === PLANTED_TAG_ID &&
+            pattern.scale === 'energy' &&
+            pattern.timing === timing,
+        ),
+      );
 
-    expect(share).toBeGreaterThanOrEqual(0.8);
-  });
+      expect(share).toBeGreaterThanOrEqual(0.8);
+    },
+  );
 });
 
 describe('analyzePatterns', () => {
   it('counts a day with only "Não sei" in neither group', () => {
     const entries = createTaggedEntries(90);
-    const unknownDays = Array.from({ length: 20 }, (_, index) => ({ ...createMoodEntry(100 + index, null, null), tagIds: ['meeting'] }));
+    const unknownDays = Array.from({ length: 20 }, (_, index) => ({
+      ...createMoodEntry(100 + index, null, null),
+      tagIds: ['meeting'],
+    }));
 
-    expect(analyzePatterns([...entries, ...unknownDays]).patterns).toEqual(analyzePatterns(entries).patterns);
+    expect(analyzePatterns([...entries, ...unknownDays]).patterns).toEqual(
+      analyzePatterns(entries).patterns,
+    );
   });
 
   it('counts a day with several entries once', () => {
@@ -64,7 +75,11 @@ describe('analyzePatterns', () => {
   });
 
   it('reports low and high levels of one scale as one pattern', () => {
-    const entries = createTaggedEntries(90).map((entry) => ({ ...entry, mood: 3, energy: entry.energy === 2 ? 1 : 5 }));
+    const entries = createTaggedEntries(90).map((entry) => ({
+      ...entry,
+      mood: 3,
+      energy: entry.energy === 2 ? 1 : 5,
+    }));
 
     const patterns = analyzePatterns(entries).patterns.filter(({ timing }) => timing === 'sameDay');
 
@@ -74,10 +89,14 @@ describe('analyzePatterns', () => {
 
 describe('getFisherPValue', () => {
   it('returns 1/70 for four matches of four against none of four', () => {
-    expect(getFisherPValue({ matchCount: 0, dayCount: 4 }, { matchCount: 4, dayCount: 4 })).toBeCloseTo(1 / 70, 10);
+    expect(
+      getFisherPValue({ matchCount: 0, dayCount: 4 }, { matchCount: 4, dayCount: 4 }),
+    ).toBeCloseTo(1 / 70, 10);
   });
 
   it('stays finite for a year of days', () => {
-    expect(getFisherPValue({ matchCount: 92, dayCount: 183 }, { matchCount: 91, dayCount: 183 })).toBeCloseTo(0.5, 2);
+    expect(
+      getFisherPValue({ matchCount: 92, dayCount: 183 }, { matchCount: 91, dayCount: 183 }),
+    ).toBeCloseTo(0.5, 2);
   });
 });

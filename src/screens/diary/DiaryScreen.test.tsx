@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import {
   createMoodEntry,
   createResult,
+  DONE_MISSION,
   SAMPLE_TODAY,
   seedMoodEntries,
 } from '../../../dev/seeds/sampleDiary';
@@ -178,13 +179,7 @@ describe('a day', () => {
       tab: 'Diary',
       async setUp({ repositories }) {
         await repositories.screeners.saveRecord(createResult(0, 'GAD7', '1111111'));
-        await repositories.dailyMissions.saveRecord({
-          date: SAMPLE_TODAY,
-          missionId: null,
-          customText: 'Regar as plantas',
-          status: 'done',
-          swaps: 0,
-        });
+        await repositories.dailyMissions.saveRecord(DONE_MISSION);
       },
     });
 

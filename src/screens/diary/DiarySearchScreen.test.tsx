@@ -11,7 +11,10 @@ const entries = [
 ];
 
 function renderSearch(storedEntries = entries) {
-  return renderApp({ route: { name: 'DiarySearch', params: {} }, setUp: seedMoodEntries(storedEntries) });
+  return renderApp({
+    route: { name: 'DiarySearch', params: {} },
+    setUp: seedMoodEntries(storedEntries),
+  });
 }
 
 async function searchFor(query) {
@@ -27,7 +30,11 @@ describe('the diary search', () => {
   it('lists the notes, newest first, before anything is typed', async () => {
     await renderSearch();
 
-    expect(listResultTitles()).toEqual(['Hoje, 8:15', '9 de janeiro, 8:15', '25 de outubro de 2018, 8:15']);
+    expect(listResultTitles()).toEqual([
+      'Hoje, 8:15',
+      '9 de janeiro, 8:15',
+      '25 de outubro de 2018, 8:15',
+    ]);
   });
 
   it('finds words in any order, case or accent, in any year', async () => {
@@ -68,8 +75,15 @@ describe('the diary search', () => {
   });
 
   it('reads older months only on request', async () => {
-    const recentEntries = Array.from({ length: 30 }, (_, index) => ({ ...entries[0], id: `recent${index}` }));
-    const { services } = await renderSearch([...recentEntries, createMoodEntry(40, 3, 3), entries[3]]);
+    const recentEntries = Array.from({ length: 30 }, (_, index) => ({
+      ...entries[0],
+      id: `recent${index}`,
+    }));
+    const { services } = await renderSearch([
+      ...recentEntries,
+      createMoodEntry(40, 3, 3),
+      entries[3],
+    ]);
     const getItem = jest.spyOn(services.storage, 'getItem');
 
     await pressControl('Ver registros mais antigos');

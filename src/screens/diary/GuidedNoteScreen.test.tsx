@@ -71,7 +71,9 @@ describe('the guided note', () => {
 
     await pressControl(/^Preparar uma conversa/);
 
-    expect(screen.getByRole('heading', { name: translate('conversations.title') })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('heading', { name: translate('conversations.title') }),
+    ).toBeOnTheScreen();
   });
 
   it('opens from the rumination topic', async () => {

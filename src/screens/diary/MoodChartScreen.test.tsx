@@ -6,7 +6,9 @@ import { pressControl, renderApp } from '../../../test/renderApp';
 const route = { name: 'MoodChart' };
 
 function getChart(scaleName, entryCount) {
-  return screen.getByRole('img', { name: new RegExp(`de ${scaleName}, com ${entryCount} registros?\\.`) });
+  return screen.getByRole('img', {
+    name: new RegExp(`de ${scaleName}, com ${entryCount} registros?\\.`),
+  });
 }
 
 describe('the chart', () => {
@@ -24,18 +26,27 @@ describe('the chart', () => {
   });
 
   it('draws each scale apart, without its "Não sei" answers', async () => {
-    await renderApp({ route, setUp: seedMoodEntries([createMoodEntry(0, null, 2), createMoodEntry(1, 4, 2)]) });
+    await renderApp({
+      route,
+      setUp: seedMoodEntries([createMoodEntry(0, null, 2), createMoodEntry(1, 4, 2)]),
+    });
 
     expect(getChart('humor', 1)).toBeOnTheScreen();
     expect(getChart('energia', 2)).toBeOnTheScreen();
   });
 
-  it.each(['MoodChart', 'ScreenerHistory'])('draws past totals with their bands in %s', async (name) => {
-    const results = [createResult(1, 'GAD7', '1111111'), createResult(9, 'GAD7', '2222222')];
+  it.each(['MoodChart', 'ScreenerHistory'])(
+    'draws past totals with their bands in %s',
+    async (name) => {
+      const results = [createResult(1, 'GAD7', '1111111'), createResult(9, 'GAD7', '2222222')];
 
-    await renderApp({ route: { name }, setUp: ({ repositories }) => repositories.screeners.mergeRecords(results) });
+      await renderApp({
+        route: { name },
+        setUp: ({ repositories }) => repositories.screeners.mergeRecords(results),
+      });
 
-    expect(screen.getByRole('img', { name: /totais do GAD-7.*: 14, 7\.$/ })).toBeOnTheScreen();
-    expect(screen.getByText('Moderada 10–14')).toBeOnTheScreen();
-  });
+      expect(screen.getByRole('img', { name: /totais do GAD-7.*: 14, 7\.$/ })).toBeOnTheScreen();
+      expect(screen.getByText('Moderada 10–14')).toBeOnTheScreen();
+    },
+  );
 });

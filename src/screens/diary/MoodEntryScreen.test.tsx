@@ -207,7 +207,12 @@ describe('own tags', () => {
   });
 
   it('refuses a tag past the limit', async () => {
-    const tags = Array.from({ length: OWN_TAG_MAX_COUNT }, (_, index) => ({ ...OWN_TAG, id: `own${index}`, name: `Tag ${index}`, isHidden: true }));
+    const tags = Array.from({ length: OWN_TAG_MAX_COUNT }, (_, index) => ({
+      ...OWN_TAG,
+      id: `own${index}`,
+      name: `Tag ${index}`,
+      isHidden: true,
+    }));
     await renderEditor(storedEntry, tags);
 
     await createTag('Natação');

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { createMoodEntry, createTaggedEntries, seedMoodEntries } from '../../../dev/seeds/sampleDiary';
+import {
+  createMoodEntry,
+  createTaggedEntries,
+  seedMoodEntries,
+} from '../../../dev/seeds/sampleDiary';
 import { pressControl, renderApp } from '../../../test/renderApp';
 
 function renderPatterns(entries) {
@@ -27,7 +31,9 @@ describe('Padrões', () => {
   it('states an effect on the day after', async () => {
     await renderPatterns(createMeetingEntries([0, 1, 5, 8, 12, 13, 17, 21, 24]));
 
-    expect(screen.getByText('Energia baixa em 9 de 9 dias seguintes a um dia com reunião.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Energia baixa em 9 de 9 dias seguintes a um dia com reunião.'),
+    ).toBeOnTheScreen();
     expect(screen.getByText('Nos outros dias, em 0 de 16.')).toBeOnTheScreen();
   });
 

@@ -10,7 +10,9 @@ async function selectValues(...names) {
 }
 
 function listCheckedLabels() {
-  return screen.queryAllByRole('radio', { checked: true }).map(({ props }) => props.accessibilityLabel);
+  return screen
+    .queryAllByRole('radio', { checked: true })
+    .map(({ props }) => props.accessibilityLabel);
 }
 
 /** Renders Home with a saved check-in of mood 3 and energy 4. */
@@ -170,7 +172,10 @@ describe('a second check-in nine minutes later', () => {
 
     await pressControl('Fazer outro registro');
 
-    expect(await readEntries()).toMatchObject([{ mood: 3, energy: 4 }, { mood: 2, energy: 2, time: '09:50' }]);
+    expect(await readEntries()).toMatchObject([
+      { mood: 3, energy: 4 },
+      { mood: 2, energy: 2, time: '09:50' },
+    ]);
   });
 
   it('takes no value from the first entry into another entry', async () => {

@@ -20,12 +20,21 @@ import { EntryMark } from './EntryMark';
 const EXCERPT_MAX_LINE_COUNT = 12;
 
 /** An entry that matches `query`. A note with a sign of crisis is not quoted. */
-export function SearchResultCard({ entry, query }: { entry: MoodEntry; query: string }): ReactElement {
+export function SearchResultCard({
+  entry,
+  query,
+}: {
+  entry: MoodEntry;
+  query: string;
+}): ReactElement {
   const navigation = useNavigation();
   const { isLargeText } = useAppearance();
   const title = formatTimestamp(entry, useToday());
   const answers = describeAnswers(entry).join(' · ');
-  const tagNames = formatEntryTags(entry, useDiaryTagStore((state) => state.tags));
+  const tagNames = formatEntryTags(
+    entry,
+    useDiaryTagStore((state) => state.tags),
+  );
   const { note } = entry;
   const listableNote = useMemo(() => note && getListableText(note), [note]);
   const excerpt = listableNote
@@ -49,7 +58,11 @@ export function SearchResultCard({ entry, query }: { entry: MoodEntry; query: st
           )}
         </View>
       </View>
-      {excerpt && <AppText numberOfLines={EXCERPT_MAX_LINE_COUNT} color={listableNote ? 'text' : 'textMuted'}>{excerpt}</AppText>}
+      {excerpt && (
+        <AppText numberOfLines={EXCERPT_MAX_LINE_COUNT} color={listableNote ? 'text' : 'textMuted'}>
+          {excerpt}
+        </AppText>
+      )}
       {tagNames !== '' && (
         <AppText variant="small" color="primary">
           {tagNames}

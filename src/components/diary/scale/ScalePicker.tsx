@@ -60,7 +60,9 @@ export function ScalePicker({ scale, answer, onChange }: ScalePickerProps): Reac
     return (
       <View role="radiogroup" aria-label={getScaleLabel(scale)} className="gap-0.5">
         <View className="flex-row items-baseline justify-between">
-          <AppText variant="label" style={CONDENSED_STYLE}>{getScaleLabel(scale, answer)}</AppText>
+          <AppText variant="label" style={CONDENSED_STYLE}>
+            {getScaleLabel(scale, answer)}
+          </AppText>
           <AppText aria-hidden variant="footnote" color="textMuted" style={CONDENSED_STYLE}>
             {translate('diary.scaleRange', ends)}
           </AppText>
