@@ -51,7 +51,7 @@ const dark: Colors = {
 
 export const designTokens: Record<ColorScheme, Colors> = { light, dark };
 
-/** The palette with less saturation, and with less difference between text and background. */
+/** The palette with less saturation, and with no pure white surface. */
 export const mutedTokens: Record<ColorScheme, Colors> = {
   light: {
     ...light,
@@ -60,7 +60,7 @@ export const mutedTokens: Record<ColorScheme, Colors> = {
     input: '#E4E2DC',
     border: '#D9D6CE',
     outline: '#747E83',
-    text: '#38444A',
+    text: '#2D3539',
     textMuted: '#525D63',
     primary: '#44626A',
     onPrimary: '#F5F4F0',
@@ -81,7 +81,7 @@ export const mutedTokens: Record<ColorScheme, Colors> = {
     input: '#2A3039',
     border: '#343B46',
     outline: '#77818E',
-    text: '#CDD2D8',
+    text: '#EDEFF1',
     textMuted: '#A2AAB4',
     primary: '#93B2B8',
     onPrimary: '#161F22',
