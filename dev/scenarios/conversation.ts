@@ -69,9 +69,4 @@ export const conversationScenarios: Scenario[] = [
     steps: [{ press: 'Reescrever' }],
   },
   { name: 'conversation-pinned-home', setUp: seedPinnedConversation },
-  { name: 'conversation-shortcut', tab: 'Practice' },
-  {
-    name: 'conversation-situation-link',
-    route: { name: 'Situation', params: { situationId: 'friends-001', openOptionIndex: 1 } },
-  },
 ];

@@ -25,6 +25,8 @@ export interface FormOptions<Value, TextName extends keyof Value> {
   /** Returns the messages of further rules. Any message blocks the submission. */
   findErrors?(value: Value): Partial<Record<keyof Value, string>>;
   crisisPolicy?: CrisisPolicy;
+  /** The app may have written `initialValue`, so only a changed text raises the offer of support. */
+  isPrefilled?: boolean;
   /** Returns the free texts outside `textFields`, such as list items, for the crisis check. */
   getOtherTexts?(value: Value): readonly string[];
   /**
@@ -69,6 +71,7 @@ export function useForm<Value extends Record<TextName, string>, TextName extends
   textFields,
   findErrors,
   crisisPolicy = 'confirm',
+  isPrefilled = false,
   getOtherTexts,
   onSubmit,
 }: FormOptions<Value, TextName>): Form<Value, TextName> {
@@ -82,7 +85,10 @@ export function useForm<Value extends Record<TextName, string>, TextName extends
     return [...textNames.map((name) => value[name]), ...(getOtherTexts?.(value) ?? [])];
   }
 
-  const crisis = useCrisisText(getTexts(draft.value), crisisPolicy);
+  const texts = getTexts(draft.value);
+  const initialTexts = getTexts(initialValue);
+  const newTexts = texts.filter((text) => !initialTexts.includes(text));
+  const crisis = useCrisisText(isPrefilled ? newTexts : texts, crisisPolicy);
   const ruleErrors: Form<Value, TextName>['errors'] = findErrors?.(draft.value) ?? {};
   const errors: typeof ruleErrors =
     submittedValue === JSON.stringify(draft.value) ? ruleErrors : {};
@@ -116,8 +122,6 @@ export function useForm<Value extends Record<TextName, string>, TextName extends
   function submitForm(): void {
     setSubmitCount(submitCount + 1);
     setSubmittedValue(JSON.stringify(draft.value));
-    const savedTexts = getTexts(initialValue);
-    const newTexts = getTexts(draft.value).filter((text) => !savedTexts.includes(text));
     const isValid =
       !textNames.some((name) => getTextError(name, true)) &&
       !Object.values(ruleErrors).some(Boolean);

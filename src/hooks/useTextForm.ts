@@ -15,6 +15,7 @@ interface TextFormOptions extends TextRules {
   initialValue?: string;
   maxLength: number;
   crisisPolicy?: CrisisPolicy;
+  isPrefilled?: boolean;
   /** Returns the message of a further rule that `text` breaks. */
   findError?(text: string): string | undefined;
   onSubmit(text: string, recordId: string): unknown;
@@ -30,6 +31,7 @@ export function useTextForm({
   draftId,
   initialValue = '',
   crisisPolicy,
+  isPrefilled,
   findError,
   onSubmit,
   ...rules
@@ -40,6 +42,7 @@ export function useTextForm({
     initialValue: { text: initialValue },
     textFields: { text: rules },
     crisisPolicy,
+    isPrefilled,
     findErrors: ({ text }) => ({ text: findError?.(text) }),
     onSubmit: ({ text }, recordId) => onSubmit(text, recordId),
   });

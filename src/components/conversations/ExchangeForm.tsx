@@ -26,6 +26,7 @@ export function ExchangeForm({
     initialValue: item ?? { prompt: '', reply: '' },
     textFields: { prompt: LINE_RULES, reply: LINE_RULES },
     crisisPolicy: 'save',
+    isPrefilled: true,
     findErrors: ({ prompt }) => ({ prompt: findError(prompt) }),
     onSubmit: (value) => onSubmit(value).then(onClose),
   });

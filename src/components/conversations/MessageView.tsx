@@ -17,6 +17,7 @@ import type { Conversation } from '../../schemas/conversation';
 import { DraftNotice } from '../forms/DraftNotice';
 import { FormFeedback } from '../forms/FormFeedback';
 import { Screen } from '../layout/Screen';
+import { useTextSharing } from '../sharing/useTextSharing';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -35,13 +36,9 @@ interface MessagePreviewProps {
 }
 
 function MessagePreview({ text, phone, onEdit }: MessagePreviewProps): ReactElement {
-  const { textSharing, dialer } = useServices();
-  const [isCopied, setIsCopied] = useState(false);
-  const sharing = useExternalApp((perform: () => Promise<void>) => {
-    setIsCopied(false);
-    return perform();
-  });
-  const copyMessage = (): Promise<void> => textSharing.copyText(text).then(() => setIsCopied(true));
+  const { dialer } = useServices();
+  const sharing = useTextSharing();
+  const whatsApp = useExternalApp((number: string) => dialer.openWhatsApp(number, text));
 
   const footer = (
     <ButtonRow>
@@ -49,12 +46,12 @@ function MessagePreview({ text, phone, onEdit }: MessagePreviewProps): ReactElem
         variant="secondary"
         icon={Copy}
         label={translate('common.sharing.copy')}
-        onPress={() => sharing.openApp(copyMessage)}
+        onPress={() => sharing.copyText(text)}
       />
       <Button
         icon={Share2}
         label={translate('common.sharing.share')}
-        onPress={() => sharing.openApp(() => textSharing.shareText(text))}
+        onPress={() => sharing.shareText(text)}
       />
     </ButtonRow>
   );
@@ -77,11 +74,13 @@ function MessagePreview({ text, phone, onEdit }: MessagePreviewProps): ReactElem
           variant="secondary"
           icon={MessageCircle}
           label={translate('conversations.message.whatsApp')}
-          onPress={() => sharing.openApp(() => dialer.openWhatsApp(phone, text))}
+          onPress={() => whatsApp.openApp(phone)}
         />
       )}
-      {isCopied && <StatusLine message={translate('common.sharing.copied')} />}
-      {sharing.hasFailed && <Notice message={translate('common.sharing.failed')} />}
+      {sharing.copiedText && <StatusLine message={translate('common.sharing.copied')} />}
+      {(sharing.hasFailed || whatsApp.hasFailed) && (
+        <Notice message={translate('common.sharing.failed')} />
+      )}
     </Screen>
   );
 }
@@ -98,6 +97,7 @@ export function MessageView({ conversation }: { conversation: Conversation }): R
     maxLength: MESSAGE_MAX_LENGTH,
     keepsLines: true,
     crisisPolicy: 'save',
+    isPrefilled: true,
     async onSubmit(message) {
       await updateConversation(conversation.id, { message });
       setIsEditing(false);

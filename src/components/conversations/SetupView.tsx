@@ -22,8 +22,8 @@ export function SetupView(options: SetupOptions): ReactElement {
   const isFull = useConversationStore(
     ({ conversations }) => isNew && conversations.length >= CONVERSATION_MAX_COUNT,
   );
-  const creationKey =
-    preview.openingLines.length > 0 ? 'conversations.setup.create' : 'common.continue';
+  const hasOpening = preview.openingLines.length > 0;
+  const creationKey = hasOpening ? 'conversations.setup.create' : 'common.continue';
 
   return (
     <Screen
@@ -37,6 +37,11 @@ export function SetupView(options: SetupOptions): ReactElement {
         />
       )}
       <DraftNotice draft={form} />
+      {isNew && !template && (
+        <AppText color="textMuted">
+          {translate(`conversations.setup.${hasOpening ? 'situation' : 'empty'}Introduction`)}
+        </AppText>
+      )}
       {template && (
         <>
           <AppText role="heading" variant="title">

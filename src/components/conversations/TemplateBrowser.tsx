@@ -1,19 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { getConversationTemplates } from '../../content/bundledContent';
+import { useAppearance } from '../../hooks/useAppearance';
 import { translate } from '../../i18n/translate';
 import { CONVERSATION_AREAS, type ConversationArea } from '../../schemas/conversationTemplate';
+import { ThemeIllustration } from '../scenery/ThemeIllustration';
 import { AppText } from '../ui/AppText';
 import { Chip, ChipGroup } from '../ui/Chip';
-import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
+import { AREA_THEMES } from './areaThemes';
 import { TemplateRow } from './TemplateRow';
 
-/** The ways to start a conversation: the templates of one area at a time, or an empty page. */
+/** Lists the templates of one area at a time. */
 export function TemplateBrowser(): ReactElement {
-  const navigation = useNavigation();
+  const { isLargeText } = useAppearance();
   const [selectedArea, setSelectedArea] = useState<ConversationArea>('work');
   return (
     <>
@@ -32,19 +33,17 @@ export function TemplateBrowser(): ReactElement {
         ))}
       </ChipGroup>
       <RowGroup>
+        {!isLargeText && (
+          <View className="h-20 w-full overflow-hidden">
+            <ThemeIllustration themeId={AREA_THEMES[selectedArea]} />
+          </View>
+        )}
         {getConversationTemplates()
           .filter(({ area }) => area === selectedArea)
           .map((template) => (
             <TemplateRow key={template.id} template={template} />
           ))}
       </RowGroup>
-      <ListRow
-        icon={PencilLine}
-        tone="accent"
-        title={translate('conversations.list.startEmpty')}
-        subtitle={translate('conversations.list.startEmptyHint')}
-        onPress={() => navigation.navigate('ConversationSetup', {})}
-      />
       <AppText variant="caption" color="textMuted">
         {translate('conversations.list.situationHint')}
       </AppText>

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 
 import type { ConversationTemplate } from '../../schemas/conversationTemplate';
 import { ListRow } from '../ui/ListRow';
-import { AREA_ICONS } from './areaIcons';
 
 /** Opens the blanks of `template`. It goes inside `RowGroup`. */
 export function TemplateRow({ template }: { template: ConversationTemplate }): ReactElement {
@@ -11,7 +10,6 @@ export function TemplateRow({ template }: { template: ConversationTemplate }): R
   return (
     <ListRow
       variant="grouped"
-      icon={AREA_ICONS[template.area]}
       title={template.title}
       onPress={() => navigation.navigate('ConversationSetup', { templateId: template.id })}
     />

@@ -68,6 +68,7 @@ export function useSetupForm({ conversation, template, isNew, onSaved }: SetupOp
     initialValue,
     textFields,
     crisisPolicy: 'save',
+    isPrefilled: true,
     findErrors({ phone }) {
       const { problem } = parseDialableNumber(phone);
       if (!problem || problem === 'blank') return {};

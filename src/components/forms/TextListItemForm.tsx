@@ -25,6 +25,7 @@ export function TextListItemForm({
     ...formOptions,
     draft: ITEM_DRAFT,
     initialValue: item,
+    isPrefilled: true,
     onSubmit: (text) => onSubmit(text).then(onClose),
   });
   return (

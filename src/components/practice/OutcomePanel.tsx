@@ -34,9 +34,9 @@ export function OutcomePanel({ option, source }: OutcomePanelProps): ReactElemen
         accessibleName={translate('practice.listenToOutcome')}
       >
         {hasSpeech(option.text) && <SavePhraseButton source={source} />}
-        {hasSpeech(option.text) && <PrepareConversationLink source={source} />}
       </ListenActions>
       {option.followUp && <FollowUpDialogue followUp={option.followUp} source={source} />}
+      {hasSpeech(option.text) && <PrepareConversationLink source={source} />}
     </View>
   );
 }

@@ -1,10 +1,8 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useExternalApp } from '../../hooks/useExternalApp';
-import { useServices } from '../../hooks/useServices';
 import { translate } from '../../i18n/translate';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -12,6 +10,7 @@ import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { StatusLine } from '../ui/StatusLine';
+import { useTextSharing } from './useTextSharing';
 
 interface CodeCardProps {
   code: string;
@@ -23,15 +22,8 @@ interface CodeCardProps {
 
 /** Shows a code that another person will type, with buttons to copy it and to send it. */
 export function CodeCard({ code, caption, shareMessage }: CodeCardProps): ReactElement {
-  const { textSharing } = useServices();
-  const [copiedCode, setCopiedCode] = useState<string | null>(null);
-  const sharing = useExternalApp((perform: () => Promise<void>) => perform());
+  const sharing = useTextSharing();
   const middleIndex = code.length / 2;
-
-  async function copyCode(): Promise<void> {
-    await textSharing.copyText(code);
-    setCopiedCode(code);
-  }
 
   return (
     <Card className="gap-3">
@@ -55,16 +47,16 @@ export function CodeCard({ code, caption, shareMessage }: CodeCardProps): ReactE
           variant="secondary"
           icon={Copy}
           label={translate('common.sharing.copy')}
-          onPress={() => sharing.openApp(copyCode)}
+          onPress={() => sharing.copyText(code)}
         />
         <Button
           variant="secondary"
           icon={Share2}
           label={translate('common.sharing.share')}
-          onPress={() => sharing.openApp(() => textSharing.shareText(shareMessage))}
+          onPress={() => sharing.shareText(shareMessage)}
         />
       </ButtonRow>
-      {copiedCode === code && <StatusLine message={translate('common.sharing.copied')} />}
+      {sharing.copiedText === code && <StatusLine message={translate('common.sharing.copied')} />}
       {sharing.hasFailed && <Notice message={translate('common.sharing.failed')} />}
     </Card>
   );

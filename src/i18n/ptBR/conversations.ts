@@ -13,13 +13,11 @@ export const conversations = {
     relationships: 'Relações',
   },
   list: {
-    introduction:
-      'Escolha um modelo e preencha o que souber. Você fica com uma página para ler durante a conversa.',
+    introduction: 'Escolha um modelo. Você recebe uma página para ler durante a conversa.',
     tabs: { label: 'Ver', own: 'Minhas', templates: 'Modelos' },
     areaLabel: 'Área',
     pinned: 'No Início',
     startEmpty: 'Começar do zero',
-    startEmptyHint: 'Com as suas palavras',
     situationHint:
       'Também dá para começar por uma situação: abra uma resposta com fala e toque em Preparar uma conversa.',
     full: 'O limite é de %{maxCount} conversas. Apague uma para preparar outra.',
@@ -33,6 +31,9 @@ export const conversations = {
   setup: {
     newTitle: 'Nova conversa',
     editTitle: 'Dados',
+    emptyIntroduction: 'São dois passos: dar um nome à conversa e escrever as falas.',
+    situationIntroduction:
+      'A página começa com esta fala. Depois você pode reescrever e acrescentar outras.',
     overview: 'Como costuma ser',
     blanks: 'Preencha o que souber',
     blanksHint:

@@ -83,6 +83,24 @@ it.each([
   expect(await repositories.conversations.readAll()).toEqual([]);
 });
 
+it('offers no crisis support for the unchanged title of a template', async () => {
+  await renderApp({
+    route: { name: 'ConversationSetup', params: { templateId: 'money-cancel-subscription' } },
+  });
+
+  expect(screen.queryByRole('button', { name: 'Ver opções de apoio' })).toBeNull();
+});
+
+it('opens Crisis and saves when a blank has a statement of crisis', async () => {
+  const { repositories } = await renderApp({ route });
+
+  await fillField(DATE_LABEL, 'quero me matar');
+  await pressControl(CREATE);
+
+  expect(screen.getByRole('button', { name: /^Ligar para 188/ })).toBeOnTheScreen();
+  expect(await repositories.conversations.readAll()).toHaveLength(1);
+});
+
 it('keeps the typed text after a failed write', async () => {
   await renderApp({ route, setUp: failWrites });
 

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 
@@ -16,6 +18,7 @@ const TABS = ['own', 'templates'] as const;
 type Tab = (typeof TABS)[number];
 
 export function ConversationsScreen(): ReactElement {
+  const navigation = useNavigation();
   const status = useLoadOnFocus(useConversationStore((state) => state.loadConversations));
   const conversations = useConversationStore((state) => state.conversations);
   const [tab, setTab] = useState<Tab>('own');
@@ -29,11 +32,18 @@ export function ConversationsScreen(): ReactElement {
       getKey={({ id }) => id}
       renderItem={(conversation) => <ConversationRow conversation={conversation} />}
       actions={
-        showsOwn && (
+        showsOwn ? (
           <Button
             icon={Plus}
             label={translate('conversations.prepare')}
             onPress={() => setTab('templates')}
+          />
+        ) : (
+          <Button
+            variant="secondary"
+            icon={PencilLine}
+            label={translate('conversations.list.startEmpty')}
+            onPress={() => navigation.navigate('ConversationSetup', {})}
           />
         )
       }
