@@ -44,7 +44,7 @@ export const settings = {
     isVibrationEnabled: { title: 'Vibração', subtitle: 'Vale para todas as vibrações do app.' },
     isBreathingVibrationEnabled: {
       title: 'Vibrar na respiração',
-      subtitle: 'Marca a hora de inspirar e a de soltar o ar.',
+      subtitle: 'Uma vibração para inspirar e duas para soltar o ar.',
     },
     breathingNeedsVibration: 'A respiração só vibra com a opção Vibração ligada.',
   },
