@@ -34,26 +34,25 @@ describe('the ball', () => {
     expect(services.haptics.impacts).toEqual([]);
   });
 
-  it('rises on a tap, then rests after a light impact for each landing', async () => {
+  it('rises on a tap, watched by the companion, with no impact yet', async () => {
     const { services } = await renderBall();
 
     await pressControl(BOUNCE);
+
     expect(getBallHeight()).toBeGreaterThan(200);
+    expect(getGaze()).toBe('up');
     expect(services.haptics.impacts).toEqual([]);
+  });
+
+  it('rests, watched by the companion, after a light impact for each landing', async () => {
+    const { services } = await renderBall();
+
+    await pressControl(BOUNCE);
     await advanceTime(FLIGHT_MAX_MS);
 
     expect(getBallHeight()).toBeCloseTo(0);
-    expect(services.haptics.impacts).toEqual(Array(6).fill('light'));
-  });
-
-  it('is followed by the gaze of the companion', async () => {
-    await renderBall();
-
-    await pressControl(BOUNCE);
-    expect(getGaze()).toBe('up');
-    await advanceTime(FLIGHT_MAX_MS);
-
     expect(getGaze()).toBe('right');
+    expect(services.haptics.impacts).toEqual(Array(6).fill('light'));
   });
 
   it('does not vibrate with the vibration switch off', async () => {
@@ -78,14 +77,21 @@ describe('the ball', () => {
     expect(services.haptics.impacts).toEqual([]);
   });
 
-  it('alternates between two still positions under reduced motion', async () => {
+  it('stays raised and still after a tap under reduced motion', async () => {
     await renderBall({ isMotionEnabled: false });
     const heights = new Set();
 
     await pressControl('Subir a bola');
     await advanceFrames(1000, () => heights.add(getBallHeight()));
+
     expect(heights.size).toBe(1);
     expect(getBallHeight()).toBeGreaterThan(200);
+  });
+
+  it('returns to the lawn on the second tap under reduced motion', async () => {
+    await renderBall({ isMotionEnabled: false });
+    await pressControl('Subir a bola');
+
     await pressControl('Descer a bola');
 
     expect(getBallHeight()).toBeCloseTo(0);
