@@ -14,10 +14,10 @@ export function DetailsCard({ details }: { details: readonly string[] }): ReactE
       </AppText>
       {details.map((text, index) => (
         <View key={index} className="flex-row gap-2">
-          <AppText aria-hidden color="accent">
+          <AppText hasLongWords aria-hidden color="accent">
             •
           </AppText>
-          <AppText selectable className="flex-1">
+          <AppText hasLongWords selectable className="flex-1">
             {text}
           </AppText>
         </View>

@@ -62,7 +62,9 @@ function MessagePreview({ text, phone, onEdit }: MessagePreviewProps): ReactElem
         {translate('conversations.message.hint')}
       </AppText>
       <Card variant="flush" className="px-4 pb-1 pt-4">
-        <AppText selectable>{text}</AppText>
+        <AppText hasLongWords selectable>
+          {text}
+        </AppText>
         <TextLink
           icon={Pencil}
           label={translate('conversations.message.rewrite')}

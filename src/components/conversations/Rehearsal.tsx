@@ -25,7 +25,7 @@ function ExchangeTurn({ prompt, reply }: Exchange): ReactElement {
         <AppText role="heading" variant="label" color="textMuted">
           {translate('conversations.editor.prompt')}
         </AppText>
-        <AppText variant="scene">{`“${prompt}”`}</AppText>
+        <AppText hasLongWords variant="scene">{`“${prompt}”`}</AppText>
         <SpeakButton
           text={prompt}
           label={translate('conversations.rehearsal.listen')}

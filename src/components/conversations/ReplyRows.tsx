@@ -29,7 +29,9 @@ function ReplyRow({ label, replies }: { label: string; replies: string[] }): Rea
         onPress={() => setIsOpen(!isOpen)}
         className="flex-row items-center gap-2 px-4 py-3"
       >
-        <AppText className="flex-1">{label}</AppText>
+        <AppText hasLongWords className="flex-1">
+          {label}
+        </AppText>
         <Icon icon={isOpen ? ChevronUp : ChevronDown} color="text" size={20} />
       </Touchable>
       {isOpen && (

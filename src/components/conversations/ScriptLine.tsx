@@ -22,7 +22,7 @@ export function ScriptLine({ text, color, className = '' }: ScriptLineProps): Re
       onPress={() => navigation.navigate('CardDisplay', { text })}
       className={`justify-center ${className}`}
     >
-      <AppText variant="scene" color={color}>
+      <AppText hasLongWords variant="scene" color={color}>
         {text}
       </AppText>
     </Touchable>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { BLANK_MAX_LENGTH, CONVERSATION_MAX_COUNT } from '../../constants/conversationLimits';
+import { useAppearance } from '../../hooks/useAppearance';
 import { useConversationStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import { DraftNotice } from '../forms/DraftNotice';
@@ -22,6 +23,8 @@ export function SetupView(options: SetupOptions): ReactElement {
   const isFull = useConversationStore(
     ({ conversations }) => isNew && conversations.length >= CONVERSATION_MAX_COUNT,
   );
+  // A placeholder cannot wrap, so under large text the example goes below its field.
+  const exampleProp = useAppearance().isLargeText ? 'hint' : 'placeholder';
   const hasOpening = preview.openingLines.length > 0;
   const creationKey = hasOpening ? 'conversations.setup.create' : 'common.continue';
 
@@ -63,7 +66,9 @@ export function SetupView(options: SetupOptions): ReactElement {
               {...form.getField(`blank.${name}`)}
               maxLength={undefined}
               label={label}
-              placeholder={example && translate('conversations.setup.example', { example })}
+              {...(example && {
+                [exampleProp]: translate('conversations.setup.example', { example }),
+              })}
               autoCapitalize={example ? 'none' : 'words'}
             />
           ))}
