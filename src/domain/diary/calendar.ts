@@ -19,7 +19,7 @@ export function listMonthDates(month: string): LocalDate[] {
 }
 
 /** Returns the column of `date` in a week that starts on Sunday. */
-export function getWeekdayIndex(date: LocalDate): number {
+function getWeekdayIndex(date: LocalDate): number {
   return new Date(date).getUTCDay();
 }
 

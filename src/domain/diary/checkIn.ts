@@ -10,7 +10,7 @@ import { addDays } from '../common/dates';
 import { getTimestampOnDate } from './entryTimestamp';
 
 /** Until this time after the latest tap, another tap corrects the entry without a question. */
-export const CORRECTION_TIMEOUT_MS = 60_000;
+const CORRECTION_TIMEOUT_MS = 60_000;
 /** After this time a tap starts a new check-in, so it cannot complete or change an old one. */
 export const CHECK_IN_TIMEOUT_MS = 10 * 60_000;
 
