@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { formatRecordTime } from '../../../i18n/formatDate';
@@ -6,7 +7,6 @@ import { translate } from '../../../i18n/translate';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
-import { ScrollTarget } from '../../ui/ScrollTarget';
 import type { CheckIn } from './useCheckIn';
 
 const CHOICES = ['chooseNewEntry', 'chooseCorrection'] as const;
@@ -20,7 +20,7 @@ export function CheckInChoice({ checkIn }: { checkIn: CheckIn }): ReactElement {
   });
   useAnnouncement(message);
   return (
-    <ScrollTarget className="gap-2 py-1">
+    <View className="gap-2 py-1">
       <AppText variant="caption">{message}</AppText>
       <ButtonRow>
         {CHOICES.map((type) => (
@@ -32,6 +32,6 @@ export function CheckInChoice({ checkIn }: { checkIn: CheckIn }): ReactElement {
           />
         ))}
       </ButtonRow>
-    </ScrollTarget>
+    </View>
   );
 }

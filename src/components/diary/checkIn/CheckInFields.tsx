@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { getVisibleAnswers, isChoiceOpen, isForYesterday } from '../../../domain/diary/checkIn';
 import { useToday } from '../../../hooks/useToday';
 import { translate } from '../../../i18n/translate';
-import { type MoodEntry, SCALE_NAMES } from '../../../schemas/moodEntry';
+import { hasScaleAnswer, type MoodEntry, SCALE_NAMES } from '../../../schemas/moodEntry';
 import { Chip, ChipGroup } from '../../ui/Chip';
+import { ScrollTarget } from '../../ui/ScrollTarget';
 import { ScalePicker } from '../scale/ScalePicker';
 import { CheckInChoice } from './CheckInChoice';
 import { CheckInStatus } from './CheckInStatus';
@@ -28,6 +29,7 @@ export function CheckInFields({
   const { state, dispatchAction, createCurrentRecord } = checkIn;
   const today = useToday();
   const answers = getVisibleAnswers(state);
+  const hasFeedback = hasScaleAnswer(answers) || state.write !== null;
   return (
     <>
       {SCALE_NAMES.map((scale) => (
@@ -55,12 +57,16 @@ export function CheckInFields({
           ))}
         </ChipGroup>
       )}
-      {isChoiceOpen(state) ? (
-        <CheckInChoice checkIn={checkIn} />
-      ) : (
-        <CheckInStatus checkIn={checkIn} onOpenDetails={onOpenDetails} />
+      {hasFeedback && (
+        <ScrollTarget revealKey={state.changedAtMs ?? undefined} className="gap-1.5">
+          {isChoiceOpen(state) ? (
+            <CheckInChoice checkIn={checkIn} />
+          ) : (
+            <CheckInStatus checkIn={checkIn} onOpenDetails={onOpenDetails} />
+          )}
+          {answers.mood === 1 && <SupportOffer />}
+        </ScrollTarget>
       )}
-      {answers.mood === 1 && <SupportOffer />}
     </>
   );
 }

@@ -11,7 +11,6 @@ import { hasScaleAnswer, type MoodEntry } from '../../../schemas/moodEntry';
 import { SaveErrorNotice } from '../../storage/SaveErrorNotice';
 import { AppText } from '../../ui/AppText';
 import { Notice } from '../../ui/Notice';
-import { ScrollTarget } from '../../ui/ScrollTarget';
 import { StatusLine } from '../../ui/StatusLine';
 import { TextLink } from '../../ui/TextLink';
 import type { CheckIn } from './useCheckIn';
@@ -29,7 +28,7 @@ function describeWrite({ kind, entry }: CheckInWrite, today: LocalDate): string 
 }
 
 /** Says which tap is missing, or what was written. It keeps one height from tap to tap. */
-export function CheckInStatus({ checkIn, onOpenDetails }: CheckInStatusProps): ReactElement | null {
+export function CheckInStatus({ checkIn, onOpenDetails }: CheckInStatusProps): ReactElement {
   const { state, dispatchAction } = checkIn;
   const { answers, write, writeResult } = state;
   const today = useToday();
@@ -38,10 +37,9 @@ export function CheckInStatus({ checkIn, onOpenDetails }: CheckInStatusProps): R
   const hint = hasScaleAnswer(answers) ? translate(`diary.${missingScale}.missing`) : null;
   useAnnouncement(hint);
 
-  if (!hint && !write) return null;
   if (writeResult?.error) {
     return (
-      <ScrollTarget className="mt-1">
+      <View className="mt-1">
         {write?.kind === 'removed' ? (
           <Notice tone="crisis" message={translate('diary.entry.removalFailed')} />
         ) : (
@@ -51,14 +49,11 @@ export function CheckInStatus({ checkIn, onOpenDetails }: CheckInStatusProps): R
           label={translate('common.retry')}
           onPress={() => dispatchAction({ type: 'retry' })}
         />
-      </ScrollTarget>
+      </View>
     );
   }
   return (
-    <ScrollTarget
-      revealKey={state.changedAtMs ?? undefined}
-      className="-my-1.5 min-h-12 flex-row flex-wrap content-center items-center justify-between gap-x-3"
-    >
+    <View className="-my-1.5 min-h-12 flex-row flex-wrap content-center items-center justify-between gap-x-3">
       {write && writeResult ? (
         <StatusLine message={describeWrite(write, today)} />
       ) : (
@@ -80,6 +75,6 @@ export function CheckInStatus({ checkIn, onOpenDetails }: CheckInStatusProps): R
           />
         </View>
       )}
-    </ScrollTarget>
+    </View>
   );
 }

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { translate } from '../../../i18n/translate';
 import { AppText } from '../../ui/AppText';
-import { ScrollTarget } from '../../ui/ScrollTarget';
 import { TextLink } from '../../ui/TextLink';
 
 /** Offers breathing and Crisis while the lowest mood is selected. It opens nothing by itself. */
@@ -12,7 +12,7 @@ export function SupportOffer(): ReactElement {
   const navigation = useNavigation();
   useAnnouncement(translate('diary.checkIn.supportAnnouncement'));
   return (
-    <ScrollTarget className="flex-row flex-wrap items-center gap-x-4 border-t border-border">
+    <View className="flex-row flex-wrap items-center gap-x-4 border-t border-border">
       <AppText variant="caption">{translate('diary.checkIn.support')}</AppText>
       <TextLink
         label={translate('diary.breathe')}
@@ -22,6 +22,6 @@ export function SupportOffer(): ReactElement {
         label={translate('diary.checkIn.crisisLine')}
         onPress={() => navigation.navigate('Crisis', {})}
       />
-    </ScrollTarget>
+    </View>
   );
 }

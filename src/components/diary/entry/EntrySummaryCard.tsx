@@ -9,6 +9,7 @@ import { type MoodEntry, SCALE_NAMES } from '../../../schemas/moodEntry';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
+import { ScrollTarget } from '../../ui/ScrollTarget';
 import { TextLink } from '../../ui/TextLink';
 import { SupportOffer } from '../checkIn/SupportOffer';
 import { ScalePicker } from '../scale/ScalePicker';
@@ -50,7 +51,11 @@ export function EntrySummaryCard({
               onChange={(answer) => form.setFields({ [scale]: answer })}
             />
           ))}
-        {!isPickerOpen && form.value.mood === 1 && entry.mood !== 1 && <SupportOffer />}
+        {!isPickerOpen && form.value.mood === 1 && entry.mood !== 1 && (
+          <ScrollTarget>
+            <SupportOffer />
+          </ScrollTarget>
+        )}
       </Card>
       {form.errors.timestamp && <Notice tone="crisis" message={form.errors.timestamp} />}
       {isPickerOpen && (
