@@ -1,5 +1,6 @@
 import type { AppServices } from '../../src/services/appServices';
 import { createFakeAudio, type FakeAudio } from './fakeAudio';
+import { createFakeBiometrics, type FakeBiometrics } from './fakeBiometrics';
 import { createFakeClock, type FakeClock } from './fakeClock';
 import {
   createFakeAccessibility,
@@ -17,6 +18,7 @@ import { createFakeDialer, type FakeDialer } from './fakeDialer';
 import { createFakeFiles, type FakeFiles } from './fakeFiles';
 import { createFakeFriendsApi, type FakeFriendsApi } from './fakeFriendsApi';
 import { createFakeMedia, type FakeMedia } from '../fakeMedia';
+import { fakeHashing } from './fakeHashing';
 import { createFakePhotoPicker, type FakePhotoPicker } from './fakePhotoPicker';
 import { createFakePush, type FakePush } from '../fakePush';
 import { createFakeRandom } from './fakeRandom';
@@ -28,6 +30,7 @@ import { createFakeTextSharing, type FakeTextSharing } from './fakeTextSharing';
 export interface FakeServices extends AppServices {
   accessibility: FakeAccessibility;
   audio: FakeAudio;
+  biometrics: FakeBiometrics;
   clock: FakeClock;
   dialer: FakeDialer;
   files: FakeFiles;
@@ -51,11 +54,13 @@ export function createFakeServices(): FakeServices {
   return {
     accessibility: createFakeAccessibility(),
     audio: createFakeAudio(),
+    biometrics: createFakeBiometrics(),
     clock,
     dialer: createFakeDialer(),
     files: createFakeFiles(),
     friendsApi: createFakeFriendsApi({}, clock),
     haptics: createFakeHaptics(),
+    hashing: fakeHashing,
     keepAwake: createFakeKeepAwake(),
     launchScreen: {
       keepSplashVisible: () => undefined,

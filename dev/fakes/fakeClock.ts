@@ -12,6 +12,7 @@ export function createFakeClock(): FakeClock {
   let offsetMs = Date.parse(FAKE_START_TIME) - Date.now();
   return {
     getNow: () => new Date(Date.now() + offsetMs),
+    getMonotonicMs: () => performance.now(),
     setNow(instant) {
       offsetMs = new Date(instant).getTime() - Date.now();
     },

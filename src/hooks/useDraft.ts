@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { DraftEntry, DraftKind } from '../stores/draftStore';
+import { useIsLocked } from './useIsLocked';
 import { useServices } from './useServices';
 import { useDraftStore } from './useStores';
 
@@ -26,14 +27,16 @@ export interface Draft<Value> extends DraftStatus {
 }
 
 /**
- * Like `useState`, but the value outlives the screen, until the app closes. `draftId` separates the
+ * Like `useState`, but the value outlives the screen, until the app closes. `baseId` separates the
  * drafts of one `kind`, such as one for each edited record.
  */
 export function useDraft<Value>(
   kind: DraftKind<Value>,
   initialValue: NoInfer<Value>,
-  draftId = '',
+  baseId = '',
 ): Draft<Value> {
+  // A route that opens without the PIN must not show what was typed before the lock.
+  const draftId = useIsLocked('emergency') ? `locked:${baseId}` : baseId;
   const { random } = useServices();
   const store = kind.getStore(useDraftStore(({ scope }) => scope));
   const edit = useStore(store, (entries) => entries[draftId]?.edit);

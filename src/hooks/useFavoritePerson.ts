@@ -1,4 +1,5 @@
 import type { FavoritePerson } from '../schemas/favoritePerson';
+import { useIsLocked } from './useIsLocked';
 import { useLoadOnFocus, type LoadStatus } from './useLoadOnFocus';
 import { useFavoritePersonStore } from './useStores';
 
@@ -6,10 +7,16 @@ interface LoadedFavoritePerson {
   person: FavoritePerson | null;
   photoUri: string | null;
   loadStatus: LoadStatus;
+  /** `person` is null while the lock hides the contacts. */
+  isLocked: boolean;
 }
 
 /** Returns the favourite person, read again each time the screen gains focus. */
 export function useFavoritePerson(): LoadedFavoritePerson {
   const { person, photoUri, loadPerson } = useFavoritePersonStore((state) => state);
-  return { person, photoUri, loadStatus: useLoadOnFocus(loadPerson) };
+  const loadStatus = useLoadOnFocus(loadPerson);
+  const isLocked = useIsLocked('emergency');
+  return isLocked
+    ? { person: null, photoUri: null, loadStatus, isLocked }
+    : { person, photoUri, loadStatus, isLocked };
 }

@@ -11,6 +11,7 @@ import { createFavoritePersonStore } from '../stores/favoritePersonStore';
 import { createFriendPictureStore } from '../stores/friendPictureStore';
 import { createFriendsStore } from '../stores/friendsStore';
 import { createGalleryStore } from '../stores/galleryStore';
+import { createLockStore } from '../stores/lockStore';
 import { createMissionStore } from '../stores/missionStore';
 import { createMoodEntryStore } from '../stores/moodEntryStore';
 import { createPhraseStore } from '../stores/phraseStore';
@@ -50,6 +51,7 @@ export const useFriendsStore = createStoreHook((stores) =>
   createFriendsStore(stores, stores.getStore(createSettingsStore)),
 );
 export const useGalleryStore = createStoreHook(createGalleryStore);
+export const useLockStore = createStoreHook(createLockStore);
 export const useMissionStore = createStoreHook(createMissionStore);
 export const useMoodEntryStore = createStoreHook(createMoodEntryStore);
 export const usePhraseStore = createStoreHook(createPhraseStore);

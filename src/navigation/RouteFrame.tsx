@@ -1,31 +1,64 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { ErrorBoundary } from '../components/layout/ErrorBoundary';
 import { ErrorView } from '../components/layout/ErrorView';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
+import { LockView } from '../components/lock/LockView';
+import type { AccessLevel } from '../domain/lock/lockRules';
+import { useIsLocked } from '../hooks/useIsLocked';
+import { useLockStore } from '../hooks/useStores';
+import { translate } from '../i18n/translate';
 import type { HeaderOptions } from './defineRoute';
 
 interface RouteFrameProps extends PropsWithChildren {
   header: HeaderOptions;
+  accessLevel: AccessLevel;
   isTab: boolean;
 }
 
-/** Connects `ScreenFrame` to the navigator. The header stays mounted after an error in the screen. */
-export function RouteFrame({ header, isTab, children }: RouteFrameProps): ReactElement {
+/**
+ * Connects `ScreenFrame` to the navigator, and replaces a locked route and its header with the lock.
+ * The header stays mounted after an error in the screen.
+ */
+export function RouteFrame({
+  header,
+  accessLevel,
+  isTab,
+  children,
+}: RouteFrameProps): ReactElement {
   const navigation = useNavigation();
+  const isLocked = useIsLocked(accessLevel);
+  // The phone draws the last frame again before the app learns that the timeout has expired, so a
+  // screen is invisible in the background. It stays mounted, to receive the result of a picker.
+  const isConcealed = useLockStore(({ backgroundStart }) => backgroundStart !== null);
+  const shownHeader =
+    isLocked || isConcealed
+      ? { isDark: header.isDark, title: translate('common.appName') }
+      : header;
+
   return (
     <ScreenFrame
-      {...header}
+      {...shownHeader}
       isTab={isTab}
       onBack={isTab || header.isRoot ? undefined : navigation.goBack}
       onOpenCrisis={() =>
         navigation.navigate('Crisis', { isDark: header.isDark }, { pop: true, merge: true })
       }
     >
-      <ErrorBoundary renderFallback={(retry) => <ErrorView onRetry={retry} />}>
-        {children}
-      </ErrorBoundary>
+      <View
+        collapsable={false}
+        aria-hidden={isConcealed}
+        style={{ flex: 1, opacity: isConcealed ? 0 : 1 }}
+      >
+        <ErrorBoundary
+          key={isLocked ? 'lock' : 'screen'}
+          renderFallback={(retry) => <ErrorView onRetry={retry} />}
+        >
+          {isLocked ? <LockView /> : children}
+        </ErrorBoundary>
+      </View>
     </ScreenFrame>
   );
 }

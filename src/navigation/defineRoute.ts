@@ -1,6 +1,7 @@
 import { type ComponentType, createElement, type ReactElement } from 'react';
 
 import type { FrameOptions } from '../components/layout/ScreenFrame';
+import type { AccessLevel } from '../domain/lock/lockRules';
 import { translate, type TranslationKey } from '../i18n/translate';
 
 export interface HeaderOptions extends FrameOptions {
@@ -12,19 +13,23 @@ export interface HeaderOptions extends FrameOptions {
 export interface RouteDefinition<Params> {
   renderScreen(params: Params): ReactElement;
   getHeader(params: Params): HeaderOptions;
+  getAccessLevel(params: Params): AccessLevel;
 }
 
 /**
  * Infers the route's params from the props of its screen. `getComponent` is a function, so that the
- * screen's module is evaluated only when the screen first opens.
+ * screen's module is evaluated only when the screen first opens. A route needs the PIN unless its
+ * `accessLevel` says otherwise.
  */
 export function defineRoute<Params extends object | undefined = undefined>(
   getComponent: () => ComponentType<{ route: { params: Params } }>,
   getHeader: (params: NoInfer<Params>) => HeaderOptions = () => ({}),
+  accessLevel: AccessLevel | ((params: NoInfer<Params>) => AccessLevel) = 'private',
 ): RouteDefinition<Params> {
   return {
     renderScreen: (params) => createElement(getComponent(), { route: { params } }),
     getHeader,
+    getAccessLevel: typeof accessLevel === 'function' ? accessLevel : () => accessLevel,
   };
 }
 

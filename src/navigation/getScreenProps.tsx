@@ -15,13 +15,17 @@ interface ScreenProps {
 
 /** Returns the props of a navigator's `Screen` for each of `routes`, inside its `RouteFrame`. */
 export function getScreenProps(routes: RouteDefinitions, { isTab = false } = {}): ScreenProps[] {
-  return Object.entries(routes).map(([name, { renderScreen, getHeader }]) => ({
+  return Object.entries(routes).map(([name, { renderScreen, getHeader, getAccessLevel }]) => ({
     name,
     component: function RouteScreen({ route }) {
       return renderScreen(route.params);
     },
     layout: ({ route, children }) => (
-      <RouteFrame header={getHeader(route.params)} isTab={isTab}>
+      <RouteFrame
+        header={getHeader(route.params)}
+        accessLevel={getAccessLevel(route.params)}
+        isTab={isTab}
+      >
         {children}
       </RouteFrame>
     ),

@@ -21,6 +21,7 @@ import {
   resolvePhraseConflict,
 } from '../domain/userData/restore';
 import { describeCompanion, describeFavoritePerson, describeSettings } from '../i18n/describeValue';
+import { appLockSchema, lockResetSchema } from '../schemas/appLock';
 import { communicationCardSchema } from '../schemas/communicationCard';
 import { companionSchema } from '../schemas/companion';
 import { conversationSchema } from '../schemas/conversation';
@@ -196,6 +197,9 @@ export const RECORD_KINDS = {
   }),
 
   // The state of this installation.
+  appLock: defineValue({ schema: appLockSchema, section: null }),
+  lockReset: defineValue({ schema: lockResetSchema, section: null }),
+  lockOffered: defineValue({ schema: z.literal(true), section: null }),
   firstRunCompleted: defineValue({ schema: z.literal(true), section: null }),
   lastExportedAt: defineValue({ schema: instantSchema, section: null }),
   pendingDeletion: defineValue({ schema: pendingDeletionSchema, section: null }),

@@ -1,10 +1,12 @@
 import type { Accessibility } from './accessibility';
 import type { Audio } from './audio';
+import type { Biometrics } from './biometrics';
 import type { Clock } from './clock';
 import type { Dialer } from './dialer';
 import type { Files } from './files';
 import type { FriendsApi } from './friendsApi';
 import type { Haptics } from './haptics';
+import type { Hashing } from './hashing';
 import type { KeepAwake } from './keepAwake';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { LaunchScreen } from './launchScreen';
@@ -23,11 +25,13 @@ import type { TextSharing } from './textSharing';
 export interface AppServices {
   accessibility: Accessibility;
   audio: Audio;
+  biometrics: Biometrics;
   clock: Clock;
   dialer: Dialer;
   files: Files;
   friendsApi: FriendsApi;
   haptics: Haptics;
+  hashing: Hashing;
   keepAwake: KeepAwake;
   launchScreen: LaunchScreen;
   lifecycle: Lifecycle;

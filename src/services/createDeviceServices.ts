@@ -1,11 +1,13 @@
 import { deviceAccessibility } from './accessibility';
 import type { AppServices } from './appServices';
 import { createDeviceAudio } from './audio';
+import { deviceBiometrics } from './biometrics';
 import { deviceClock } from './clock';
 import { deviceDialer } from './dialer';
 import { deviceFiles } from './files';
 import type { FriendsApi } from './friendsApi';
 import { deviceHaptics } from './haptics';
+import { deviceHashing } from './hashing';
 import { deviceKeepAwake } from './keepAwake';
 import { deviceStorage } from './keyValueStorage';
 import { deviceLaunchScreen } from './launchScreen';
@@ -24,11 +26,13 @@ export function createDeviceServices(friendsApi: FriendsApi): AppServices {
   return {
     accessibility: deviceAccessibility,
     audio: createDeviceAudio(),
+    biometrics: deviceBiometrics,
     clock: deviceClock,
     dialer: deviceDialer,
     files: deviceFiles,
     friendsApi,
     haptics: deviceHaptics,
+    hashing: deviceHashing,
     keepAwake: deviceKeepAwake,
     launchScreen: deviceLaunchScreen,
     lifecycle: deviceLifecycle,

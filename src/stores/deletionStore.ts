@@ -117,10 +117,10 @@ export function createDeletionStore({
     return runSteps(() => pendingDeletion.updateValue(() => marker));
   }
 
-  /** `firstRunCompleted` stays until the rest is gone, so that no welcome hides remaining data. */
+  /** Two keys stay until the rest is gone, so that remaining data is neither hidden nor unlocked. */
   function deleteRecordsAndPhotos(): Promise<boolean> {
     return runSteps(
-      () => database.removeAllKeys(['pendingDeletion', 'firstRunCompleted']),
+      () => database.removeAllKeys(['pendingDeletion', 'firstRunCompleted', 'appLock']),
       () => services.mediaStore.removeAll(),
     );
   }

@@ -7,6 +7,7 @@ import { changeSpecies, listCustomTraits } from '../domain/companion/companionEd
 import type { Species } from '../schemas/companion';
 import { createCompanionStore } from './companionStore';
 import { createDeletionStore, selectIsDeletionPending } from './deletionStore';
+import { createLockStore } from './lockStore';
 import { createSettingsStore } from './settingsStore';
 import type { Stores } from './storeContext';
 
@@ -36,6 +37,7 @@ export function createSessionStore({
 
   async function loadHomeData(): Promise<void> {
     await Promise.allSettled([
+      getStore(createLockStore).getState().loadLock(),
       settings.getState().loadSettings(),
       companion.getState().loadCompanion(),
     ]);

@@ -18,7 +18,7 @@ export function CommunicationCardRow({ card }: { card: CommunicationCard }): Rea
     <Card variant="flush" className={isLargeText ? 'flex-col' : 'flex-row'}>
       <Touchable
         label={text}
-        onPress={() => navigation.navigate('CardDisplay', { text })}
+        onPress={() => navigation.navigate('CardDisplay', { text, isOwnCard: true })}
         className={`justify-center p-4 ${isLargeText ? 'grow-0' : 'flex-1'}`}
       >
         <AppText variant="strong" hasLongWords>

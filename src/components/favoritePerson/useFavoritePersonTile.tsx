@@ -17,9 +17,9 @@ interface FavoritePersonTile {
 /** Returns the contents of the favourite person's tile among the SOS options. */
 export function useFavoritePersonTile(): FavoritePersonTile {
   const navigation = useNavigation();
-  const { person, photoUri, loadStatus } = useFavoritePerson();
-  // A pending or failed read must not look like an empty value.
-  const isUnset = loadStatus === 'ready' && !person;
+  const { person, photoUri, loadStatus, isLocked } = useFavoritePerson();
+  // A pending or failed read, or the lock, must not look like an empty value.
+  const isUnset = loadStatus === 'ready' && !isLocked && !person;
 
   return {
     title: person?.name ?? translate('favoritePerson.title'),

@@ -2,11 +2,13 @@ import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { GALLERY_PHOTO_MAX_COUNT } from '../../constants/limits';
+import { useIsLocked } from '../../hooks/useIsLocked';
 import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
 import { useScrollToView } from '../../hooks/useScrollToView';
 import { useServices } from '../../hooks/useServices';
 import { useGalleryStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
+import { LockedDataNotice } from '../lock/LockedDataNotice';
 import { LoadGate } from '../storage/LoadGate';
 import { ReadProblemNotice } from '../storage/ReadProblemNotice';
 import { Notice } from '../ui/Notice';
@@ -22,7 +24,9 @@ import { ThumbnailGrid } from './ThumbnailGrid';
 export function Gallery(): ReactElement {
   const { accessibility } = useServices();
   const loadStatus = useLoadOnFocus(useGalleryStore((state) => state.loadPhotos));
-  const photoItems = getPhotoItems(useGalleryStore((state) => state.photos));
+  const isLocked = useIsLocked('private');
+  const photos = useGalleryStore((state) => state.photos);
+  const photoItems = isLocked ? [] : getPhotoItems(photos);
   const [illustrationItems] = useState(getIllustrationItems);
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [isRemovalShown, setIsRemovalShown] = useState(false);
@@ -78,19 +82,23 @@ export function Gallery(): ReactElement {
         title={translate('sos.gallery.ownPhotos')}
         subtitle={translate('sos.gallery.ownPhotosHint', { maxCount: GALLERY_PHOTO_MAX_COUNT })}
       />
-      <LoadGate status={loadStatus} skeletonRowCount={1}>
-        <ReadProblemNotice />
-        {/* A removal resets the result of the last import, which it outdates. */}
-        <AddPhotosControl key={removalCount} />
-        {photoItems.length > 0 && (
-          <ThumbnailGrid
-            label={translate('sos.gallery.ownPhotos')}
-            items={photoItems}
-            selectedId={item.id}
-            onSelect={selectThumbnail}
-          />
-        )}
-      </LoadGate>
+      {isLocked ? (
+        <LockedDataNotice kind="photos" />
+      ) : (
+        <LoadGate status={loadStatus} skeletonRowCount={1}>
+          <ReadProblemNotice />
+          {/* A removal resets the result of the last import, which it outdates. */}
+          <AddPhotosControl key={removalCount} />
+          {photoItems.length > 0 && (
+            <ThumbnailGrid
+              label={translate('sos.gallery.ownPhotos')}
+              items={photoItems}
+              selectedId={item.id}
+              onSelect={selectThumbnail}
+            />
+          )}
+        </LoadGate>
+      )}
     </>
   );
 }

@@ -12,6 +12,7 @@ import { firstRun } from './firstRun';
 import { forms } from './forms';
 import { friends } from './friends';
 import { home } from './home';
+import { lock } from './lock';
 import { mission } from './mission';
 import { phrases } from './phrases';
 import { practice } from './practice';
@@ -40,6 +41,7 @@ export const ptBR = {
   forms,
   friends,
   home,
+  lock,
   mission,
   phrases,
   practice,

@@ -6,10 +6,18 @@ import { PinnedCardsScreen } from '../../screens/cards/PinnedCardsScreen';
 import { createHeaderGetter, defineRoute } from '../defineRoute';
 
 export const cardRoutes = {
-  Cards: defineRoute(() => CardsScreen, createHeaderGetter('cards.title', { isDark: true })),
+  Cards: defineRoute(
+    () => CardsScreen,
+    createHeaderGetter('cards.title', { isDark: true }),
+    'public',
+  ),
   CardDisplay: defineRoute(
     () => CardDisplayScreen,
     () => ({ isDark: true }),
+    (params) => {
+      if ('text' in params) return params.isOwnCard ? 'emergency' : 'private';
+      return 'public';
+    },
   ),
   PinnedCards: defineRoute(
     () => PinnedCardsScreen,

@@ -6,9 +6,11 @@ export const crisisRoutes = {
   Crisis: defineRoute(
     () => CrisisScreen,
     ({ isDark }) => ({ isDark }),
+    'public',
   ),
   Breathing: defineRoute(
     () => BreathingScreen,
     createHeaderGetter('breathing.title', { isDark: true }),
+    'public',
   ),
 };

@@ -7,6 +7,7 @@ export const favoritePersonRoutes = {
   FavoritePerson: defineRoute(
     () => FavoritePersonScreen,
     createHeaderGetter('favoritePerson.title', { isDark: true }),
+    'emergency',
   ),
   FavoritePersonEditor: defineRoute(
     () => FavoritePersonEditorScreen,

@@ -7,6 +7,7 @@ import { crisisRoutes } from './crisisRoutes';
 import { diaryRoutes } from './diaryRoutes';
 import { favoritePersonRoutes } from './favoritePersonRoutes';
 import { friendsRoutes } from './friendsRoutes';
+import { lockRoutes } from './lockRoutes';
 import { missionRoutes } from './missionRoutes';
 import { practiceRoutes } from './practiceRoutes';
 import { screenerRoutes } from './screenerRoutes';
@@ -25,6 +26,7 @@ export const stackRoutes = {
   ...diaryRoutes,
   ...favoritePersonRoutes,
   ...friendsRoutes,
+  ...lockRoutes,
   ...missionRoutes,
   ...practiceRoutes,
   ...screenerRoutes,

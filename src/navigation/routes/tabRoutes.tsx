@@ -12,7 +12,11 @@ export const tabRoutes = {
     () => ({ isScenic: true, leftButton: <SettingsButton /> }),
   ),
   Practice: defineRoute(() => PracticeScreen, createHeaderGetter('common.tabs.Practice')),
-  Sos: defineRoute(() => SosScreen, createHeaderGetter('common.tabs.Sos', { isDark: true })),
+  Sos: defineRoute(
+    () => SosScreen,
+    createHeaderGetter('common.tabs.Sos', { isDark: true }),
+    'public',
+  ),
   Diary: defineRoute(() => DiaryScreen, createHeaderGetter('common.tabs.Diary')),
   Friends: defineRoute(() => FriendsScreen, createHeaderGetter('common.tabs.Friends')),
 };

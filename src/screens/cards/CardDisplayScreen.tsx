@@ -5,18 +5,23 @@ import { CallPersonCard } from '../../components/cards/callPerson/CallPersonCard
 import { CardDisplay } from '../../components/cards/display/CardDisplay';
 import { PainCard } from '../../components/cards/pain/PainCard';
 import type { BuiltInCardId } from '../../domain/cards/builtInCards';
+import { useIsLocked } from '../../hooks/useIsLocked';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { translate } from '../../i18n/translate';
 
-/** `cardId` shows a built-in card. `text` shows any text, which can be the user's own data. */
-export type CardDisplayParams = { cardId: BuiltInCardId } | { text: string };
+/** `cardId` shows a built-in card. `text` shows any text, which needs the PIN unless `isOwnCard`. */
+export type CardDisplayParams = { cardId: BuiltInCardId } | { text: string; isOwnCard?: boolean };
 
 /** The full-screen display that cards, phrases and conversation lines share. */
 export function CardDisplayScreen({
   route: { params },
 }: StaticScreenProps<CardDisplayParams>): ReactElement {
   useKeepAwake();
+  // The key closes an answer that was on show when the app locked.
+  return <CardContent key={String(useIsLocked('emergency'))} params={params} />;
+}
 
+function CardContent({ params }: { params: CardDisplayParams }): ReactElement {
   if ('text' in params)
     return <CardDisplay key={params.text} draftId={`text:${params.text}`} text={params.text} />;
   const { cardId } = params;

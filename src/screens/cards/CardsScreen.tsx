@@ -8,6 +8,7 @@ import { BuiltInCardGrid } from '../../components/cards/BuiltInCardGrid';
 import { BuiltInCardRow } from '../../components/cards/BuiltInCardRow';
 import { CommunicationCardRow } from '../../components/cards/CommunicationCardRow';
 import { ListScreen } from '../../components/layout/ListScreen';
+import { LockedDataNotice } from '../../components/lock/LockedDataNotice';
 import { LoadGate } from '../../components/storage/LoadGate';
 import { ReadProblemNotice } from '../../components/storage/ReadProblemNotice';
 import { AppText } from '../../components/ui/AppText';
@@ -15,6 +16,7 @@ import { Button } from '../../components/ui/Button';
 import { SectionHeading } from '../../components/ui/SectionHeading';
 import { GRID_CARD_IDS } from '../../domain/cards/builtInCards';
 import { listPinnedCards } from '../../domain/cards/pinnedCards';
+import { useIsLocked } from '../../hooks/useIsLocked';
 import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
 import { useCommunicationCardStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
@@ -25,9 +27,15 @@ type CardsParams = { isFromCrisis?: boolean } | undefined;
 /** The built-in cards do not wait for storage, and all of them open after a failed read. */
 export function CardsScreen({ route }: StaticScreenProps<CardsParams>): ReactElement {
   const navigation = useNavigation();
-  const { cards, pinnedCardIds, loadCards } = useCommunicationCardStore((state) => state);
+  const {
+    cards: storedCards,
+    pinnedCardIds,
+    loadCards,
+  } = useCommunicationCardStore((state) => state);
+  const isLocked = useIsLocked('emergency');
+  const cards = isLocked ? [] : storedCards;
   const loadStatus = useLoadOnFocus(loadCards);
-  const isEmpty = loadStatus === 'ready' && cards.length === 0;
+  const isEmpty = !isLocked && loadStatus === 'ready' && cards.length === 0;
   const isUnpinned = (id: string): boolean => !pinnedCardIds.includes(id);
 
   return (
@@ -37,6 +45,7 @@ export function CardsScreen({ route }: StaticScreenProps<CardsParams>): ReactEle
       renderItem={(card) => <CommunicationCardRow card={card} />}
       footer={
         <View className="gap-2">
+          {isLocked && <LockedDataNotice kind="cards" />}
           <LoadGate status={loadStatus} skeletonRowCount={1}>
             <ReadProblemNotice />
             <Button

@@ -10,6 +10,7 @@ import { FriendsTile } from '../../components/friends/FriendsTile';
 import { HomeBanner } from '../../components/home/HomeBanner';
 import { HomeTile } from '../../components/home/HomeTile';
 import { Screen } from '../../components/layout/Screen';
+import { LockRemovalNotice } from '../../components/lock/LockRemovalNotice';
 import { MissionCard } from '../../components/mission/MissionCard';
 import { ReadProblemNotice } from '../../components/storage/ReadProblemNotice';
 import { useAppearance } from '../../hooks/useAppearance';
@@ -22,6 +23,7 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen banner={<HomeBanner />}>
       <ReadProblemNotice />
+      <LockRemovalNotice />
       <PinnedConversationRow />
       <FriendsNews />
       <MissionCard />

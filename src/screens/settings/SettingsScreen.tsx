@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { CompanionPortrait } from '../../components/companion/artwork/CompanionPortrait';
 import { PersonPicture } from '../../components/favoritePerson/PersonPicture';
 import { Screen } from '../../components/layout/Screen';
+import { LockSettingsRow } from '../../components/lock/LockSettingsRow';
 import { LinkRow } from '../../components/settings/LinkRow';
 import { SettingSwitch } from '../../components/settings/SettingSwitch';
 import { ReadProblemNotice } from '../../components/storage/ReadProblemNotice';
@@ -78,6 +79,7 @@ export function SettingsScreen(): ReactElement {
       </RowGroup>
       <SectionHeading title={translate('settings.sections.data')} />
       <RowGroup>
+        <LockSettingsRow />
         <LinkRow routeName="About" />
         <ExportRow />
         <LinkRow routeName="Restore" />

@@ -4,6 +4,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useBackInterceptor } from '../../../hooks/useBackInterceptor';
 import { defineDraft, useDraft } from '../../../hooks/useDraft';
 import { useHaptics } from '../../../hooks/useHaptics';
+import { useIsLocked } from '../../../hooks/useIsLocked';
 import { translate } from '../../../i18n/translate';
 import { Screen } from '../../layout/Screen';
 import { ActionRow } from '../../ui/ActionRow';
@@ -43,6 +44,7 @@ export function CardDisplay({
   onBack,
 }: CardDisplayProps): ReactElement {
   const area = useCardArea(links ? LINK_ROW_HEIGHT : 0);
+  const canSaveCard = !useIsLocked('private');
   const draft = useDraft(WRITTEN_ANSWER_DRAFT, '', draftId);
   const playHaptic = useHaptics();
   const [answer, setAnswer] = useState<Answer | null>(null);
@@ -99,7 +101,7 @@ export function CardDisplay({
             label={translate('cards.writing.clear')}
             onPress={clearWrittenAnswer}
           />
-          <SaveAsCardLink text={answer.text} />
+          {canSaveCard && <SaveAsCardLink text={answer.text} />}
         </ActionRow>
       )}
     </Screen>

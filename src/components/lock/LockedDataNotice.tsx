@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import type { ReactElement } from 'react';
+
+import { useAppearance } from '../../hooks/useAppearance';
+import { translate } from '../../i18n/translate';
+import { Notice } from '../ui/Notice';
+
+/** Stands in for the locked part of an open screen. It reads the same whether or not data exists. */
+export function LockedDataNotice({
+  kind,
+}: {
+  kind: 'cards' | 'contacts' | 'photos';
+}): ReactElement {
+  const navigation = useNavigation();
+  const isDark = useAppearance().colorScheme === 'dark';
+  return (
+    <Notice
+      isStatic
+      tone="primary"
+      icon={LockKeyhole}
+      message={translate(`lock.hidden.${kind}`)}
+      action={{
+        label: translate('lock.unlock'),
+        onPress: () => navigation.navigate('Unlock', { isDark }),
+      }}
+    />
+  );
+}

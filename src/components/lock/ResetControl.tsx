@@ -1,0 +1,50 @@
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { getRemovalTimeMs, RESET_WAIT_HOURS } from '../../domain/lock/lockRules';
+import { useLockStore } from '../../hooks/useStores';
+import { formatInstant, roundUpToMinute } from '../../i18n/formatLock';
+import { translate } from '../../i18n/translate';
+import { SaveErrorNotice } from '../storage/SaveErrorNotice';
+import { ConfirmedAction } from '../ui/ConfirmedAction';
+import { Notice } from '../ui/Notice';
+import { TextLink } from '../ui/TextLink';
+
+/** Says when a running wait removes the lock. It goes above the keypad, where the owner sees it. */
+export function ResetWaitNotice(): ReactElement | null {
+  const removalTimeMs = useLockStore(({ reset }) => getRemovalTimeMs(reset));
+  const hasPin = useLockStore(({ lock }) => lock !== null);
+  if (removalTimeMs === null) return null;
+
+  const instant = formatInstant(roundUpToMinute(removalTimeMs));
+  const messageKey = hasPin ? 'lock.reset.waiting' : 'lock.reset.waitingDamaged';
+  return <Notice icon={Clock} message={translate(messageKey, { instant })} />;
+}
+
+/** Starts the wait that removes the lock. It renders nothing while one is running. */
+export function ResetControl(): ReactElement | null {
+  const requestReset = useLockStore((state) => state.requestReset);
+  const isWaiting = useLockStore(({ reset }) => getRemovalTimeMs(reset) !== null);
+  const hasPin = useLockStore(({ lock }) => lock !== null);
+  if (isWaiting) return null;
+
+  return (
+    <ConfirmedAction
+      question={translate(hasPin ? 'lock.reset.question' : 'lock.reset.questionDamaged', {
+        hours: RESET_WAIT_HOURS,
+      })}
+      confirmLabel={translate('lock.reset.confirm')}
+      onConfirm={requestReset}
+      renderError={(error) => <SaveErrorNotice error={error} />}
+      renderTrigger={(showQuestion) => (
+        <View className="flex-row justify-center">
+          <TextLink
+            label={translate(hasPin ? 'lock.reset.open' : 'lock.reset.openDamaged')}
+            onPress={showQuestion}
+          />
+        </View>
+      )}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { useEffect } from 'react';
+
+import { getRemovalTimeMs, getRetryTimeMs } from '../domain/lock/lockRules';
+import type { LockState } from '../stores/lockStore';
+import { useServices } from './useServices';
+import { useLockStore } from './useStores';
+
+/** Returns `Infinity` when no deadline is ahead. */
+function selectNextDeadlineMs({ lock, reset, checkedAtMs }: LockState): number {
+  const deadlinesMs = [getRetryTimeMs(lock), getRemovalTimeMs(reset)];
+  return Math.min(
+    ...deadlinesMs.filter((timeMs): timeMs is number => timeMs !== null && timeMs > checkedAtMs),
+  );
+}
+
+/** Drives the lock's background timeout, its retry delay and its reset wait. */
+export function useLockTimers(): void {
+  const { clock, lifecycle } = useServices();
+  const handleForegroundChange = useLockStore((state) => state.handleForegroundChange);
+  const checkDeadlines = useLockStore((state) => state.checkDeadlines);
+  const deadlineMs = useLockStore(selectNextDeadlineMs);
+  const checkedAtMs = useLockStore((state) => state.checkedAtMs);
+
+  useEffect(() => lifecycle.onChange(handleForegroundChange), [handleForegroundChange, lifecycle]);
+
+  // `checkedAtMs` schedules the timer again when it fired before the wall clock's deadline.
+  useEffect(() => {
+    if (deadlineMs === Infinity) return;
+    const timeoutId = setTimeout(checkDeadlines, deadlineMs - clock.getNow().getTime());
+    return () => clearTimeout(timeoutId);
+  }, [checkDeadlines, checkedAtMs, clock, deadlineMs]);
+}

@@ -1,0 +1,11 @@
+import { LockSettingsScreen } from '../../screens/lock/LockSettingsScreen';
+import { UnlockScreen } from '../../screens/lock/UnlockScreen';
+import { createHeaderGetter, defineRoute } from '../defineRoute';
+
+export const lockRoutes = {
+  LockSettings: defineRoute(() => LockSettingsScreen, createHeaderGetter('lock.title')),
+  Unlock: defineRoute(
+    () => UnlockScreen,
+    ({ isDark }) => ({ isDark }),
+  ),
+};
