@@ -14,6 +14,8 @@ import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
 const NARROW_WINDOW_WIDTH = 360;
+/** A longer nickname would not fit on one line of the title style beside the companion. */
+const TITLE_NICKNAME_MAX_LENGTH = 8;
 
 export function HomeBanner(): ReactElement {
   const navigation = useNavigation();
@@ -26,7 +28,10 @@ export function HomeBanner(): ReactElement {
     <ScenicBanner hasTrees={false}>
       <View className={`w-full ${isLargeText ? 'flex-col' : 'flex-row'}`}>
         <View className={`items-start gap-1 pt-2 ${isLargeText ? 'grow-0' : 'flex-1'}`}>
-          <AppText role="heading" variant="title">
+          <AppText
+            role="heading"
+            variant={nickname.length > TITLE_NICKNAME_MAX_LENGTH ? 'heading' : 'title'}
+          >
             {translate(nickname ? 'home.greetingWithNickname' : 'home.greeting', { nickname })}
           </AppText>
           <AppText className="pb-1">{translate('home.companionLine', { name })}</AppText>

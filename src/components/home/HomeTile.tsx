@@ -1,38 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useAppearance } from '../../hooks/useAppearance';
+import { translate } from '../../i18n/translate';
 import { AppText } from '../ui/AppText';
 import { TouchableCard } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
-import { joinLabels } from '../ui/joinLabels';
 import type { Tone } from '../ui/tones';
 
 interface HomeTileProps {
   icon: LucideIcon;
   tone: Tone;
-  title: string;
-  subtitle: string;
-  onPress(): void;
+  tab: 'Practice' | 'Friends';
 }
 
-export function HomeTile({ icon, tone, title, subtitle, onPress }: HomeTileProps): ReactElement {
+export function HomeTile({ icon, tone, tab }: HomeTileProps): ReactElement {
+  const navigation = useNavigation();
   const { isLargeText } = useAppearance();
+  const title = translate(`common.tabs.${tab}`);
   return (
     <TouchableCard
-      label={joinLabels(title, subtitle)}
-      onPress={onPress}
-      className={`gap-1 p-3 ${isLargeText ? 'grow-0' : 'flex-1'}`}
+      label={title}
+      onPress={() => navigation.navigate('Tabs', { screen: tab })}
+      className={`flex-row items-center gap-2.5 px-3 py-2 ${isLargeText ? 'grow-0' : 'flex-1'}`}
     >
-      <View className="flex-row items-center gap-2.5">
-        <IconTile icon={icon} tone={tone} />
-        <AppText variant="strong" className="shrink">
-          {title}
-        </AppText>
-      </View>
-      <AppText variant="caption" color="textMuted" className="px-0.5">
-        {subtitle}
+      <IconTile icon={icon} tone={tone} />
+      <AppText variant="strong" className="shrink">
+        {title}
       </AppText>
     </TouchableCard>
   );

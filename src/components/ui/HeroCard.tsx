@@ -24,7 +24,7 @@ export function HeroCard({ eyebrow, title, subtitle, icon, onPress }: HeroCardPr
     <Touchable
       label={joinLabels(eyebrow, title, subtitle)}
       onPress={onPress}
-      className="flex-row items-center gap-3 overflow-hidden rounded-card px-4 py-[18px]"
+      className="flex-row items-center gap-3 overflow-hidden rounded-card px-4 py-3.5"
     >
       <HeroGradient />
       <View className="flex-1 gap-0.5">
@@ -33,7 +33,7 @@ export function HeroCard({ eyebrow, title, subtitle, icon, onPress }: HeroCardPr
             {eyebrow}
           </AppText>
         )}
-        <AppText variant="heading" color="onFill">
+        <AppText variant="strong" color="onFill">
           {title}
         </AppText>
         {subtitle && (
@@ -43,8 +43,8 @@ export function HeroCard({ eyebrow, title, subtitle, icon, onPress }: HeroCardPr
         )}
       </View>
       {!isLargeText && (
-        <View className="h-12 w-12 items-center justify-center rounded-full bg-fillOverlay">
-          <Icon icon={icon} color="onFill" />
+        <View className="h-10 w-10 items-center justify-center rounded-full bg-fillOverlay">
+          <Icon icon={icon} color="onFill" size={20} />
         </View>
       )}
     </Touchable>

@@ -4,7 +4,6 @@ export const friends = {
   offline:
     'O celular está sem internet. A aba Amigos precisa de conexão. O restante do app funciona.',
   names: '%{first} e %{last}',
-  tileSubtitle: 'Até dez pessoas',
   refresh: {
     time: 'Atualizado %{time}',
     action: 'Atualizar',

@@ -5,5 +5,4 @@ export const home = {
   editCompanion: 'Editar %{name}',
   cards: 'Não consigo falar',
   settings: 'Ajustes',
-  themeCount: '%{count} temas',
 };
