@@ -30,12 +30,16 @@ export const favoritePersonScenarios: Scenario[] = [
     },
     steps: [{ press: 'Ligar para' }, { press: 'Enviar por SMS' }],
   },
-  { name: 'person-on-crisis', route: { name: 'Crisis', params: {} }, setUp: seedFavoritePerson },
   { name: 'person-editor-from-sos', route: { ...editorRoute, params: { isDark: true } } },
   {
     name: 'person-editor-invalid',
     route: editorRoute,
     steps: [{ fill: 'Telefone', text: '91234-5678' }, { press: 'Salvar' }],
+  },
+  {
+    name: 'person-editor-name-error',
+    route: editorRoute,
+    steps: [{ fill: 'Telefone', text: '11 91234-5678' }, { press: 'Salvar' }],
   },
   {
     name: 'person-editor-remove',

@@ -11,6 +11,7 @@ import { missionScenarios } from './mission';
 import { phraseScenarios } from './phrase';
 import { practiceScenarios } from './practice';
 import { reportScenarios } from './report';
+import { safetyPlanScenarios } from './safetyPlan';
 import { screenerScenarios } from './screener';
 import { searchScenarios } from './search';
 import { selfCheckScenarios } from './selfCheck';
@@ -33,6 +34,7 @@ export const SCENARIOS: Scenario[] = [
   ...phraseScenarios,
   ...practiceScenarios,
   ...reportScenarios,
+  ...safetyPlanScenarios,
   ...screenerScenarios,
   ...searchScenarios,
   ...selfCheckScenarios,

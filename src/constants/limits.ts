@@ -8,3 +8,7 @@ export const GALLERY_PHOTO_MAX_COUNT = 50;
 export const NOTE_MAX_LENGTH = 2000;
 export const TAG_NAME_MAX_LENGTH = 30;
 export const OWN_TAG_MAX_COUNT = 60;
+export const CONTACT_NOTE_MAX_LENGTH = 60;
+export const PLAN_CONTACT_MAX_COUNT = 5;
+export const PLAN_ITEM_MAX_COUNT = 6;
+export const PLAN_ITEM_MAX_LENGTH = 80;

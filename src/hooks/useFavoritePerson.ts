@@ -11,7 +11,7 @@ interface LoadedFavoritePerson {
   isLocked: boolean;
 }
 
-/** Returns the favourite person, read again each time the screen gains focus. */
+/** The only reader of the favourite person. It reads again each time the screen gains focus. */
 export function useFavoritePerson(): LoadedFavoritePerson {
   const { person, photoUri, loadPerson } = useFavoritePersonStore((state) => state);
   const loadStatus = useLoadOnFocus(loadPerson);

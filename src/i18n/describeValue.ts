@@ -16,9 +16,9 @@ export function describeCompanion(fields: Partial<Companion>): string {
   return `${name}: ${traits.join(', ').toLowerCase()}`;
 }
 
-export function describeFavoritePerson({ name, phone, photoId }: FavoritePerson): string {
+export function describeFavoritePerson({ name, phone, note, photoId }: FavoritePerson): string {
   const photoText = photoId && translate('userData.values.withPhoto');
-  return [name, formatPhoneNumber(phone), photoText].filter(Boolean).join(', ');
+  return [name, formatPhoneNumber(phone), note, photoText].filter(Boolean).join(', ');
 }
 
 /** Names the nickname, the reminder and the text size. */

@@ -38,14 +38,19 @@ export function RouteFrame({
       ? { isDark: header.isDark, title: translate('common.appName') }
       : header;
 
+  /** A Crisis screen that is already in the stack keeps its params, and so its colour scheme. */
+  function openCrisis(): void {
+    const isInStack = navigation.getState()?.routes.some(({ name }) => name === 'Crisis');
+    const params = isInStack ? {} : { isDark: header.isDark };
+    navigation.navigate('Crisis', params, { pop: true, merge: true });
+  }
+
   return (
     <ScreenFrame
       {...shownHeader}
       isTab={isTab}
       onBack={isTab || header.isRoot ? undefined : navigation.goBack}
-      onOpenCrisis={() =>
-        navigation.navigate('Crisis', { isDark: header.isDark }, { pop: true, merge: true })
-      }
+      onOpenCrisis={openCrisis}
     >
       <View
         collapsable={false}

@@ -4,6 +4,7 @@ import { CONVERSATION_MAX_COUNT } from '../constants/conversationLimits';
 import { GALLERY_PHOTO_MAX_COUNT } from '../constants/limits';
 import { getScriptTexts } from '../domain/conversations/script';
 import { createPhraseId } from '../domain/practice/phrases';
+import { isPlanEmpty } from '../domain/safetyPlan/safetyPlan';
 import { rescoreScreener } from '../domain/screeners/screeners';
 import {
   joinIds,
@@ -22,6 +23,7 @@ import {
 } from '../domain/userData/restore';
 import { describeCompanion, describeFavoritePerson, describeSettings } from '../i18n/describeValue';
 import { appLockSchema, lockResetSchema } from '../schemas/appLock';
+import { describeSafetyPlan } from '../i18n/formatSafetyPlan';
 import { communicationCardSchema } from '../schemas/communicationCard';
 import { companionSchema } from '../schemas/companion';
 import { conversationSchema } from '../schemas/conversation';
@@ -36,6 +38,7 @@ import { moodEntrySchema } from '../schemas/moodEntry';
 import { pendingDeletionSchema } from '../schemas/pendingDeletion';
 import { practiceLogSchema } from '../schemas/practiceLog';
 import { reviewMarkSchema } from '../schemas/reviewMark';
+import { safetyPlanSchema } from '../schemas/safetyPlan';
 import { savedPhraseSchema } from '../schemas/savedPhrase';
 import { screenerSchema } from '../schemas/screener';
 import { selfCheckAttemptSchema, selfCheckSchema } from '../schemas/selfCheck';
@@ -74,6 +77,15 @@ export const RECORD_KINDS = {
       mergeRule: mergeFavoritePeople,
       describeValue: describeFavoritePerson,
       localFields: { photoId: null },
+    },
+  }),
+  safetyPlan: defineValue({
+    schema: safetyPlanSchema,
+    section: {
+      label: 'safetyPlan.title',
+      mergeRule: keepPreferred,
+      describeValue: describeSafetyPlan,
+      isPlaceholder: isPlanEmpty,
     },
   }),
 

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { logError } from '../domain/common/logError';
 import type { FavoritePerson } from '../schemas/favoritePerson';
 import type { StoreContext } from './storeContext';
 
@@ -18,36 +19,42 @@ export interface FavoritePersonState {
   removePerson(): Promise<void>;
 }
 
+/** Returns a rejection handler that logs the error and resolves to undefined. */
+function createErrorLogger(context: string): (error: unknown) => undefined {
+  return (error) => void logError(context, error);
+}
+
 export function createFavoritePersonStore({
   services: { mediaStore },
   repositories,
 }: StoreContext): StoreApi<FavoritePersonState> {
   /** A failure leaves only an unreferenced file, which "delete all" removes. */
   async function removePhoto(photoId: string | null | undefined): Promise<void> {
-    if (photoId) await mediaStore.remove(photoId).catch(() => undefined);
+    if (photoId) await mediaStore.remove(photoId).catch(createErrorLogger('Photo removal'));
   }
 
   return createStore((set) => {
     async function setPerson(person: FavoritePerson | null): Promise<void> {
       const photoId = person?.photoId;
-      set({ person, photoUri: photoId ? await mediaStore.get(photoId).catch(() => null) : null });
+      const photoUri =
+        photoId && (await mediaStore.get(photoId).catch(createErrorLogger('Photo read')));
+      set({ person, photoUri: photoUri ?? null });
     }
 
     return {
       person: null,
       photoUri: null,
       loadPerson: async () => setPerson(await repositories.favoritePerson.readValue()),
-      async savePerson({ name, phone, newPhotoUri }) {
+      async savePerson({ newPhotoUri, ...texts }) {
         const newPhotoId = newPhotoUri
-          ? await mediaStore.save(newPhotoUri).catch(() => undefined)
+          ? await mediaStore.save(newPhotoUri).catch(createErrorLogger('Photo save'))
           : newPhotoUri;
         let previousPhotoId: string | null = null;
         const person = await repositories.favoritePerson
           .updateValue((stored) => {
             previousPhotoId = stored?.photoId ?? null;
             return {
-              name,
-              phone,
+              ...texts,
               photoId: newPhotoId === undefined ? previousPhotoId : newPhotoId,
             };
           })

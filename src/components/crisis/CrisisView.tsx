@@ -1,55 +1,58 @@
-import Ambulance from 'lucide-react-native/icons/ambulance';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Clock from 'lucide-react-native/icons/clock';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Phone from 'lucide-react-native/icons/phone';
 import Wind from 'lucide-react-native/icons/wind';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { CRISIS_CHAT_URL, CRISIS_LINE_NUMBER, EMERGENCY_NUMBER } from '../../constants/crisisLine';
+import { formatPhoneNumber } from '../../domain/common/phoneNumber';
+import type { PlanContact } from '../../domain/safetyPlan/safetyPlan';
 import type { ScreenerCrisisReason } from '../../domain/screeners/screeners';
-import { useExternalApp } from '../../hooks/useExternalApp';
-import { useAppearance } from '../../hooks/useAppearance';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useMountDelay } from '../../hooks/useMountDelay';
-import { useServices } from '../../hooks/useServices';
 import { translate } from '../../i18n/translate';
+import { CallRow } from '../contact/CallRow';
 import { Screen } from '../layout/Screen';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
+import { FactCard } from '../ui/FactCard';
+import { FactRow } from '../ui/FactRow';
 import { ListRow } from '../ui/ListRow';
-import { Notice } from '../ui/Notice';
 import { RowGroup } from '../ui/RowGroup';
 import { CrisisCallButton } from './CrisisCallButton';
+import { CrisisChatRow } from './CrisisChatRow';
+import { EmergencyCallRow } from './EmergencyCallRow';
+import { InPersonCard } from './InPersonCard';
+import { ShowCardRow } from './ShowCardRow';
+import { WriteToContactRow } from './WriteToContactRow';
 
 /** Why the app, and not the user, opened Crisis: a PHQ-9 answer, a PHQ-9 total or typed text. */
 export type CrisisReason = ScreenerCrisisReason | 'text' | 'unsavedText';
 
-interface CrisisViewProps extends PropsWithChildren {
+export interface CrisisViewProps {
   reason?: CrisisReason;
+  /** The person to write to or call. Without one, the message is for anyone. */
+  contact?: PlanContact;
+  /** It is absent outside the navigator, where neither the plan nor the cards can open. */
+  onOpenPlan?(): void;
   onBreathe(): void;
   onClose(): void;
 }
 
-/** Needs no storage, network or navigator. `children` follow the other ways to get help. */
+/** Needs no storage, network or navigator. */
 export function CrisisView({
   reason,
+  contact,
+  onOpenPlan,
   onBreathe,
   onClose,
-  children,
 }: CrisisViewProps): ReactElement {
-  const { dialer } = useServices();
-  const { isLargeText } = useAppearance();
-  const crisisCall = useExternalApp(() => dialer.openCall(CRISIS_LINE_NUMBER));
-  const emergencyCall = useExternalApp(() => dialer.openCall(EMERGENCY_NUMBER));
-  const chat = useExternalApp(() => dialer.openWebPage(CRISIS_CHAT_URL));
   // With a `reason`, the user did not expect this screen and can still be tapping the previous one.
   const closeDeliberately = useMountDelay(onClose);
-
-  const explanation = (
-    <>
-      {reason && <Notice message={translate(`crisis.reason.${reason}`)} />}
-      <AppText>{translate('crisis.body')}</AppText>
-    </>
-  );
+  const explanation = reason && translate(`crisis.reason.${reason}`);
+  useAnnouncement(explanation);
 
   return (
     <Screen
@@ -69,44 +72,53 @@ export function CrisisView({
         </ButtonRow>
       }
     >
-      <AppText role="heading" variant="title">
-        {translate('crisis.title')}
-      </AppText>
-      {/* Under large text the explanation would push the call button off the screen. */}
-      {!isLargeText && explanation}
-      <CrisisCallButton onPress={crisisCall.openApp} />
-      {crisisCall.hasFailed && (
-        <Notice message={translate('crisis.callFailed', { number: CRISIS_LINE_NUMBER })} />
-      )}
-      {isLargeText && explanation}
-      <View className="px-1">
-        <AppText variant="label" color="textMuted">
-          {translate('crisis.firstSentenceLabel')}
+      <View className="grow gap-2">
+        <AppText role="heading" variant="scene">
+          {translate('crisis.title')}
         </AppText>
-        <AppText>{translate('crisis.firstSentence')}</AppText>
+        <CrisisCallButton />
+        {explanation && <AppText variant="caption">{explanation}</AppText>}
+        <AppText role="heading" variant="strong">
+          {translate('crisis.withoutSpeech')}
+        </AppText>
+        <RowGroup>
+          <WriteToContactRow contact={contact} />
+          {onOpenPlan && (
+            <ListRow
+              variant="grouped"
+              isCompact
+              icon={ListChecks}
+              title={translate('safetyPlan.title')}
+              subtitle={translate('safetyPlan.entry.written')}
+              onPress={onOpenPlan}
+            />
+          )}
+          {onOpenPlan && <ShowCardRow />}
+          <CrisisChatRow />
+        </RowGroup>
+        <RowGroup>
+          <EmergencyCallRow />
+          {contact && (
+            <CallRow
+              phone={contact.phone}
+              icon={Phone}
+              title={translate('contact.callLabel', { name: contact.name })}
+              subtitle={formatPhoneNumber(contact.phone)}
+            />
+          )}
+        </RowGroup>
       </View>
-      <RowGroup>
-        <ListRow
-          variant="grouped"
-          icon={MessageCircle}
-          title={translate('crisis.chat')}
-          subtitle={translate('crisis.chatDetail')}
-          onPress={chat.openApp}
-        />
-        <ListRow
-          variant="grouped"
-          icon={Ambulance}
-          tone="crisis"
-          title={translate('crisis.emergency')}
-          subtitle={translate('crisis.emergencyDetail')}
-          onPress={emergencyCall.openApp}
-        />
-      </RowGroup>
-      {chat.hasFailed && <Notice message={translate('crisis.chatFailed')} />}
-      {emergencyCall.hasFailed && (
-        <Notice message={translate('crisis.callFailed', { number: EMERGENCY_NUMBER })} />
-      )}
-      {children}
+      <FactCard title={translate('crisis.firstSentenceLabel')}>
+        <AppText>{translate('crisis.firstSentence')}</AppText>
+        <AppText variant="caption" color="textMuted">
+          {translate('crisis.body')}
+        </AppText>
+      </FactCard>
+      <FactCard title={translate('crisis.chatClosed.title')}>
+        <FactRow icon={MessageSquareText} text={translate('crisis.chatClosed.write')} />
+        <FactRow icon={Clock} text={translate('crisis.chatClosed.call')} />
+      </FactCard>
+      <InPersonCard />
     </Screen>
   );
 }

@@ -3,16 +3,15 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatPhoneNumber } from '../../domain/common/phoneNumber';
-import { useExternalApp } from '../../hooks/useExternalApp';
 import { useAppearance } from '../../hooks/useAppearance';
-import { useServices } from '../../hooks/useServices';
+import { useCall } from '../../hooks/useCall';
 import { translate } from '../../i18n/translate';
 import type { FavoritePerson } from '../../schemas/favoritePerson';
+import { CallFailureNotice } from '../contact/CallFailureNotice';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Notice } from '../ui/Notice';
 
 interface ContactCardProps {
   person: FavoritePerson;
@@ -20,10 +19,12 @@ interface ContactCardProps {
 }
 
 /** The number is always visible as text, because a missing SIM cannot be detected. */
-export function ContactCard({ person: { name, phone }, photoUri }: ContactCardProps): ReactElement {
-  const { dialer } = useServices();
+export function ContactCard({
+  person: { name, phone, note },
+  photoUri,
+}: ContactCardProps): ReactElement {
   const { isLargeText } = useAppearance();
-  const call = useExternalApp(() => dialer.openCall(phone));
+  const call = useCall(phone);
   const number = formatPhoneNumber(phone);
 
   return (
@@ -35,22 +36,18 @@ export function ContactCard({ person: { name, phone }, photoUri }: ContactCardPr
         <AppText role="heading" variant="title" className="text-center">
           {name}
         </AppText>
-        <AppText
-          selectable
-          variant={isLargeText ? 'label' : 'scene'}
-          color="textMuted"
-          className="text-center"
-        >
+        <AppText selectable variant="scene" hasLongWords color="textMuted" className="text-center">
           {number}
         </AppText>
+        {note && <AppText className="text-center">{note}</AppText>}
       </View>
       <Button
         icon={Phone}
-        label={translate('favoritePerson.call')}
-        accessibleName={translate('favoritePerson.callLabel', { name })}
-        onPress={call.openApp}
+        label={translate('contact.call')}
+        accessibleName={translate('contact.callLabel', { name })}
+        onPress={call.startCall}
       />
-      {call.hasFailed && <Notice message={translate('favoritePerson.callFailed', { number })} />}
+      {call.hasFailed && <CallFailureNotice phone={phone} />}
     </Card>
   );
 }

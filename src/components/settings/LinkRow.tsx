@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
 import IdCard from 'lucide-react-native/icons/id-card';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -20,6 +21,7 @@ const ROUTE_ICONS = {
   DeleteAll: Trash2,
   Export: FileUp,
   Restore: FileDown,
+  SafetyPlanEditor: ListChecks,
 };
 
 interface LinkRowProps {

@@ -10,6 +10,7 @@ import { useSettingsStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import { useFavoritePersonTile } from '../favoritePerson/useFavoritePersonTile';
 import { Screen } from '../layout/Screen';
+import { SosPlanRow } from '../safetyPlan/SosPlanRow';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Artwork } from './Artwork';
@@ -54,6 +55,7 @@ export function OptionsStep({ onBreathe }: { onBreathe(): void }): ReactElement 
           />
         </View>
       </View>
+      <SosPlanRow />
       <Button
         variant="secondary"
         icon={Wind}

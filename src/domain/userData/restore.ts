@@ -32,7 +32,9 @@ export function mergeFavoritePeople(
   other: FavoritePerson,
 ): FavoritePerson {
   const isSamePerson = preferred.name === other.name;
-  return { ...preferred, photoId: preferred.photoId ?? (isSamePerson ? other.photoId : null) };
+  if (!isSamePerson) return preferred;
+  const note = preferred.note ?? other.note;
+  return { ...preferred, ...(note && { note }), photoId: preferred.photoId ?? other.photoId };
 }
 
 /** A reminder that is on has the time that the user saw, even when that is the unstored default. */

@@ -12,7 +12,7 @@ export const about = {
   phone: {
     title: 'O que fica só neste celular',
     records:
-      'Humor, energia, questionários, prática, missões do dia, frases, cartões, fotos, companheiro e pessoa favorita. Esses dados só saem se você exportar ou enviar.',
+      'Humor, energia, questionários, prática, missões do dia, frases, cartões, fotos, companheiro, plano de segurança e pessoa favorita. Esses dados só saem se você exportar ou enviar.',
     backup:
       'Eles não entram no backup do celular. Um celular novo começa vazio, a não ser que você restaure um arquivo exportado.',
     access:

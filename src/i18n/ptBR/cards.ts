@@ -97,7 +97,6 @@ export const cards = {
     choose: 'Escolher a pessoa',
     change: 'Outra pessoa',
     call: 'Ligar daqui',
-    callFailed: 'A ligação não começou. Para ligar, abra o app de telefone e disque %{number}.',
     heading: 'Para quem ligar',
     name: 'Nome',
     show: 'Mostrar o cartão',

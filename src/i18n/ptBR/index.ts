@@ -5,6 +5,7 @@ import { common } from './common';
 import { companion } from './companion';
 import { companionEditor } from './companionEditor';
 import { conversations } from './conversations';
+import { contact } from './contact';
 import { crisis } from './crisis';
 import { diary } from './diary';
 import { favoritePerson } from './favoritePerson';
@@ -18,6 +19,7 @@ import { phrases } from './phrases';
 import { practice } from './practice';
 import { reminder } from './reminder';
 import { report } from './report';
+import { safetyPlan } from './safetyPlan';
 import { screeners } from './screeners';
 import { search } from './search';
 import { selfCheck } from './selfCheck';
@@ -34,6 +36,7 @@ export const ptBR = {
   companion,
   companionEditor,
   conversations,
+  contact,
   crisis,
   diary,
   favoritePerson,
@@ -47,6 +50,7 @@ export const ptBR = {
   practice,
   reminder,
   report,
+  safetyPlan,
   screeners,
   search,
   selfCheck,

@@ -11,6 +11,7 @@ export const settings = {
   },
   links: {
     Cards: { title: 'Não consigo falar agora', subtitle: 'Cartões para mostrar' },
+    SafetyPlanEditor: { title: 'Meu plano de segurança', subtitle: 'Para usar em uma crise' },
     Export: { title: 'Exportar dados', subtitle: 'Guardar uma cópia em arquivo' },
     Restore: { title: 'Restaurar dados', subtitle: 'Abrir um arquivo exportado' },
     ChangePhone: { title: 'Trocar de celular', subtitle: 'Os passos para levar seus dados' },

@@ -10,6 +10,7 @@ import { friendsRoutes } from './friendsRoutes';
 import { lockRoutes } from './lockRoutes';
 import { missionRoutes } from './missionRoutes';
 import { practiceRoutes } from './practiceRoutes';
+import { safetyPlanRoutes } from './safetyPlanRoutes';
 import { screenerRoutes } from './screenerRoutes';
 import { selfCheckRoutes } from './selfCheckRoutes';
 import { settingsRoutes } from './settingsRoutes';
@@ -29,6 +30,7 @@ export const stackRoutes = {
   ...lockRoutes,
   ...missionRoutes,
   ...practiceRoutes,
+  ...safetyPlanRoutes,
   ...screenerRoutes,
   ...selfCheckRoutes,
   ...settingsRoutes,

@@ -1,9 +1,8 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { type CrisisReason, CrisisView } from '../../components/crisis/CrisisView';
-import { CrisisMessageCard } from '../../components/favoritePerson/CrisisMessageCard';
-import { ErrorBoundary } from '../../components/layout/ErrorBoundary';
+import type { CrisisReason } from '../../components/crisis/CrisisView';
+import { CrisisViewWithContact } from '../../components/crisis/CrisisViewWithContact';
 
 type CrisisParams = {
   reason?: CrisisReason;
@@ -14,14 +13,11 @@ type CrisisParams = {
 export function CrisisScreen({ route }: StaticScreenProps<CrisisParams>): ReactElement {
   const navigation = useNavigation();
   return (
-    <CrisisView
+    <CrisisViewWithContact
       reason={route.params.reason}
+      onOpenPlan={() => navigation.navigate('SafetyPlan')}
       onBreathe={() => navigation.navigate('Breathing')}
       onClose={navigation.goBack}
-    >
-      <ErrorBoundary renderFallback={() => null}>
-        <CrisisMessageCard />
-      </ErrorBoundary>
-    </CrisisView>
+    />
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { BreathingView } from '../../components/breathing/BreathingView';
-import { CrisisView } from '../../components/crisis/CrisisView';
+import { CrisisViewWithContact } from '../../components/crisis/CrisisViewWithContact';
 import { ErrorView } from '../../components/layout/ErrorView';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 
@@ -12,7 +12,10 @@ export function FatalErrorScreen({ onRetry }: { onRetry(): void }): ReactElement
     <ScreenFrame isDark={view === 'breathing'} onOpenCrisis={() => setView('crisis')}>
       {view === 'error' && <ErrorView onRetry={onRetry} />}
       {view === 'crisis' && (
-        <CrisisView onBreathe={() => setView('breathing')} onClose={() => setView('error')} />
+        <CrisisViewWithContact
+          onBreathe={() => setView('breathing')}
+          onClose={() => setView('error')}
+        />
       )}
       {view === 'breathing' && <BreathingView onStop={() => setView('crisis')} />}
     </ScreenFrame>

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 
+import { MessageCard } from '../../components/contact/MessageCard';
 import { ContactCard } from '../../components/favoritePerson/ContactCard';
-import { MessageCard } from '../../components/favoritePerson/MessageCard';
 import { Screen } from '../../components/layout/Screen';
 import { LoadGate } from '../../components/storage/LoadGate';
 import { Button } from '../../components/ui/Button';
@@ -31,7 +31,7 @@ export function FavoritePersonScreen(): ReactElement {
           </EmptyState>
         </LoadGate>
       )}
-      <MessageCard title={translate('favoritePerson.message.title')} phoneNumber={person?.phone} />
+      <MessageCard phone={person?.phone} />
       {person && (
         <Button variant="plain" label={translate('favoritePerson.edit')} onPress={openEditor} />
       )}

@@ -8,7 +8,7 @@ const LABELS = getScreenerContent('PHQ9').options.map(({ label }) => label);
 const SUBJECTS = { PHQ9: /^Sintomas de depressão/, GAD7: /^Sintomas de ansiedade/ };
 const EIGHT_ZEROS = [0, 0, 0, 0, 0, 0, 0, 0];
 const GAD7_ANSWERS = [2, 1, 2, 2, 1, 2, 1];
-const CRISIS_TITLE = 'Você pode falar com alguém agora.';
+const CRISIS_TITLE = 'Você pode pedir ajuda agora.';
 
 async function openScreener(type) {
   const app = await renderApp({ route: { name: 'Screeners' } });

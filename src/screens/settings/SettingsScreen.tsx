@@ -59,6 +59,7 @@ export function SettingsScreen(): ReactElement {
           subtitle={person?.name ?? unsetPersonText}
           onPress={() => navigation.navigate('FavoritePersonEditor')}
         />
+        <LinkRow routeName="SafetyPlanEditor" />
         <LinkRow routeName="Cards" tone="accent" />
       </RowGroup>
       <SectionHeading title={translate('settings.sections.preferences')} />

@@ -5,15 +5,15 @@ import { type ReactElement, useState } from 'react';
 import { formatPhoneNumber } from '../../../domain/common/phoneNumber';
 import { defineDraft, useDraft } from '../../../hooks/useDraft';
 import { useExternalApp } from '../../../hooks/useExternalApp';
+import { usePlanWithContacts } from '../../../hooks/usePlanWithContacts';
 import { useServices } from '../../../hooks/useServices';
 import { translate } from '../../../i18n/translate';
+import { CallFailureNotice } from '../../contact/CallFailureNotice';
 import { ActionRow } from '../../ui/ActionRow';
 import { Button } from '../../ui/Button';
-import { Notice } from '../../ui/Notice';
 import { TextLink } from '../../ui/TextLink';
 import { CardDisplay } from '../display/CardDisplay';
-import { ContactChooser } from './ContactChooser';
-import { type CallContact, useCallContacts } from './useCallContacts';
+import { type CallContact, ContactChooser } from './ContactChooser';
 
 /** A typed contact is kept until the app closes, so that Back does not lose it. */
 const TYPED_CONTACT_DRAFT = defineDraft<CallContact | null>();
@@ -21,7 +21,7 @@ const TYPED_CONTACT_DRAFT = defineDraft<CallContact | null>();
 /** Asks the reader to call a person: the first stored contact, until the user chooses another. */
 export function CallPersonCard(): ReactElement {
   const { dialer } = useServices();
-  const contacts = useCallContacts();
+  const { contacts } = usePlanWithContacts();
   const typedContact = useDraft(TYPED_CONTACT_DRAFT, null);
   const [storedContactIndex, setStoredContactIndex] = useState(0);
   const [isChoosing, setIsChoosing] = useState(false);
@@ -85,9 +85,7 @@ export function CallPersonCard(): ReactElement {
               onPress={() => call.openApp(phone)}
             />
           </ActionRow>
-          {call.hasFailed && (
-            <Notice message={translate('cards.callPerson.callFailed', { number })} />
-          )}
+          {call.hasFailed && <CallFailureNotice phone={phone} />}
         </>
       }
     />

@@ -6,6 +6,7 @@ import { useBackInterceptor } from '../../../hooks/useBackInterceptor';
 import { defineDraft } from '../../../hooks/useDraft';
 import { useForm } from '../../../hooks/useForm';
 import { translate } from '../../../i18n/translate';
+import { describePhoneProblem } from '../../contact/contactForm';
 import { DraftNotice } from '../../forms/DraftNotice';
 import { Screen } from '../../layout/Screen';
 import { Avatar } from '../../ui/Avatar';
@@ -13,7 +14,11 @@ import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { TextField } from '../../ui/TextField';
-import type { CallContact } from './useCallContacts';
+
+export interface CallContact {
+  name: string;
+  phone: string;
+}
 
 const CONTACT_DRAFT = defineDraft<CallContact>();
 
@@ -34,10 +39,9 @@ export function ContactChooser({
     initialValue: { name: '', phone: '' },
     textFields: { name: { maxLength: PERSON_NAME_MAX_LENGTH }, phone: {} },
     crisisPolicy: 'ignore',
-    findErrors({ phone }) {
-      const { problem } = parseDialableNumber(phone);
-      return { phone: problem && translate(`favoritePerson.editor.phoneProblem.${problem}`) };
-    },
+    findErrors: ({ phone }) => ({
+      phone: describePhoneProblem(parseDialableNumber(phone).problem),
+    }),
     onSubmit: ({ name, phone }) =>
       onChoose({ name, phone: parseDialableNumber(phone).phoneNumber ?? phone }),
   });
@@ -66,8 +70,8 @@ export function ContactChooser({
       />
       <TextField
         {...form.getField('phone')}
-        label={translate('favoritePerson.editor.phone')}
-        hint={translate('favoritePerson.editor.phoneHint')}
+        label={translate('contact.form.phone')}
+        hint={translate('contact.form.phoneHint')}
         keyboardType="phone-pad"
         onSubmitEditing={form.submitForm}
       />

@@ -334,7 +334,7 @@ describe('the support offer', () => {
 
   it.each([
     ['Respirar', 'Inspire'],
-    ['Ver apoio do CVV', 'Você pode falar com alguém agora.'],
+    ['Ver apoio do CVV', 'Você pode pedir ajuda agora.'],
   ])('opens its screen from "%s" for the lowest mood', async (label, expectedText) => {
     await renderApp();
     await selectValues('Humor: muito ruim');

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import type { ReactElement } from 'react';
+
+import { isPlanEmpty } from '../../domain/safetyPlan/safetyPlan';
+import { useSafetyPlan } from '../../hooks/useSafetyPlan';
+import { translate } from '../../i18n/translate';
+import { ListRow } from '../ui/ListRow';
+
+/** Opens the plan, or its editor while nothing is written. */
+export function SosPlanRow(): ReactElement {
+  const navigation = useNavigation();
+  const { plan, loadStatus } = useSafetyPlan();
+  // A pending or failed read must not look like an empty plan.
+  const isEmpty = loadStatus === 'ready' && isPlanEmpty(plan);
+  return (
+    <ListRow
+      icon={ListChecks}
+      title={translate('safetyPlan.title')}
+      subtitle={translate(isEmpty ? 'safetyPlan.entry.empty' : 'safetyPlan.entry.written')}
+      onPress={() =>
+        isEmpty
+          ? navigation.navigate('SafetyPlanEditor', { isDark: true })
+          : navigation.navigate('SafetyPlan')
+      }
+    />
+  );
+}

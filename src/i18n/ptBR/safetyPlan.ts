@@ -1,0 +1,107 @@
+export const safetyPlan = {
+  title: 'Meu plano de segurança',
+  shortTitle: 'Meu plano',
+  stepCaption: 'Passo %{number} de %{total}',
+  optionalCaption: 'Parte opcional',
+  credit: 'A ordem dos seis passos vem do plano de segurança de Barbara Stanley e Gregory Brown.',
+  entry: { empty: 'Escrever com calma', written: 'Um passo de cada vez' },
+  parts: {
+    warningSigns: {
+      title: 'Sinais de que não estou bem',
+      prompt: 'O que muda no seu corpo, nos pensamentos ou na rotina antes de uma crise?',
+      guidance: 'Se algum destes sinais aparece agora, vá para o próximo passo.',
+    },
+    coping: {
+      title: 'O que me ajuda sem outra pessoa',
+      prompt: 'O que você consegue fazer com pouca energia e costuma aliviar?',
+      guidance: 'Escolha uma coisa. Se não aliviar, vá para o próximo passo.',
+    },
+    distractions: {
+      title: 'Pessoas e lugares que me distraem',
+      prompt: 'Com quem, ou onde, você pensa em outra coisa por um tempo?',
+      guidance: 'Você não precisa contar o que está sentindo.',
+    },
+    helpers: {
+      title: 'Pessoas a quem posso pedir ajuda',
+      prompt: 'Para quem você pode contar que não está bem?',
+      guidance: 'A mensagem já está pronta. Se uma pessoa não responder, tente outra.',
+    },
+    services: {
+      title: 'Profissionais e serviços',
+      prompt:
+        'Quem cuida da sua saúde, e aonde você pode ir? O CVV (188) e o SAMU (192) já estão no plano.',
+      guidance: 'Você pode procurar ajuda sem passar pelos outros passos.',
+    },
+    saferHome: {
+      title: 'Deixar a casa mais segura',
+      prompt: 'Como ganhar distância e tempo entre você e o que pode machucar?',
+      guidance: 'Distância e tempo ajudam a atravessar o pior momento.',
+    },
+    communication: {
+      title: 'Como falar comigo em uma crise',
+      prompt: 'O que as outras pessoas precisam saber? Você poderá mostrar isso na tela.',
+      guidance: 'Você pode mostrar isto a quem está com você.',
+    },
+    reasons: {
+      title: 'O que importa para mim',
+      prompt: 'Do que você quer lembrar em um momento difícil? Pode ser algo pequeno.',
+      guidance: 'Você escreveu isto em outro momento, para ler agora.',
+    },
+  },
+  use: {
+    steps: 'Passos do plano',
+    stepName: 'Passo %{number}: %{title}',
+    previous: 'Anterior',
+    next: 'Próximo passo',
+    nextPart: 'Próxima parte',
+    showAll: 'Ver o plano inteiro',
+    showAllShort: 'Ver tudo',
+    showSteps: 'Ver um passo de cada vez',
+    edit: 'Editar o plano',
+    generalIdeas: 'Ideias gerais',
+    showOnScreen: 'Mostrar na tela',
+    tools: {
+      breathing: 'Abrir a respiração',
+      farm: 'Abrir a fazenda',
+      cards: 'Abrir os cartões',
+    },
+    crisisLine: 'Ligar para 188 (CVV)',
+    crisisLineDetail: 'De graça, 24 horas',
+  },
+  editor: {
+    introduction:
+      'Escreva em um momento calmo, para usar em uma crise. São seis passos e duas partes opcionais. Qualquer parte pode ficar vazia.',
+    optionalHeading: 'Partes opcionais',
+    itemCount: { zero: 'Nada escrito', one: '1 item', other: '%{count} itens' },
+    open: 'Abrir o plano',
+    share: 'Criar PDF',
+    shareFailed: 'O PDF não foi criado. O plano continua guardado. Tente de novo.',
+    privacy:
+      'O plano fica só neste celular. O PDF tem uma página, sem senha, e você escolhe para quem enviar.',
+    remove: 'Apagar o plano',
+    removeQuestion:
+      'Apagar os textos e os contatos do plano? A pessoa favorita continua no app. Não é possível desfazer.',
+    removeConfirm: 'Apagar',
+    removeFailed: 'O plano não foi apagado. Tente de novo.',
+    listHint: 'Toque em uma sugestão ou escreva. Até %{maxCount} itens, salvos na hora.',
+    finish: 'Concluir',
+  },
+  contacts: {
+    title: 'Contato',
+    add: 'Adicionar um contato',
+    addFavorite: 'Escolher a pessoa favorita',
+    favoriteDetail: 'Ela também aparece no SOS',
+    full: 'O plano tem até %{maxCount} contatos: a pessoa favorita e mais %{storedCount}. Remova um para adicionar outro.',
+    duplicate: 'Este número já está no plano, com o nome %{name}.',
+    sameAsFavorite: 'Mesmo número da pessoa favorita. No plano, aparece uma vez só.',
+    remove: 'Remover do plano',
+    removeQuestion: 'Remover %{name} do plano? Os contatos do seu celular não mudam.',
+  },
+  pdf: {
+    fileName: 'plano-de-seguranca.pdf',
+    instruction: 'Sigo os passos em ordem, ou vou direto ao que preciso.',
+    lines: 'CVV: 188, de graça, 24 horas. Risco de vida: SAMU, 192, ou UPA ou pronto-socorro.',
+    generalIdeas: 'Ideias gerais: %{ideas}.',
+    origin: 'Feito no app Ao Lado. Não substitui o cuidado profissional.',
+  },
+};

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import List from 'lucide-react-native/icons/list';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { Fragment, type ReactElement, useState } from 'react';
+
+import { Screen } from '../../components/layout/Screen';
+import { PartHeading } from '../../components/safetyPlan/PartHeading';
+import { PartNavigation } from '../../components/safetyPlan/PartNavigation';
+import { PlanPartContent } from '../../components/safetyPlan/PlanPartContent';
+import { StepPicker } from '../../components/safetyPlan/StepPicker';
+import { ReadFailureNotice } from '../../components/storage/ReadFailureNotice';
+import { ReadProblemNotice } from '../../components/storage/ReadProblemNotice';
+import { ActionRow } from '../../components/ui/ActionRow';
+import { TextLink } from '../../components/ui/TextLink';
+import { getStepNumber, isPlanEmpty, listShownParts } from '../../domain/safetyPlan/safetyPlan';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { usePlanWithContacts } from '../../hooks/usePlanWithContacts';
+import { getPartCaption, getPartTitle } from '../../i18n/formatSafetyPlan';
+import { translate } from '../../i18n/translate';
+import type { PlanPartId } from '../../schemas/safetyPlan';
+
+function getNextLabel(nextPartId: PlanPartId | undefined): string {
+  if (!nextPartId) return translate('safetyPlan.use.showAllShort');
+  return translate(getStepNumber(nextPartId) ? 'safetyPlan.use.next' : 'safetyPlan.use.nextPart');
+}
+
+/** The plan in use. It never waits for storage: an unread plan shows the general items. */
+export function SafetyPlanScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { loadStatus, ...content } = usePlanWithContacts();
+  const [selectedPartId, setSelectedPartId] = useState<PlanPartId>('warningSigns');
+  const [isWholePlanShown, setIsWholePlanShown] = useState(false);
+  const partIds = listShownParts(content.plan);
+  // The editor can empty the optional part that is selected.
+  const partId = partIds.includes(selectedPartId) ? selectedPartId : 'warningSigns';
+  const partIndex = partIds.indexOf(partId);
+  const nextPartId = partIds[partIndex + 1];
+  useAnnouncement(isWholePlanShown ? null : `${getPartCaption(partId)}. ${getPartTitle(partId)}`);
+
+  const readNotice =
+    loadStatus === 'failed' ? (
+      <ReadFailureNotice />
+    ) : (
+      isPlanEmpty(content.plan) && <ReadProblemNotice />
+    );
+  const links = (
+    <ActionRow>
+      <TextLink
+        icon={isWholePlanShown ? ListOrdered : List}
+        label={translate(isWholePlanShown ? 'safetyPlan.use.showSteps' : 'safetyPlan.use.showAll')}
+        onPress={() => setIsWholePlanShown(!isWholePlanShown)}
+      />
+      <TextLink
+        icon={Pencil}
+        label={translate('safetyPlan.use.edit')}
+        onPress={() => navigation.navigate('SafetyPlanEditor', { isDark: true }, { pop: true })}
+      />
+    </ActionRow>
+  );
+
+  if (isWholePlanShown) {
+    return (
+      <Screen key="wholePlan">
+        {links}
+        {readNotice}
+        {partIds.map((id) => (
+          <Fragment key={id}>
+            <PartHeading partId={id} />
+            <PlanPartContent partId={id} content={content} />
+          </Fragment>
+        ))}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      key={partId}
+      footer={
+        <PartNavigation
+          previousPartId={partIds[partIndex - 1]}
+          nextLabel={getNextLabel(nextPartId)}
+          onOpenPart={setSelectedPartId}
+          onNext={() => (nextPartId ? setSelectedPartId(nextPartId) : setIsWholePlanShown(true))}
+        />
+      }
+    >
+      <StepPicker partId={partId} onChange={setSelectedPartId} />
+      <PartHeading partId={partId} description={translate(`safetyPlan.parts.${partId}.guidance`)} />
+      <PlanPartContent partId={partId} content={content} />
+      {readNotice}
+      {links}
+    </Screen>
+  );
+}
