@@ -4,14 +4,14 @@ import { Linking, Platform, Share } from 'react-native';
 import { seedFavoritePerson } from '../../dev/seeds/seedFavoritePerson';
 import { pressControl } from '../../test/renderApp';
 import { renderWithDeviceServices } from '../../test/renderWithDeviceServices';
-import { favoritePerson } from '../i18n/ptBR/favoritePerson';
+import { contact } from '../i18n/ptBR/contact';
 import { deviceDialer } from './dialer';
 
 const CRISIS_SETUP = { route: { name: 'Crisis', params: {} } };
 const PERSON_SETUP = { route: { name: 'FavoritePerson' }, setUp: seedFavoritePerson };
 const CALL_188 = 'Ligar para 188';
 const CALL_NOTICE = /^A ligação não começou\..* disque 188\.$/;
-const ENCODED_MESSAGE = encodeURIComponent(favoritePerson.message.text);
+const ENCODED_MESSAGE = encodeURIComponent(contact.message.support);
 
 /** The URL schemes that an installed app handles. */
 let handledSchemes;
@@ -107,6 +107,15 @@ describe('an SMS', () => {
 });
 
 describe('WhatsApp', () => {
+  it("opens the favourite person's conversation from Crisis", async () => {
+    await renderWithDialer({ ...CRISIS_SETUP, setUp: seedFavoritePerson });
+    await pressControl(/^Escrever para Mari Costa/);
+
+    await pressControl('Enviar pelo WhatsApp');
+
+    expect(openedUrls).toEqual([`whatsapp://send?phone=5511912345678&text=${ENCODED_MESSAGE}`]);
+  });
+
   it("opens the person's conversation with the text encoded", async () => {
     await deviceDialer.openWhatsApp('+5511912345678', 'Você & eu?\n#1');
 

@@ -11,6 +11,7 @@ import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useServices } from '../../hooks/useServices';
 import { translate } from '../../i18n/translate';
 import type { Conversation } from '../../schemas/conversation';
+import { CallFailureNotice } from '../contact/CallFailureNotice';
 import { Screen } from '../layout/Screen';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -56,7 +57,7 @@ export function ConversationPage({ conversation }: { conversation: Conversation 
         {title}
       </AppText>
       <PageActions conversation={conversation} />
-      {call.hasFailed && <Notice message={translate('favoritePerson.callFailed', { number })} />}
+      {phone && call.hasFailed && <CallFailureNotice phone={phone} />}
       {getTurns(conversation).length === 0 && (
         <Notice
           isStatic

@@ -72,7 +72,7 @@ export function useSetupForm({ conversation, template, isNew, onSaved }: SetupOp
     findErrors({ phone }) {
       const { problem } = parseDialableNumber(phone);
       if (!problem || problem === 'blank') return {};
-      return { phone: translate(`favoritePerson.editor.phoneProblem.${problem}`) };
+      return { phone: translate(`contact.form.phoneProblem.${problem}`) };
     },
     async onSubmit(fields, recordId) {
       const saved = { ...applyFields(fields), id: isNew ? recordId : conversation.id };

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { seedFavoritePerson } from '../../../dev/seeds/seedFavoritePerson';
+import { SAMPLE_PLAN } from '../../../dev/seeds/seedSafetyPlan';
 import { pressControl, renderApp } from '../../../test/renderApp';
+import { designTokens } from '../../constants/designTokens';
+import { contact } from '../../i18n/ptBR/contact';
 
 const CRISIS_BUTTON = 'Linha de apoio em crise, CVV 188';
 const route = { name: 'Crisis', params: {} };
@@ -19,7 +23,7 @@ it('opens from the header without dialling', async () => {
 it.each([
   ['Ligar para 188', { kind: 'call', target: '188' }],
   [/^Ligar para 192/, { kind: 'call', target: '192' }],
-  [/^Prefiro escrever/, { kind: 'webPage', target: 'https://cvv.org.br/chat/' }],
+  [/^Chat do CVV/, { kind: 'webPage', target: 'https://cvv.org.br/chat/' }],
 ])('handles %s', async (buttonName, expectedRequest) => {
   const { services } = await renderApp({ route });
 
@@ -28,7 +32,7 @@ it.each([
   expect(services.dialer.requests).toEqual([expectedRequest]);
 });
 
-it.each(['Ligar para 188', /^Ligar para 192/, /^Prefiro escrever/, 'Agora não', 'Respirar'])(
+it.each(['Ligar para 188', /^Ligar para 192/, /^Chat do CVV/, 'Agora não', 'Respirar'])(
   'ignores the second tap of a double tap that lands on %s',
   async (buttonName) => {
     const { services, user } = await renderApp();
@@ -86,6 +90,118 @@ it('returns to the previous screen on "Agora não", also after breathing', async
   expect(screen.getByText('Olá.')).toBeOnTheScreen();
 });
 
+it('lists 188 first, then the message, the plan and the cards', async () => {
+  await renderApp({ route, setUp: seedFavoritePerson });
+
+  const names = screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel);
+
+  expect(names.slice(2, 6).map((name) => name.split('.')[0])).toEqual([
+    'Ligar para 188',
+    'Escrever para Mari Costa',
+    'Meu plano de segurança',
+    'Mostrar um cartão',
+  ]);
+});
+
+it.each([
+  [/^Ligar para 192/, /disque 192\.$/],
+  [/^Chat do CVV/, /^O chat não abriu/],
+  [/^Ligar para Mari/, /disque \(11\) 91234-5678\.$/],
+])('says what to do when %s does not open', async (buttonName, expectedNotice) => {
+  const { services } = await renderApp({ route, setUp: seedFavoritePerson });
+  services.dialer.isFailing = true;
+
+  await pressControl(buttonName);
+
+  expect(screen.getByText(expectedNotice)).toBeOnTheScreen();
+});
+
+it('offers alternatives on the return from the chat', async () => {
+  await renderApp({ route });
+
+  await pressControl(/^Chat do CVV/);
+
+  expect(screen.getByText(/^Se o chat estava fechado/)).toBeOnTheScreen();
+});
+
+it('reaches the suicide card', async () => {
+  await renderApp({ route });
+
+  await pressControl(/^Mostrar um cartão/);
+  await pressControl(/^Estou pensando em suicídio/);
+
+  expect(screen.getByText(/Por favor, fique comigo/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['light', {}],
+  ['dark', { isDark: true }],
+])('keeps the %s scheme when the header reopens it from breathing', async (scheme, params) => {
+  await renderApp({ route: { name: 'Crisis', params } });
+
+  await pressControl('Respirar');
+  await pressControl(CRISIS_BUTTON);
+
+  expect(screen.getByText('Sem precisar falar')).toHaveStyle({ color: designTokens[scheme].text });
+});
+
+describe('the contact', () => {
+  const message = contact.message.support;
+
+  it.each([
+    ['Enviar pelo WhatsApp', 'whatsApp'],
+    ['Enviar por SMS', 'sms'],
+  ])('receives the ready message through %s', async (buttonName, kind) => {
+    const { services } = await renderApp({ route, setUp: seedFavoritePerson });
+
+    await pressControl(/^Escrever para Mari Costa/);
+    await pressControl(buttonName);
+
+    expect(services.dialer.requests).toEqual([{ kind, target: '+5511912345678', message }]);
+  });
+
+  it('is called in one tap', async () => {
+    const { services } = await renderApp({ route, setUp: seedFavoritePerson });
+
+    await pressControl(/^Ligar para Mari Costa/);
+
+    expect(services.dialer.requests).toEqual([{ kind: 'call', target: '+5511912345678' }]);
+  });
+
+  it("is the plan's first person to ask when there is no favourite person", async () => {
+    await renderApp({
+      route,
+      setUp: ({ repositories }) => repositories.safetyPlan.updateValue(() => SAMPLE_PLAN),
+    });
+
+    expect(screen.getByRole('button', { name: /^Escrever para Rafa/ })).toBeOnTheScreen();
+  });
+
+  it('is anyone in the share sheet when nobody is set', async () => {
+    const { services } = await renderApp({ route });
+    const shareText = jest.spyOn(services.textSharing, 'shareText');
+
+    await pressControl(/^Escrever para alguém/);
+    await pressControl('WhatsApp ou outro app');
+
+    expect(shareText.mock.calls).toEqual([[message]]);
+    expect(screen.queryByRole('button', { name: 'Enviar por SMS' })).toBeNull();
+  });
+
+  it.each([
+    ['fails', () => Promise.reject(new Error('Simulated read failure'))],
+    ['never settles', () => new Promise(() => undefined)],
+  ])('leaves the crisis line usable when its read %s', async (_description, readItem) => {
+    const { services } = await renderApp();
+    services.storage.getItem = readItem;
+
+    await pressControl(CRISIS_BUTTON);
+    await pressControl('Ligar para 188');
+
+    expect(services.dialer.requests).toEqual([{ kind: 'call', target: '188' }]);
+  });
+});
+
 describe('the error screen', () => {
   function throwError() {
     throw new Error('Simulated failure');
@@ -98,7 +214,7 @@ describe('the error screen', () => {
       'a screen',
       {
         route: { name: 'Breathing' },
-        setUp: ({ services }) => (services.keepAwake.activate = throwError),
+        setUp: ({ services }) => (services.keepAwake.keepScreenAwake = throwError),
       },
     ],
     ['the navigator', { setUp: ({ services }) => (services.reminders.onOpen = throwError) }],
@@ -110,5 +226,18 @@ describe('the error screen', () => {
     await pressControl('Ligar para 188');
 
     expect(services.dialer.requests).toEqual([{ kind: 'call', target: '188' }]);
+  });
+
+  it('offers the favourite person without a navigator', async () => {
+    await renderApp({
+      setUp(context) {
+        context.services.reminders.onOpen = throwError;
+        return seedFavoritePerson(context);
+      },
+    });
+
+    await pressControl(CRISIS_BUTTON);
+
+    expect(screen.getByRole('button', { name: /^Escrever para Mari/ })).toBeOnTheScreen();
   });
 });
