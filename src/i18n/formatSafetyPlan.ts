@@ -1,12 +1,15 @@
 import { PLAN_CONTACT_MAX_COUNT } from '../constants/limits';
 import { formatPhoneNumber } from '../domain/common/phoneNumber';
 import {
+  countPartEntries,
   getStepNumber,
   PLAN_PART_IDS,
   PLAN_STEP_IDS,
   type PlanContact,
+  type PlanContent,
 } from '../domain/safetyPlan/safetyPlan';
 import { type PlanPartId, type SafetyPlan, STORED_CONTACT_MAX_COUNT } from '../schemas/safetyPlan';
+import { GENERAL_PLAN_ITEMS } from './ptBR/safetyPlanItems';
 import { translate } from './translate';
 
 export function getPartTitle(partId: PlanPartId): string {
@@ -19,6 +22,11 @@ export function getPartCaption(partId: PlanPartId): string {
   return number
     ? translate('safetyPlan.stepCaption', { number, total: PLAN_STEP_IDS.length })
     : translate('safetyPlan.optionalCaption');
+}
+
+/** Returns the items that replace an empty step, or none when the step has content. */
+export function listGeneralItems(content: PlanContent, partId: PlanPartId): readonly string[] {
+  return countPartEntries(content, partId) > 0 ? [] : (GENERAL_PLAN_ITEMS[partId] ?? []);
 }
 
 export function describeContactLimit(): string {

@@ -4,7 +4,8 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 
 import { CRISIS_LINE_NUMBER } from '../../constants/crisisLine';
-import { listGeneralItems, type PlanContent } from '../../domain/safetyPlan/safetyPlan';
+import type { PlanContent } from '../../domain/safetyPlan/safetyPlan';
+import { listGeneralItems } from '../../i18n/formatSafetyPlan';
 import { translate } from '../../i18n/translate';
 import type { PlanPartId } from '../../schemas/safetyPlan';
 import { CallRow } from '../contact/CallRow';

@@ -1,10 +1,9 @@
 import {
   getStepNumber,
-  listGeneralItems,
   listShownParts,
   type PlanContent,
 } from '../../domain/safetyPlan/safetyPlan';
-import { formatContact, getPartTitle } from '../../i18n/formatSafetyPlan';
+import { formatContact, getPartTitle, listGeneralItems } from '../../i18n/formatSafetyPlan';
 import { translate } from '../../i18n/translate';
 import type { PlanPartId } from '../../schemas/safetyPlan';
 import { escapeHtml, translateToHtml } from '../markup';

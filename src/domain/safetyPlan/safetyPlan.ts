@@ -1,4 +1,3 @@
-import { GENERAL_PLAN_ITEMS } from '../../i18n/ptBR/safetyPlanItems';
 import type { FavoritePerson } from '../../schemas/favoritePerson';
 import {
   CONTACT_STEP_IDS,
@@ -87,11 +86,6 @@ export function listPlanContacts(
 /** Returns the number of items and contacts in a part. */
 export function countPartEntries({ plan, contacts }: PlanContent, partId: PlanPartId): number {
   return plan[partId].length + contacts.filter(({ stepId }) => stepId === partId).length;
-}
-
-/** Returns the items that replace an empty step, or none when the step has content. */
-export function listGeneralItems(content: PlanContent, partId: PlanPartId): readonly string[] {
-  return countPartEntries(content, partId) > 0 ? [] : (GENERAL_PLAN_ITEMS[partId] ?? []);
 }
 
 /**
