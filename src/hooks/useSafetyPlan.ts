@@ -1,9 +1,20 @@
+import { EMPTY_PLAN } from '../domain/safetyPlan/safetyPlan';
 import type { SafetyPlan } from '../schemas/safetyPlan';
+import { useIsLocked } from './useIsLocked';
 import { type LoadStatus, useLoadOnFocus } from './useLoadOnFocus';
 import { useSafetyPlanStore } from './useStores';
 
-/** The only reader of the stored plan. `plan` is empty until a read succeeds. */
-export function useSafetyPlan(): { plan: SafetyPlan; loadStatus: LoadStatus } {
+interface LoadedSafetyPlan {
+  /** It is empty until a read succeeds, and while `isLocked`. */
+  plan: SafetyPlan;
+  loadStatus: LoadStatus;
+  isLocked: boolean;
+}
+
+/** The only reader of the stored plan. It reads again each time the screen gains focus. */
+export function useSafetyPlan(): LoadedSafetyPlan {
   const { plan, loadPlan } = useSafetyPlanStore((state) => state);
-  return { plan, loadStatus: useLoadOnFocus(loadPlan) };
+  const loadStatus = useLoadOnFocus(loadPlan);
+  const isLocked = useIsLocked('emergency');
+  return { plan: isLocked ? EMPTY_PLAN : plan, loadStatus, isLocked };
 }

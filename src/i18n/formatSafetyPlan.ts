@@ -37,7 +37,7 @@ export function describeContactLimit(): string {
 }
 
 export function formatContact({ name, phone, note }: PlanContact): string {
-  return [name, formatPhoneNumber(phone), note].filter(Boolean).join(', ');
+  return [name, formatPhoneNumber(phone), note].filter(Boolean).join(' · ');
 }
 
 /** Returns every text of `plan`, with one line for each part that has any. */

@@ -10,9 +10,9 @@ import { ListRow } from '../ui/ListRow';
 /** Opens the plan, or its editor while nothing is written. */
 export function SosPlanRow(): ReactElement {
   const navigation = useNavigation();
-  const { plan, loadStatus } = useSafetyPlan();
-  // A pending or failed read must not look like an empty plan.
-  const isEmpty = loadStatus === 'ready' && isPlanEmpty(plan);
+  const { plan, loadStatus, isLocked } = useSafetyPlan();
+  // A locked plan, or a pending or failed read, must not look like an empty plan.
+  const isEmpty = loadStatus === 'ready' && !isLocked && isPlanEmpty(plan);
   return (
     <ListRow
       icon={ListChecks}

@@ -8,16 +8,16 @@ import { translate } from '../../i18n/translate';
 import type { PlanPartId } from '../../schemas/safetyPlan';
 import { escapeHtml, translateToHtml } from '../markup';
 import { buildDocument, PRINT_COLORS } from '../page';
-import { fitFontSize, LINE_HEIGHT_RATIO } from './fitFontSize';
+import { BULLET_WIDTH, fitFontSize, LINE_HEIGHT_RATIO, TITLE_WIDTH } from './fitFontSize';
 
 const { border, crisis, primary } = PRINT_COLORS;
 
 const PLAN_CSS = `
 .lines{margin:8px 0 2px;color:${crisis};font-weight:bold}
 article{display:flex;padding:${LINE_HEIGHT_RATIO / 2}em 0;line-height:${LINE_HEIGHT_RATIO};border-bottom:1px solid ${border}}
-article h2{display:flex;flex:none;width:160px;margin:0;font-size:1em;line-height:inherit;color:${primary}}
-article h2 span{flex:none;width:18px}
-ul{flex:1;min-width:0;margin:0;padding-left:18px;overflow-wrap:anywhere}
+article h2{display:flex;flex:none;width:${TITLE_WIDTH}em;margin:0;font-size:1em;line-height:inherit;color:${primary}}
+article h2 span{flex:none;width:1.3em}
+ul{flex:1;min-width:0;margin:0;padding-left:${BULLET_WIDTH}em;overflow-wrap:anywhere}
 footer{margin-top:10px}`;
 
 function listPartTexts(content: PlanContent, partId: PlanPartId): string[] {

@@ -1,8 +1,12 @@
 /** The printable area of A4 in WebKit, which is smaller than Android's, without header and footer. */
-const BODY_HEIGHT = 800;
-const LINE_WIDTH = 470;
+const BODY_HEIGHT = 830;
+const BODY_WIDTH = 648;
 
-const MAX_FONT_SIZE = 14;
+/** Widths in ems. */
+export const TITLE_WIDTH = 12;
+export const BULLET_WIDTH = 1.5;
+
+const MAX_FONT_SIZE = 16;
 const MIN_FONT_SIZE = 5;
 export const LINE_HEIGHT_RATIO = 1.3;
 
@@ -40,8 +44,9 @@ function countLines(text: string, lineWidth: number): number {
  */
 export function fitFontSize(parts: readonly (readonly string[])[]): number {
   for (let fontSize = MAX_FONT_SIZE; fontSize > MIN_FONT_SIZE; fontSize -= 0.5) {
+    const lineWidth = BODY_WIDTH / fontSize - TITLE_WIDTH - BULLET_WIDTH;
     const lineCount = parts
-      .map((texts) => texts.reduce((sum, text) => sum + countLines(text, LINE_WIDTH / fontSize), 0))
+      .map((texts) => texts.reduce((sum, text) => sum + countLines(text, lineWidth), 0))
       .reduce((sum, count) => sum + Math.max(count, TITLE_LINE_COUNT) + PADDING_LINE_COUNT, 0);
     if (lineCount * fontSize * LINE_HEIGHT_RATIO <= BODY_HEIGHT) return fontSize;
   }

@@ -9,6 +9,7 @@ export const safetyPlanRoutes = {
   SafetyPlan: defineRoute(
     () => SafetyPlanScreen,
     createHeaderGetter('safetyPlan.shortTitle', { isDark: true }),
+    'emergency',
   ),
   SafetyPlanEditor: defineRoute(
     () => SafetyPlanEditorScreen,
