@@ -1,3 +1,4 @@
+import { isSensitive } from '../practice/practice';
 import { detectCrisisText } from './crisisText';
 import developmentTexts from '../../../test/crisisDevelopmentTexts.json';
 import evaluationTexts from '../../../test/crisisTexts.json';
@@ -137,6 +138,15 @@ it.each([
   expect(detectCrisisText(text)).toBe('concern');
 });
 
+it.each([
+  'Pedir instruções por escrito',
+  'Cancelar um plano',
+  'Quero trocar a data',
+  'O meu limite por mês',
+])('gives no signal on the everyday request "%s"', (text) => {
+  expect(detectCrisisText(text)).toBeNull();
+});
+
 it('finds a statement at the end of 70,000 characters', () => {
   expect(detectCrisisText(`${'não me quero de '.repeat(4375)}. quero morrer`)).toBe('statement');
 });
@@ -150,7 +160,7 @@ it('does not add up hints that are far apart in a long note', () => {
 it('signals on at most 3% of the scenes that are not sensitive', () => {
   const scenes = getThemes()
     .flatMap(({ id }) => getSituations(id))
-    .filter(({ sensitive }) => !sensitive);
+    .filter((situation) => !isSensitive(situation));
 
   const signalCount = scenes.filter(({ text }) => detectCrisisText(text)).length;
 
