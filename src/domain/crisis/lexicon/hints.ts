@@ -191,6 +191,7 @@ export const EVERYDAY_CONTEXT: Lexicon = {
     'fome|biscoito*|bolacha*|iogurte|leite|tapioca|cuscuz|batata*|cebola|tomate|legume*|atum|sanduiche|sushi|pudim|sobremesa|refrigerante|tempero|assadeira|prato*|copo|mastig*|strogonoff|feijoada|lanchonete|cantina',
   ],
   CHORE_CONTEXT: [
+    'cancelar|trocar|mudar ~2 plano|assinatura',
     'mercado|supermercado|louca|faxina|lavei|lavar|compras|farmacia|fila|boleto*|loja|shopping|banco|armario|planta*|conserto|entrega*|mudanca|cabelo',
     'roupas|mochila|banho|limpei|limpar|limpeza|arrumei|varal|veterinari*|correio*|encomenda|cartorio|condominio|sindico|vizinho*|reforma|sofa|cama|onibus|unha*|sapato|tenis|chuveiro|maquina',
     'aspirador|vassoura|pia|tanque|toalha*|lampada|controle|tv|movel|moveis|estante|encanador|eletricista|pedreiro|porteiro|elevador|rodoviaria|aeroporto|oficina|pneu|gasolina|estacion*|multa|imposto|fatura|pix|troco|desconto|promocao|caixinha|vencid*|regar|flores|jardim|horta|salao|barbeiro|oculos|camiseta|calca|meia|meias',
