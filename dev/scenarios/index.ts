@@ -7,6 +7,7 @@ import { favoritePersonScenarios } from './favoritePerson';
 import { firstRunScenarios } from './firstRun';
 import { friendsScenarios } from './friends';
 import { homeScenarios } from './home';
+import { lockScenarios } from './lock';
 import { missionScenarios } from './mission';
 import { phraseScenarios } from './phrase';
 import { practiceScenarios } from './practice';
@@ -30,6 +31,7 @@ export const SCENARIOS: Scenario[] = [
   ...firstRunScenarios,
   ...friendsScenarios,
   ...homeScenarios,
+  ...lockScenarios,
   ...missionScenarios,
   ...phraseScenarios,
   ...practiceScenarios,

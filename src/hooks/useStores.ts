@@ -11,6 +11,7 @@ import { createFavoritePersonStore } from '../stores/favoritePersonStore';
 import { createFriendPictureStore } from '../stores/friendPictureStore';
 import { createFriendsStore } from '../stores/friendsStore';
 import { createGalleryStore } from '../stores/galleryStore';
+import { createHiddenThemeStore } from '../stores/hiddenThemeStore';
 import { createLockStore } from '../stores/lockStore';
 import { createMissionStore } from '../stores/missionStore';
 import { createMoodEntryStore } from '../stores/moodEntryStore';
@@ -52,6 +53,7 @@ export const useFriendsStore = createStoreHook((stores) =>
   createFriendsStore(stores, stores.getStore(createSettingsStore)),
 );
 export const useGalleryStore = createStoreHook(createGalleryStore);
+export const useHiddenThemeStore = createStoreHook(createHiddenThemeStore);
 export const useLockStore = createStoreHook(createLockStore);
 export const useMissionStore = createStoreHook(createMissionStore);
 export const useMoodEntryStore = createStoreHook(createMoodEntryStore);

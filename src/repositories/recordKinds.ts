@@ -26,6 +26,7 @@ import { appLockSchema, lockResetSchema } from '../schemas/appLock';
 import { describeSafetyPlan } from '../i18n/formatSafetyPlan';
 import { communicationCardSchema } from '../schemas/communicationCard';
 import { companionSchema } from '../schemas/companion';
+import { themeIdSchema } from '../schemas/content';
 import { conversationSchema } from '../schemas/conversation';
 import { dailyMissionSchema } from '../schemas/dailyMission';
 import { idSchema, instantSchema } from '../schemas/datedRecord';
@@ -191,6 +192,14 @@ export const RECORD_KINDS = {
     schema: reviewMarkSchema,
     maxCount: 1000,
     section: { label: 'practice.review.sectionLabel', mergeRule: keepStored },
+  }),
+  hiddenThemeIds: defineValue({
+    schema: z.array(themeIdSchema),
+    section: {
+      label: 'practice.visibleThemes.sectionLabel',
+      mergeRule: joinIds,
+      describeValue: null,
+    },
   }),
   /** Derived from `practiceLogs`, so that the theme list does not read the log. */
   seenSituationIds: defineValue({ schema: z.array(z.string()), section: null }),

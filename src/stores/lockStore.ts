@@ -41,6 +41,8 @@ export interface LockState {
   removePin(): Promise<void>;
   requestReset(): Promise<void>;
   dismissRemovalNotice(): Promise<void>;
+  /** Returns true only for the first call of this installation, and never after a PIN was set. */
+  claimOffer(): Promise<boolean>;
 }
 
 export function selectIsLocked({ status, lock }: LockState, level: AccessLevel): boolean {
@@ -56,7 +58,7 @@ export function selectRetryTimeMs({ lock, checkedAtMs }: LockState): number | nu
 
 export function createLockStore({ services, repositories }: StoreContext): StoreApi<LockState> {
   const { biometrics, clock, hashing, random } = services;
-  const { appLock, lockReset } = repositories;
+  const { appLock, lockOffered, lockReset } = repositories;
   // Each action reads the state and then writes it, so they run one at a time.
   const mutex = new Mutex();
 
@@ -201,6 +203,7 @@ export function createLockStore({ services, repositories }: StoreContext): Store
           const pinHash = await hashPin(pin, salt);
           // An earlier wait must not remove the new lock.
           await saveReset(null);
+          await lockOffered.updateValue(() => true);
           const previous = get().lock ?? DEFAULT_LOCK_OPTIONS;
           await saveLock({ ...previous, ...options, salt, pinHash, failures: null });
           if (get().status === 'missing') unlockApp();
@@ -216,6 +219,11 @@ export function createLockStore({ services, repositories }: StoreContext): Store
           if (getRemovalTimeMs(get().reset) !== null) return;
           const requestedAt = clock.getNow().toISOString();
           await saveReset({ requestedAt, removedAt: null, isNoticeDismissed: false });
+        }),
+      claimOffer: () =>
+        mutex.runExclusive(async () => {
+          if (await lockOffered.hasValue()) return false;
+          return lockOffered.updateValue(() => true);
         }),
       dismissRemovalNotice: () =>
         mutex.runExclusive(async () => {

@@ -6,12 +6,14 @@ import { seedFavoritePerson } from '../../../dev/seeds/seedFavoritePerson';
 import { advanceTime } from '../../../test/renderApp';
 import { StoresContext } from '../../hooks/useStores';
 import { createStores } from '../../stores/createStores';
+import { createLockStore } from '../../stores/lockStore';
 import { useFavoritePersonTile } from './useFavoritePersonTile';
 
 async function renderTile(setUp?) {
   jest.useFakeTimers();
   const { services } = await prepareApp({ setUp });
   const stores = createStores(services, jest.fn());
+  await stores.getStore(createLockStore).getState().loadLock();
   const navigation = { navigate: jest.fn(), isFocused: () => true, addListener: () => jest.fn() };
   const { result } = renderHook(useFavoritePersonTile, {
     wrapper: ({ children }) => (

@@ -5,6 +5,7 @@ import { useScreenerStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import { getScreenerCredit } from '../../content/screenerContent';
 import type { Screener } from '../../schemas/screener';
+import { LockOffer } from '../lock/LockOffer';
 import { RemoveControl } from '../storage/RemoveControl';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -31,6 +32,7 @@ export function ScreenerResultDetails({
       )}
       {children}
       <ScoreCard screener={screener} />
+      {!flagReason && <LockOffer />}
       <Card className="gap-1.5">
         <AppText role="heading" variant="heading">
           {translate('screeners.result.nextStepHeading')}

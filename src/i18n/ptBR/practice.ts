@@ -4,6 +4,15 @@ export const practice = {
     phrases: 'Minhas\nfrases',
     review: 'Para\nrever',
   },
+  visibleThemes: {
+    title: 'Temas visíveis',
+    open: 'Escolher os temas visíveis',
+    introduction:
+      'Um tema desligado não aparece em Praticar, nos assuntos, na lista para rever nem na busca. Nada é apagado. “Por onde começar” continua usando todos os temas.',
+    sectionLabel: 'Temas ocultos',
+    noTheme: 'Todos os temas estão ocultos.',
+    noSituation: 'As situações desta lista são de temas ocultos.',
+  },
   sections: { label: 'Ver situações por', themes: 'Temas', topics: 'Assuntos' },
   topicsIntroduction: 'Cada assunto reúne situações de vários temas.',
   seenCount: {

@@ -8,6 +8,7 @@ import { ReviewListScreen } from '../../screens/practice/ReviewListScreen';
 import { SituationScreen } from '../../screens/practice/SituationScreen';
 import { ThemeScreen } from '../../screens/practice/ThemeScreen';
 import { TopicScreen } from '../../screens/practice/TopicScreen';
+import { VisibleThemesScreen } from '../../screens/practice/VisibleThemesScreen';
 import { SearchScreen } from '../../screens/search/SearchScreen';
 import { createHeaderGetter, defineRoute } from '../defineRoute';
 
@@ -30,6 +31,10 @@ export const practiceRoutes = {
       const themeId = getThemeId(situationId);
       return { title: themeId && getTheme(themeId).title };
     },
+  ),
+  VisibleThemes: defineRoute(
+    () => VisibleThemesScreen,
+    createHeaderGetter('practice.visibleThemes.title'),
   ),
   Search: defineRoute(() => SearchScreen, createHeaderGetter('search.title')),
   Phrases: defineRoute(() => PhrasesScreen, createHeaderGetter('phrases.title')),

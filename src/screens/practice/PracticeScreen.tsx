@@ -4,6 +4,7 @@ import { Screen } from '../../components/layout/Screen';
 import { PracticeShortcuts } from '../../components/practice/PracticeShortcuts';
 import { ThemeGrid } from '../../components/practice/ThemeGrid';
 import { TopicList } from '../../components/practice/TopicList';
+import { VisibleThemesLink } from '../../components/practice/VisibleThemesLink';
 import { SearchButton } from '../../components/search/SearchButton';
 import { ReadProblemNotice } from '../../components/storage/ReadProblemNotice';
 import { AppText } from '../../components/ui/AppText';
@@ -49,6 +50,7 @@ export function PracticeScreen(): ReactElement {
           <TopicList />
         </>
       )}
+      <VisibleThemesLink />
     </Screen>
   );
 }

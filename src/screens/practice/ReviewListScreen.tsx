@@ -3,9 +3,11 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import { type ReactElement, useMemo } from 'react';
 
 import { ChooseThemeButton } from '../../components/practice/ChooseThemeButton';
+import { HiddenSituationsNotice } from '../../components/practice/HiddenSituationsNotice';
 import { ListBanner } from '../../components/practice/ListBanner';
 import { ListHeading } from '../../components/practice/ListHeading';
 import { SituationList } from '../../components/practice/SituationList';
+import { useVisibleSituations } from '../../components/practice/useVisibleSituations';
 import { LoadGate } from '../../components/storage/LoadGate';
 import { ReadProblemNotice } from '../../components/storage/ReadProblemNotice';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -17,7 +19,8 @@ import { translate } from '../../i18n/translate';
 export function ReviewListScreen(): ReactElement {
   const { reviewIds, loadReviewIds } = useReviewStore((state) => state);
   const loadStatus = useLoadOnFocus(loadReviewIds);
-  const situations = useMemo(() => findSituations(reviewIds), [reviewIds]);
+  const markedSituations = useMemo(() => findSituations(reviewIds), [reviewIds]);
+  const { situations, hiddenCount } = useVisibleSituations(markedSituations);
 
   return (
     <SituationList
@@ -31,7 +34,8 @@ export function ReviewListScreen(): ReactElement {
       />
       <LoadGate status={loadStatus}>
         <ReadProblemNotice />
-        {situations.length === 0 && (
+        {situations.length === 0 && hiddenCount > 0 && <HiddenSituationsNotice />}
+        {markedSituations.length === 0 && (
           <EmptyState
             icon={ListPlus}
             title={translate('practice.emptyFilter.review.title')}

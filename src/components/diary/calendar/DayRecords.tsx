@@ -15,6 +15,7 @@ import { translate } from '../../../i18n/translate';
 import type { DailyMission } from '../../../schemas/dailyMission';
 import type { LocalDate } from '../../../schemas/datedRecord';
 import type { DiaryMonth } from '../../../stores/diaryReads';
+import { LockOffer } from '../../lock/LockOffer';
 import { ScreenerRow } from '../../screeners/ScreenerRow';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
@@ -67,6 +68,11 @@ export function DayRecords({ date, records, isRevealed }: DayRecordsProps): Reac
       .filter(isOnDate)
       .map((mission) => <DoneMissionRow key={mission.date} mission={mission} />),
   ];
+  const notes = records.entries.filter(isOnDate).flatMap(({ note }) => note ?? []);
+  const canOfferLock =
+    notes.length > 0 &&
+    notes.every((note) => getListableText(note) !== undefined) &&
+    !records.screeners.some((screener) => isOnDate(screener) && screener.crisisFlag);
   const addLink = date <= today && (
     <TextLink
       icon={Plus}
@@ -92,6 +98,7 @@ export function DayRecords({ date, records, isRevealed }: DayRecordsProps): Reac
         )}
       </ScrollTarget>
       {otherRows}
+      {canOfferLock && <LockOffer />}
       {firstRow && addLink}
     </View>
   );
