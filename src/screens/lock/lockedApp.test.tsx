@@ -253,15 +253,12 @@ describe('an open route', () => {
   });
 
   it('hides an answer that was typed on a card before the lock', async () => {
-    const route = { name: 'CardDisplay', params: { cardId: 'write' } };
-    const { services } = await renderLockedApp({ route: { name: 'Settings' } }, FULL_LOCK);
-    screen.unmount();
-    await renderApp({ services, route: { name: 'Cards' } });
+    const { services } = await renderLockedApp({ route: { name: 'Cards' } }, FULL_LOCK);
     await pressControl('Desbloquear');
     await enterPin(SAMPLE_PIN);
     await pressControl(/Não me toque/);
     await pressControl('Escrever');
-    await fillField(/./, 'Moro na Lapa');
+    await fillField('Sua resposta', 'Moro na Lapa');
     await visitBackground(services, MINUTE_MS);
 
     await pressControl('Escrever');
