@@ -286,6 +286,8 @@ describe('iOS prebuild', () => {
       dataTypes.map((dataType) => dataType.NSPrivacyCollectedDataType),
       [
         'NSPrivacyCollectedDataTypeUserID',
+        'NSPrivacyCollectedDataTypeOtherDataTypes',
+        'NSPrivacyCollectedDataTypeProductInteraction',
         'NSPrivacyCollectedDataTypeContacts',
         'NSPrivacyCollectedDataTypeOtherUserContent',
       ],

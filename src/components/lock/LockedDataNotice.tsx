@@ -7,11 +7,7 @@ import { translate } from '../../i18n/translate';
 import { Notice } from '../ui/Notice';
 
 /** Stands in for the locked part of an open screen. It reads the same whether or not data exists. */
-export function LockedDataNotice({
-  kind,
-}: {
-  kind: 'cards' | 'contacts' | 'photos';
-}): ReactElement {
+export function LockedDataNotice({ kind }: { kind: 'cards' | 'photos' }): ReactElement {
   const navigation = useNavigation();
   const isDark = useAppearance().colorScheme === 'dark';
   return (

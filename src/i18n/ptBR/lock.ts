@@ -83,7 +83,6 @@ export const lock = {
   hidden: {
     photos: 'Suas fotos só aparecem com o PIN.',
     cards: 'Seus cartões só aparecem com o PIN.',
-    contacts: 'Seus contatos e seu plano só aparecem com o PIN.',
   },
   offer: {
     message: 'Outras pessoas usam este celular? Você pode bloquear o app com um PIN, em Ajustes.',

@@ -1,6 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Globe from 'lucide-react-native/icons/globe';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Users from 'lucide-react-native/icons/users';
@@ -39,11 +40,17 @@ export function AboutScreen(): ReactElement {
         paragraphs={translateAll('about.phone.records', 'about.phone.backup', 'about.phone.access')}
       />
       <AboutSection
+        icon={LockKeyhole}
+        title={translate('about.lock.title')}
+        paragraphs={translateAll('about.lock.pin', 'about.lock.reset', 'about.lock.switcher')}
+      />
+      <AboutSection
         icon={Users}
         title={translate('about.server.title')}
         paragraphs={translateAll(
           'about.server.purpose',
           'about.server.profile',
+          'about.server.guesses',
           'about.server.signals',
         )}
       />
