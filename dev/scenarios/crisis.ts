@@ -1,5 +1,5 @@
 import type { AppContext } from '../prepareApp';
-import { seedFavoritePerson } from '../seeds/seedFavoritePerson';
+import { LONG_PERSON_NAME, seedFavoritePerson } from '../seeds/seedFavoritePerson';
 import type { Scenario } from './scenario';
 
 function throwError(): never {
@@ -20,6 +20,11 @@ export const crisisScenarios: Scenario[] = [
     name: 'crisis-from-text',
     route: { name: 'Crisis', params: { reason: 'unsavedText' } },
     setUp: seedFavoritePerson,
+  },
+  {
+    name: 'crisis-long-name',
+    route: { name: 'Crisis', params: { reason: 'answer' } },
+    setUp: (context) => seedFavoritePerson(context, { name: LONG_PERSON_NAME }),
   },
   { name: 'crisis-with-person', route, setUp: seedFavoritePerson },
   { name: 'crisis-message', route, setUp: seedFavoritePerson, steps: [{ press: 'Escrever para' }] },

@@ -1,5 +1,6 @@
 import { createPickedFile } from '../fakes/fakeFiles';
 import { generateHistory, seedHistory } from '../seeds/generateHistory';
+import { SAMPLE_PLAN, seedSafetyPlan } from '../seeds/seedSafetyPlan';
 import { createFileText, type UserData } from '../seeds/userData';
 import type { AppContext } from '../prepareApp';
 import type { Scenario } from './scenario';
@@ -92,6 +93,14 @@ const restoreScenarios: Scenario[] = [
   },
   { name: 'data-restore-done', setUp: offerHistory, steps: RESTORE_STEPS },
   { name: 'data-restore-review-differences', setUp: offerChangedHistory, steps: PICK_STEPS },
+  {
+    name: 'data-restore-review-safety-plan',
+    async setUp(context) {
+      await seedSafetyPlan(context);
+      offerFile(context, { safetyPlan: { ...SAMPLE_PLAN, warningSigns: [], contacts: [] } });
+    },
+    steps: PICK_STEPS,
+  },
   { name: 'data-restore-done-partly', setUp: offerChangedHistory, steps: RESTORE_STEPS },
   {
     name: 'data-restore-review-nothing-new',

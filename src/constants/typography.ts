@@ -19,6 +19,7 @@ const { regular, semiBold, bold, extraBold } = FONT_FAMILIES;
 export const TEXT_STYLES = {
   display: { fontFamily: extraBold, fontSize: 34, lineHeightRatio: 1.2, growthRatio: 0.2 },
   title: { fontFamily: extraBold, fontSize: 28, lineHeightRatio: 1.18, growthRatio: 0.35 },
+  headline: { fontFamily: extraBold, fontSize: 20, lineHeightRatio: 1.35, growthRatio: 0.65 },
   scene: { fontFamily: semiBold, fontSize: 20, lineHeightRatio: 1.35, growthRatio: 0.65 },
   heading: { fontFamily: bold, fontSize: 18, lineHeightRatio: 1.3, growthRatio: 0.8 },
   strong: { fontFamily: bold, fontSize: 16, lineHeightRatio: 1.35, growthRatio: 1 },

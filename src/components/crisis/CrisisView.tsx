@@ -73,7 +73,7 @@ export function CrisisView({
       }
     >
       <View className="grow gap-2">
-        <AppText role="heading" variant="scene">
+        <AppText role="heading" variant="headline">
           {translate('crisis.title')}
         </AppText>
         <CrisisCallButton />

@@ -17,7 +17,7 @@ export function PartHeading({ partId, description }: PartHeadingProps): ReactEle
       <AppText variant="label" color="textMuted">
         {getPartCaption(partId)}
       </AppText>
-      <AppText role="heading" variant={description ? 'title' : 'scene'}>
+      <AppText role="heading" variant={description ? 'title' : 'headline'}>
         {getPartTitle(partId)}
       </AppText>
       {description && <AppText color="textMuted">{description}</AppText>}

@@ -69,7 +69,9 @@ export function PlanPartContent({ partId, content }: PlanPartContentProps): Reac
           variant="secondary"
           icon={Maximize2}
           label={translate('safetyPlan.use.showOnScreen')}
-          onPress={() => navigation.navigate('CardDisplay', { text: items.join('\n') })}
+          onPress={() =>
+            navigation.navigate('CardDisplay', { text: items.join('\n'), isOwnCard: true })
+          }
         />
       )}
     </>

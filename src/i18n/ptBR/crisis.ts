@@ -25,14 +25,14 @@ export const crisis = {
   chatClosed: {
     title: 'Se o chat estiver fechado',
     write:
-      'Não espere o chat abrir. Envie a mensagem pronta a alguém, mesmo de madrugada, ou mostre um cartão a quem está perto.',
+      'Você não precisa esperar. Envie a mensagem pronta a alguém, mesmo de madrugada, ou mostre um cartão a quem está perto.',
     call: 'O 188 atende a qualquer hora. Se você não consegue falar, peça que outra pessoa ligue com você.',
   },
   inPerson: {
     title: 'Para ir pessoalmente',
     alwaysOpen:
       'Uma UPA ou um pronto-socorro atende 24 horas, também em uma emergência de saúde mental.',
-    caps: 'Um CAPS atende sem encaminhamento. A maioria fecha à noite.',
+    caps: 'Você pode ir direto a um CAPS, sem pedido médico. A maioria fecha à noite.',
     company: 'Se puder, vá com alguém. Na recepção, você pode mostrar um cartão em vez de falar.',
   },
   emergency: 'Ligar para 192 (SAMU)',

@@ -24,7 +24,7 @@ export const safetyPlan = {
     helpers: {
       title: 'Pessoas a quem posso pedir ajuda',
       prompt: 'Para quem você pode contar que não está bem?',
-      guidance: 'A mensagem já está pronta. Se uma pessoa não responder, tente outra.',
+      guidance: 'Sem resposta, tente outra pessoa.',
     },
     services: {
       title: 'Profissionais e serviços',
@@ -56,7 +56,7 @@ export const safetyPlan = {
     nextPart: 'Próxima parte',
     showAll: 'Ver o plano inteiro',
     showAllShort: 'Ver tudo',
-    showSteps: 'Ver um passo de cada vez',
+    showSteps: 'Ver passo a passo',
     edit: 'Editar o plano',
     generalIdeas: 'Ideias gerais',
     showOnScreen: 'Mostrar na tela',
@@ -98,7 +98,7 @@ export const safetyPlan = {
     removeQuestion: 'Remover %{name} do plano? Os contatos do seu celular não mudam.',
   },
   pdf: {
-    fileName: 'plano-de-seguranca.pdf',
+    fileName: 'meu-plano.pdf',
     instruction: 'Sigo os passos em ordem, ou vou direto ao que preciso.',
     lines: 'CVV: 188, de graça, 24 horas. Risco de vida: SAMU, 192, ou UPA ou pronto-socorro.',
     generalIdeas: 'Ideias gerais: %{ideas}.',

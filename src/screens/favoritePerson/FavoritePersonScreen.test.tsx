@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 import { seedFavoritePerson } from '../../../dev/seeds/seedFavoritePerson';
-import { pressControl, renderApp } from '../../../test/renderApp';
+import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 import { designTokens } from '../../constants/designTokens';
 import { TEXT_STYLES } from '../../constants/typography';
 import { contact } from '../../i18n/ptBR/contact';
@@ -93,4 +93,19 @@ describe('the favourite person', () => {
 
     expect(screen.getByRole('heading', { name: 'Mari Costa' })).toBeOnTheScreen();
   });
+});
+
+it.each([
+  ['Pessoa favorita. Ninguém ainda', undefined, 'Telefone com DDD'],
+  ['Mari Costa. Ligar ou escrever', seedFavoritePerson, '(11) 91234-5678'],
+  ['Pessoa favorita. Ligar ou escrever', seedUnreadablePerson, 'Mensagem pronta'],
+])('opens a dark screen from the SOS tile "%s"', async (tileName, setUp, expectedText) => {
+  await renderApp({ tab: 'Sos', setUp });
+  await advanceTime(11_000);
+  await pressControl('Ver outras opções');
+
+  await pressControl(tileName);
+
+  const { color } = StyleSheet.flatten(screen.getByText(expectedText).props.style);
+  expect([designTokens.dark.text, designTokens.dark.textMuted]).toContain(color);
 });

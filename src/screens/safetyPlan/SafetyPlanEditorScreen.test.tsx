@@ -150,7 +150,7 @@ describe('the PDF', () => {
     await pressControl('Criar PDF');
 
     const [{ fileName, content }] = services.files.cachedFiles;
-    expect(fileName).toBe('plano-de-seguranca.pdf');
+    expect(fileName).toBe('meu-plano.pdf');
     expect(content).toContain('Mari Costa · (11) 91234-5678');
     expect(content).toContain('&#60;b&#62;Mar');
     expect(content).toContain('Barbara Stanley e Gregory Brown');

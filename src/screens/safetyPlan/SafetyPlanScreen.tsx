@@ -88,8 +88,8 @@ export function SafetyPlanScreen(): ReactElement {
     >
       <StepPicker partId={partId} onChange={setSelectedPartId} />
       <PartHeading partId={partId} description={translate(`safetyPlan.parts.${partId}.guidance`)} />
-      <PlanPartContent partId={partId} content={content} />
       {readNotice}
+      <PlanPartContent partId={partId} content={content} />
       {links}
     </Screen>
   );
