@@ -40,11 +40,11 @@ export function formatContact({ name, phone, note }: PlanContact): string {
   return [name, formatPhoneNumber(phone), note].filter(Boolean).join(' · ');
 }
 
-/** Returns every text of `plan`, with one line for each part that has any. */
+/** Returns every text of `plan`, with one paragraph for each part that has any. */
 export function describeSafetyPlan(plan: SafetyPlan): string {
   return PLAN_PART_IDS.flatMap((partId) => {
     const contacts = plan.contacts.filter(({ stepId }) => stepId === partId);
     const texts = [...contacts.map(formatContact), ...plan[partId]];
-    return texts.length > 0 ? `${getPartTitle(partId)}: ${texts.join('; ')}` : [];
-  }).join('\n');
+    return texts.length > 0 ? [`${getPartTitle(partId)}:`, ...texts].join('\n• ') : [];
+  }).join('\n\n');
 }

@@ -4,7 +4,7 @@ export const safetyPlan = {
   stepCaption: 'Passo %{number} de %{total}',
   optionalCaption: 'Parte opcional',
   credit: 'A ordem dos seis passos vem do plano de segurança de Barbara Stanley e Gregory Brown.',
-  entry: { empty: 'Escrever com calma', written: 'Um passo de cada vez' },
+  entry: { empty: 'Nada escrito ainda', written: 'Um passo de cada vez' },
   parts: {
     warningSigns: {
       title: 'Sinais de que não estou bem',
