@@ -1,6 +1,5 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { Ellipse, G, Svg } from 'react-native-svg';
 
 import type { CompanionAppearance } from '../../../schemas/companion';
@@ -15,8 +14,8 @@ import {
   type Pose,
   POSE_FRAMES,
 } from './geometry';
+import { BlinkLayer, WagLayer } from './reactions';
 import { SPECIES_ARTWORK } from './speciesArtwork';
-import { useReactionStyles } from './useReactionStyles';
 
 const SHADOW_RADIUS_RATIO = 0.36;
 
@@ -38,7 +37,9 @@ export const CompanionFigure = memo(function CompanionFigure({
   gaze = 'ahead',
   pose = 'sitting',
 }: CompanionFigureProps): ReactElement {
-  const { tailStyle, eyelidStyle } = useReactionStyles(reactionCount);
+  // The animated layers mount at the first reaction, so that start-up does not load Reanimated.
+  const [initialReactionCount] = useState(reactionCount);
+  const hasReacted = reactionCount > initialReactionCount;
   const { poses, head } = SPECIES_ARTWORK[appearance.species];
   const { Tail, tailPivot } = poses[pose];
   const frame = POSE_FRAMES[pose];
@@ -47,14 +48,21 @@ export const CompanionFigure = memo(function CompanionFigure({
   const size = { width: frame.width * scale, height: frame.height * scale };
   const svgProps = { ...size, viewBox: getPoseViewBox(pose) };
   const transformOrigin = [(tailPivot.x - frame.x) * scale, (tailPivot.y - frame.y) * scale, 0];
+  const tail = (
+    <Svg {...svgProps}>
+      <Tail fur={fur} />
+    </Svg>
+  );
 
   return (
     <View aria-hidden style={{ ...size, pointerEvents: 'none' }}>
-      <Animated.View style={[StyleSheet.absoluteFill, { transformOrigin }, tailStyle]}>
-        <Svg {...svgProps}>
-          <Tail fur={fur} />
-        </Svg>
-      </Animated.View>
+      {hasReacted ? (
+        <WagLayer reactionCount={reactionCount} transformOrigin={transformOrigin}>
+          {tail}
+        </WagLayer>
+      ) : (
+        tail
+      )}
       <View style={StyleSheet.absoluteFill}>
         <Svg {...svgProps}>
           <Ellipse
@@ -68,14 +76,14 @@ export const CompanionFigure = memo(function CompanionFigure({
           <CompanionBody appearance={appearance} gaze={gaze} pose={pose} />
         </Svg>
       </View>
-      {pose === 'sitting' && (
-        <Animated.View style={[StyleSheet.absoluteFill, eyelidStyle]}>
+      {hasReacted && pose === 'sitting' && (
+        <BlinkLayer reactionCount={reactionCount}>
           <Svg {...svgProps}>
             <G transform={getHeadTransform(head, gaze)}>
               <Eyelids eyes={head.eyes} fur={fur} />
             </G>
           </Svg>
-        </Animated.View>
+        </BlinkLayer>
       )}
     </View>
   );
