@@ -1,7 +1,9 @@
 import { z } from 'zod/v3';
 
 const DOMAIN_ERROR_CODES = [
-  /** `code` is the caller's own. */
+  /**
+   * Heap usage is highest just before a garbage collection or at the end, so it is sampled there.
+   */
   'own_code',
   /** `code` belongs to nobody or has expired. */
   'not_found',

@@ -23,8 +23,8 @@ export interface RateLimit {
 export const PAW_RATE_LIMIT: RateLimit = { maxCount: 1, windowMs: MINUTE_MS };
 export const PRESET_RATE_LIMIT: RateLimit = { maxCount: 10, windowMs: HOUR_MS };
 export const FAILED_GUESS_RATE_LIMIT: RateLimit = { maxCount: 10, windowMs: HOUR_MS };
-/** Failed guesses of all the accounts at one network address. */
+/** Limits the failed code guesses of all the accounts at one network address. */
 export const ADDRESS_GUESS_RATE_LIMIT: RateLimit = { maxCount: 100, windowMs: DAY_MS };
-/** Calls of one user to one callable, on one server instance. */
+/** Limits the calls of one user to one callable, on one server instance. */
 export const FREQUENT_CALL_RATE_LIMIT: RateLimit = { maxCount: 60, windowMs: 5 * MINUTE_MS };
 export const INFREQUENT_CALL_RATE_LIMIT: RateLimit = { maxCount: 20, windowMs: 5 * MINUTE_MS };

@@ -5,7 +5,7 @@ import { createEmitter } from './fakes/createEmitter';
 export interface FakePush extends PushService {
   registrationCount: number;
   isEnabled: boolean;
-  /** Delivers `signal` if the app has registered and delivery is enabled. */
+  /** Delivers `signal` if `register` was called and delivery is enabled. */
   emitSignal(signal: Signal): void;
 }
 

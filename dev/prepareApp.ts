@@ -10,7 +10,7 @@ type StackRoute = {
 
 export interface AppContext {
   services: FakeServices;
-  /** Over the same storage as the app, for seeding and for reading what the app wrote. */
+  /** These use the app's storage, for seeding it and for reading what the app wrote. */
   repositories: Repositories;
 }
 
@@ -18,16 +18,16 @@ export interface AppSetup {
   /** The default is a user who has finished first run. */
   isFirstRun?: boolean;
   tab?: keyof TabParamList;
-  /** A screen that is open above the tab, or above the welcome. */
+  /** The app starts with this route on top of the tabs, or of the Welcome screen. */
   route?: StackRoute;
   textScale?: number;
-  /** The services of an earlier launch, to start the app again on the same phone. */
+  /** Reuses the services of an earlier launch, to simulate a restart with the same storage. */
   services?: FakeServices;
-  /** Seeds data and arranges failures before the app starts. */
+  /** Seeds data and configures simulated failures before the app starts. */
   setUp?(context: AppContext): unknown;
 }
 
-/** Builds the fake phone that a test or a scenario starts the app on. */
+/** Creates and seeds the fake services on which a test or a scenario starts the app. */
 export async function prepareApp({
   isFirstRun = false,
   tab = 'Home',

@@ -8,12 +8,12 @@ import { openSync } from 'node:fs';
 const EMULATOR_LOG_PATH = 'emulators.log';
 
 const logDescriptor = openSync(EMULATOR_LOG_PATH, 'w');
-// Its own process group lets one signal reach the Firebase CLI behind npm and the shell.
+// A separate process group lets one signal reach the Firebase CLI under npm and the shell.
 const emulators = spawn('npm', ['run', 'dev:emulators'], {
   detached: true,
   stdio: ['ignore', logDescriptor, logDescriptor],
 });
-// Expo needs the terminal itself, for its QR code and key commands.
+// Expo inherits the terminal, which its QR code and key commands require.
 const expo = spawn('npx', ['expo', 'start', 'dev', ...process.argv.slice(2)], { stdio: 'inherit' });
 
 let isStopping = false;

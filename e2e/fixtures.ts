@@ -17,7 +17,7 @@ export const test = baseTest.extend<object, { previewUrl: string }>({
   ],
 });
 
-/** Presses a control as one deliberate tap: the next press is not part of a double tap. */
+/** Presses a control and waits, so that the next press is not filtered as a double tap. */
 export async function pressControl(
   page: Page,
   name: string | RegExp,

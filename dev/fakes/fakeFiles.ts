@@ -3,7 +3,7 @@ import type { Files, PickedFile } from '../../src/services/files';
 export interface FakeFiles extends Files {
   /** The shared files that are still in the cache. A PDF's content is its HTML. */
   cachedFiles: { fileName: string; content: string }[];
-  /** The file that the user picks; null is a cancel. */
+  /** `pickFile` returns this file. Null simulates a cancelled picker. */
   pickedFile: PickedFile | null;
   isFailing: boolean;
 }

@@ -6,9 +6,9 @@ export interface FakeReminders extends Reminders {
   isPermissionGranted: boolean;
   permissionRequestCount: number;
   scheduled: { time: ReminderTime; text: ReminderText } | null;
-  /** `schedule` and `cancel` reject. */
+  /** When true, `scheduleReminder` and `cancelReminder` reject. */
   isFailing: boolean;
-  /** Taps the notification. Without a subscriber, as before launch, the tap waits for one. */
+  /** Simulates a tap on the notification. Without a subscriber, it is queued for the first one. */
   emitOpen(): void;
 }
 

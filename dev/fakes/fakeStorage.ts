@@ -7,9 +7,9 @@ export interface FakeStorage extends KeyValueStorage {
   values: Map<string, string>;
   /** Reads of the keys that match reject. */
   failingReadKeys: RegExp | null;
-  /** Writes reject, as on a full disk. */
+  /** When true, writes reject as on a full disk. */
   isFull: boolean;
-  /** A write that `isFull` rejects is stored all the same, as on iOS. */
+  /** When true, a write that `isFull` rejects is still stored, as on iOS. */
   storesRejectedWrites: boolean;
 }
 

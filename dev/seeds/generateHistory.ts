@@ -23,7 +23,7 @@ interface HistoryOptions {
   lastDate?: LocalDate;
   /** Later entries have no note. The default is `lastDate`. */
   lastNoteDate?: LocalDate;
-  /** Histories with different seeds share no id. */
+  /** Histories with different seeds have no record id in common. */
   seed?: number;
 }
 

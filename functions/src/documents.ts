@@ -2,7 +2,7 @@ import type { DocumentReference, Firestore, Timestamp } from 'firebase-admin/fir
 
 import type { SignalKind } from '../../contract/models';
 
-/** A signal to a former friend, kept because it still counts against a rate limit. */
+/** Records a signal to a former friend, because it still counts against a rate limit. */
 export interface FormerFriendSignal {
   /** From `getRecipientDigest`, so that the profile does not contain the former friend's uid. */
   recipientDigest: string;
@@ -35,7 +35,7 @@ export interface FriendshipDocument {
   createdAtMs: number;
 }
 
-/** One for each friendship; a later date overwrites it. */
+/** Each friendship has one such document, which the mission of a later date overwrites. */
 export interface DuoMissionDocument {
   date: string;
   missionId: string;
@@ -84,7 +84,7 @@ export const COLLECTION_NAMES: CollectionName[] = [
   'addressGuesses',
 ];
 
-/** Only these functions write the collections, so the cast needs no validation. */
+/** Only the callables write these collections, so the cast needs no validation. */
 export function getDocumentRef<Name extends CollectionName>(
   firestore: Firestore,
   collectionName: Name,

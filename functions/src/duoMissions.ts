@@ -8,7 +8,9 @@ import { getDuoDate, getMissionText, selectDuoMissionId } from './duoSchedule';
 
 export type DuoState = Omit<DuoMissionDocument, 'expiresAt'>;
 
-/** Reads today's duo mission. It is derived, and not stored, until someone marks it done. */
+/**
+ * Reads today's duo mission. It is computed from the date, and stored only once it is marked done.
+ */
 export async function readDuoState(
   { firestore, userId, nowMs }: CallContext,
   transaction: Transaction,

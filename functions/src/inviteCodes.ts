@@ -19,7 +19,9 @@ function generateInviteCode(): string {
   ).join('');
 }
 
-/** Assigns an unused code to the caller. Reads, then writes: call it after all other reads. */
+/**
+ * Assigns an unused code to the caller. It writes, so it must follow the transaction's other reads.
+ */
 export async function reserveInviteCode(
   { firestore, userId, nowMs }: CallContext,
   transaction: Transaction,
@@ -39,7 +41,7 @@ export function buildInvitation({ inviteCode, inviteCodeExpiresAt }: StoredInvit
   return { inviteCode, inviteCodeExpiresAt: inviteCodeExpiresAt.toDate().toISOString() };
 }
 
-/** Replaces the code of the caller's `profile`. Reads, then writes: call it after all other reads. */
+/** Replaces the code of `profile`. It writes, so it must follow the transaction's other reads. */
 export async function replaceInviteCode(
   context: CallContext,
   transaction: Transaction,

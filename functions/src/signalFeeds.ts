@@ -6,7 +6,7 @@ export function filterUnexpiredSignals(signals: StoredSignal[], nowMs: number): 
   return signals.filter(({ atMs }) => nowMs - atMs < RETENTION_MS);
 }
 
-/** Appends `signal`. Each kind has its own cap, so paws never evict a preset. */
+/** Appends `signal`. `SIGNAL_MAX_COUNT` applies to each kind, so paws never evict a preset. */
 export function appendSignal(signals: StoredSignal[], signal: StoredSignal): StoredSignal[] {
   const otherKind = signals.filter(({ kind }) => kind !== signal.kind);
   const sameKind = [...signals.filter(({ kind }) => kind === signal.kind), signal];

@@ -20,7 +20,7 @@ export function createTestClients(): FirebaseClients {
   });
 }
 
-/** Calls `name` over HTTP, without the app's deadline or session handling. */
+/** Calls `name` over HTTP, without the app's timeout or session handling. */
 export function getHttpOutcome(
   { functions }: FirebaseClients,
   name: CallableName,

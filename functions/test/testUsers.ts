@@ -15,7 +15,7 @@ export const NOW_MS = Date.parse('2027-03-10T15:00:00Z');
 /** Calls the handlers in this process, against the emulators, so that a test controls the time. */
 export interface TestUser {
   id: string;
-  /** The code at creation. */
+  /** Holds the code that `createProfile` returned. It is not updated when the code is replaced. */
   inviteCode: string;
   callFunction<Name extends CallableName>(
     name: Name,

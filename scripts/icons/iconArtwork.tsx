@@ -19,7 +19,7 @@ import type { CompanionAppearance } from '../../src/schemas/companion';
 
 const BLACK_LABRADOR: CompanionAppearance = { species: 'dog', fur: 0, accessory: 0 };
 
-/** The labrador in front of the landscape, drawn past the edges of every icon's crop. */
+/** Draws the labrador and the landscape, which extends beyond the crop of every icon. */
 export function IconScene({ colorScheme }: { colorScheme: LandscapeScheme }): ReactElement {
   const palette = LANDSCAPE_PALETTES[colorScheme];
   return (
@@ -54,7 +54,7 @@ export function SplashBadge({ colorScheme }: { colorScheme: LandscapeScheme }): 
   );
 }
 
-/** The head in white with transparent features, for icons that the system tints. */
+/** Draws the head in white with transparent features, for icons that the system tints. */
 export function HeadSilhouette(): ReactElement {
   const { eyes } = DOG_ARTWORK.head;
   return (

@@ -16,7 +16,10 @@ const light = {
   accentTint: '#F6EDD9',
   crisis: '#9E3F2B',
   crisisTint: '#FBE9E3',
-  /** Large filled areas keep a deep colour in both schemes, so that none is bright at night. */
+  /**
+   * Large filled areas use a dark colour in both schemes, so that the dark scheme has no bright
+   * area.
+   */
   heroStart: '#137386',
   heroEnd: '#0D5867',
   crisisFill: '#9E3F2B',

@@ -9,7 +9,9 @@ import type { ConversationTemplate } from '../schemas/conversationTemplate';
 import type { PhraseSource } from '../schemas/savedPhrase';
 import { findSituation, getConversationTemplates } from './bundledContent';
 
-/** What a new conversation starts from. With neither property, it starts empty. */
+/**
+ * Identifies the source of a new conversation. With neither property, the conversation is empty.
+ */
 export type ConversationOrigin = {
   templateId?: string;
   source?: PhraseSource;

@@ -18,7 +18,10 @@ export function getScreenerContent(type: ScreenerType): ScreenerContent {
   return { ...file[type], options: file.options };
 }
 
-/** For a band that `type` lacks, as in an edited backup, it returns the label of the highest. */
+/**
+ * Returns the label of `band`, or that of the highest band if `type` lacks it, as in an edited
+ * export file.
+ */
 export function getBandLabel(type: ScreenerType, band: ScreenerBand): string {
   const bandIndex = BAND_RANGES[type].findIndex((range) => range.band === band);
   return loadScreenerFile()[type].bands.at(bandIndex)?.label ?? '';

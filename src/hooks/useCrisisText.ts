@@ -6,8 +6,8 @@ import { detectCrisisText } from '../domain/crisis/crisisText';
 import { useAppearance } from './useAppearance';
 
 /**
- * What a submitted statement of crisis does. `confirm` opens Crisis and saves on the next
- * submission. `save` opens Crisis and saves at once. `ignore` checks nothing.
+ * Sets what submitting a crisis `statement` does. `confirm` opens Crisis and saves on the next
+ * submission. `save` opens Crisis and saves immediately. `ignore` disables the check.
  */
 export type CrisisPolicy = 'confirm' | 'save' | 'ignore';
 

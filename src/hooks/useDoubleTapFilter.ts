@@ -4,7 +4,7 @@ import type { GestureResponderEvent } from 'react-native';
 import { isDoubleTap, type Tap } from '../domain/interaction/doubleTap';
 import { useServices } from './useServices';
 
-/** The last accepted tap on any control, because a second tap can land on a new screen. */
+/** Shares the last accepted tap among all controls, because a second tap can hit a new screen. */
 export const LastTapContext = createContext<RefObject<Tap | null>>({ current: null });
 
 /**

@@ -27,15 +27,15 @@ export interface Draft<Value> extends DraftStatus {
 }
 
 /**
- * Like `useState`, but the value outlives the screen, until the app closes. `baseId` separates the
- * drafts of one `kind`, such as one for each edited record.
+ * Works like `useState`, but keeps the value after unmount, until the app closes. `baseId`
+ * separates the drafts of one `kind`, such as one for each edited record.
  */
 export function useDraft<Value>(
   kind: DraftKind<Value>,
   initialValue: NoInfer<Value>,
   baseId = '',
 ): Draft<Value> {
-  // A route that opens without the PIN must not show what was typed before the lock.
+  // Drafts use a separate id while the app is locked, so a public route never shows earlier input.
   const draftId = useIsLocked('emergency') ? `locked:${baseId}` : baseId;
   const { random } = useServices();
   const store = kind.getStore(useDraftStore(({ scope }) => scope));

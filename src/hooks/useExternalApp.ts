@@ -8,8 +8,8 @@ interface ExternalApp<Args extends unknown[]> {
 }
 
 /**
- * Tracks the opening of another app, such as the dialler. Unlike `useAction`, it never ignores a
- * call: the system can leave the promise pending, and the user must be able to try again.
+ * Tracks the opening of another app, such as the dialer. Unlike `useAction`, it never ignores a
+ * call, because the system can leave the promise pending and the user must be able to retry.
  */
 export function useExternalApp<Args extends unknown[]>(
   open: (...args: Args) => Promise<void>,

@@ -11,7 +11,10 @@ interface LoadedFavoritePerson {
   isLocked: boolean;
 }
 
-/** The only reader of the favourite person. It reads again each time the screen gains focus. */
+/**
+ * Loads the favourite person on focus, and hides it while locked. Screens must read it through this
+ * hook.
+ */
 export function useFavoritePerson(): LoadedFavoritePerson {
   const { person, photoUri, loadPerson } = useFavoritePersonStore((state) => state);
   const loadStatus = useLoadOnFocus(loadPerson);

@@ -22,10 +22,12 @@ export interface FormOptions<Value, TextName extends keyof Value> {
   initialValue: NoInfer<Value>;
   /** The string properties of `Value` that have a `TextField`. */
   textFields: Record<TextName, TextRules>;
-  /** Returns the messages of further rules. Any message blocks the submission. */
+  /** Returns additional validation messages, by field. Any message blocks the submission. */
   findErrors?(value: Value): Partial<Record<keyof Value, string>>;
   crisisPolicy?: CrisisPolicy;
-  /** The app may have written `initialValue`, so only a changed text raises the offer of support. */
+  /**
+   * Set it when the app generated `initialValue`, so that only edited texts get the crisis check.
+   */
   isPrefilled?: boolean;
   /** Returns the free texts outside `textFields`, such as list items, for the crisis check. */
   getOtherTexts?(value: Value): readonly string[];
@@ -61,8 +63,8 @@ export interface Form<Value, TextName extends keyof Value> extends FormStatus {
 }
 
 /**
- * The rules of every form: the draft survives Back, blank or long text is refused with a message,
- * and a statement of crisis opens Crisis without losing the text.
+ * Holds a form's draft, rejects blank or overlong text with a message, and opens Crisis when a
+ * submitted text is a crisis `statement`. The draft is kept until `onSubmit` resolves.
  */
 export function useForm<Value extends Record<TextName, string>, TextName extends string = never>({
   draft: draftKind,

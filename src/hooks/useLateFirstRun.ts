@@ -4,8 +4,8 @@ import { useEffect } from 'react';
 import { useSessionStore } from './useStores';
 
 /**
- * Opens first run when slow storage reports a fresh install after the app has opened. That closes
- * every screen, so it waits until Home is showing and interrupts neither Crisis nor SOS.
+ * Starts first run when storage reports a fresh install after `STARTUP_TIMEOUT_MS`. That closes
+ * every screen, so it waits until Home is focused and interrupts neither Crisis nor SOS.
  */
 export function useLateFirstRun(
   navigationRef: NavigationContainerRefWithCurrent<ReactNavigation.RootParamList>,

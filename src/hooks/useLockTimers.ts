@@ -13,7 +13,7 @@ function selectNextDeadlineMs({ lock, reset, checkedAtMs }: LockState): number {
   );
 }
 
-/** Drives the lock's background timeout, its retry delay and its reset wait. */
+/** Runs the timers of the lock's background timeout, retry delay and pending reset. */
 export function useLockTimers(): void {
   const { clock, lifecycle } = useServices();
   const handleForegroundChange = useLockStore((state) => state.handleForegroundChange);

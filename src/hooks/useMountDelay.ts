@@ -5,8 +5,9 @@ import { useServices } from './useServices';
 export const MOUNT_DELAY_MS = 500;
 
 /**
- * Returns `action`, ignored for `MOUNT_DELAY_MS` after mount. It protects a choice that must be
- * deliberate from a burst of taps that is too long or too scattered to count as a double tap.
+ * Returns a function that calls `action`, except during the first `MOUNT_DELAY_MS` after mount.
+ * This rejects stray taps that the double-tap filter accepts because they are too slow or too far
+ * apart.
  */
 export function useMountDelay(action: () => void): () => void {
   const { clock } = useServices();

@@ -9,8 +9,8 @@ interface RouteActions {
 }
 
 /**
- * Returns actions on this screen's route instead of the top one. A screen that closes after a write
- * needs them, because Crisis can open above the screen during the write.
+ * Returns navigation actions that target this screen's route instead of the top one. Use them after
+ * a write, because Crisis can open above the screen while the write is pending.
  */
 export function useRouteActions(): RouteActions {
   const navigation = useNavigation();

@@ -11,7 +11,10 @@ interface LoadedSafetyPlan {
   isLocked: boolean;
 }
 
-/** The only reader of the stored plan. It reads again each time the screen gains focus. */
+/**
+ * Loads the safety plan on focus, and hides it while locked. Screens must read it through this
+ * hook.
+ */
 export function useSafetyPlan(): LoadedSafetyPlan {
   const { plan, loadPlan } = useSafetyPlanStore((state) => state);
   const loadStatus = useLoadOnFocus(loadPlan);

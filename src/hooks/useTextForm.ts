@@ -16,7 +16,7 @@ interface TextFormOptions extends TextRules {
   maxLength: number;
   crisisPolicy?: CrisisPolicy;
   isPrefilled?: boolean;
-  /** Returns the message of a further rule that `text` breaks. */
+  /** Returns an additional validation message for `text`, or undefined. */
   findError?(text: string): string | undefined;
   onSubmit(text: string, recordId: string): unknown;
 }

@@ -3,18 +3,20 @@ import { findRecordTime, splitLocalTime, type Timestamp } from '../domain/common
 import type { LocalDate } from '../schemas/datedRecord';
 import { calendar } from './ptBR/calendar';
 
-/** "9:41" */
+/** Returns a time such as "9:41". */
 export function formatClockTime(hour: number, minute: number): string {
   return `${hour}:${String(minute).padStart(2, '0')}`;
 }
 
-/** "9:41", in the phone's time zone. */
+/** Returns a time such as "9:41", in the device's time zone. */
 export function formatTime(instant: Date | string): string {
   const time = new Date(instant);
   return formatClockTime(time.getHours(), time.getMinutes());
 }
 
-/** "9:41", the local time at which a record was made. Undefined when it cannot be known. */
+/**
+ * Returns the local time at which a record was made, such as "9:41", or undefined if it is unknown.
+ */
 export function formatRecordTime(timestamp: Timestamp): string | undefined {
   const time = findRecordTime(timestamp);
   if (time === null) return undefined;
@@ -22,32 +24,32 @@ export function formatRecordTime(timestamp: Timestamp): string | undefined {
   return formatClockTime(hour, minute);
 }
 
-/** "janeiro" */
+/** Returns a month name such as "janeiro". */
 export function formatMonth(date: LocalDate): string {
   return calendar.months[getLocalNoon(date).getMonth()] ?? '';
 }
 
-/** "segunda-feira" */
+/** Returns a weekday name such as "segunda-feira". */
 export function formatWeekday(date: LocalDate): string {
   return calendar.weekdays[getLocalNoon(date).getDay()] ?? '';
 }
 
-/** "11 de janeiro" */
+/** Returns a date such as "11 de janeiro". */
 export function formatDayAndMonth(date: LocalDate): string {
   return `${getLocalNoon(date).getDate()} de ${formatMonth(date)}`;
 }
 
-/** "11 de janeiro de 2027" */
+/** Returns a date such as "11 de janeiro de 2027". */
 export function formatLongDate(date: LocalDate): string {
   return `${formatDayAndMonth(date)} de ${date.slice(0, 4)}`;
 }
 
-/** "11/01/2027" */
+/** Returns a date such as "11/01/2027". */
 export function formatNumericDate(date: LocalDate): string {
   return date.split('-').reverse().join('/');
 }
 
-/** "11/01" with one point a day, "jan" with one point a week. */
+/** Returns a tick label: "11/01" for daily points, and "jan" for weekly points. */
 export function formatTickDate(date: LocalDate, pointUnit: 'day' | 'week'): string {
   return pointUnit === 'day' ? formatNumericDate(date).slice(0, 5) : formatMonth(date).slice(0, 3);
 }

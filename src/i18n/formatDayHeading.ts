@@ -25,13 +25,13 @@ export function formatDayHeading(
   };
 }
 
-/** "Janeiro", for a `month` given as YYYY-MM. */
+/** Returns a capitalized name such as "Janeiro", for a `month` given as YYYY-MM. */
 export function formatMonthName(month: string): string {
   const name = formatMonth(`${month}-01`);
   return name.charAt(0).toUpperCase() + name.slice(1);
 }
 
-/** "Janeiro de 2027" */
+/** Returns a heading such as "Janeiro de 2027". */
 export function formatMonthHeading(month: string): string {
   return translate('diary.calendar.monthAndYear', {
     month: formatMonthName(month),
@@ -39,7 +39,7 @@ export function formatMonthHeading(month: string): string {
   });
 }
 
-/** "Ontem, 18:30" */
+/** Returns a day and time such as "Ontem, 18:30". */
 export function formatTimestamp(timestamp: Timestamp, today: LocalDate): string {
   const { title } = formatDayHeading(timestamp.date, today);
   return [title, formatRecordTime(timestamp)].filter(Boolean).join(', ');

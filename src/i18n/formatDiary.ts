@@ -22,15 +22,17 @@ export function getListedTagName(tag: DiaryTag): string {
   return getListableText(tag.name) ?? translate('diary.tags.concealed');
 }
 
-/** "Reunião, Dor de cabeça", for a list. `tags` are all the tags. */
+/** Returns the entry's tag names, such as "Reunião, Dor de cabeça". `tags` holds every tag. */
 export function formatEntryTags({ tagIds }: MoodEntry, tags: readonly DiaryTag[]): string {
   return findTags(tags, tagIds).map(getListedTagName).join(', ');
 }
 
 export interface PatternDescription {
-  /** "Energia baixa em", "8 de 9" and "dias com reunião.", which form one sentence. */
+  /**
+   * Holds the parts of one sentence, such as "Energia baixa em", "8 de 9" and "dias com reunião."
+   */
   finding: [lead: string, frequency: string, condition: string];
-  /** "Nos outros dias, em 3 de 17." */
+  /** Holds a sentence such as "Nos outros dias, em 3 de 17." */
   comparison: string;
 }
 
@@ -43,7 +45,7 @@ export function describePattern(pattern: Pattern, tag: DiaryTag): PatternDescrip
         outcome: translate(`diary.patterns.outcomes.${scale}.${level}`),
       }),
       translate('diary.patterns.frequency', { ...tagged }),
-      // The user's own names are quoted, because they may not be nouns.
+      // The name of a user's tag is quoted, because it may not be a noun.
       translate(`diary.patterns.condition.${timing}`, {
         tag: tag.name === null ? name.toLowerCase() : `“${name}”`,
       }),

@@ -8,7 +8,9 @@ import { translate } from './translate';
 
 const TAG_LENGTH = 4;
 
-/** "Rafa". The end of the uid is added to a missing or repeated nickname: "Pessoa 7K2Q". */
+/**
+ * Returns the nickname. A missing or duplicate one gets the end of the uid, as in "Pessoa 7K2Q".
+ */
 export function formatFriendName(
   { id, nickname }: Pick<Friend, 'id' | 'nickname'>,
   friends: Friend[],
@@ -22,7 +24,7 @@ export function formatFriendName(
   return isRepeated ? `${nickname} (${tag})` : nickname;
 }
 
-/** "Rafa, Bia e Caio" */
+/** Returns a list of names such as "Rafa, Bia e Caio". */
 export function formatFriendNames(namedFriends: Friend[], friends: Friend[]): string {
   const names = namedFriends.map((friend) => formatFriendName(friend, friends));
   const last = names.pop() ?? '';
@@ -36,7 +38,7 @@ function formatDayAtTime(day: string, instant: Date): string {
   });
 }
 
-/** "hoje às 8:12", "ontem à 1:05" or "em 4 de janeiro às 8:12". */
+/** Returns a time such as "hoje às 8:12", "ontem à 1:05" or "em 4 de janeiro às 8:12". */
 export function formatSignalTime(at: string, today: LocalDate): string {
   const instant = new Date(at);
   const date = getLocalDate(instant);
@@ -48,7 +50,7 @@ export function formatSignalTime(at: string, today: LocalDate): string {
   );
 }
 
-/** "16 de janeiro às 14:30" */
+/** Returns a time such as "16 de janeiro às 14:30". */
 export function formatCodeExpiry({ inviteCodeExpiresAt }: Invitation): string {
   const instant = new Date(inviteCodeExpiresAt);
   return formatDayAtTime(formatDayAndMonth(getLocalDate(instant)), instant);

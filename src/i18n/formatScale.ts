@@ -6,20 +6,20 @@ import {
 } from '../schemas/moodEntry';
 import { translate } from './translate';
 
-/** "muito ruim", or "não sei" for null. */
+/** Returns a label such as "muito ruim", or "não sei" for null. */
 export function getValueLabel(scale: ScaleName, answer: ScaleAnswer): string {
   return answer === null
     ? translate('diary.unknown').toLowerCase()
     : translate(`diary.${scale}.values.${answer}`);
 }
 
-/** "Humor: muito ruim", or "Humor" without an `answer`. */
+/** Returns a label such as "Humor: muito ruim", or "Humor" without an `answer`. */
 export function getScaleLabel(scale: ScaleName, answer?: ScaleAnswer): string {
   const name = translate(`diary.${scale}.name`);
   return answer === undefined ? name : `${name}: ${getValueLabel(scale, answer)}`;
 }
 
-/** "Humor muito ruim", or "Humor: não sei" for null. */
+/** Returns a description such as "Humor muito ruim", or "Humor: não sei" for null. */
 export function describeAnswer(scale: ScaleName, answer: ScaleAnswer): string {
   return answer === null
     ? getScaleLabel(scale, null)

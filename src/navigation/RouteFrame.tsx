@@ -30,8 +30,8 @@ export function RouteFrame({
 }: RouteFrameProps): ReactElement {
   const navigation = useNavigation();
   const isLocked = useIsLocked(accessLevel);
-  // The phone draws the last frame again before the app learns that the timeout has expired, so a
-  // screen is invisible in the background. It stays mounted, to receive the result of a picker.
+  // The system redraws the last frame before the app can check the lock timeout, so the screen is
+  // made transparent in the background. It stays mounted, to receive the result of a picker.
   const isConcealed = useLockStore(({ backgroundStart }) => backgroundStart !== null);
   const shownHeader =
     isLocked || isConcealed

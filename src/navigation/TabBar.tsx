@@ -15,7 +15,7 @@ import { Touchable } from '../components/ui/Touchable';
 import { translate } from '../i18n/translate';
 import type { TabName } from './routes/tabRoutes';
 
-/** Five labels share one row, so they stop growing at this scale. */
+/** Five labels share one row, so their text scale is limited to this value. */
 const LABEL_MAX_TEXT_SCALE = 1.25;
 
 const TAB_ICONS: Record<TabName, LucideIcon> = {

@@ -4,13 +4,15 @@ import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import { useServices } from '../hooks/useServices';
 import type { StackParamList } from './routes';
 
-/** The routes of which a screenshot must work on every phone. */
+/** Screenshots must work on these routes, including on Android 12 and earlier. */
 const CAPTURABLE_ROUTE_NAMES: ReadonlySet<string> = new Set<keyof StackParamList>([
   'CardDisplay',
   'Situation',
 ]);
 
-/** Keeps the app switcher covered, in the way that suits the focused route. */
+/**
+ * Hides the app in the app switcher, and keeps screenshots possible on `CAPTURABLE_ROUTE_NAMES`.
+ */
 export function useAppSwitcherCover(
   navigationRef: NavigationContainerRefWithCurrent<ReactNavigation.RootParamList>,
 ): void {

@@ -31,7 +31,7 @@ interface ListDefinition<Item> {
   section: ListSectionOptions<NoInfer<Item>> | null;
 }
 
-/** One value under one key. */
+/** Defines a kind that stores one value under one key. */
 export function defineValue<Value>({
   schema,
   section,
@@ -54,7 +54,7 @@ export function defineValue<Value>({
   };
 }
 
-/** One object under one key, whose fields are optional and validated one by one. */
+/** Defines a kind that stores one object, whose fields are optional and validated separately. */
 export function defineFields<Shape extends z.ZodRawShape>({
   schema,
   section,
@@ -77,7 +77,7 @@ export function defineFields<Shape extends z.ZodRawShape>({
   };
 }
 
-/** Records with an `id`, under one key. */
+/** Defines a kind that stores records with an `id` under one key. */
 export function defineList<Item extends { id: string }>({
   section,
   ...definition
@@ -125,14 +125,17 @@ function defineMonthlyKind<Item extends { date: LocalDate }, Log extends LogRepo
   };
 }
 
-/** Records whose `date` never changes, under one key a month. */
+/** Defines a kind that stores records with an immutable `date`, under one key for each month. */
 export function defineLog<Item extends { date: LocalDate }>(
   definition: ListDefinition<Item> & Pick<ListOptions<NoInfer<Item>>, 'identityField'>,
 ): RecordKind<LogRepository<Item>> {
   return defineMonthlyKind<Item, LogRepository<Item>>(createLogRepository, definition);
 }
 
-/** Records with an `id` whose `date` the user can change, under one key a month. */
+/**
+ * Defines a kind that stores records with an `id` and an editable `date`, under one key for each
+ * month.
+ */
 export function defineMovableLog<Item extends { id: string; date: LocalDate }>(
   definition: ListDefinition<Item>,
 ): RecordKind<MovableLogRepository<Item>> {

@@ -39,7 +39,9 @@ function serializeData(data: unknown): string {
   return JSON.stringify(data).replaceAll(REPLACEMENT_CHARACTER, '\\ufffd');
 }
 
-/** Serializes one key at a time. `problem` says why `text` lacks something that the phone holds. */
+/**
+ * Serializes one key at a time. `problem` is set when `text` omits stored data that was unreadable.
+ */
 export async function createExportText(
   sharedDatabase: Database,
   exportedAt: Date,

@@ -5,7 +5,10 @@ import type { LocalDate } from '../schemas/datedRecord';
 import type { Database } from './database';
 import { createListRepository, type ListOptions, type ListRepository } from './listRepository';
 
-/** Dated records under one key a month (YYYY-MM), so that a write costs the same after ten years. */
+/**
+ * Stores dated records under one key for each month (YYYY-MM), so write cost is independent of
+ * history size.
+ */
 export interface LogRepository<Item> extends ListRepository<Item> {
   /** Returns the months that hold a record, oldest first. It reads no record. */
   listStoredMonths(): Promise<string[]>;

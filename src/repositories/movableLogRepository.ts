@@ -48,7 +48,10 @@ export function createMovableLogRepository<Item extends { id: string; date: Loca
     });
   }
 
-  /** Refuses a move that `finishPendingMove` could never complete, which would block every write. */
+  /**
+   * Rejects a move that `finishPendingMove` could never complete, because it would block every
+   * write.
+   */
   async function checkTargetMonth(item: Item): Promise<void> {
     const key = `${name}:${getMonth(item.date)}`;
     const stored = await database.inspectValue(key, z.array(z.unknown()));
@@ -83,7 +86,8 @@ export function createMovableLogRepository<Item extends { id: string; date: Loca
         if (getMonth(previous.date) === getMonth(item.date)) return shards.saveRecord(item);
         await checkTargetMonth(item);
         await journal.updateValue(() => ({ previousDate: previous.date, item }));
-        // The move is committed, so a failure here does not fail it: the next write repeats this.
+        // The journal already holds the move, so a failure is only logged. The next write retries
+        // it.
         await Promise.allSettled([finishPendingMove()]);
       }),
   };

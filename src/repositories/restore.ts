@@ -140,7 +140,8 @@ export async function restoreSections(
     await plan.applyPlan(selection, getListener(sectionIndex));
     if (name === 'practiceLogs') await markLoggedSituationsSeen(repositories);
   }
-  // Written last, so that an interrupted restore returns to the welcome, which offers it again.
+  // `firstRunCompleted` is written last, so that an interrupted restore relaunches on the Welcome
+  // screen.
   if (isFirstRun) await repositories.firstRunCompleted.updateValue(() => true);
   return results;
 }

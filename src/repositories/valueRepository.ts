@@ -6,7 +6,7 @@ export interface ValueRepository<Value> {
   /** Returns whether the key holds anything, readable or not. */
   hasValue(): Promise<boolean>;
   readValue(): Promise<Value | null>;
-  /** Tells a damaged or newer value from a missing one. It rejects when the read fails. */
+  /** Distinguishes a damaged or newer value from a missing one. It rejects when the read fails. */
   inspectValue(): Promise<StoredValue<Value>>;
   /** `change` receives the stored value, so an update never builds on stale state. */
   updateValue(change: (current: Value | null) => Value): Promise<Value>;

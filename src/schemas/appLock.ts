@@ -7,17 +7,20 @@ export const appLockSchema = z.object({
   pinHash: z.string().min(1),
   /** The app locks after this time in the background. */
   timeoutSeconds: z.number().int().positive(),
-  /** The `emergency` access level needs no PIN. */
+  /** When true, the `emergency` access level needs no PIN. */
   isEmergencyDataOpen: z.boolean(),
   isBiometricsEnabled: z.boolean(),
-  /** The wrong PINs since the last correct one. */
+  /** Counts the wrong PINs since the last correct one. */
   failures: z.object({ count: z.number().int().positive(), lastAt: instantSchema }).nullable(),
 });
 
-/** "Esqueci o PIN". It has its own key, so that it also removes a damaged lock. */
+/**
+ * Describes a PIN reset ("Esqueci o PIN"). It has its own key, so that it can remove a damaged
+ * lock.
+ */
 export const lockResetSchema = z.object({
   requestedAt: instantSchema,
-  /** Null during the wait. */
+  /** Null while the reset is pending. */
   removedAt: instantSchema.nullable(),
   isNoticeDismissed: z.boolean(),
 });

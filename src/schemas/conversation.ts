@@ -20,7 +20,7 @@ const scriptSchema = z.object({
   details: linesSchema,
   exchanges: z.array(z.object({ prompt: lineSchema, reply: lineSchema })).max(LINE_MAX_COUNT),
   closingLines: linesSchema,
-  /** With null, the message consists of `openingLines`. */
+  /** When it is null, the message is built from `openingLines`. */
   message: createTextSchema(MESSAGE_MAX_LENGTH).nullable(),
 });
 

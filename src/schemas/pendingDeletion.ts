@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-/** The part of "delete all" that has not finished. It is the one value that survives the deletion. */
+/** Records the unfinished part of "delete all". It is the only key that the deletion keeps. */
 export const pendingDeletionSchema = z.enum(['phoneAndServer', 'server']);
 
 export type PendingDeletion = z.infer<typeof pendingDeletionSchema>;

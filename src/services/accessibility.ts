@@ -10,7 +10,7 @@ export interface Accessibility {
 }
 
 export const deviceAccessibility: Accessibility = {
-  // Without the queue, iOS cuts off the announcement that it is speaking.
+  // Without `queue`, iOS interrupts the current announcement.
   announceMessage: (message) =>
     AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
   watchReducedMotion(handler) {

@@ -21,7 +21,7 @@ import type { ScreenPrivacy } from './screenPrivacy';
 import type { Speech } from './speech';
 import type { TextSharing } from './textSharing';
 
-/** Everything outside the app's own code. An entry point builds it and passes it to `App`. */
+/** Holds every device and network dependency. An entry point builds it and passes it to `App`. */
 export interface AppServices {
   accessibility: Accessibility;
   audio: Audio;

@@ -12,7 +12,10 @@ export type BiometricResult = 'accepted' | 'cancelled' | 'failed';
 export interface Biometrics {
   /** Returns whether the phone has a strong biometric enrolled. */
   checkAvailability(): Promise<boolean>;
-  /** Shows the system prompt. It never accepts the phone's passcode, which relatives may know. */
+  /**
+   * Shows the biometric prompt. The device passcode is never accepted, because relatives may know
+   * it.
+   */
   authenticateUser(): Promise<BiometricResult>;
 }
 

@@ -22,7 +22,7 @@ const PRINT_OPTIONS = { width: 595, height: 842, textZoom: 100 };
 
 export interface PickedFile {
   sizeBytes: number;
-  /** Works once, because it deletes the copy that the iOS picker made. */
+  /** Can be called only once, because it deletes the copy that the iOS picker made. */
   readText(): Promise<string>;
 }
 

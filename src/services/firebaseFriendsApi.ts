@@ -8,7 +8,7 @@ import { convertToFriendsApiError, isAccountDeletedError } from './firebaseError
 import { type FriendsApi, FriendsApiError } from './friendsApi';
 import { runWithDeadline } from './friendsApiDeadline';
 
-/** Calls `getClients` once, on first use, so Firebase costs nothing at start-up. */
+/** Calls `getClients` once, on first use, so that Firebase is not initialized at start-up. */
 export function createFirebaseFriendsApi(getClients: () => FirebaseClients): FriendsApi {
   let clients: FirebaseClients | undefined;
   let deletionCount = 0;
@@ -48,7 +48,7 @@ export function createFirebaseFriendsApi(getClients: () => FirebaseClients): Fri
       assertActive();
       return await action();
     } catch (error) {
-      // A cancelled operation leaves the session to `deleteAccount`, which still needs it.
+      // A cancelled operation must not sign out, because `deleteAccount` still needs the session.
       assertActive();
       if (isAccountDeletedError(error)) await endSession(user);
       throw error;

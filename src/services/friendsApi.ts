@@ -24,7 +24,7 @@ export class FriendsApiError extends Error {
 
 const RETRYABLE_CODES: FriendsApiErrorCode[] = ['timeout', 'unreachable', 'unauthenticated'];
 
-/** Returns false for a refusal, which an immediate retry would only repeat. */
+/** Returns false when the server rejected the request itself, so that a retry would fail again. */
 export function isRetryableError(error: unknown): boolean {
   return !(error instanceof FriendsApiError) || RETRYABLE_CODES.includes(error.code);
 }

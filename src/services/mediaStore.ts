@@ -27,7 +27,8 @@ function getPhotoFile(id: string): File {
 /** Downscales the image and re-encodes it, which drops EXIF data such as the location. */
 async function encodePhoto(uri: string): Promise<File> {
   const context = ImageManipulator.manipulate(uri);
-  // Each of these holds a native bitmap, so a batch of photos cannot wait for garbage collection.
+  // Each object holds a native bitmap, so it is released explicitly instead of by garbage
+  // collection.
   const nativeObjects: { release(): void }[] = [context];
   try {
     let image = await context.renderAsync();
@@ -62,7 +63,7 @@ export const deviceMediaStore: MediaStore = {
     if (file.exists) file.delete();
   },
   async removeAll() {
-    // The directory stays, because it carries the iCloud backup exclusion.
+    // The directory is kept, because the iCloud backup exclusion is an attribute of it.
     const directory = getPhotoDirectory();
     if (directory.exists) directory.list().forEach((entry) => entry.delete());
   },

@@ -17,8 +17,8 @@ const RECENTS_SETTING_MIN_API_LEVEL = 33;
 
 export interface ScreenPrivacy {
   /**
-   * Hides the app in the app switcher until the returned function is called. Before Android 13
-   * the only cover also blocks screenshots, so there a capturable screen gets none.
+   * Hides the app in the app switcher until the returned function is called. Before Android 13 that
+   * also blocks screenshots, so a capturable screen is not hidden there.
    */
   coverAppSwitcher(options: { isCapturable: boolean }): Unsubscribe;
 }

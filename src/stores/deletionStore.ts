@@ -31,21 +31,24 @@ export type DeletionStatus =
   | 'serverFailed'
   | 'finished';
 
-/** The end of the local part, which the replaced stores hand to the new ones. */
+/** Holds the result of the local deletion, which `restartApp` passes to the new stores. */
 export interface LocalDeletionResult {
   status: 'serverQueued' | 'localFailed';
-  /** When false, only memory holds the pending server part, and closing the app loses it. */
+  /** When false, the pending server deletion is only in memory, and is lost if the app closes. */
   isMarkerStored: boolean;
 }
 
 export interface DeletionState {
   status: DeletionStatus;
   isMarkerStored: boolean;
-  /** Whether the local part ended in this run. After a relaunch the phone may hold new data. */
+  /**
+   * True if the local deletion finished since this launch. After a relaunch, storage may hold new
+   * data.
+   */
   isPhoneEmptied: boolean;
   /** Runs at launch: purges the cached copies and continues from the stored marker. */
   resumeDeletion(): Promise<void>;
-  /** Deletes the local data and restarts the app, whose new stores delete the server's. */
+  /** Deletes the local data and recreates the stores, which then delete the server data. */
   deleteAll(): Promise<void>;
   /** Never rejects: a failure sets `serverFailed`. */
   resumeServerDeletion(options: { isOnline: boolean }): Promise<void>;
@@ -53,7 +56,7 @@ export interface DeletionState {
 
 const SERVER_WAITING_STATUSES: DeletionStatus[] = ['serverQueued', 'serverOffline', 'serverFailed'];
 
-/** While true, Friends stays closed and nothing may sign in. */
+/** While this returns true, Friends is unavailable and the app must not sign in. */
 export function selectIsDeletionPending({ status }: DeletionState): boolean {
   return status !== 'none' && status !== 'finished';
 }
@@ -72,7 +75,7 @@ async function runSteps(...steps: (() => Promise<unknown>)[]): Promise<boolean> 
   return isSuccessful;
 }
 
-/** Returns `files` such that no export or PDF is started after the deletion or outlives it. */
+/** Wraps `files`, so that no share starts during a deletion and a running one purges its file. */
 export function guardSharedFiles(files: Files, getState: () => DeletionState): Files {
   async function shareUnlessDeleting(
     fileName: string,
@@ -109,7 +112,8 @@ export function createDeletionStore({
     const stored = await pendingDeletion.inspectValue();
     isMarkerKnownSafe = stored.status !== 'valid' || stored.data !== 'phoneAndServer';
     if (stored.status === 'valid') return stored.data;
-    // A damaged marker does not show that the local part is unfinished, so it deletes nothing local.
+    // A damaged marker is treated as `server`, because it does not prove that local data must be
+    // deleted.
     return stored.status === 'missing' ? null : 'server';
   }
 
@@ -117,7 +121,10 @@ export function createDeletionStore({
     return runSteps(() => pendingDeletion.updateValue(() => marker));
   }
 
-  /** Two keys stay until the rest is gone, so that remaining data is neither hidden nor unlocked. */
+  /**
+   * `firstRunCompleted` and `appLock` are kept until last, so a partial deletion neither hides nor
+   * unlocks data.
+   */
   function deleteRecordsAndPhotos(): Promise<boolean> {
     return runSteps(
       () => database.removeAllKeys(['pendingDeletion', 'firstRunCompleted', 'appLock']),
@@ -127,7 +134,7 @@ export function createDeletionStore({
 
   async function deleteLocalData(): Promise<LocalDeletionResult> {
     if (!(await writeMarker('phoneAndServer'))) {
-      // The disk may be full, so this makes room for the marker.
+      // The disk may be full, so the records are deleted to free space for the marker.
       await deleteRecordsAndPhotos();
       await writeMarker('phoneAndServer');
     }
@@ -140,7 +147,7 @@ export function createDeletionStore({
       return { status: 'localFailed', isMarkerStored: true };
     }
 
-    // The marker must leave `phoneAndServer`, or the next launch would delete new data.
+    // Sets `pendingDeletion` to `server`, so that the next launch does not delete local data again.
     const isMarkerStored = await writeMarker('server');
     const isMarkerSafe = isMarkerStored || (await runSteps(pendingDeletion.removeValue));
     return {
@@ -172,16 +179,19 @@ export function createDeletionStore({
       if (!isOnline) return;
 
       const isServerDeleted = await runSteps(() => services.friendsApi.deleteAccount());
-      // A second "delete all" may have started meanwhile, and then owns the marker and the status.
+      // A second "delete all" may have started meanwhile. This run must not change its marker or
+      // status.
       const isCurrent = (): boolean => get().status === 'deletingServer';
-      // Friends opens only without the marker, or the next launch would delete the new identity.
+      // The status is `finished` only once the marker is removed, or the next launch would delete a
+      // new account.
       const isFinished =
         isServerDeleted && isCurrent() && (await runSteps(pendingDeletion.removeValue));
       if (isCurrent()) set({ status: isFinished ? 'finished' : 'serverFailed' });
     },
   }));
 
-  // No data is written that this deletion, or its resumption at the next launch, would delete.
+  // Rejects writes while the local deletion is running or due to resume, because it would delete
+  // them.
   database.setWriteGuard(async (key) => {
     if (key === 'pendingDeletion') return true;
     if (!isMarkerKnownSafe) await readMarker();

@@ -28,7 +28,7 @@ export function defineDraft<Value>(): DraftKind<Value> {
 
 /** Unsaved input, kept in memory so that Back loses nothing. It is never written to storage. */
 export interface DraftState {
-  /** Every draft is keyed by this object, so none outlives the app's stores. */
+  /** Drafts are keyed by this object, so recreating the stores discards them. */
   scope: object;
 }
 

@@ -14,7 +14,7 @@ export interface FavoritePersonState {
   /** Null when there is no photo or its file is missing. */
   photoUri: string | null;
   loadPerson(): Promise<void>;
-  /** A photo that cannot be stored does not fail the save: the previous photo stays. */
+  /** If the photo cannot be stored, the texts are still saved and the previous photo is kept. */
   savePerson(input: FavoritePersonInput): Promise<{ hasPhotoFailed: boolean }>;
   removePerson(): Promise<void>;
 }

@@ -4,10 +4,10 @@ import type { CallServer } from './friendsClient';
 import type { FriendsSync } from './friendsSync';
 import type { StoreContext } from './storeContext';
 
-/** One tap on a control, with its retries. It is in the store so that it outlives the screen. */
+/** Tracks one action and its retries. It is kept in the store, so that it survives an unmount. */
 export interface Attempt<Action extends FriendsAction = FriendsAction> {
   action: Action;
-  /** Belongs to this attempt and its retries only. */
+  /** Is the same on every retry of this attempt, so that the server performs it once. */
   requestId: string;
   status: 'pending' | 'succeeded' | 'failed';
   result?: ActionResult;
@@ -42,8 +42,9 @@ function hasTakenEffect(action: FriendsAction, { profile, friends }: FriendsList
 }
 
 /**
- * Updates `attempts` to a refreshed `list`. A failed attempt whose effect is in `list` lost only its
- * response, so it has succeeded. Attempts about people who are not in `list` are dropped.
+ * Reconciles `attempts` with a refreshed `list`. A failed attempt whose effect is in `list` is
+ * marked `succeeded`, because only its response was lost. Attempts about former friends are
+ * removed.
  */
 export function reconcileAttempts(attempts: Attempt[], list: FriendsList): Attempt[] {
   return attempts

@@ -16,7 +16,7 @@ export interface FriendsState
   receiveSignal(signal: Signal): void;
   /** Stores the consent, then creates the profile. It rejects only if the write fails. */
   acceptIntroduction(): Promise<void>;
-  /** Ends the notices of everything that `friend` has done so far. */
+  /** Marks every current event of `friend` as seen. */
   markSeen(friend: Friend): void;
   dismissListReset(): void;
 }

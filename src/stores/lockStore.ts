@@ -28,13 +28,16 @@ export interface LockState {
   checkedAtMs: number;
   /** Does nothing after a successful read. Never rejects: a failure sets `read_failed`. */
   loadLock(): Promise<void>;
-  /** Ends a retry delay or a reset wait whose time has come. Never rejects. */
+  /** Ends an expired retry delay, and removes the lock if its reset is due. Never rejects. */
   checkDeadlines(): Promise<void>;
   handleForegroundChange(isForeground: boolean): void;
   lockApp(): void;
-  /** A correct `pin` unlocks the app and cancels the reset wait. A delay refuses every PIN. */
+  /**
+   * A correct `pin` unlocks the app and cancels a pending reset. During a retry delay, it returns
+   * false.
+   */
   verifyPin(pin: string): Promise<boolean>;
-  /** It does not cancel the reset wait, which a user who forgot the PIN still needs. */
+  /** Does not cancel a pending reset, because a user who forgot the PIN still needs it. */
   unlockWithBiometrics(): Promise<BiometricResult>;
   savePin(pin: string, options?: Partial<LockOptions>): Promise<void>;
   updateOptions(options: Partial<LockOptions>): Promise<void>;
@@ -75,7 +78,10 @@ export function createLockStore({ services, repositories }: StoreContext): Store
       set({ reset });
     }
 
-    /** After a failed write the count holds in memory, so that a full disk locks nobody out. */
+    /**
+     * After a failed write the count is kept in memory, so that a full disk does not prevent
+     * unlocking.
+     */
     async function saveFailures(lock: AppLock, failures: AppLock['failures']): Promise<void> {
       await appLock
         .updateValue(() => ({ ...lock, failures }))
@@ -87,7 +93,10 @@ export function createLockStore({ services, repositories }: StoreContext): Store
       set({ status: 'missing', lock: null, backgroundStart: null });
     }
 
-    /** A start time in the future shows that the clock moved back, and restarts from `now`. */
+    /**
+     * A stored start time in the future means that the clock moved backwards, so it is reset to
+     * `now`.
+     */
     async function applyDeadlines(): Promise<void> {
       const now = clock.getNow();
       const nowText = now.toISOString();
@@ -176,7 +185,8 @@ export function createLockStore({ services, repositories }: StoreContext): Store
           const { lock } = get();
           if (!lock || selectRetryTimeMs(get()) !== null) return false;
 
-          // The attempt is stored before its result is known, so closing the app does not undo it.
+          // The attempt is stored as a failure before the check, so that closing the app cannot
+          // reset the count.
           const count = (lock.failures?.count ?? 0) + 1;
           const failures = { count, lastAt: clock.getNow().toISOString() };
           await saveFailures(lock, failures);
@@ -201,7 +211,7 @@ export function createLockStore({ services, repositories }: StoreContext): Store
         mutex.runExclusive(async () => {
           const salt = random.createId();
           const pinHash = await hashPin(pin, salt);
-          // An earlier wait must not remove the new lock.
+          // Cancels a pending reset, which would otherwise remove the new lock.
           await saveReset(null);
           await lockOffered.updateValue(() => true);
           const previous = get().lock ?? DEFAULT_LOCK_OPTIONS;

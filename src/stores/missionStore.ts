@@ -33,7 +33,10 @@ export function createMissionStore({ repositories }: StoreContext): StoreApi<Mis
       set(({ recordsByDate }) => ({ recordsByDate: { ...recordsByDate, [date]: record } }));
     }
 
-    /** Applies `change` to the stored record, so that concurrent actions build on each other. */
+    /**
+     * Applies `change` to the stored record, so that concurrent actions do not overwrite each
+     * other.
+     */
     async function updateRecord(date: LocalDate, change: MissionChange): Promise<void> {
       const missions = getMissions();
       let record = change(missions, createDailyMission(missions, date));

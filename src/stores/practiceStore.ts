@@ -49,7 +49,7 @@ export function createPracticeStore({
       async logChoice(choice) {
         const log = { ...createDatedRecord(services), ...choice };
         const seenIds = listSeenIds([log]);
-        // The situation counts as seen before the write, so that practice continues on a full disk.
+        // `seenIds` is updated before the write, so that practice continues when the disk is full.
         addSeenIds(seenIds);
         await repositories.practiceLogs.saveRecord(log);
         const storedIds = await readSeenIds();

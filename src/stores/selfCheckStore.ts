@@ -29,7 +29,7 @@ export function createSelfCheckStore({
 }: StoreContext): StoreApi<SelfCheckState> {
   const { selfChecks, selfCheckAttempt } = repositories;
 
-  /** A result dated in the future counts only when no other exists. */
+  /** Returns the latest result. One dated in the future is returned only when no other exists. */
   async function readLatestSelfCheck(): Promise<SelfCheck | null> {
     const now = services.clock.getNow();
     const items: SelfCheck[] = [];
@@ -70,7 +70,8 @@ export function createSelfCheckStore({
       async loadSelfChecks() {
         const stored = await selfCheckAttempt.readValue();
         await get().loadLatestSelfCheck();
-        // A failed removal leaves the attempt of a saved result in storage.
+        // A failed removal can leave a stored attempt whose result is already saved, so that one is
+        // ignored.
         if (!get().attempt && stored?.id !== get().latest?.id) set({ attempt: stored });
       },
       startAttempt: (seed) => void saveAttempt(getAttempt(seed)),

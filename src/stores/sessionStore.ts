@@ -43,7 +43,7 @@ export function createSessionStore({
     ]);
   }
 
-  /** Only a successful read that finds nothing leads to first run, which writes the companion. */
+  /** Returns false after a failed read, because first run would overwrite the stored companion. */
   async function readIsFirstRun(): Promise<boolean> {
     try {
       return !(await repositories.firstRunCompleted.hasValue());
@@ -53,7 +53,7 @@ export function createSessionStore({
     }
   }
 
-  /** A failure is silent: the next launch, or the first use of Friends, signs in again. */
+  /** A failure is only logged: the next launch, or the first use of Friends, signs in again. */
   async function signInSilently(): Promise<void> {
     if (selectIsDeletionPending(deletion.getState())) return;
     try {
@@ -85,7 +85,8 @@ export function createSessionStore({
     reloadSession: loadHomeData,
     async saveFirstRun(nickname, species) {
       if (nickname) await settings.getState().updateSettings({ nickname });
-      // First run repeats if its marker was never written, and the user may have edited since.
+      // First run repeats if `firstRunCompleted` was never written, so stored companion traits are
+      // kept.
       const stored = completeCompanion(await repositories.companion.readFields());
       await companion
         .getState()

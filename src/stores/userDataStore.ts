@@ -34,7 +34,7 @@ export interface RestorePreview extends Pick<ExportFile, 'exportedAt' | 'isCompl
 
 export interface RestoreOutcome {
   results: SectionResult[];
-  /** The file has the reminder on, and the phone still has it off. */
+  /** True when the file enables the reminder, but the stored setting remains disabled. */
   isReminderLeftOff: boolean;
 }
 

@@ -15,7 +15,7 @@ const LARGE_TEXT_ORB_MIN_SIZE = 280;
 const ORB_WINDOW_HEIGHT_RATIO = 0.38;
 const PORTRAIT_SIZE_RATIO = 0.25;
 
-/** The orb and the companion. It marks each phase by speech and, if chosen, by vibration. */
+/** Renders the orb and the companion. Each phase is announced and, if enabled, vibrates. */
 export function BreathingGuide({ state }: { state: BreathingProgress }): ReactElement {
   const { height } = useWindowDimensions();
   const { isLargeText } = useAppearance();

@@ -8,7 +8,7 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { BreathingGuide } from './BreathingGuide';
 
-/** Breathing outside the SOS tab, which the user can stop at any moment. */
+/** Renders the breathing exercise for routes other than SOS, with a stop button. */
 export function BreathingView({ onStop }: { onStop(): void }): ReactElement {
   const state = useBreathing();
   const { isLargeText } = useAppearance();

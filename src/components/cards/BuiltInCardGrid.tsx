@@ -16,7 +16,6 @@ const MAX_COLUMN_COUNT = 3;
 /** The width that the longest word of a label needs at a text scale of 1. */
 const TILE_MIN_WIDTH = 98;
 
-/** Each tile has an icon and a few words, and one tap shows its full text. */
 export function BuiltInCardGrid({ cardIds }: { cardIds: readonly GridCardId[] }): ReactElement {
   const navigation = useNavigation();
   const { textScale } = useAppearance();

@@ -6,7 +6,6 @@ import { translate } from '../../i18n/translate';
 import { ListRow } from '../ui/ListRow';
 import { CARD_ICONS } from './cardIcons';
 
-/** A built-in card that is listed above the grid. */
 export function BuiltInCardRow({ cardId }: { cardId: BuiltInCardId }): ReactElement {
   const navigation = useNavigation();
   return (

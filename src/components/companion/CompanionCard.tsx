@@ -17,11 +17,10 @@ interface CompanionCardProps extends PropsWithChildren {
   scene: CompanionSceneId;
   title?: string;
   titleVariant?: TextVariant;
-  /** Each increase makes the companion react. */
+  /** Each increment plays the companion's reaction animation. */
   eventCount?: number;
 }
 
-/** A card that shows the companion in `scene` above `title` and `children`. */
 export function CompanionCard({
   scene,
   title,

@@ -14,7 +14,7 @@ interface InteractiveCompanionProps {
   eventCount?: number;
 }
 
-/** The user's companion. It answers a tap with a short wag and blink, and is otherwise still. */
+/** Renders the user's companion, which plays a short wag and blink animation on each tap. */
 export function InteractiveCompanion({
   height,
   pose,

@@ -37,7 +37,6 @@ function FurSwatch({ index }: { index: number }): ReactElement {
   );
 }
 
-/** A radio group of the nine colours or the nine accessories, each with its name. */
 export function TraitPicker({ trait, appearance, onChange }: TraitPickerProps): ReactElement {
   const { textScale } = useAppearance();
   return (

@@ -18,7 +18,7 @@ interface CompanionEditor {
 
 export function useCompanionEditor(): CompanionEditor {
   const { companion, updateCompanion } = useCompanionStore((state) => state);
-  // A chosen value can equal a default, so the stored values alone do not identify every choice.
+  // A chosen value can equal the default, so a draft records which traits the user chose.
   const draftTraits = useDraft(CHOSEN_TRAITS_DRAFT, []);
   const chosenTraits = [...new Set([...draftTraits.value, ...listCustomTraits(companion)])];
 

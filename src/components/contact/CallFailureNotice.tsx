@@ -4,7 +4,9 @@ import { formatPhoneNumber } from '../../domain/common/phoneNumber';
 import { translate } from '../../i18n/translate';
 import { Notice } from '../ui/Notice';
 
-/** Gives the number to dial. It names no cause, because iOS also rejects a cancelled call. */
+/**
+ * Shows `phone` for manual dialling. It names no cause, because iOS also rejects a cancelled call.
+ */
 export function CallFailureNotice({ phone }: { phone: string }): ReactElement {
   return <Notice message={translate('contact.callFailed', { number: formatPhoneNumber(phone) })} />;
 }

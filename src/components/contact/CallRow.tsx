@@ -12,7 +12,7 @@ interface CallRowProps extends Pick<
   phone: string;
 }
 
-/** A row of a `RowGroup` that calls `phone`, with its failure directly below it. */
+/** Renders a `RowGroup` row that calls `phone`, and shows a failure below it. */
 export function CallRow({ phone, ...rowProps }: CallRowProps): ReactElement {
   const call = useCall(phone);
   return (

@@ -15,7 +15,7 @@ import { Notice } from '../ui/Notice';
 import { TextLink } from '../ui/TextLink';
 
 interface ReadyMessageProps {
-  /** E.164. Without it, only the share sheet is offered. */
+  /** The recipient's number, in E.164. Without it, only the share sheet is offered. */
   phone?: string;
   /** `company` asks for a conversation and does not mention a crisis. */
   purpose?: 'support' | 'company';
@@ -54,7 +54,7 @@ function DirectButtons({ phone, text }: { phone: string; text: string }): ReactE
   );
 }
 
-/** A message that needs no typing, and the ways to send it. */
+/** Shows a predefined message with buttons that send it by WhatsApp, SMS or the share sheet. */
 export function ReadyMessage({ phone, purpose = 'support' }: ReadyMessageProps): ReactElement {
   const { textSharing } = useServices();
   const text = translate(`contact.message.${purpose}`);

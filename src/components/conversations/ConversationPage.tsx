@@ -23,7 +23,6 @@ import { LinesCard } from './LinesCard';
 import { PageActions } from './PageActions';
 import { ReplyRows } from './ReplyRows';
 
-/** The page that the user reads during the conversation. */
 export function ConversationPage({ conversation }: { conversation: Conversation }): ReactElement {
   const { id: conversationId, title, phone, details } = conversation;
   const navigation = useNavigation();

@@ -10,7 +10,7 @@ import { ListRow } from '../ui/ListRow';
 
 const SUBTITLE_VALUE_COUNT = 3;
 
-/** Opens one of the user's conversations. Its blanks distinguish two from the same template. */
+/** Opens `conversation`. The subtitle lists its `blankValues`, which distinguish equal titles. */
 export function ConversationRow({ conversation }: { conversation: Conversation }): ReactElement {
   const navigation = useNavigation();
   const isPinned = useConversationStore(({ pinnedId }) => pinnedId === conversation.id);

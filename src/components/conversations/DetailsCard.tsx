@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { translate } from '../../i18n/translate';
 import { AppText } from '../ui/AppText';
 
-/** The things and facts to have at hand. It renders nothing when `details` is empty. */
+/** Lists `details`, and renders nothing when there are none. */
 export function DetailsCard({ details }: { details: readonly string[] }): ReactElement | null {
   if (details.length === 0) return null;
   return (

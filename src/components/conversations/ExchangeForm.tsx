@@ -12,7 +12,7 @@ import { TextField } from '../ui/TextField';
 const EXCHANGE_DRAFT = defineDraft<Exchange>();
 const LINE_RULES = { maxLength: LINE_MAX_LENGTH };
 
-/** Writes what the other person may say and the reply to it. */
+/** Edits the `prompt` and the `reply` of one exchange. */
 export function ExchangeForm({
   draftId,
   item,

@@ -12,7 +12,7 @@ interface LinesCardProps {
   isHero?: boolean;
 }
 
-/** A titled group of the user's lines. It renders nothing when `lines` is empty. */
+/** Renders `lines` under `heading`, and nothing when `lines` is empty. */
 export function LinesCard({ heading, lines, isHero = false }: LinesCardProps): ReactElement | null {
   if (lines.length === 0) return null;
   const content = (

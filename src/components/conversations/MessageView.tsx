@@ -87,7 +87,10 @@ function MessagePreview({ text, phone, onEdit }: MessagePreviewProps): ReactElem
   );
 }
 
-/** The request as a written message. The form opens by itself for a draft or an empty message. */
+/**
+ * Shows the conversation as a message. It starts in edit mode if a draft exists or the text is
+ * empty.
+ */
 export function MessageView({ conversation }: { conversation: Conversation }): ReactElement {
   const updateConversation = useConversationStore((state) => state.updateConversation);
   const { closeScreen } = useRouteActions();

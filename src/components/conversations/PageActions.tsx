@@ -16,7 +16,6 @@ import { ActionRow } from '../ui/ActionRow';
 import { StatusLine } from '../ui/StatusLine';
 import { TextLink } from '../ui/TextLink';
 
-/** The links below the title of a conversation: edit, rehearse and pin. */
 export function PageActions({ conversation }: { conversation: Conversation }): ReactElement {
   const navigation = useNavigation();
   const { conversations, pinnedId, setPinnedId } = useConversationStore((state) => state);

@@ -7,7 +7,7 @@ import { useConversationStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import { ListRow } from '../ui/ListRow';
 
-/** Home's link to the pinned conversation. It renders nothing when none is pinned. */
+/** Links Home to the pinned conversation. It renders nothing when none is pinned. */
 export function PinnedConversationRow(): ReactElement | null {
   const navigation = useNavigation();
   useLoadOnFocus(useConversationStore((state) => state.loadPinnedConversation));

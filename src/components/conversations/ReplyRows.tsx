@@ -12,13 +12,13 @@ import { ScrollTarget } from '../ui/ScrollTarget';
 import { Touchable } from '../ui/Touchable';
 import { ScriptLine } from './ScriptLine';
 
-/** The rows that every conversation has, as keys of `conversations.repair`. */
+/** Every conversation appends these rows. The values are keys of `conversations.repair`. */
 const REPAIR_ROWS = [
   { label: 'unclear', replies: ['repeat', 'slowDown'] },
   { label: 'pause', replies: ['wait', 'callBack', 'resume'] },
 ] as const;
 
-/** Rows open independently, so that a tap never moves the row under the finger. */
+/** Each row expands independently, so that a tap never moves the tapped row. */
 function ReplyRow({ label, replies }: { label: string; replies: string[] }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -45,7 +45,7 @@ function ReplyRow({ label, replies }: { label: string; replies: string[] }): Rea
   );
 }
 
-/** What the other person may say, in rows that open to the reply. */
+/** Renders each exchange as a row that shows its `prompt` and expands to its `reply`. */
 export function ReplyRows({ exchanges }: { exchanges: readonly Exchange[] }): ReactElement {
   return (
     <View className="gap-2">

@@ -57,7 +57,9 @@ function LinesEditor({ conversation, part }: LinesEditorProps): ReactElement {
   );
 }
 
-/** Rewrites, adds, removes and reorders lines. Each change is saved by itself. */
+/**
+ * Edits, adds, removes and reorders the lines of `conversation`. Each change is saved immediately.
+ */
 export function ScriptEditor({ conversation }: { conversation: Conversation }): ReactElement {
   const { id: conversationId, title, exchanges } = conversation;
   const navigation = useNavigation();

@@ -12,7 +12,7 @@ interface ScriptLineProps {
   className?: string;
 }
 
-/** Words that the user says, in large text. A tap shows them in the full-screen display. */
+/** Renders one line of the script. A tap opens `text` in `CardDisplay`. */
 export function ScriptLine({ text, color, className = '' }: ScriptLineProps): ReactElement {
   const navigation = useNavigation();
   return (

@@ -16,7 +16,9 @@ import { TextField } from '../ui/TextField';
 import { LinesCard } from './LinesCard';
 import { type SetupOptions, useSetupForm } from './useSetupForm';
 
-/** The blanks, title and phone number of a conversation, with its opening as it will read. */
+/**
+ * Edits the blanks, title and phone number of a conversation, with a preview of its opening lines.
+ */
 export function SetupView(options: SetupOptions): ReactElement {
   const { template, isNew } = options;
   const { form, preview } = useSetupForm(options);

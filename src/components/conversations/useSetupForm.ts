@@ -27,11 +27,10 @@ export interface SetupOptions {
 
 interface SetupForm {
   form: Form<SetupFields, FieldName>;
-  /** The conversation as the current fields would save it. */
+  /** Holds the conversation that submitting the current fields would save. */
   preview: Conversation;
 }
 
-/** The form of a conversation's title, phone number and template blanks. */
 export function useSetupForm({ conversation, template, isNew, onSaved }: SetupOptions): SetupForm {
   const saveConversation = useConversationStore((state) => state.saveConversation);
   const blankNames = template?.blanks.map(({ name }) => name) ?? [];

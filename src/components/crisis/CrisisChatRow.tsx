@@ -9,7 +9,10 @@ import { translate } from '../../i18n/translate';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 
-/** Opens the chat. The app cannot tell whether it is open, so the alternatives await the return. */
+/**
+ * Opens the CVV chat. Its availability is unknown, so a notice with alternatives follows each
+ * opening.
+ */
 export function CrisisChatRow(): ReactElement {
   const { dialer } = useServices();
   const [wasOpened, setWasOpened] = useState(false);

@@ -6,7 +6,9 @@ import { ReadyMessage } from '../contact/ReadyMessage';
 import { ListRow } from '../ui/ListRow';
 import { ScrollTarget } from '../ui/ScrollTarget';
 
-/** Expands to the ready message for `contact`, or for anyone when there is none. */
+/**
+ * Expands to the predefined message for `contact`, or to the share sheet option without a contact.
+ */
 export function WriteToContactRow({
   contact,
 }: {

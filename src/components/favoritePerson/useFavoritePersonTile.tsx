@@ -18,7 +18,7 @@ interface FavoritePersonTile {
 export function useFavoritePersonTile(): FavoritePersonTile {
   const navigation = useNavigation();
   const { person, photoUri, loadStatus, isLocked } = useFavoritePerson();
-  // A pending or failed read, or the lock, must not look like an empty value.
+  // A pending read, a failed read and the lock must not be displayed as an unset person.
   const isUnset = loadStatus === 'ready' && !isLocked && !person;
 
   return {

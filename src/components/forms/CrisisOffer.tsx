@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { translate } from '../../i18n/translate';
 import { Notice } from '../ui/Notice';
 
-/** Offers Crisis beside a text that has a sign of crisis. It neither scrolls nor is announced. */
+/** Shows a link to Crisis for text with a crisis signal. It neither scrolls nor is announced. */
 export function CrisisOffer({ onOpenCrisis }: { onOpenCrisis(): void }): ReactElement {
   return (
     <Notice

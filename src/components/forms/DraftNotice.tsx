@@ -5,7 +5,7 @@ import type { DraftStatus } from '../../hooks/useDraft';
 import { translate } from '../../i18n/translate';
 import { Notice } from '../ui/Notice';
 
-/** Says that a reopened form has unsaved changes, and discards them. It goes above the fields. */
+/** Shows that `draft` was restored, with a control that discards it. Render it above the fields. */
 export function DraftNotice({
   draft,
 }: {

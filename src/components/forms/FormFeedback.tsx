@@ -8,7 +8,9 @@ import { Notice } from '../ui/Notice';
 import { ScrollTarget } from '../ui/ScrollTarget';
 import { CrisisOffer } from './CrisisOffer';
 
-/** A form's offer of support, its explanation after Crisis and its save error. It follows the fields. */
+/**
+ * Shows the crisis offer, the notice after Crisis and the save error. Render it below the fields.
+ */
 export function FormFeedback({ form }: { form: FormStatus }): ReactElement {
   const { hasSignal, hasOpenedCrisis, openCrisis } = form.crisis;
   const isFocused = useIsScreenFocused();

@@ -15,7 +15,6 @@ interface ListItemFormCardProps extends PropsWithChildren {
   onClose(): void;
 }
 
-/** The card and buttons around the fields of one item of a `ListEditor`. */
 export function ListItemFormCard({
   form,
   isNew,

@@ -6,7 +6,7 @@ import { TextListItemForm } from './TextListItemForm';
 
 interface TextListEditorProps extends ListProps<string> {
   maxLength: number;
-  /** By default nothing is checked, because a surrounding `useForm` checks on its submission. */
+  /** The default is `ignore`, because a surrounding `useForm` checks the items on submission. */
   crisisPolicy?: CrisisPolicy;
 }
 

@@ -14,7 +14,6 @@ interface TextListItemFormProps extends ListItemFormProps<string> {
   crisisPolicy: CrisisPolicy;
 }
 
-/** Writes one item of a `TextListEditor`. */
 export function TextListItemForm({
   item,
   onSubmit,

@@ -16,7 +16,7 @@ interface TextListRowProps extends PropsWithChildren {
   onRemove(): void;
 }
 
-/** An item of a `ListEditor`. `children` are further controls, which put all below the text. */
+/** Renders an item of a `ListEditor`. With `children`, the controls move below the text. */
 export function TextListRow({
   text,
   detail,

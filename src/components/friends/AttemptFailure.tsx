@@ -9,12 +9,12 @@ import { describeFriendsError } from './describeFriendsError';
 
 interface AttemptFailureProps {
   attempt: Attempt | undefined;
-  /** Replaces the sentence that names what was not confirmed. */
+  /** Replaces the default first sentence of the message, which names the unconfirmed action. */
   subject?: string;
   onRetrySuccess?(): void;
 }
 
-/** Says why `attempt` failed. If a retry can help, it stays until it is retried or closed. */
+/** Shows why `attempt` failed. A retryable failure stays until the user retries or dismisses it. */
 export function AttemptFailure({
   attempt,
   subject,

@@ -13,7 +13,7 @@ import { AttemptFailure } from './AttemptFailure';
 import { ServerButton } from './ServerButton';
 import { useAttempt } from './useAttempt';
 
-/** Names who has done today's mission, and says nothing of who has not. */
+/** Shows today's duo mission and who has completed it. It never shows who has not. */
 export function DuoMissionCard({
   friend: { id: friendId, duo },
   name,

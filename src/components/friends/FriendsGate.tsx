@@ -14,7 +14,10 @@ import { describeFriendsError } from './describeFriendsError';
 import { FriendsIntroduction } from './FriendsIntroduction';
 import { FriendsOverview } from './FriendsOverview';
 
-/** Refreshes an old list on focus, shows why Friends is unavailable, and passes the list to `children`. */
+/**
+ * Refreshes a stale list on focus, shows why Friends is unavailable, and passes the list to
+ * `children`.
+ */
 export function FriendsGate({
   children,
 }: {

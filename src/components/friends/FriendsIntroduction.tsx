@@ -9,7 +9,9 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { FriendsFacts } from './FriendsFacts';
 
-/** Says what friends and the server will see. No callable is invoked before it is accepted. */
+/**
+ * Explains which data friends and the server receive. No callable is invoked before its acceptance.
+ */
 export function FriendsIntroduction(): ReactElement {
   const accept = useAction(useFriendsStore((state) => state.acceptIntroduction));
   return (

@@ -15,7 +15,9 @@ import { Icon } from '../ui/Icon';
 import { joinLabels } from '../ui/joinLabels';
 import { useUnseenEvents } from './useUnseenEvents';
 
-/** Names everyone who has done something unseen, in one sentence for each kind of event. */
+/**
+ * Shows one sentence for each kind of unseen event, with the names of the friends who caused it.
+ */
 export function FriendsNews(): ReactElement | null {
   const navigation = useNavigation();
   const { isLargeText } = useAppearance();

@@ -26,7 +26,7 @@ export function InvitationView({
   const startAttempt = useFriendsStore((state) => state.startAttempt);
   const isOnline = useFriendsStore((state) => state.isOnline);
   const renewal = useAttempt('renewExpiredCode');
-  // The phone's clock can be wrong, so the code that the server returns to a renewal is valid.
+  // The device clock can be wrong, so a code that a renewal returned is never treated as expired.
   const isExpired =
     renewal?.status !== 'succeeded' && isInvitationExpired(invitation, clock.getNow().getTime());
 

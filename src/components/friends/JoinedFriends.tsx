@@ -13,7 +13,9 @@ import { FriendRow } from './FriendRow';
 export const POLL_INTERVAL_MS = 10_000;
 export const POLL_MAX_COUNT = 18;
 
-/** Polls for a few minutes while its screen is in view, and shows who joined since it mounted. */
+/**
+ * Polls up to `POLL_MAX_COUNT` times while visible, and lists the friends added since it mounted.
+ */
 export function JoinedFriends({ friends }: { friends: Friend[] }): ReactElement | null {
   const refreshFriends = useFriendsStore((state) => state.refreshFriends);
   const [initialFriends] = useState(friends);

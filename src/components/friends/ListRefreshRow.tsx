@@ -9,7 +9,7 @@ import { translate } from '../../i18n/translate';
 import { AppText } from '../ui/AppText';
 import { TextLink } from '../ui/TextLink';
 
-/** Says how old the list is, and refreshes it. */
+/** Shows the time of the last refresh, with a link that refreshes the list. */
 export function ListRefreshRow(): ReactElement {
   const refreshedAtMs = useFriendsStore((state) => state.refreshedAtMs);
   const isRefreshing = useFriendsStore((state) => state.isRefreshing);

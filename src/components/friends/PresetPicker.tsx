@@ -19,7 +19,7 @@ const PRESET_DRAFT = defineDraft<number | null>();
 
 const COLLAPSED_PRESET_COUNT = 3;
 
-/** Selecting a preset sends nothing: the button below the list does. */
+/** Selecting a preset only updates a draft. The send button sends it. */
 export function PresetPicker({ friendId, name }: { friendId: string; name: string }): ReactElement {
   const startAttempt = useFriendsStore((state) => state.startAttempt);
   const today = useToday();

@@ -8,7 +8,7 @@ interface ServerButtonProps extends ComponentProps<typeof Button> {
   isPending?: boolean;
 }
 
-/** A button that needs the server: it is disabled offline and while its call is pending. */
+/** Renders a button that is disabled while the device is offline or `isPending` is true. */
 export function ServerButton({
   label,
   isPending = false,

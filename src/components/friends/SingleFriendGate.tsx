@@ -29,7 +29,9 @@ interface SingleFriendGateProps {
   children(friend: Friend, list: FriendsList): ReactNode;
 }
 
-/** Passes the friend `friendId` to `children`, or says that the person has left the list. */
+/**
+ * Passes the friend `friendId` to `children`, or shows an empty state if the list lacks that id.
+ */
 export function SingleFriendGate({ friendId, children }: SingleFriendGateProps): ReactElement {
   return (
     <FriendsGate>

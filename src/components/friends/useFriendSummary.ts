@@ -8,7 +8,9 @@ import { formatSignalTime } from '../../i18n/formatFriend';
 import { translate } from '../../i18n/translate';
 import { useUnseenEvents } from './useUnseenEvents';
 
-/** Returns one sentence on `friend`: a failed action, what is unseen, or else the newest event. */
+/**
+ * Returns the subtitle for `friend`: a failed action, else an unseen event, else the newest event.
+ */
 export function useFriendSummary(friend: Friend): string {
   const { list, activity, attempts } = useFriendsStore((state) => state);
   const today = useToday();

@@ -8,7 +8,7 @@ import { Icon } from '../ui/Icon';
 
 export const CONTINUATION_CUE_HEIGHT = 24;
 
-/** Marks the bottom edge of a scroll view that has more content below. It receives no touches. */
+/** Marks the bottom edge of a scroll view that has more content below. It ignores touches. */
 export function ContinuationCue(): ReactElement {
   const { background } = useColors();
   return (

@@ -5,7 +5,7 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
-/** The header does not scroll, so its text stops growing at this scale. */
+/** The header does not scroll, so its text scale is limited to this value. */
 export const HEADER_MAX_TEXT_SCALE = 1.15;
 
 interface HeaderButtonProps {

@@ -14,13 +14,16 @@ const NO_POSITION_ANCHOR = { disabled: true };
 interface ListScreenProps<Item> extends PropsWithChildren {
   items: readonly Item[];
   getKey(item: Item): string;
-  /** Rows are recycled, so a row must keep no state of its own. */
+  /** Row components are recycled, so they must not hold local state. */
   renderItem(item: Item): ReactElement;
   /** Follows the last row. */
   footer?: ReactNode;
   /** Spans the full width above the content. */
   banner?: ReactElement;
-  /** The main buttons. They stay at the bottom, or precede the rows when space is short. */
+  /**
+   * The main buttons. They are pinned to the bottom, or precede the rows when `useIsFooterPinned`
+   * is false.
+   */
   actions?: ReactNode;
   /** The rows share one card, as in `RowGroup`. */
   isGrouped?: boolean;

@@ -10,11 +10,17 @@ import { useScrollArea } from './useScrollArea';
 interface ScreenProps extends PropsWithChildren {
   /** Spans the full width above the content. */
   banner?: ReactElement;
-  /** The main buttons. They stay at the bottom, or follow the content when space is short. */
+  /**
+   * The main buttons. They are pinned to the bottom, or follow the content when `useIsFooterPinned`
+   * is false.
+   */
   footer?: ReactNode;
 }
 
-/** A scrolling column with the app's gutter and gap. A new `key` returns it to the top. */
+/**
+ * Renders a scrolling column with the standard gutter and gap. A new `key` resets its scroll
+ * offset.
+ */
 export function Screen({ banner, footer, children }: ScreenProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const { area, originRef, scrollProps, hasContentBelow } = useScrollArea((y) =>

@@ -6,7 +6,7 @@ import { useAppearance } from '../../hooks/useAppearance';
 /** The centred column of a screen, with the app's gutter. */
 export const COLUMN_CLASS = 'w-full max-w-column self-center px-5';
 
-/** Below this window height a pinned footer would leave too little room for the content. */
+/** Below this window height, a pinned footer would leave too little space for the content. */
 const PINNED_FOOTER_MIN_WINDOW_HEIGHT = 660;
 
 /** Returns whether a screen's main buttons stay at the bottom instead of scrolling. */

@@ -14,7 +14,9 @@ import { AppText } from '../ui/AppText';
 import { ColorSchemeScope } from '../ui/ColorSchemeScope';
 import { HEADER_MAX_TEXT_SCALE, HeaderButton } from './HeaderButton';
 
-/** The window width, divided by the text scale, that leaves a title room beside both buttons. */
+/**
+ * The title fits between the header's buttons when window width / text scale reaches this value.
+ */
 const TITLE_MIN_WINDOW_WIDTH = 360;
 
 /** A title that does not fit the header. `Screen` shows it above its content. */
@@ -23,7 +25,7 @@ export const OverflowTitleContext = createContext<string | undefined>(undefined)
 export interface FrameOptions {
   /** The screen is dark in both schemes. */
   isDark?: boolean;
-  /** The header has the colour of the sky in the `ScenicBanner` below it. */
+  /** Gives the header the top colour of the `ScenicBanner` below it. */
   isScenic?: boolean;
   /** An absolutely positioned view that fills the header behind its buttons. */
   headerBackground?: ReactElement;
@@ -39,7 +41,9 @@ interface ScreenFrameProps extends FrameOptions, PropsWithChildren {
   onOpenCrisis(): void;
 }
 
-/** Surrounds every screen with the header, so that none can lack the crisis button. */
+/**
+ * Renders the header, including the crisis button, above `children`. Every route is wrapped in it.
+ */
 export function ScreenFrame({
   title,
   isDark = false,
@@ -66,7 +70,7 @@ export function ScreenFrame({
     <ColorSchemeScope isDark={isDark} className="flex-1 bg-background">
       {isFocused && <StatusBar style={systemBarStyle} />}
       {isFocused && <NavigationBar style={systemBarStyle} />}
-      {/* With edge-to-edge, Android does not resize the window for the keyboard either. */}
+      {/* In edge-to-edge mode, Android, like iOS, does not resize the window for the keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View style={{ paddingTop: insets.top, backgroundColor: headerColor }}>
           {headerBackground}

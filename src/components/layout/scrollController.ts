@@ -19,7 +19,7 @@ interface ScrollControllerOptions {
 interface ScrollController extends ScrollArea {
   originRef: ViewRef;
   setScreenFocus(isFocused: boolean): void;
-  /** Stops all automatic scrolling until the next tap or field focus. */
+  /** Disables automatic scrolling until the next tap or field focus. */
   resetInteraction(): void;
   setOffset(offset: number): void;
   setViewportHeight(height: number): void;
@@ -60,7 +60,10 @@ export function createScrollController({
     tapOfTargets = lastTapRef.current;
   }
 
-  /** Aligns `field` with the top, so that its button clears the keyboard, then reveals `targets`. */
+  /**
+   * Scrolls `field` to the top, so that the keyboard does not cover its button, then reveals
+   * `targets`.
+   */
   async function revealTargets(field: ViewRef | null = null): Promise<void> {
     removeStaleTargets();
     if (!field && targets.size === 0) return;

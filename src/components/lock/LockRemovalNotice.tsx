@@ -9,11 +9,11 @@ import { SaveErrorNotice } from '../storage/SaveErrorNotice';
 import { Notice } from '../ui/Notice';
 
 interface LockRemovalNoticeProps {
-  /** The notice stays until a new PIN is set, so that another person cannot hide the removal. */
+  /** When true, the notice cannot be dismissed, so another person cannot conceal the removal. */
   isPermanent?: boolean;
 }
 
-/** Says when "Esqueci o PIN" removed the lock. */
+/** Shows when the PIN reset ("Esqueci o PIN") was requested and when it removed the lock. */
 export function LockRemovalNotice({ isPermanent }: LockRemovalNoticeProps): ReactElement | null {
   const reset = useLockStore((state) => state.reset);
   const dismissal = useAction(useLockStore((state) => state.dismissRemovalNotice));

@@ -6,7 +6,6 @@ import { useLockStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import { ListRow } from '../ui/ListRow';
 
-/** The lock's row in Ajustes. */
 export function LockSettingsRow(): ReactElement {
   const navigation = useNavigation();
   const hasPin = useLockStore(({ lock }) => lock !== null);

@@ -6,7 +6,7 @@ import { useAppearance } from '../../hooks/useAppearance';
 import { translate } from '../../i18n/translate';
 import { Notice } from '../ui/Notice';
 
-/** Stands in for the locked part of an open screen. It reads the same whether or not data exists. */
+/** Replaces locked data on an unlocked route. Its text does not reveal whether that data exists. */
 export function LockedDataNotice({ kind }: { kind: 'cards' | 'photos' }): ReactElement {
   const navigation = useNavigation();
   const isDark = useAppearance().colorScheme === 'dark';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 
-/** Three keys share one row, so their text stops growing at this scale. */
+/** Three keys share one row, so their text scale is limited to this value. */
 const KEY_MAX_TEXT_SCALE = 1.3;
 
 const VARIANTS = {

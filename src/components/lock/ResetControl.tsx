@@ -11,7 +11,10 @@ import { ConfirmedAction } from '../ui/ConfirmedAction';
 import { Notice } from '../ui/Notice';
 import { TextLink } from '../ui/TextLink';
 
-/** Says when a running wait removes the lock. It goes above the keypad, where the owner sees it. */
+/**
+ * Shows when the pending reset will remove the lock. Render it above the keypad, so the owner sees
+ * it.
+ */
 export function ResetWaitNotice(): ReactElement | null {
   const removalTimeMs = useLockStore(({ reset }) => getRemovalTimeMs(reset));
   const hasPin = useLockStore(({ lock }) => lock !== null);
@@ -22,7 +25,7 @@ export function ResetWaitNotice(): ReactElement | null {
   return <Notice icon={Clock} message={translate(messageKey, { instant })} />;
 }
 
-/** Starts the wait that removes the lock. It renders nothing while one is running. */
+/** Requests a PIN reset after a confirmation. It renders nothing while a reset is pending. */
 export function ResetControl(): ReactElement | null {
   const requestReset = useLockStore((state) => state.requestReset);
   const isWaiting = useLockStore(({ reset }) => getRemovalTimeMs(reset) !== null);

@@ -19,7 +19,7 @@ interface MissionDetailsProps {
   offeredMission: Mission;
 }
 
-/** Today's mission below the companion, which reacts when the mission becomes done. */
+/** Shows today's mission and the companion, which animates when the mission is completed. */
 export function MissionDetails({ record, offeredMission }: MissionDetailsProps): ReactElement {
   const isDone = record.status === 'done';
   const text = isDone

@@ -16,7 +16,7 @@ import { StatusLine } from '../ui/StatusLine';
 
 interface PhrasePartCardProps {
   text: string;
-  /** Distinguishes the parts of a phrase that has several. */
+  /** Labels this part when the phrase has more than one. */
   partLabel?: string;
 }
 

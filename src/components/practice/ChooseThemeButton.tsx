@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { translate } from '../../i18n/translate';
 import { Button } from '../ui/Button';
 
-/** Returns to Praticar. */
 export function ChooseThemeButton(): ReactElement {
   const navigation = useNavigation();
   return (

@@ -7,7 +7,10 @@ import { SituationList } from './SituationList';
 import { useLoadSituationMarks } from './useLoadSituationMarks';
 import { useSituationFilter } from './useSituationFilter';
 
-/** `SituationList` with filters. After a failed read it still lists the situations, without marks. */
+/**
+ * Adds filters to `SituationList`. After a failed read, it lists the situations without their
+ * marks.
+ */
 export function FilteredSituationList({
   situations,
   children,

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ScenicBanner } from '../scenery/ScenicBanner';
 import { Icon } from '../ui/Icon';
 
-/** The landscape above a list across themes, with the list's icon. Its route has a scenic header. */
+/** Renders the landscape and `icon` above a list. Its route must set `isScenic`. */
 export function ListBanner({ icon }: { icon: LucideIcon }): ReactElement {
   return (
     <ScenicBanner>

@@ -14,7 +14,7 @@ interface ListEndViewProps {
   onShowList?(): void;
 }
 
-/** Follows the last situation of a list. */
+/** Is shown after the last situation of a list. */
 export function ListEndView({ saveError, onShowList }: ListEndViewProps): ReactElement {
   return (
     <Screen

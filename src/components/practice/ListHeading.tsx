@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { AppText } from '../ui/AppText';
 
-/** The title of a list of situations, below its banner. */
 export function ListHeading({
   title,
   description,

@@ -11,7 +11,7 @@ import { TextLink } from '../ui/TextLink';
 
 interface ListenActionsProps extends PropsWithChildren {
   text: string;
-  /** Says what "Ouvir" reads, because a situation shows two such links. */
+  /** Distinguishes the link for a screen reader, because a situation shows two "Ouvir" links. */
   accessibleName: string;
 }
 

@@ -11,7 +11,7 @@ interface ResponseCardProps extends PropsWithChildren {
   onPress(): void;
 }
 
-/** A response, with `children` below it while it is open. All three responses look the same. */
+/** Renders a response, with `children` below it while `isOpen` is true. */
 export function ResponseCard({ text, isOpen, onPress, children }: ResponseCardProps): ReactElement {
   const cardRef = useRef<View>(null);
   const scrollToView = useScrollToView();

@@ -10,7 +10,7 @@ import { translate } from '../../i18n/translate';
 import { SaveErrorNotice } from '../storage/SaveErrorNotice';
 import { TextLink } from '../ui/TextLink';
 
-/** Adds a situation to the review list, or removes it. It goes inside `ActionRow`. */
+/** Adds a situation to the review list, or removes it. Render it inside an `ActionRow`. */
 export function ReviewToggle({ situationId }: { situationId: string }): ReactElement {
   const { accessibility } = useServices();
   const { reviewIds, markForReview, unmarkForReview } = useReviewStore((state) => state);

@@ -15,7 +15,9 @@ import { getSpokenScene } from './spokenText';
 
 const PICTURE_STYLE = { aspectRatio: 3.5 };
 
-/** A situation's title and scene. A sensitive one has no picture, because the pictures are cheerful. */
+/**
+ * Shows a situation's title and scene. A sensitive situation omits the theme's cheerful picture.
+ */
 export function SceneCard({ situation }: { situation: Situation }): ReactElement {
   const { isLargeText } = useAppearance();
   return (

@@ -12,7 +12,6 @@ interface SituationFooterProps {
   onSkip(): void;
 }
 
-/** "Pular" and the main button of a situation or of its notice. */
 export function SituationFooter({
   saveError,
   mainLabel,

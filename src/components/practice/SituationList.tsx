@@ -15,7 +15,7 @@ interface SituationListProps extends PropsWithChildren {
   banner: ReactElement;
   /** The default is the title of the situation's theme. */
   getCaption?(situation: Situation): string | undefined;
-  /** The main button opens the first situation, whether or not it was seen. */
+  /** When true, the main button opens the first situation instead of the first unseen one. */
   isStartedFromFirst?: boolean;
 }
 

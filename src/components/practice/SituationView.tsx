@@ -13,7 +13,7 @@ import { SituationFooter } from './SituationFooter';
 
 interface SituationViewProps {
   situation: Situation;
-  /** A response that is open from the start. Showing it is not a choice. */
+  /** This response starts expanded, without a call of `onChoice`. */
   initialOpenIndex?: number;
   saveError: Error | null;
   /** Called once for each response that the user opens, and for a skip. */

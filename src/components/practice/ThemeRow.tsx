@@ -6,7 +6,6 @@ import type { Theme } from '../../schemas/content';
 import { ThemeIllustration } from '../scenery/ThemeIllustration';
 import { ListRow } from '../ui/ListRow';
 
-/** A theme with a thumbnail of its picture. */
 export function ThemeRow({ theme, subtitle }: { theme: Theme; subtitle: string }): ReactElement {
   const navigation = useNavigation();
   return (

@@ -19,7 +19,7 @@ interface PlanItemListProps {
   items: readonly string[];
 }
 
-/** Lists `items`. One that names breathing, the farm or the cards opens that screen. */
+/** Lists `items`. An item that mentions breathing, the farm or the cards links to that screen. */
 export function PlanItemList({ partId, items }: PlanItemListProps): ReactElement {
   const navigation = useNavigation();
 

@@ -7,11 +7,11 @@ import { useSafetyPlan } from '../../hooks/useSafetyPlan';
 import { translate } from '../../i18n/translate';
 import { ListRow } from '../ui/ListRow';
 
-/** Opens the plan, or its editor while nothing is written. */
+/** Opens the plan, or its editor when the plan is empty. */
 export function SosPlanRow(): ReactElement {
   const navigation = useNavigation();
   const { plan, loadStatus, isLocked } = useSafetyPlan();
-  // A locked plan, or a pending or failed read, must not look like an empty plan.
+  // A locked plan, a pending read and a failed read must not be displayed as an empty plan.
   const isEmpty = loadStatus === 'ready' && !isLocked && isPlanEmpty(plan);
   return (
     <ListRow

@@ -26,7 +26,10 @@ interface StepContactRowsProps {
   isDark: boolean | undefined;
 }
 
-/** Opens the editor of each contact of a step. The favourite person's is the app's only one. */
+/**
+ * Lists the contacts of `stepId`, each linking to its editor. The favourite person has a separate
+ * one.
+ */
 export function StepContactRows({ stepId, contacts, isDark }: StepContactRowsProps): ReactElement {
   const navigation = useNavigation();
   const { person, photoUri } = useFavoritePerson();

@@ -8,7 +8,7 @@ import type { PlanPartId } from '../../schemas/safetyPlan';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 
-/** Six numbers share one row, so they stop growing at this scale. */
+/** Six numbers share one row, so their text scale is limited to this value. */
 const NUMBER_MAX_TEXT_SCALE = 1.5;
 
 interface StepPickerProps {

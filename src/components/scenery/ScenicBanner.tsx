@@ -4,7 +4,9 @@ import { View } from 'react-native';
 import { useAppearance } from '../../hooks/useAppearance';
 import { Landscape } from './Landscape';
 
-/** The landscape that continues a scenic header, with `children` standing on its ground. */
+/**
+ * Continues the landscape below an `isScenic` header, and aligns `children` with its bottom edge.
+ */
 export function ScenicBanner({
   hasTrees,
   children,

@@ -20,7 +20,7 @@ interface AttemptResultViewProps {
   onClose(): void;
 }
 
-/** The result of the open attempt, with the state of its write. */
+/** Shows the result of the current attempt and the status of its write. */
 export function AttemptResultView({
   screener,
   isSaved,

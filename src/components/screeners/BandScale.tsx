@@ -7,7 +7,9 @@ import { AppText } from '../ui/AppText';
 
 const RANGE_MAX_TEXT_SCALE = 1.1;
 
-/** Draws the totals of each band and marks that of `screener`. The text beside it says the same. */
+/**
+ * Draws the range of each band and highlights that of `screener`. It is hidden from screen readers.
+ */
 export function BandScale({ screener }: { screener: Screener }): ReactElement {
   return (
     <View aria-hidden className="flex-row gap-1 pb-1 pt-2">

@@ -8,7 +8,7 @@ import { Icon } from '../ui/Icon';
 import { ScrollTarget } from '../ui/ScrollTarget';
 import { Touchable } from '../ui/Touchable';
 
-/** The last row of a flush card. It shows `children` on request. */
+/** Renders a row that expands to show `children`. It must be the last row of a flush `Card`. */
 export function Disclosure({
   label,
   children,

@@ -25,7 +25,7 @@ export function ScoreCard({ screener }: { screener: Screener }): ReactElement {
         <AppText role="heading" variant="title">
           {total}
         </AppText>
-        {/* One element, so that a screen reader never speaks a flagged band alone. */}
+        {/* The band and its flag are one element, so that a screen reader always reads both. */}
         <View accessible className="gap-1">
           <AppText variant="heading" hasLongWords>
             {band}

@@ -24,7 +24,7 @@ interface ScreenerIntroductionProps {
   type: ScreenerType;
   /** The date of the unfinished answers, when they are too old to resume without asking. */
   staleDate: LocalDate | null;
-  /** Opens the step that follows `answerCount` answers. */
+  /** Opens the item at index `answerCount`. */
   onStart(answerCount: number): void;
 }
 

@@ -24,14 +24,16 @@ interface ScreenerItemViewProps {
   type: ScreenerType;
   itemIndex: number;
   answer: number | undefined;
-  /** The attempt has a result, which changes only after the last item. */
+  /** True when the attempt has a result. The result is updated only after the last item. */
   isCorrection: boolean;
   onSelect(answer: number): void;
   onNext(): void;
   onStop(): void;
 }
 
-/** Give it a `key` for each item: that resets the scroll position and the explanation. */
+/**
+ * Render it with a different `key` for each item, to reset the scroll offset and the explanation.
+ */
 export function ScreenerItemView({
   type,
   itemIndex,

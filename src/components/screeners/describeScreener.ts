@@ -8,7 +8,9 @@ interface ScreenerDescription {
   caption: string;
   total: string;
   band: string;
-  /** Set for a flagged result. A list shows it with `band`, and it names no symptom. */
+  /**
+   * Refers a flagged result to its guidance, without naming a symptom. Lists show it with `band`.
+   */
   guidancePointer: string | undefined;
 }
 

@@ -8,7 +8,7 @@ import type { ScreenerAttempt } from '../../stores/screenerStore';
 /** Returns the date of an unfinished attempt whose answers are stale, or null. */
 export function useStaleDate({ startedAt, result }: ScreenerAttempt): LocalDate | null {
   const { clock } = useServices();
-  // The subscription repeats the check when the screen returns from the background.
+  // The subscription causes a render when the app returns from the background.
   useIsActive();
   if (result || !startedAt || !areAnswersStale(startedAt, clock.getNow())) return null;
   return getLocalDate(startedAt);

@@ -15,7 +15,6 @@ import { Icon } from '../ui/Icon';
 
 const ICON_ROWS = [THEME_IDS.slice(0, 6), THEME_IDS.slice(6)];
 
-/** Says how many steps the self-check has and what it does, below the icons of the themes. */
 export function SelfCheckOverview(): ReactElement {
   const { isLargeText } = useAppearance();
   return (

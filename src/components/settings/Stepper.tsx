@@ -17,7 +17,7 @@ interface StepperProps {
   onStep(direction: StepDirection): void;
 }
 
-/** A value between a minus and a plus button. The caller announces the new value. */
+/** Renders `valueText` between a minus and a plus button. The caller announces the new value. */
 export function Stepper({
   valueText,
   decreaseLabel,

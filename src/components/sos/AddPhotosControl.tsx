@@ -15,7 +15,7 @@ import { StatusLine } from '../ui/StatusLine';
 
 interface ImportResult {
   addedCount: number;
-  /** The picked photos that exceeded the gallery's limit. */
+  /** Counts the picked photos that exceeded `GALLERY_PHOTO_MAX_COUNT`. */
   leftOutCount: number;
   errors: unknown[];
 }
@@ -47,7 +47,8 @@ export function AddPhotosControl(): ReactElement {
 
   const { addedCount = 0, leftOutCount = 0, errors = [] } = result ?? {};
   const storageError = errors.find((error) => error instanceof StorageError);
-  // The result precedes the button, which can be at the bottom edge of the screen.
+  // The result is rendered above the button, because the button can be at the bottom of the
+  // viewport.
   return (
     <>
       {addedCount > 0 && (

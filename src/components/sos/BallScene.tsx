@@ -23,7 +23,7 @@ const LAWN_HEIGHT = BALL_SCENE_SIZE.height - BALL_GROUND_Y;
 const APEX_MARGIN = 20;
 const COMPANION_FRAME = { x: 10, bottom: LAWN_HEIGHT - 6, height: 184 };
 
-/** The whole scene is the button, so that nobody has to hit a moving target. */
+/** The whole scene is one button, so that the user does not have to tap a moving target. */
 export function BallScene(): ReactElement {
   const companion = useCompanionStore((state) => state.companion);
   const { isMotionReduced } = useAppearance();

@@ -41,7 +41,8 @@ export function BreathingStep({
     </AppText>
   );
 
-  // The compact order keeps the orb and the cards in view, and a change of hint moves no control.
+  // The compact order keeps the orb and the cards row visible, and a change of hint moves no
+  // control.
   return (
     <Screen>
       {!isCompact && instruction}

@@ -37,7 +37,7 @@ export function FarmAnimalButton({
 }: FarmAnimalButtonProps): ReactElement {
   const { isMotionReduced } = useAppearance();
   const [isMirrored, setIsMirrored] = useState(false);
-  // One unit is one reaction.
+  // Each reaction animation increases this value by 1.
   const progress = useSharedValue(0);
   const { image, frame } = FARM_ANIMALS[animalId];
   const name = translate(`sos.farm.animals.${animalId}.name`);

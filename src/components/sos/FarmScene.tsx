@@ -17,12 +17,12 @@ import { FarmAnimalButton } from './FarmAnimalButton';
 const CAPTION_MAX_TEXT_SCALE = 1.5;
 
 interface FarmSceneProps {
-  /** Has the screen reader speak the caption, for when no sound plays. */
+  /** When true, the screen reader announces the caption. Set it when sound is disabled. */
   isCallAnnounced: boolean;
   onAnimalPress(animalId: FarmAnimalId): void;
 }
 
-/** The animals on their pasture. A caption describes the call of the last one tapped. */
+/** Renders the farm animals, with a caption for the sound of the last one tapped. */
 export function FarmScene({ isCallAnnounced, onAnimalPress }: FarmSceneProps): ReactElement {
   const { accessibility } = useServices();
   const scale = useContentWidth() / FARM_SCENE_SIZE.width;

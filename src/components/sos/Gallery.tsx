@@ -87,7 +87,7 @@ export function Gallery(): ReactElement {
       ) : (
         <LoadGate status={loadStatus} skeletonRowCount={1}>
           <ReadProblemNotice />
-          {/* A removal resets the result of the last import, which it outdates. */}
+          {/* The key clears the result of the last import after a removal. */}
           <AddPhotosControl key={removalCount} />
           {photoItems.length > 0 && (
             <ThumbnailGrid

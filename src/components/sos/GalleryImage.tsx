@@ -22,7 +22,7 @@ export function GalleryImage({ item, isThumbnail = false }: GalleryImageProps): 
     <Artwork
       source={item.source}
       contentFit={isThumbnail ? 'cover' : 'contain'}
-      // A cached copy would outlive the removal of the photo.
+      // Caching is disabled, because a cached copy would remain after the photo is removed.
       cachePolicy="none"
       enforceEarlyResizing={isThumbnail}
       onError={() => markUnreadable(item.id)}

@@ -21,7 +21,7 @@ import { useAppearance } from '../../hooks/useAppearance';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useIsActive } from '../../hooks/useIsActive';
 
-/** Above this height the ball is over the companion's head. */
+/** Above this height, in scene units, the companion looks up at the ball. */
 const HIGH_MIN_HEIGHT = 130;
 
 interface Ball {
@@ -67,7 +67,7 @@ export function useBall(): Ball {
     [elapsedSeconds, flight, pose, stillPose],
   );
 
-  // A flight must not keep vibrating behind another screen, or outlast the motion setting.
+  // Stops a flight, and its vibrations, when the screen is hidden or the motion setting changes.
   useEffect(() => holdBall(0), [holdBall, isActive, isMotionReduced]);
 
   function hitBall(apexHeight: number): void {

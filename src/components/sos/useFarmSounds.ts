@@ -10,7 +10,7 @@ interface FarmSounds {
   isSoundEnabled: boolean;
   isBirdsongOn: boolean;
   setIsBirdsongOn(isOn: boolean): void;
-  /** Replaces the previous call, so that fast taps never add up in volume. */
+  /** Stops the previous call before it plays this one, so that rapid taps never overlap sounds. */
   playCall(animalId: FarmAnimalId): void;
 }
 

@@ -9,7 +9,10 @@ interface LoadGateProps extends PropsWithChildren {
   skeletonRowCount?: number;
 }
 
-/** Shows `children` once a load has succeeded, so that a failed read never looks like no data. */
+/**
+ * Renders `children` only after a successful load, so a failed read is never displayed as empty
+ * data.
+ */
 export function LoadGate({ status, skeletonRowCount, children }: LoadGateProps): ReactNode {
   if (status === 'loading') return <Skeleton rowCount={skeletonRowCount} />;
   return status === 'failed' ? <ReadFailureNotice /> : children;

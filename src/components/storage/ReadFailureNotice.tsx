@@ -4,7 +4,7 @@ import { useRetryReads } from '../../hooks/useRetryReads';
 import { translate } from '../../i18n/translate';
 import { Notice } from '../ui/Notice';
 
-/** Says that a read failed. Its link repeats the reads of the session and of the visible screen. */
+/** Reports a failed read. Its link repeats the reads of the session and of the focused screen. */
 export function ReadFailureNotice(): ReactElement {
   const retryReads = useRetryReads();
   return (

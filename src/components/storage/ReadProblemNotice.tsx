@@ -5,7 +5,10 @@ import { translate } from '../../i18n/translate';
 import { Notice } from '../ui/Notice';
 import { ReadFailureNotice } from './ReadFailureNotice';
 
-/** Says that some stored data could not be read. On a screen with a `LoadGate`, it goes inside. */
+/**
+ * Reports stored data that could not be read. On a screen with a `LoadGate`, render it inside the
+ * gate.
+ */
 export function ReadProblemNotice(): ReactElement | null {
   const { problem, dismissReadProblem } = useReadProblemStore((state) => state);
   if (!problem) return null;

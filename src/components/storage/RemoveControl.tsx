@@ -13,7 +13,7 @@ interface RemoveControlProps {
   onRemove(): Promise<void>;
 }
 
-/** Removes the record that its screen shows, after a confirmation. */
+/** Calls `onRemove` after a confirmation, and shows `failureMessage` if it rejects. */
 export function RemoveControl({
   label,
   failureMessage,

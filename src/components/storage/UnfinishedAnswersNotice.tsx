@@ -9,7 +9,7 @@ interface UnfinishedAnswersNoticeProps {
   onDiscard(): void;
 }
 
-/** Says that a questionnaire has unfinished answers, and discards them after a confirmation. */
+/** Shows `message` with a link that calls `onDiscard` after a confirmation. */
 export function UnfinishedAnswersNotice({
   message,
   onDiscard,

@@ -15,7 +15,7 @@ interface AppTextProps extends TextProps {
   color?: ColorToken;
   /** Only for text in the header, the tab bar or a drawing, which cannot scroll or wrap. */
   maxScale?: number;
-  /** Stops the growth at the size at which a long word still fits a card on a narrow phone. */
+  /** Limits the font size to `LONG_WORD_MAX_FONT_SIZE`, at which a long word fits a narrow card. */
   hasLongWords?: boolean;
 }
 
@@ -27,7 +27,7 @@ export function useTextStyle(
 ): TextStyle {
   const { textScale, isLineSpacingWide } = useAppearance();
   const scale = Math.min(textScale, maxScale);
-  // Text with a `maxScale` cannot scroll, so it keeps its height.
+  // Text with a `maxScale` is in a fixed-height area, so wide line spacing does not apply to it.
   const extraRatio = isLineSpacingWide && maxScale === Infinity ? WIDE_LINE_SPACING_RATIO : 0;
   const { fontFamily, fontSize, lineHeightRatio, growthRatio } = TEXT_STYLES[variant];
   const scaledSize = Math.min(

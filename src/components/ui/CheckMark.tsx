@@ -4,7 +4,9 @@ import { View } from 'react-native';
 
 import { Icon } from './Icon';
 
-/** Marks the top right corner of the selected `RadioTile`, so that colour is not the only sign. */
+/**
+ * Marks the top right corner of a selected `RadioTile`, so that selection does not rely on colour.
+ */
 export function CheckMark(): ReactElement {
   return (
     <View className="absolute right-1.5 top-1.5 rounded-full bg-primary p-[3px]">

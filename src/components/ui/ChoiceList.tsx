@@ -21,7 +21,7 @@ export interface ChoiceGroupProps<Value> {
 }
 
 interface ChoiceListProps<Value> extends ChoiceGroupProps<Value> {
-  /** Uses the lowest rows, for a footer that keeps every choice in view. */
+  /** Reduces the row height, so that all the choices fit in a footer. */
   isCompact?: boolean;
 }
 

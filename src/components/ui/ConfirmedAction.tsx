@@ -10,11 +10,17 @@ interface ConfirmedActionProps {
   onConfirm(): Promise<unknown>;
   renderTrigger(showQuestion: () => void, isPending: boolean): ReactElement;
   renderError?(error: Error, retry: () => void): ReactElement;
-  /** The trigger replaces the question on confirmation. By default the question stays for a retry. */
+  /**
+   * When true, confirming closes the question. By default it stays open, so that the user can
+   * retry.
+   */
   isClosedOnConfirm?: boolean;
 }
 
-/** An action that cannot be undone: its trigger shows `question`, and only a confirmation runs it. */
+/**
+ * Guards an irreversible action: the trigger shows `question`, and a confirmation calls
+ * `onConfirm`.
+ */
 export function ConfirmedAction({
   question,
   confirmLabel,

@@ -12,7 +12,7 @@ interface EmptyStateProps extends PropsWithChildren {
   body: string;
 }
 
-/** Says why there is nothing to show and what to do next. `children` are its actions. */
+/** Explains why a list or screen is empty. `children` are its action buttons. */
 export function EmptyState({ icon, title, body, children }: EmptyStateProps): ReactElement {
   return (
     <Card>

@@ -4,7 +4,6 @@ import { useAppearance } from '../../hooks/useAppearance';
 import { AppText } from './AppText';
 import { Card } from './Card';
 
-/** A card of `FactRow`s. */
 export function FactCard({ title, children }: PropsWithChildren<{ title?: string }>): ReactElement {
   // Large text hides the icons, so space separates the rows.
   const { isLargeText } = useAppearance();

@@ -13,7 +13,6 @@ interface FactRowProps {
   tone?: Tone;
 }
 
-/** One short statement in a list of things to know before starting. */
 export function FactRow({ icon, text, tone = 'primary' }: FactRowProps): ReactElement {
   const { isLargeText } = useAppearance();
   return (

@@ -17,7 +17,6 @@ interface HeroCardProps {
   onPress(): void;
 }
 
-/** The gradient card of a screen's main action. */
 export function HeroCard({ eyebrow, title, subtitle, icon, onPress }: HeroCardProps): ReactElement {
   const { isLargeText } = useAppearance();
   return (

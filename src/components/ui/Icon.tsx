@@ -11,7 +11,7 @@ interface IconProps {
   size?: number;
 }
 
-/** Decorative: the text beside it carries the meaning. */
+/** Icons are hidden from screen readers, so each needs an adjacent text or a labelled parent. */
 export function Icon({ icon: Glyph, color = 'text', size = 22 }: IconProps): ReactElement {
   const colors = useColors();
   return (

@@ -13,7 +13,9 @@ interface IconButtonProps {
   isRepeatable?: boolean;
 }
 
-/** An action on the row that it is in. Only for a conventional icon, such as an arrow or a cross. */
+/**
+ * Renders a button without a visible label. Use it only with a conventional icon, such as an arrow.
+ */
 export function IconButton({
   icon,
   label,

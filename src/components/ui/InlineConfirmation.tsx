@@ -15,7 +15,7 @@ interface InlineConfirmationProps {
   onCancel(): void;
 }
 
-/** Asks before an action that cannot be undone. A dialog would cover the crisis button. */
+/** Confirms an irreversible action inline, because a dialog would cover the crisis button. */
 export function InlineConfirmation({
   message,
   confirmLabel,

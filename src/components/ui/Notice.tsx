@@ -23,7 +23,7 @@ interface NoticeProps {
   secondaryAction?: NoticeProps['action'];
 }
 
-/** An inline message that stays until its cause ends. */
+/** Shows `message` inline. Unless `isStatic` is true, it is announced and scrolled into view. */
 export function Notice({
   message,
   tone = 'accent',

@@ -4,7 +4,7 @@ import { type LayoutChangeEvent, View, type ViewProps } from 'react-native';
 import { ScrollAreaContext } from '../../hooks/useScrollToView';
 
 interface ScrollTargetProps extends Pick<ViewProps, 'children' | 'className'> {
-  /** A change of this value scrolls to the view again. */
+  /** Each change of this value scrolls the view into the viewport again. */
   revealKey?: string | number;
   /** Also scrolls when no tap on this screen preceded the change. */
   isUnconditional?: boolean;
@@ -13,8 +13,8 @@ interface ScrollTargetProps extends Pick<ViewProps, 'children' | 'className'> {
 }
 
 /**
- * The result of a tap. The surrounding screen scrolls to it when it mounts or its height changes,
- * unless that is part of the screen's loading.
+ * Wraps the result of a tap. The enclosing `Screen` or `ListScreen` scrolls to it when it mounts or
+ * its height changes, but only after a user interaction.
  */
 export function ScrollTarget({
   revealKey,

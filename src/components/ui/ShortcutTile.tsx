@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 
 interface ShortcutTileProps {
   icon: LucideIcon;
-  /** A line break in it splits a long label, so that the row fits one line of tiles. */
+  /** A line break in it splits a long label, so that all the tiles fit in one row. */
   label: string;
   onPress(): void;
 }
@@ -33,7 +33,7 @@ export function ShortcutTile({ icon, label, onPress }: ShortcutTileProps): React
   );
 }
 
-/** Shares one line among its tiles, and wraps those that do not fit. */
+/** Distributes its tiles over one row, and wraps those that do not fit. */
 export function ShortcutRow({ children }: PropsWithChildren): ReactElement {
   return <View className="flex-row flex-wrap gap-1.5">{children}</View>;
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { translate } from '../../i18n/translate';
 
-/** Still placeholders for content that is loading. */
+/** Renders static placeholders while content loads. */
 export function Skeleton({ rowCount = 3 }: { rowCount?: number }): ReactElement {
   return (
     <View accessible role="progressbar" aria-label={translate('common.loading')} className="gap-3">

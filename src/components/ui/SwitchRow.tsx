@@ -13,7 +13,7 @@ interface SwitchRowProps {
   onChange(isOn: boolean): void;
 }
 
-/** The whole row is the switch, and a word states its value. */
+/** Renders a row that is one switch, with a text label for its state. */
 export function SwitchRow({ title, subtitle, isOn, onChange }: SwitchRowProps): ReactElement {
   const { isLargeText } = useAppearance();
   return (

@@ -16,7 +16,6 @@ interface TextLinkProps {
   className?: string;
 }
 
-/** A minor action inside a card or beside text. */
 export function TextLink({
   label,
   onPress,

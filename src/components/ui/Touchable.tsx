@@ -23,8 +23,8 @@ const PRESSED_STILL: ViewStyle = { opacity: 0.75 };
 const PRESSED: ViewStyle = { opacity: 0.85, transform: [{ scale: 0.985 }] };
 
 /**
- * The base of every control: a role, a name, a 48-point target and press feedback. A double tap
- * acts once, even when its second tap lands on another control.
+ * Gives every control a role, an accessible name, a 48-point target and press feedback. It ignores
+ * the second tap of a double tap, even when the first was on another control.
  */
 export function Touchable({
   label,

@@ -15,7 +15,7 @@ const SERVER_NOTICES = {
   serverFailed: { icon: CloudOff, textName: 'serverFailed' },
 } as const;
 
-/** States only the parts of "delete all" that are known to be finished, and the pending one. */
+/** Reports which parts of "delete all" are confirmed as finished, and which is pending. */
 export function DeletionNotice(): ReactElement | null {
   const navigation = useNavigation();
   const { status, isPhoneEmptied, isMarkerStored, resumeServerDeletion } = useDeletionStore(

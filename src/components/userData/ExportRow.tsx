@@ -7,7 +7,10 @@ import { formatLongDate } from '../../i18n/formatDate';
 import { translate } from '../../i18n/translate';
 import { LinkRow } from '../settings/LinkRow';
 
-/** The export row of Ajustes. It says when a file was last made, not that the user kept it. */
+/**
+ * Opens the export screen. Its subtitle is the date of the last export, which the user may not have
+ * kept.
+ */
 export function ExportRow(): ReactElement {
   const lastExportedAt = useUserDataStore((state) => state.lastExportedAt);
   useLoadOnFocus(useUserDataStore((state) => state.loadLastExport));

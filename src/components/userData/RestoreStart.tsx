@@ -24,7 +24,7 @@ interface RestoreStartProps {
   onPicked(preview: RestorePreview): void;
 }
 
-/** Asks for a file, and says why one is refused. */
+/** Opens the file picker, and shows the cause when the file is rejected. */
 export function RestoreStart({ isFirstRun, onPicked }: RestoreStartProps): ReactElement {
   const pickExportFile = useUserDataStore((state) => state.pickExportFile);
   const [refusal, setRefusal] = useState<Refusal | null>(null);

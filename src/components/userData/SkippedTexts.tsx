@@ -17,7 +17,7 @@ function quoteText(text: string): string {
     : translate('userData.restore.concealedText');
 }
 
-/** Quotes the user's texts that stay only in the file, because the phone has another version. */
+/** Lists the user's texts that were not restored, because the stored version takes precedence. */
 export function SkippedTexts({ reviews }: { reviews: SectionReview[] }): ReactElement | null {
   const texts = reviews.flatMap(({ label, skippedTexts }) =>
     skippedTexts.map((text) => ({ label, text })),

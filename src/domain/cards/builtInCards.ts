@@ -15,5 +15,8 @@ export const GRID_CARD_IDS = [
 
 export type GridCardId = (typeof GRID_CARD_IDS)[number];
 
-/** `suicide` is listed only when Crisis opens the cards, so that a stranger does not see it. */
+/**
+ * `suicide` is listed only when `isFromCrisis` is set, so that a bystander does not see it in the
+ * grid.
+ */
 export type BuiltInCardId = GridCardId | 'suicide';

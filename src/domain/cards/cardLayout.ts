@@ -2,7 +2,7 @@ import { splitCardLines } from './cardLines';
 
 export const CARD_LINE_HEIGHT_RATIO = 1.2;
 export const CARD_MAX_FONT_SIZE = 104;
-/** Text that is too tall at this size scrolls. */
+/** The font shrinks to this size to fit the height. Text that is still too tall scrolls. */
 export const CARD_READABLE_FONT_SIZE = 24;
 /** A word that is wider than the line at this size is broken instead of shrinking the text. */
 export const CARD_MIN_FONT_SIZE = 20;

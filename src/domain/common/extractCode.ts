@@ -7,7 +7,9 @@ interface Candidate {
   score: number;
 }
 
-/** Ordinary words can spell a valid code ("Para me"), so capitals and digits rank higher. */
+/**
+ * Ordinary words can form a valid code ("Para me"), so upper-case letters and digits score higher.
+ */
 function scoreCandidate(text: string, wordCount: number): number {
   const code = text.toUpperCase();
   const criteria = [

@@ -7,7 +7,7 @@ import { EVERYDAY_CONTEXT, HINTS, QUALIFIERS } from './lexicon/hints';
 import { STATEMENTS } from './lexicon/statements';
 import { TERMS } from './lexicon/terms';
 
-/** A statement opens Crisis. A concern only shows an inline offer. */
+/** A `statement` opens Crisis. A `concern` only shows an inline offer. */
 export type CrisisSignal = 'statement' | 'concern';
 
 /** What each concept adds to the score of a passage. */
@@ -18,7 +18,10 @@ const WEIGHTS = new Map([
   ...Object.keys(EVERYDAY_CONTEXT).map((concept) => [concept, -4] as const),
 ]);
 const MIN_CONCERN_SCORE = 3;
-/** Passages overlap by half. Scoring by passage keeps a long note from adding up unrelated hints. */
+/**
+ * Passages overlap by half. Each is scored separately, so unrelated hints in a long text do not add
+ * up.
+ */
 const PASSAGE_WORD_COUNT = 60;
 
 let grammars: { exceptions: Grammar; signals: Grammar } | undefined;

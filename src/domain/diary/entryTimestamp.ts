@@ -5,7 +5,7 @@ import { createTimestamp, type Timestamp } from '../common/localTime';
 const LATE_NIGHT_END_TIME = '05:00';
 const LAST_MINUTE = '23:59';
 
-/** Returns whether `now` is so soon after midnight that the user's day may not have ended. */
+/** Returns whether `now` is in the hours after midnight in which the check-in offers "Ontem". */
 export function isLateNight(now: Required<Timestamp>): boolean {
   return now.time < LATE_NIGHT_END_TIME;
 }

@@ -16,7 +16,10 @@ export interface MoodHistory extends DateRange {
   entries: readonly MoodEntry[];
 }
 
-/** Includes tomorrow: a clock or time zone that moved back leaves records on that date. */
+/**
+ * Returns the dates of `period`, plus tomorrow: a clock or time zone moved backwards leaves records
+ * there.
+ */
 export function getReadRange(period: Period, today: LocalDate): DateRange {
   return { firstDate: addDays(today, 1 - period), lastDate: addDays(today, 1) };
 }

@@ -97,7 +97,7 @@ function listComparisons(days: Day[], scale: ScaleName): Comparison[] {
   return TIMINGS.flatMap((timing) =>
     LEVELS.flatMap((level) => {
       const observations = values.flatMap(({ index, value }) => {
-        // The tags of a day without an entry are unknown, so that day joins neither group.
+        // The tags of a day without an entry are unknown, so that day is excluded from both groups.
         const tagIds = tagIdsByDayIndex.get(index - LAG_DAYS[timing]);
         if (!value || !tagIds) return [];
         return [{ dayIndex: index, tagIds, isMatch: level === 'low' ? value <= 2 : value >= 4 }];
@@ -117,8 +117,8 @@ function getSerialPValue({ pattern, observations }: Comparison): number {
 }
 
 /**
- * Returns the patterns that pass both tests at the Bonferroni threshold, the strongest first. The
- * exact test holds for small counts, and the serial test holds for runs of similar days.
+ * Returns the patterns that pass both tests at the Bonferroni threshold, strongest first. Fisher's
+ * exact test is valid for small counts, and the prewhitened test for autocorrelated days.
  */
 function selectSupported(comparisons: Comparison[]): Pattern[] {
   // Each comparison is tested in both directions.
@@ -140,7 +140,9 @@ export function getPatternKey({ tagId, scale, timing }: Pattern): string {
   return `${tagId}:${scale}:${timing}`;
 }
 
-/** "Low more often" and "high less often" are one finding. The first form is the easier to read. */
+/**
+ * Removes a `high` pattern that is the inverse of a `low` one, because both state the same finding.
+ */
 function removeMirrored(patterns: Pattern[]): Pattern[] {
   const patternsByKey = new Map<string, Pattern>();
   for (const pattern of patterns) {
@@ -166,7 +168,9 @@ export function analyzePatterns(entries: readonly MoodEntry[]): PatternAnalysis 
   };
 }
 
-/** Returns what an `analysis` without a pattern lacks first. */
+/**
+ * Returns the first requirement that `analysis` does not meet, to explain why it has no pattern.
+ */
 export function getMissingInput(
   analysis: PatternAnalysis,
 ): 'entries' | 'tags' | 'days' | 'evidence' {

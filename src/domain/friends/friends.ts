@@ -7,7 +7,9 @@ import { addDays, compareNewestFirst } from '../common/dates';
 import { extractCode } from '../common/extractCode';
 
 export type FriendsList = CallableResponse<'listFriends'>;
-/** The result of an action. It is idempotent, so it also applies to a list that includes it. */
+/**
+ * Applies the result of an action to a list. It is idempotent, so the list may already include it.
+ */
 export type ListPatch = (list: FriendsList) => FriendsList;
 
 /** Returns the code that `input` is, or the only code in a pasted invitation, or null. */

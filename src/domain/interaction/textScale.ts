@@ -1,6 +1,9 @@
 import { TEXT_SCALE_MAX } from '../../schemas/settings';
 
-/** The phone's `fontScale` always applies in full; `appScale` raises it up to `TEXT_SCALE_MAX`. */
+/**
+ * Returns the combined scale. `fontScale` always applies, and `appScale` raises it up to
+ * `TEXT_SCALE_MAX`.
+ */
 export function combineTextScales(fontScale: number, appScale: number): number {
   return Math.min(fontScale * appScale, Math.max(fontScale, TEXT_SCALE_MAX));
 }

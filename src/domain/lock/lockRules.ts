@@ -29,7 +29,7 @@ export function getRetryTimeMs(lock: AppLock | null): number | null {
   return delayMinutes ? Date.parse(lastAt) + delayMinutes * MINUTE_MS : null;
 }
 
-/** Returns the time at which the lock is removed, or null when no wait is running. */
+/** Returns the time at which the lock is removed, or null when no reset is pending. */
 export function getRemovalTimeMs(reset: LockReset | null): number | null {
   if (!reset || reset.removedAt) return null;
   return Date.parse(reset.requestedAt) + RESET_WAIT_HOURS * 60 * MINUTE_MS;

@@ -105,7 +105,7 @@ export function swapMission(missions: readonly Mission[], record: DailyMission):
   return { ...offerMission(missions, record, nextMission), swaps: record.swaps + 1 };
 }
 
-/** A `customText` other than null counts instead of the offered mission. */
+/** Marks `record` as done. A non-null `customText` replaces the offered mission. */
 export function completeMission(
   missions: readonly Mission[],
   record: DailyMission,

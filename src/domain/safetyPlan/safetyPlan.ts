@@ -63,7 +63,10 @@ export function getStepNumber(partId: PlanPartId): number | undefined {
   return PLAN_STEP_IDS.indexOf(partId) + 1 || undefined;
 }
 
-/** Returns the parts that the plan in use shows: every step, and the optional parts with items. */
+/**
+ * Returns the parts that the `SafetyPlan` screen shows: every step, and the optional parts with
+ * items.
+ */
 export function listShownParts(plan: SafetyPlan): PlanPartId[] {
   return [...PLAN_STEP_IDS, ...OPTIONAL_PART_IDS.filter((partId) => plan[partId].length > 0)];
 }

@@ -79,7 +79,10 @@ export function scoreScreener(type: ScreenerType, answers: readonly number[]): S
   };
 }
 
-/** Derives `total` and `band` from the answers, which an edited file may contradict. A flag stays. */
+/**
+ * Recomputes `total` and `band` from the answers, which an edited file may contradict. It never
+ * clears the flag.
+ */
 export function rescoreScreener(screener: Screener): Screener {
   const score = scoreScreener(screener.type, screener.answers);
   return { ...screener, ...score, crisisFlag: screener.crisisFlag || score.crisisFlag };

@@ -12,17 +12,17 @@ function getEditTime({ updatedAt }: EditableRecord): number {
   return updatedAt ? Date.parse(updatedAt) : 0;
 }
 
-/** For records that are never edited. */
+/** Keeps the stored record. Use it for records that are never edited. */
 export function keepStored(): Resolution {
   return 'stored';
 }
 
-/** For records in which an absent `updatedAt` means that they were never edited. */
+/** Keeps the record with the later `updatedAt`. A record without one counts as never edited. */
 export function keepLatestEdit(stored: EditableRecord, incoming: EditableRecord): Resolution {
   return getEditTime(incoming) > getEditTime(stored) ? 'incoming' : 'stored';
 }
 
-/** For the user's texts. Both stay unless each has an `updatedAt` and one is later. */
+/** Keeps both versions of a user's text, unless each has an `updatedAt` and one is later. */
 export function keepNewerOrBoth(stored: EditableRecord, incoming: EditableRecord): Resolution {
   const isOrderKnown =
     stored.updatedAt && incoming.updatedAt && getEditTime(stored) !== getEditTime(incoming);
@@ -33,12 +33,12 @@ export function keepPreferred<Value>(preferred: Value): Value {
   return preferred;
 }
 
-/** For a set or an order of ids: those of `preferred`, then the others. */
+/** Merges sets or ordered lists of ids: those of `preferred` first, then the others. */
 export function joinIds<Id>(preferred: Id[], other: Id[]): Id[] {
   return [...new Set([...preferred, ...other])];
 }
 
-/** For an object of independent fields. */
+/** Merges objects whose fields are independent. `preferred` takes precedence for each field. */
 export function joinFields<Fields extends object>(preferred: Fields, other: Fields): Fields {
   return { ...other, ...preferred };
 }

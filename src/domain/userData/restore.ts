@@ -21,12 +21,12 @@ export function canReplaceCompanion(
   return !isEdited && (species === getDefaultCompanion().species || species === incoming.species);
 }
 
-/** Sets every field, so that no trait of the other companion remains. */
+/** Sets every field, so that no trait of the replaced companion remains. */
 export function mergeCompanions(preferred: Partial<Companion>): Companion {
   return completeCompanion(preferred);
 }
 
-/** The photo stays only while the name does. */
+/** Keeps the stored `photoId` only if the name does not change. */
 export function mergeFavoritePeople(
   preferred: FavoritePerson,
   other: FavoritePerson,
@@ -37,7 +37,7 @@ export function mergeFavoritePeople(
   return { ...preferred, ...(note && { note }), photoId: preferred.photoId ?? other.photoId };
 }
 
-/** A reminder that is on has the time that the user saw, even when that is the unstored default. */
+/** An enabled reminder keeps its effective time, including a default that was never stored. */
 export function mergeSettings(
   preferred: Partial<Settings>,
   other: Partial<Settings>,
@@ -47,7 +47,7 @@ export function mergeSettings(
   return joinFields({ ...implicitFields, ...preferred }, other);
 }
 
-/** A date has one mission: a done one over an open one, then one with the user's own text. */
+/** Keeps one mission for a date. It prefers a done mission, then one with a `customText`. */
 export function resolveMissionConflict(stored: DailyMission, incoming: DailyMission): Resolution {
   if (incoming.status === 'open') return 'stored';
   return stored.status === 'open' || (incoming.customText && !stored.customText)
@@ -55,7 +55,7 @@ export function resolveMissionConflict(stored: DailyMission, incoming: DailyMiss
     : 'stored';
 }
 
-/** A phrase that was never rewritten has no text to lose. */
+/** Prefers a phrase with a `customText`, because one without it contains no text of the user. */
 export function resolvePhraseConflict(stored: SavedPhrase, incoming: SavedPhrase): Resolution {
   if (!stored.customText && !stored.updatedAt) return 'incoming';
   if (!incoming.customText && !incoming.updatedAt) return 'stored';

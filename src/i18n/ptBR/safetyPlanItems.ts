@@ -1,6 +1,6 @@
 import type { PlanPartId } from '../../schemas/safetyPlan';
 
-/** What the editor offers to tap. No text names a method, a dose or a place of self-harm. */
+/** The editor suggests these items. None may name a method, a dose or a place of self-harm. */
 export const PLAN_SUGGESTIONS: Record<PlanPartId, readonly string[]> = {
   warningSigns: [
     'Perco a fala',
@@ -77,7 +77,7 @@ export const PLAN_SUGGESTIONS: Record<PlanPartId, readonly string[]> = {
   ],
 };
 
-/** What a step shows when the user has written nothing in it. */
+/** A step with no items of the user shows these items. */
 export const GENERAL_PLAN_ITEMS: Partial<Record<PlanPartId, readonly string[]>> = {
   warningSigns: [
     'Falar fica difícil ou impossível',

@@ -9,15 +9,17 @@ import { useIsLocked } from '../../hooks/useIsLocked';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { translate } from '../../i18n/translate';
 
-/** `cardId` shows a built-in card. `text` shows any text, which needs the PIN unless `isOwnCard`. */
+/**
+ * `cardId` selects a built-in card. `text` displays any text, and needs the PIN unless `isOwnCard`
+ * is true.
+ */
 export type CardDisplayParams = { cardId: BuiltInCardId } | { text: string; isOwnCard?: boolean };
 
-/** The full-screen display that cards, phrases and conversation lines share. */
 export function CardDisplayScreen({
   route: { params },
 }: StaticScreenProps<CardDisplayParams>): ReactElement {
   useKeepAwake();
-  // The key closes an answer that was on show when the app locked.
+  // The key discards a displayed answer when the app locks.
   return <CardContent key={String(useIsLocked('emergency'))} params={params} />;
 }
 

@@ -9,7 +9,7 @@ import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
 import { useCommunicationCardStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 
-/** Chooses the cards that are listed first. Its own rows never move. */
+/** Selects the cards that are listed first. Checking a row does not reorder this screen. */
 export function PinnedCardsScreen(): ReactElement {
   const { cards, pinnedCardIds, loadCards } = useCommunicationCardStore((state) => state);
   const loadStatus = useLoadOnFocus(loadCards);

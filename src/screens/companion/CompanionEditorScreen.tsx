@@ -26,7 +26,8 @@ const VISUAL_TRAITS: VisualTrait[] = ['fur', 'accessory'];
 export function CompanionEditorScreen(): ReactElement {
   const navigation = useNavigation();
   const { height } = useWindowDimensions();
-  // After a failed read the store holds defaults, which an edit would write over the user's choices.
+  // After a failed read the store holds defaults, and an edit would overwrite the stored traits
+  // with them.
   const loadStatus = useLoadOnFocus(useCompanionStore((state) => state.loadCompanion));
   const { companion, saveSpecies, saveTrait } = useCompanionEditor();
   const [trait, setTrait] = useState<VisualTrait>('fur');

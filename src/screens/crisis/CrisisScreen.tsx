@@ -6,7 +6,7 @@ import { CrisisViewWithContact } from '../../components/crisis/CrisisViewWithCon
 
 type CrisisParams = {
   reason?: CrisisReason;
-  /** Set when the previous screen was dark, so that Crisis brings no sudden brightness. */
+  /** Set when the previous screen was dark, so that Crisis also uses the dark scheme. */
   isDark?: boolean;
 };
 

@@ -5,7 +5,9 @@ import { CrisisViewWithContact } from '../../components/crisis/CrisisViewWithCon
 import { ErrorView } from '../../components/layout/ErrorView';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 
-/** Shown when the navigator itself fails, so it reaches Crisis and breathing without one. */
+/**
+ * Replaces the navigator after it throws, and switches to Crisis and breathing with local state.
+ */
 export function FatalErrorScreen({ onRetry }: { onRetry(): void }): ReactElement {
   const [view, setView] = useState<'error' | 'crisis' | 'breathing'>('error');
   return (

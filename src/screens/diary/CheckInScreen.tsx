@@ -34,7 +34,7 @@ export function CheckInScreen({
   const entry = findStoredEntry(checkIn.state);
   const date = pastDate ?? addDays(today, isForYesterday(checkIn.state, today) ? -1 : 0);
 
-  // Diário then opens on the day of the saved entry.
+  // Selects the date of the saved entry, so that Diário opens on it.
   const showInDiary = useEffectEvent(useDiarySelection().selectDate);
   useEffect(() => {
     if (entry) showInDiary(entry.date);

@@ -22,7 +22,7 @@ import { useMoodEntryStore } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';
 import { translate } from '../../i18n/translate';
 
-/** Twelve months at a glance. Its arrows skip the years without records, so they reach any date. */
+/** Shows the twelve months of a year. The previous and next buttons skip years without records. */
 export function DiaryYearScreen({ route }: StaticScreenProps<{ year: string }>): ReactElement {
   const today = useToday();
   const { isLargeText } = useAppearance();

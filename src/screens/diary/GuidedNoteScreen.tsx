@@ -22,7 +22,7 @@ export function GuidedNoteScreen(): ReactElement {
   useAnnouncement(isSaved ? translate('diary.guidedNote.saved') : null);
 
   function showEnding(): void {
-    // Diário then opens on today, which has the note.
+    // Resets the selection, so that Diário opens on today, the date of the note.
     setSelection(null);
     setIsSaved(true);
   }

@@ -49,7 +49,7 @@ export function MoodEntryScreen({ route }: StaticScreenProps<{ entry: MoodEntry 
       <FormFeedback form={form} />
     </>
   );
-  // An existing note is what the user opens the entry to read, so it precedes the tags.
+  // An existing note is rendered above the tags, because it is the main content of the entry.
   const isNoteFirst = entry.note !== undefined;
 
   return (

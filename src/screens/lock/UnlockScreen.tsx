@@ -3,7 +3,10 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useRouteActions } from '../../hooks/useRouteActions';
 
-/** A private route with no content: it shows the lock, and closes itself once that opens. */
+/**
+ * This private route has no content: `RouteFrame` shows the lock, and the route closes after an
+ * unlock.
+ */
 export function UnlockScreen(_props: StaticScreenProps<{ isDark: boolean }>): null {
   const closeScreen = useEffectEvent(useRouteActions().closeScreen);
   useEffect(() => closeScreen(), []);

@@ -50,7 +50,7 @@ export function ScreenerScreen({ route }: StaticScreenProps<{ type: ScreenerType
 
   function selectAnswer(answer: number): void {
     const reason = findSelectionCrisisReason(type, answers, stepIndex, answer);
-    // Crisis opens first, so that no storage delay or failure comes before it.
+    // Crisis opens before the write, so that a slow or failed write cannot delay it.
     if (reason) navigation.navigate('Crisis', { reason });
     setAnswer(type, stepIndex, answer);
     if (reason) showResult();

@@ -8,7 +8,10 @@ import { useServices } from '../../hooks/useServices';
 /** The options stay unlocked for this long after the user selects another tab. */
 const UNLOCK_DURATION_MS = 10 * 60_000;
 
-/** Another tab unmounts the steps, so SOS restarts. A screen above the tabs keeps the step. */
+/**
+ * Selecting another tab unmounts `SosSteps`, which restarts SOS. A stack screen above the tabs does
+ * not.
+ */
 export function SosScreen(): ReactElement | null {
   const { clock } = useServices();
   const [unlockExpiryMs, setUnlockExpiryMs] = useState(-Infinity);

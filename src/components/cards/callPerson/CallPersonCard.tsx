@@ -15,10 +15,10 @@ import { TextLink } from '../../ui/TextLink';
 import { CardDisplay } from '../display/CardDisplay';
 import { type CallContact, ContactChooser } from './ContactChooser';
 
-/** A typed contact is kept until the app closes, so that Back does not lose it. */
+/** A typed contact is a draft, so that it is kept after Back until the app closes. */
 const TYPED_CONTACT_DRAFT = defineDraft<CallContact | null>();
 
-/** Asks the reader to call a person: the first stored contact, until the user chooses another. */
+/** Shows a request to call the first stored contact, or the contact that the user chooses. */
 export function CallPersonCard(): ReactElement {
   const { dialer } = useServices();
   const { contacts } = usePlanWithContacts();
@@ -64,7 +64,7 @@ export function CallPersonCard(): ReactElement {
 
   const { name, phone } = contact;
   const number = formatPhoneNumber(phone);
-  // A voice reads a group of digits as one large number, so each digit is separated.
+  // Speech synthesis reads a group of digits as one number, so the digits are separated.
   const spokenNumber = number.match(/[+\d]/g)?.join(', ') ?? number;
   return (
     <CardDisplay

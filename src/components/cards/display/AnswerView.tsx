@@ -15,12 +15,12 @@ const PANEL_INSET = 28;
 const CAPTION_HEIGHT = 28;
 /** Three lines of the card's text and the gap below them. */
 const CARD_TEXT_HEIGHT = 93;
-/** Below this height, the answer takes the room of the card's text. */
+/** Below this area height, the card's text is hidden to leave space for the answer. */
 const CARD_TEXT_MIN_AREA_HEIGHT = 300;
 
 export interface Answer {
   text: string;
-  /** How many times in a row this answer was given, from 1. */
+  /** Counts the consecutive selections of this answer, starting at 1. */
   repeatCount: number;
   isWritten: boolean;
 }
@@ -31,7 +31,7 @@ interface AnswerViewProps {
   onShowCard(): void;
 }
 
-/** Shows an answer. A repeat changes the caption and alternates the panel's fill. */
+/** Shows `answer`. Each repetition changes the caption and alternates the background colour. */
 export function AnswerView({ answer, cardText, onShowCard }: AnswerViewProps): ReactElement {
   const { text, repeatCount, isWritten } = answer;
   const { isLargeText } = useAppearance();

@@ -22,19 +22,19 @@ const WRITTEN_ANSWER_DRAFT = defineDraft<string>();
 
 interface CardDisplayProps {
   text: string;
-  /** Each id has its own typed answer, so that one conversation does not appear in the next. */
+  /** Keys the draft of the typed answer, so that it does not appear on another card. */
   draftId: string;
-  /** What the voice says instead of `text`. */
+  /** Speech synthesis reads this instead of `text`. */
   spokenText?: string;
-  /** Replaces the large `text`. */
+  /** Is rendered instead of `text`. */
   content?: ReactNode;
-  /** The card's own links, below its text. They do not turn with it. */
+  /** Is rendered below the text, and is not rotated with it. */
   links?: ReactNode;
-  /** Handles Back while the card is on show. Without it, Back closes the screen. */
+  /** Handles Back while no answer is displayed. Without it, Back closes the screen. */
   onBack?(): void;
 }
 
-/** Shows a text to another person, with the controls to answer them. Back returns to the text. */
+/** Displays `text` full screen with the answer buttons. Back returns from an answer to `text`. */
 export function CardDisplay({
   text,
   draftId,

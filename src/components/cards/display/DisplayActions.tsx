@@ -15,7 +15,7 @@ interface DisplayActionsProps {
   onTurn(): void;
 }
 
-/** The links that speak and turn the text on show. */
+/** Renders the links that speak `spokenText` and rotate the displayed text. */
 export function DisplayActions({
   spokenText,
   isTurned,

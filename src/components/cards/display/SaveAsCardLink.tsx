@@ -12,7 +12,9 @@ import { Notice } from '../../ui/Notice';
 import { StatusLine } from '../../ui/StatusLine';
 import { TextLink } from '../../ui/TextLink';
 
-/** Stores the text on show as a card, with no crisis check. It is the last item of an `ActionRow`. */
+/**
+ * Stores `text` as a card, without the crisis check. It must be the last child of an `ActionRow`.
+ */
 export function SaveAsCardLink({ text }: { text: string }): ReactElement {
   const saveTextOnce = useCommunicationCardStore((state) => state.saveTextOnce);
   const [result, setResult] = useState<'saved' | 'tooLong' | null>(null);

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
-/** Fills the free height. While `isTurned`, it is upside down, to face a person opposite. */
+/** Fills the available height, and rotates `children` by 180 degrees while `isTurned` is true. */
 export function TurnableView({
   isTurned,
   children,

@@ -17,7 +17,10 @@ interface WritingViewProps {
   onShow(text: string): void;
 }
 
-/** Takes a typed answer. Unlike a form, it keeps the text after `onShow` and checks no crisis. */
+/**
+ * Edits a typed answer. Unlike `useForm`, it keeps the draft after `onShow` and has no crisis
+ * check.
+ */
 export function WritingView({ draft, onShow }: WritingViewProps): ReactElement {
   const [isBlankReported, setIsBlankReported] = useState(false);
   const maxLength = WRITTEN_ANSWER_MAX_LENGTH;

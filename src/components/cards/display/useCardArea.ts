@@ -13,8 +13,8 @@ const CONTROLS_HEIGHT = 214;
 export const LINK_ROW_HEIGHT = 68;
 
 /**
- * Returns the room for the text of a card, less `reservedHeight`. It comes from the window and not
- * from a layout event, so the first frame is final. With large text, the controls scroll.
+ * Returns the area available to a card's text, minus `reservedHeight`. It is computed from the
+ * window size, so the first frame needs no layout event. With large text, the controls scroll.
  */
 export function useCardArea(reservedHeight = 0): CardArea {
   const { height } = useWindowDimensions();

@@ -19,7 +19,7 @@ interface BodyMapProps {
   onToggle(region: BodyRegion): void;
 }
 
-/** A column of 48-point labels, whose centres are the starts of the figure's leader lines. */
+/** Renders 48-point labels, whose vertical centres match the start of each `leader` line. */
 function LabelColumn({
   side,
   regions,

@@ -12,7 +12,9 @@ import { CardDisplay } from '../display/CardDisplay';
 import { BodyMap } from './BodyMap';
 import { PainLevelPicker } from './PainLevelPicker';
 
-/** Shows where it hurts and how much, on the outline or as one large sentence. It stores nothing. */
+/**
+ * Shows the selected regions and pain level on a body outline or as a sentence. It stores nothing.
+ */
 export function PainCard(): ReactElement {
   const [pain, setPain] = useState<Pain>({ regions: [], level: null });
   const [isEnlarged, setIsEnlarged] = useState(false);

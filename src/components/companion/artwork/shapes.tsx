@@ -40,7 +40,7 @@ export function Stroke({ d, color, width = 1.6, opacity = 1 }: StrokeProps): Rea
   );
 }
 
-/** Draw before the fills of `d`: they cover the inner half of the stroke and its overlaps. */
+/** Render it before the fills of `d`, which cover the inner half of the stroke and its overlaps. */
 export function Outline({ d, color }: Pick<StrokeProps, 'd' | 'color'>): ReactElement {
   return <Stroke d={d} color={color} width={2.6} />;
 }

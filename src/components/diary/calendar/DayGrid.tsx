@@ -13,7 +13,9 @@ import { Touchable } from '../../ui/Touchable';
 
 export const DAY_MARK_SIZE = 26;
 
-/** The picture above a day's number, and the words for it in the day's accessible name. */
+/**
+ * Holds the picture above a day's number, and the text that it adds to the day's accessible name.
+ */
 export interface DayMark {
   picture: ReactElement;
   description: string;
@@ -22,7 +24,10 @@ export interface DayMark {
 interface DayGridProps {
   month: string;
   selectedDate: LocalDate | null;
-  /** With it, each selectable day has room for a mark. A future day is selectable only if it has one. */
+  /**
+   * When set, each selectable day reserves space for a mark. A future day is selectable only with
+   * one.
+   */
   findMark?(date: LocalDate): DayMark | undefined;
   onSelect(date: LocalDate): void;
 }

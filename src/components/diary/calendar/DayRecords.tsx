@@ -47,7 +47,7 @@ function DoneMissionRow({ mission }: { mission: DailyMission }): ReactElement {
 interface DayRecordsProps {
   date: LocalDate;
   records: DiaryMonth;
-  /** Scrolls to the heading and the first row, because the user has just chosen `date`. */
+  /** When true, scrolls to the heading and the first row. Set it after the user selects `date`. */
   isRevealed: boolean;
 }
 

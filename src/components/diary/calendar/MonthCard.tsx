@@ -23,7 +23,6 @@ interface MonthCardProps {
   onSelectDate(date: LocalDate): void;
 }
 
-/** The selected month at a glance. */
 export function MonthCard({ entries, onSelectMonth, onSelectDate }: MonthCardProps): ReactElement {
   const navigation = useNavigation();
   const scale = useMoodEntryStore((state) => state.scale);

@@ -14,17 +14,17 @@ import { joinLabels } from '../../ui/joinLabels';
 import { Touchable } from '../../ui/Touchable';
 import { PeriodHeader } from './PeriodHeader';
 
-/** The first month that a YYYY-MM string can name. */
+/** This is the earliest month that the YYYY-MM format can represent. */
 const MIN_MONTH = '0000-01';
 
 interface MonthHeaderProps {
   month: string;
   onChange(month: string): void;
-  /** Makes the title a button. */
+  /** When set, the title is a button that calls it. */
   onOpenYear?(): void;
 }
 
-/** Steps through the months, up to the current one. */
+/** Navigates to the previous or next month, up to the current one. */
 export function MonthHeader({ month, onChange, onOpenYear }: MonthHeaderProps): ReactElement {
   const { accessibility } = useServices();
   const { isLargeText } = useAppearance();

@@ -17,7 +17,6 @@ interface PeriodHeaderProps extends PropsWithChildren {
   onChange(target: string): void;
 }
 
-/** The title of a month or a year, between the buttons that open the previous and the next. */
 export function PeriodHeader({
   previous,
   next,

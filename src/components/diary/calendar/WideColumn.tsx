@@ -8,7 +8,7 @@ import { useContentWidth } from '../../../hooks/useContentWidth';
 const CALENDAR_WIDTH = 7 * 48 + 4;
 const MAX_OVERHANG = 15;
 
-/** Extends into the gutters of a narrow screen, so that the days of a calendar are large enough. */
+/** Extends into the gutters of a narrow window, so that each calendar day is 48 points wide. */
 export function WideColumn({ children }: PropsWithChildren): ReactElement {
   const missingWidth = Math.max(0, CALENDAR_WIDTH - useContentWidth());
   const overhang = useAppearance().isLargeText ? 0 : Math.min(missingWidth / 2, MAX_OVERHANG);

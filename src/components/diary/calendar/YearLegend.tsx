@@ -7,7 +7,6 @@ import { SCALE_VALUES, type ScaleName } from '../../../schemas/moodEntry';
 import { AppText } from '../../ui/AppText';
 import { DAY_DOT_COLORS } from './dayDotPalette';
 
-/** Names the colour of each dot of the year view. */
 export function YearLegend({ scale }: { scale: ScaleName }): ReactElement {
   return (
     <View aria-hidden className="flex-row flex-wrap justify-center gap-x-3 gap-y-1">

@@ -10,7 +10,9 @@ interface SelectionControls extends DiarySelection {
   selectDate(date: LocalDate): void;
 }
 
-/** Returns the month and the day that Diário shows. A selection of today follows midnight. */
+/**
+ * Returns the month and date selected in Diário. The default selection, today, changes at midnight.
+ */
 export function useDiarySelection(): SelectionControls {
   const today = useToday();
   const { selection, setSelection } = useMoodEntryStore((state) => state);

@@ -5,7 +5,7 @@ import { AppText } from '../../ui/AppText';
 
 export const CHART_LABEL_HEIGHT = 16;
 
-/** A label at a fixed position in a chart. Like all text inside a drawing, it does not grow. */
+/** Renders an absolutely positioned chart label, which ignores the text scale. */
 export function ChartLabel({ text, style }: { text: string; style: TextStyle }): ReactElement {
   return (
     <AppText variant="footnote" color="textMuted" maxScale={1} className="absolute" style={style}>

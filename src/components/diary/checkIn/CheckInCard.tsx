@@ -14,14 +14,14 @@ import { TextLink } from '../../ui/TextLink';
 import { CheckInFields } from './CheckInFields';
 import { useCheckIn } from './useCheckIn';
 
-/** Home's check-in. It is cleared when the user leaves the screen after a save. */
+/** Renders Home's check-in, which resets when the screen loses focus after a save. */
 export function CheckInCard(): ReactElement {
   const navigation = useNavigation();
   const { clock } = useServices();
   const checkIn = useCheckIn();
   const { state, dispatchAction } = checkIn;
   const isActive = useIsActive();
-  // The card renders again at midnight, when it starts to offer "Ontem".
+  // The subscription causes a render at midnight, when `isLateNight` starts to offer "Ontem".
   useToday();
 
   useEffect(() => {

@@ -20,7 +20,7 @@ interface CheckInFieldsProps {
   onOpenDetails?(entry: MoodEntry): void;
 }
 
-/** Logs mood and energy in two taps, in either order. */
+/** Renders the mood and energy pickers. Selecting both, in either order, saves an entry. */
 export function CheckInFields({
   checkIn,
   hasDayChoice,

@@ -27,7 +27,7 @@ function describeWrite({ kind, entry }: CheckInWrite, today: LocalDate): string 
   return translate(`diary.checkIn.${kind}`, { time: formatRecordTime(entry) ?? '' });
 }
 
-/** Says which tap is missing, or what was written. It keeps one height from tap to tap. */
+/** Shows the unanswered scale or the result of the write, at a constant minimum height. */
 export function CheckInStatus({ checkIn, onOpenDetails }: CheckInStatusProps): ReactElement {
   const { state, dispatchAction } = checkIn;
   const { answers, write, writeResult } = state;

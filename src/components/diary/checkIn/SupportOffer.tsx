@@ -7,7 +7,7 @@ import { translate } from '../../../i18n/translate';
 import { AppText } from '../../ui/AppText';
 import { TextLink } from '../../ui/TextLink';
 
-/** Offers breathing and Crisis while the lowest mood is selected. It opens nothing by itself. */
+/** Shows links to breathing and Crisis. It never navigates automatically. */
 export function SupportOffer(): ReactElement {
   const navigation = useNavigation();
   useAnnouncement(translate('diary.checkIn.supportAnnouncement'));

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { MoodEntry } from '../../../schemas/moodEntry';
 import { AnswerMark } from '../scale/AnswerMark';
 
-/** The picture of an entry: its face, or its battery when only the energy has a value. */
+/** Renders the mood icon of `entry`, or its energy icon when only the energy has a value. */
 export function EntryMark({ entry }: { entry: MoodEntry }): ReactElement {
   const scale = !entry.mood && entry.energy ? 'energy' : 'mood';
   return (

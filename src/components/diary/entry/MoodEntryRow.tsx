@@ -10,7 +10,7 @@ import type { MoodEntry } from '../../../schemas/moodEntry';
 import { ListRow } from '../../ui/ListRow';
 import { EntryMark } from './EntryMark';
 
-/** An entry of the selected day. It says that there is a note, and never quotes it. */
+/** Summarizes `entry`. It indicates that a note exists, and never shows the note's text. */
 export function MoodEntryRow({ entry }: { entry: MoodEntry }): ReactElement {
   const navigation = useNavigation();
   const tags = useDiaryTagStore((state) => state.tags);

@@ -16,10 +16,10 @@ import { TouchableCard } from '../../ui/Card';
 import { joinLabels } from '../../ui/joinLabels';
 import { EntryMark } from './EntryMark';
 
-/** Only a note with very long words reaches it. */
+/** Only an excerpt with very long words exceeds this line count. */
 const EXCERPT_MAX_LINE_COUNT = 12;
 
-/** An entry that matches `query`. A note with a sign of crisis is not quoted. */
+/** Shows an excerpt of the note around `query`, unless the note has a crisis signal. */
 export function SearchResultCard({
   entry,
   query,

@@ -22,7 +22,7 @@ import { DayGrid } from '../calendar/DayGrid';
 import { MonthHeader } from '../calendar/MonthHeader';
 import { WideColumn } from '../calendar/WideColumn';
 
-/** The first time shown for a record whose own time is unknown. */
+/** The picker starts at this time for a record that has no `time`. */
 const DEFAULT_TIME = '12:00';
 
 interface TimestampPickerProps {

@@ -40,7 +40,7 @@ export function useEntrySearch(filter: EntryFilter): EntrySearchState {
         filter,
         minCount,
         signal,
-        // A repeated search keeps the rows on screen until it has found more than them.
+        // A repeated search keeps the displayed rows until its matches outnumber them.
         onProgress: (entries) =>
           setResult((shown) =>
             shown?.filter === filter && shown.entries.length >= entries.length

@@ -11,7 +11,7 @@ import { IconHeading } from '../../ui/IconHeading';
 import { getTagIcon } from '../tags/tagIcons';
 import { DayDots } from './DayDots';
 
-/** Returns a dot pitch at which `dayCount` dots take a few rows. */
+/** Returns the dot spacing, which decreases with `dayCount` to limit the number of rows. */
 function getDotPitch(dayCount: number): number {
   if (dayCount <= 34) return 16.5;
   return dayCount <= 100 ? 12 : 8;

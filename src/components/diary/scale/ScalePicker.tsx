@@ -10,9 +10,11 @@ import { AppText } from '../../ui/AppText';
 import { Touchable } from '../../ui/Touchable';
 import { AnswerMark } from './AnswerMark';
 
-/** Six 48-point options fit in one row of a card from this content width on. */
+/** From this content width, six 48-point options fit in one row of a card. */
 const COMPACT_MIN_CONTENT_WIDTH = 320;
-/** At that width, the longest answer and the two ends share one line only when condensed. */
+/**
+ * At `COMPACT_MIN_CONTENT_WIDTH`, the answer and range labels fit one line only with this spacing.
+ */
 const CONDENSED_STYLE = { letterSpacing: -0.35 };
 
 interface ScalePickerProps {
@@ -21,7 +23,9 @@ interface ScalePickerProps {
   onChange(answer: ScaleAnswer): void;
 }
 
-/** Five faces or batteries and "Não sei", with the selected answer and the two ends in words. */
+/**
+ * Renders the five values of `scale` and "Não sei", with labels for the selection and the range.
+ */
 export function ScalePicker({ scale, answer, onChange }: ScalePickerProps): ReactElement {
   const { textScale } = useAppearance();
   const isCompact = useContentWidth() >= COMPACT_MIN_CONTENT_WIDTH && textScale <= 1;
@@ -75,7 +79,7 @@ export function ScalePicker({ scale, answer, onChange }: ScalePickerProps): Reac
     );
   }
 
-  // Larger text could wrap above the options and move them under the finger, so the answer is last.
+  // The answer label is last, because wrapping above the options would move them after a tap.
   return (
     <View role="radiogroup" aria-label={getScaleLabel(scale)} className="gap-1 py-1.5">
       <AppText variant="label">{getScaleLabel(scale)}</AppText>

@@ -6,7 +6,7 @@ import { translate } from '../../../i18n/translate';
 import { SCALE_NAMES } from '../../../schemas/moodEntry';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 
-/** Chooses the scale that the month and the year draw. */
+/** Selects the scale that the month and year views display. */
 export function ScaleSwitch(): ReactElement {
   const { scale, setScale } = useMoodEntryStore((state) => state);
   return (

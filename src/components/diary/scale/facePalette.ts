@@ -2,7 +2,7 @@ import type { ScaleValue } from '../../../schemas/moodEntry';
 
 export const FACE_INK_COLOR = '#243842';
 
-/** The same in both schemes. No face is red: a low mood is not an error. */
+/** Both schemes use these colours. None is red, so that a low mood does not resemble an error. */
 export const FACE_COLORS: Record<ScaleValue, string> = {
   1: '#B8BEDC',
   2: '#B4D0E3',

@@ -22,7 +22,7 @@ interface TagNameFormProps {
   group: TagGroup;
   /** The tag to rename. Without it, the form creates a tag, or shows again the one with that name. */
   tag?: DiaryTag;
-  /** Receives the saved tag's id, or nothing when the user cancels. */
+  /** Receives the id of the saved tag, or undefined when the user cancels. */
   onClose(tagId?: string): void;
 }
 

@@ -10,7 +10,7 @@ import { TextLink } from '../../ui/TextLink';
 import { TagNameForm } from './TagNameForm';
 import { TagSettingsRow } from './TagSettingsRow';
 
-/** The tags of one group. The user's own come first, the newest next to the control that adds one. */
+/** Lists the tags of `group`: the user's tags, newest first, then the built-in ones. */
 export function TagSettingsGroup({ group }: { group: TagGroup }): ReactElement {
   const tags = useDiaryTagStore((state) => state.tags).filter((tag) => tag.group === group);
   const ownTags = tags.filter(({ name }) => name !== null).reverse();

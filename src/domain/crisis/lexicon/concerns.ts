@@ -1,6 +1,9 @@
 import type { Lexicon } from '../conceptMatcher';
 
-/** Indirect signs, each a concern alone. A concern interrupts nothing, so they are broad. */
+/**
+ * Each of these indirect signs is a `concern` by itself. A concern opens no screen, so they match
+ * broadly.
+ */
 export const CONCERNS: Lexicon = {
   DEATH: [
     'morrer|morresse|morreria|morrido|falecer|falecesse|letal|letais|letalidade|eutanasia|ideacao|kms|unalive|suicide|enforcamento|mortal',

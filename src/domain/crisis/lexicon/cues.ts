@@ -1,6 +1,6 @@
 import type { Lexicon } from '../conceptMatcher';
 
-/** Signs that are a concern unless the passage has an everyday context. */
+/** These signs are a `concern` unless their passage also matches `EVERYDAY_CONTEXT`. */
 export const CUES: Lexicon = {
   DEATH_CUE: [
     'morte|morto|morta|mortos|cemiterio|funerari*|caixao|jazigo|tumulo|beneficiari*|orgaos',

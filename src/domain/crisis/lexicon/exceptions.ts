@@ -70,7 +70,10 @@ export const EXCEPTIONS: Lexicon = {
     'NOT quero|queria|vou|pretendo morrer|INJURE ~3 !mas|so|apenas',
     'tenho|tive|sinto|com|muito|meu medo|pavor de|da morrer|morte',
   ],
-  /** Suicide or self-harm that is denied, a topic, a joke or someone else's. It counts as a concern. */
+  /**
+   * Matches suicide or self-harm that is negated, discussed, joked about or attributed to another
+   * person. It is a `concern`.
+   */
   INDIRECT_MENTION: [
     'NOT mais? penso|pensei|pretendo|tenho|tive|tentei ~2 KILL_SELF|suicid*',
     'NOT quero|vou KILL_SELF',

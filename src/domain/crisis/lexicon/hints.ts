@@ -1,6 +1,8 @@
 import type { Lexicon } from '../conceptMatcher';
 
-/** The vocabulary in which people write about suicide without naming it. One word is no concern. */
+/**
+ * These words refer to suicide indirectly. A single hint scores below the threshold of a `concern`.
+ */
 export const HINTS: Lexicon = {
   LIFE_HINT: [
     'vida|viver|vivo|viva|vivi|vivendo|exist*|respir*|nasci|nascer|nascido|nascimento|sobreviv*|alma|envelhec*|futuro',

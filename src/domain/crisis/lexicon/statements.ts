@@ -1,6 +1,9 @@
 import type { Lexicon } from '../conceptMatcher';
 
-/** Plain statements of suicidal intent or self-harm. They interrupt the user, so they are narrow. */
+/**
+ * These patterns state suicidal intent or self-harm explicitly. They open Crisis, so they match
+ * narrowly.
+ */
 export const STATEMENTS: Lexicon = {
   WISH_TO_DIE: [
     'INTENDS morrer|falecer',

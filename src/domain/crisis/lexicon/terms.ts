@@ -1,6 +1,6 @@
 import type { Lexicon } from '../conceptMatcher';
 
-/** Word classes that the other lexicons combine. A term alone is no signal. */
+/** The other lexicons refer to these word classes. A term has no weight by itself. */
 export const TERMS: Lexicon = {
   END: ['.|,|e|mas|kk|k|sabe|logo|mesmo|hoje|agora|ja|sinceramente|serio'],
   NOT: ['nao|nunca|nem|jamais'],
