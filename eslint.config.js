@@ -138,6 +138,11 @@ module.exports = defineConfig([
           selector: 'Literal[value="web"]',
           message: 'Code for the browser preview belongs in dev/.',
         },
+        {
+          selector:
+            ":matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > JSXExpressionContainer > Literal[raw=/^'/]",
+          message: 'React Native cannot render a string outside a Text component.',
+        },
       ],
     },
   },

@@ -15,7 +15,7 @@ async function runTestFriend(nickname: string): Promise<never> {
     host: EMULATOR_LOOPBACK_HOST,
     persistence: inMemoryPersistence,
   });
-  const respond = createResponder(api);
+  const answerFriends = createResponder(api);
   let hasProfile = false;
   let lastErrorCode: string | undefined;
 
@@ -26,7 +26,7 @@ async function runTestFriend(nickname: string): Promise<never> {
         hasProfile = true;
         console.log(`Test friend ${nickname} has invite code ${inviteCode}. Stop with Ctrl-C.`);
       }
-      for (const logLine of await respond()) console.log(logLine);
+      for (const logLine of await answerFriends()) console.log(logLine);
       lastErrorCode = undefined;
     } catch (error) {
       if (!(error instanceof FriendsApiError) || error.code === 'invalid_request') throw error;

@@ -12,7 +12,7 @@ interface Action<Args extends unknown[]> {
 
 /** Tracks an asynchronous action that the user starts, such as a save. */
 export function useAction<Args extends unknown[]>(
-  perform: (...args: Args) => Promise<unknown>,
+  performAction: (...args: Args) => Promise<unknown>,
 ): Action<Args> {
   const isPendingRef = useRef(false);
   const [isPending, setIsPending] = useState(false);
@@ -24,7 +24,7 @@ export function useAction<Args extends unknown[]>(
     setIsPending(true);
     setError(null);
     try {
-      await perform(...args);
+      await performAction(...args);
     } catch (cause) {
       logError('User action', cause);
       setError(cause instanceof Error ? cause : new Error(String(cause)));

@@ -21,7 +21,7 @@ export interface Draft<Value> extends DraftStatus {
   value: Value;
   setValue(value: Value): void;
   /** Like `setValue`, but from the latest value, which can be newer than this render's. */
-  updateValue(update: (value: Value) => Value): void;
+  updateValue(getNextValue: (value: Value) => Value): void;
   /** Returns the id for the record that the draft creates. It is stable until the discard. */
   getRecordId(): string;
 }
@@ -62,9 +62,9 @@ export function useDraft<Value>(
     isChanged,
     isRestored: isChanged && visit.hadEdit,
     setValue,
-    updateValue(update) {
+    updateValue(getNextValue) {
       const latestEdit = store.getState()[draftId]?.edit;
-      setValue(update(latestEdit ? latestEdit.value : initialValue));
+      setValue(getNextValue(latestEdit ? latestEdit.value : initialValue));
     },
     discardDraft: () => store.setState({ [draftId]: undefined }),
     getRecordId() {

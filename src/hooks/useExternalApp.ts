@@ -12,14 +12,14 @@ interface ExternalApp<Args extends unknown[]> {
  * call, because the system can leave the promise pending and the user must be able to retry.
  */
 export function useExternalApp<Args extends unknown[]>(
-  open: (...args: Args) => Promise<void>,
+  openTarget: (...args: Args) => Promise<void>,
 ): ExternalApp<Args> {
   const [hasFailed, setHasFailed] = useState(false);
   return {
     hasFailed,
     openApp(...args) {
       setHasFailed(false);
-      return open(...args).catch((error: unknown) => {
+      return openTarget(...args).catch((error: unknown) => {
         logError('Opening another app', error);
         setHasFailed(true);
       });

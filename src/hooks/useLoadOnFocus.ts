@@ -7,10 +7,10 @@ import { useReadProblemStore } from './useStores';
 export type LoadStatus = 'loading' | 'ready' | 'failed';
 
 /**
- * Runs `load` when the screen gains focus, when `load` changes and when the user retries a failed
+ * Runs `loadData` when the screen gains focus, when `loadData` changes and when the user retries a failed
  * read. The status stays `ready` during later loads, so that content does not flicker.
  */
-export function useLoadOnFocus(load: () => Promise<unknown>): LoadStatus {
+export function useLoadOnFocus(loadData: () => Promise<unknown>): LoadStatus {
   const isFocused = useIsScreenFocused();
   const [status, setStatus] = useState<LoadStatus>('loading');
   const retryCount = useReadProblemStore((state) => state.retryCount);
@@ -18,7 +18,7 @@ export function useLoadOnFocus(load: () => Promise<unknown>): LoadStatus {
   useEffect(() => {
     if (!isFocused) return;
     let isCurrent = true;
-    load().then(
+    loadData().then(
       () => isCurrent && setStatus('ready'),
       (error: unknown) => {
         logError('Screen load', error);
@@ -28,7 +28,7 @@ export function useLoadOnFocus(load: () => Promise<unknown>): LoadStatus {
     return () => {
       isCurrent = false;
     };
-  }, [isFocused, load, retryCount]);
+  }, [isFocused, loadData, retryCount]);
 
   return status;
 }

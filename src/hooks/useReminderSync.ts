@@ -13,13 +13,13 @@ export function useReminderSync(): void {
   const navigation = useNavigation();
   const { reminders } = useServices();
   const isForeground = useIsForeground();
-  const sync = useReminderStore((state) => state.rescheduleReminder);
+  const rescheduleReminder = useReminderStore((state) => state.rescheduleReminder);
   const isEnabled = useSettingsStore(({ settings }) => settings.isReminderEnabled);
   const time = useSettingsStore(({ settings }) => settings.reminderTime);
 
   useEffect(() => {
-    if (isForeground) void sync();
-  }, [isForeground, isEnabled, time.hour, time.minute, sync]);
+    if (isForeground) void rescheduleReminder();
+  }, [isForeground, isEnabled, time.hour, time.minute, rescheduleReminder]);
 
   useEffect(() => reminders.onOpen(() => navigation.navigate('Mission')), [navigation, reminders]);
 }

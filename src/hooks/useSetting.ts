@@ -13,10 +13,10 @@ interface Setting<Value> {
 export function useSetting<Name extends keyof Settings>(name: Name): Setting<Settings[Name]> {
   const { accessibility } = useServices();
   const value = useSettingsStore(({ settings }) => settings[name]);
-  const update = useSettingsStore((state) => state.updateSettings);
+  const updateSettings = useSettingsStore((state) => state.updateSettings);
   const { runAction, error } = useAction(
     async (nextValue: Settings[Name], announcement?: string) => {
-      await update({ [name]: nextValue });
+      await updateSettings({ [name]: nextValue });
       if (announcement) accessibility.announceMessage(announcement);
     },
   );

@@ -26,6 +26,10 @@ const TAB_ICONS: Record<TabName, LucideIcon> = {
   Friends: Users,
 };
 
+function isTabName(name: string): name is TabName {
+  return name in TAB_ICONS;
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const selectedName = state.routes[state.index]?.name;
   return (
@@ -35,8 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         className="w-full max-w-column flex-row self-center pt-1.5"
         style={{ paddingBottom: Math.max(insets.bottom, 6) }}
       >
-        {state.routes.map((route) => {
-          const name = route.name as TabName;
+        {state.routeNames.filter(isTabName).map((name) => {
           const label = translate(`common.tabs.${name}`);
           const isSelected = name === selectedName;
           const color = isSelected ? 'primary' : 'textMuted';

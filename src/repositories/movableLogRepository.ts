@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 import { getMonth } from '../domain/common/dates';
+import { createErrorLogger } from '../domain/common/logError';
 import { type LocalDate, localDateSchema } from '../schemas/datedRecord';
 import type { Database } from './database';
 import type { ListOptions } from './listRepository';
@@ -88,7 +89,7 @@ export function createMovableLogRepository<Item extends { id: string; date: Loca
         await journal.updateValue(() => ({ previousDate: previous.date, item }));
         // The journal already holds the move, so a failure is only logged. The next write retries
         // it.
-        await Promise.allSettled([finishPendingMove()]);
+        await finishPendingMove().catch(createErrorLogger('Finishing a move'));
       }),
   };
 }

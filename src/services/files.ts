@@ -4,7 +4,7 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { logError } from '../domain/common/logError';
+import { createErrorLogger } from '../domain/common/logError';
 
 const SHARED_DIRECTORY_NAME = 'shared';
 
@@ -63,9 +63,7 @@ async function deleteInboxDirectories(): Promise<void> {
 }
 
 /** The purge at the next launch repeats a failed deletion. */
-function logDeletionError(error: unknown): void {
-  logError('Deleting a copy of a picked file', error);
-}
+const logDeletionError = createErrorLogger('Deleting a copy of a picked file');
 
 export const deviceFiles: Files = {
   async shareJson(fileName, json) {

@@ -5,7 +5,7 @@ import { type HttpsCallable, httpsCallable } from 'firebase/functions';
 import type { FirebaseClients } from './firebaseClients';
 import { createFirebaseFriendsApi } from './firebaseFriendsApi';
 import type { FriendsApi } from './friendsApi';
-import { FRIENDS_API_TIMEOUT_MS } from './friendsApiDeadline';
+import { FRIENDS_API_TIMEOUT_MS } from './friendsApiTimeout';
 
 const INVITATION = { inviteCode: 'K7M2QX', inviteCodeExpiresAt: '2027-01-18T12:00:00.000Z' };
 

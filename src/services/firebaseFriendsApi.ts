@@ -1,12 +1,12 @@
 import { signInAnonymously, signOut, type User } from 'firebase/auth';
 
-import { logError } from '../domain/common/logError';
+import { createErrorLogger } from '../domain/common/logError';
 import { shareInFlightCall } from '../domain/common/shareInFlightCall';
 import { invokeCallable } from './firebaseCallable';
 import type { FirebaseClients } from './firebaseClients';
 import { convertToFriendsApiError, isAccountDeletedError } from './firebaseErrors';
 import { type FriendsApi, FriendsApiError } from './friendsApi';
-import { runWithDeadline } from './friendsApiDeadline';
+import { runWithTimeout } from './friendsApiTimeout';
 
 /** Calls `getClients` once, on first use, so that Firebase is not initialized at start-up. */
 export function createFirebaseFriendsApi(getClients: () => FirebaseClients): FriendsApi {
@@ -15,7 +15,7 @@ export function createFirebaseFriendsApi(getClients: () => FirebaseClients): Fri
   // Concurrent `signInAnonymously` calls would create one user each.
   const signIn = shareInFlightCall(() => signInAnonymously(loadClients().auth));
   const deletion = shareInFlightCall(() =>
-    runWithDeadline(deleteCurrentUser).catch((error: unknown) => {
+    runWithTimeout(deleteCurrentUser).catch((error: unknown) => {
       throw convertToFriendsApiError(error);
     }),
   );
@@ -61,10 +61,10 @@ export function createFirebaseFriendsApi(getClients: () => FirebaseClients): Fri
     const initialDeletionCount = deletionCount;
 
     try {
-      return await runWithDeadline((assertWithinDeadline) => {
+      return await runWithTimeout((assertNotTimedOut) => {
         // An operation that predates `deleteAccount` must not create an identity after it.
         const assertActive = (): void => {
-          assertWithinDeadline();
+          assertNotTimedOut();
           if (deletionCount !== initialDeletionCount) throw new FriendsApiError('account_deleted');
         };
         return runAsUser(action, assertActive).catch((error: unknown) => {
@@ -77,16 +77,16 @@ export function createFirebaseFriendsApi(getClients: () => FirebaseClients): Fri
     }
   }
 
-  async function deleteCurrentUser(assertWithinDeadline: () => void): Promise<void> {
+  async function deleteCurrentUser(assertNotTimedOut: () => void): Promise<void> {
     const { auth, functions } = loadClients();
     await auth.authStateReady();
-    await signIn.getPendingResult()?.catch((error: unknown) => logError('signIn', error));
+    await signIn.getPendingResult()?.catch(createErrorLogger('signIn'));
     const user = auth.currentUser;
     if (!user) return;
 
     try {
       await user.getIdToken();
-      assertWithinDeadline();
+      assertNotTimedOut();
       await invokeCallable(functions, 'deleteAll', {});
     } catch (error) {
       if (!isAccountDeletedError(error)) throw error;

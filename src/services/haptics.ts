@@ -1,6 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
-import { logError } from '../domain/common/logError';
+import { createErrorLogger } from '../domain/common/logError';
 
 export type HapticStrength = 'light' | 'medium';
 
@@ -12,6 +12,6 @@ export const deviceHaptics: Haptics = {
   playImpact(strength) {
     const style = strength === 'light' ? ImpactFeedbackStyle.Light : ImpactFeedbackStyle.Medium;
     // A phone without a vibration motor rejects, and the user needs no notice of that.
-    impactAsync(style).catch((error: unknown) => logError('Vibrating', error));
+    impactAsync(style).catch(createErrorLogger('Vibrating'));
   },
 };

@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
-import { logError } from '../domain/common/logError';
+import { createErrorLogger } from '../domain/common/logError';
 
 /** The screen stays on while any tag is active. */
 export interface KeepAwake {
@@ -9,9 +9,7 @@ export interface KeepAwake {
 }
 
 /** Both calls reject while Android has no current activity; the screen then sleeps as usual. */
-function logKeepAwakeError(error: unknown): void {
-  logError('Changing the screen timeout', error);
-}
+const logKeepAwakeError = createErrorLogger('Changing the screen timeout');
 
 export const deviceKeepAwake: KeepAwake = {
   keepScreenAwake: (tag) => void activateKeepAwakeAsync(tag).catch(logKeepAwakeError),

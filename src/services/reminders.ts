@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 
-import { logError } from '../domain/common/logError';
+import { createErrorLogger } from '../domain/common/logError';
 import type { ReminderTime } from '../schemas/settings';
 import type { Unsubscribe } from './subscription';
 
@@ -32,7 +32,7 @@ async function createChannel({ channelName }: ReminderText): Promise<void> {
     sound: null,
     enableVibrate: false,
     showBadge: false,
-  }).catch((error: unknown) => logError('Creating the notification channel', error));
+  }).catch(createErrorLogger('Creating the notification channel'));
 }
 
 export const deviceReminders: Reminders = {

@@ -6,7 +6,7 @@ import {
 } from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
-import { logError } from '../domain/common/logError';
+import { createErrorLogger } from '../domain/common/logError';
 import type { Unsubscribe } from './subscription';
 
 /** The default intensity of 0.5 is only a partial blur. */
@@ -23,10 +23,13 @@ export interface ScreenPrivacy {
   coverAppSwitcher(options: { isCapturable: boolean }): Unsubscribe;
 }
 
-function startCover(enable: () => Promise<void>, disable: () => Promise<void>): Unsubscribe {
-  enable().catch((error: unknown) => logError('Covering the app switcher', error));
+function startCover(
+  enableCover: () => Promise<void>,
+  disableCover: () => Promise<void>,
+): Unsubscribe {
+  enableCover().catch(createErrorLogger('Covering the app switcher'));
   return () => {
-    disable().catch((error: unknown) => logError('Uncovering the app switcher', error));
+    disableCover().catch(createErrorLogger('Uncovering the app switcher'));
   };
 }
 

@@ -8,7 +8,7 @@ import {
 } from 'expo-speech';
 import pTimeout from 'p-timeout';
 
-import { logError } from '../domain/common/logError';
+import { createErrorLogger, logError } from '../domain/common/logError';
 import type { Unsubscribe } from './subscription';
 
 const VOICE_LIST_TIMEOUT_MS = 5000;
@@ -97,7 +97,7 @@ export function createDeviceSpeech(): Speech {
       return () => {
         if (request !== activeRequest) return;
         endRequest(request, null);
-        stop().catch((error: unknown) => logError('Stopping speech', error));
+        stop().catch(createErrorLogger('Stopping speech'));
       };
     },
   };

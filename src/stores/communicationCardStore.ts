@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { upsertById } from '../domain/common/upsertById';
 import type { CommunicationCard } from '../schemas/communicationCard';
 import type { StoreContext } from './storeContext';
 
@@ -39,11 +40,7 @@ export function createCommunicationCardStore({
     async saveCard(text, id) {
       const savedCard = { id, text, updatedAt: services.clock.getNow().toISOString() };
       await repositories.communicationCards.saveRecord(savedCard);
-      set(({ cards }) => ({
-        cards: cards.some((card) => card.id === id)
-          ? cards.map((card) => (card.id === id ? savedCard : card))
-          : [...cards, savedCard],
-      }));
+      set(({ cards }) => ({ cards: upsertById(cards, savedCard) }));
     },
     async saveTextOnce(text) {
       const storedCards = await repositories.communicationCards.readAll();

@@ -2,7 +2,8 @@ import type { StoreApi } from 'zustand';
 
 import { createRepositories } from '../repositories/createRepositories';
 import type { AppServices } from '../services/appServices';
-import { createDeletionStore, guardSharedFiles } from './deletionStore';
+import { createDeletionStore } from './deletionStore';
+import { guardSharedFiles } from './guardSharedFiles';
 import { createReadProblemStore } from './readProblemStore';
 import type { StoreFactory, Stores } from './storeContext';
 
@@ -13,7 +14,10 @@ export function createStores(
 ): Stores {
   const storesByFactory = new Map<StoreFactory<unknown>, StoreApi<unknown>>();
   const stores: Stores = {
-    services: { ...services, files: guardSharedFiles(services.files, () => deletion.getState()) },
+    services: {
+      ...services,
+      files: guardSharedFiles(services.files, () => deletion.getState().status === 'deletingLocal'),
+    },
     repositories: createRepositories(services.storage, (problem) =>
       stores.getStore(createReadProblemStore).getState().reportReadProblem(problem),
     ),

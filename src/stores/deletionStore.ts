@@ -1,9 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { logError } from '../domain/common/logError';
-import { StorageError } from '../repositories/storageError';
+import { createErrorLogger, logError } from '../domain/common/logError';
 import type { PendingDeletion } from '../schemas/pendingDeletion';
-import type { Files } from '../services/files';
 import type { Stores } from './storeContext';
 
 /**
@@ -45,7 +43,7 @@ export interface DeletionState {
    * True if the local deletion finished since this launch. After a relaunch, storage may hold new
    * data.
    */
-  isPhoneEmptied: boolean;
+  isLocalDataDeleted: boolean;
   /** Runs at launch: purges the cached copies and continues from the stored marker. */
   resumeDeletion(): Promise<void>;
   /** Deletes the local data and recreates the stores, which then delete the server data. */
@@ -64,9 +62,9 @@ export function selectIsDeletionPending({ status }: DeletionState): boolean {
 /** Runs every step, also after a failed one, and returns whether all succeeded. */
 async function runSteps(...steps: (() => Promise<unknown>)[]): Promise<boolean> {
   let isSuccessful = true;
-  for (const step of steps) {
+  for (const runStep of steps) {
     try {
-      await step();
+      await runStep();
     } catch (error) {
       logError('A step of delete all', error);
       isSuccessful = false;
@@ -75,42 +73,18 @@ async function runSteps(...steps: (() => Promise<unknown>)[]): Promise<boolean> 
   return isSuccessful;
 }
 
-/** Wraps `files`, so that no share starts during a deletion and a running one purges its file. */
-export function guardSharedFiles(files: Files, getState: () => DeletionState): Files {
-  async function shareUnlessDeleting(
-    fileName: string,
-    shareFile: () => Promise<void>,
-  ): Promise<void> {
-    const isDeleting = (): boolean => getState().status === 'deletingLocal';
-    if (isDeleting()) throw new StorageError('closed', fileName);
-    try {
-      await shareFile();
-    } finally {
-      if (isDeleting()) await runSteps(() => files.purgeCachedCopies());
-    }
-  }
-
-  return {
-    shareJson: (fileName, json) =>
-      shareUnlessDeleting(fileName, () => files.shareJson(fileName, json)),
-    sharePdf: (fileName, html) =>
-      shareUnlessDeleting(fileName, () => files.sharePdf(fileName, html)),
-    pickFile: () => files.pickFile(),
-    purgeCachedCopies: () => files.purgeCachedCopies(),
-  };
-}
-
 export function createDeletionStore({
   services,
   repositories: { database, pendingDeletion },
   localDeletionResult,
   restartApp,
 }: Stores): StoreApi<DeletionState> {
-  let isMarkerKnownSafe = false;
+  /** True once a read has shown that the stored marker is not `phoneAndServer`. */
+  let isLocalDeletionRuledOut = false;
 
   async function readMarker(): Promise<PendingDeletion | null> {
     const stored = await pendingDeletion.inspectValue();
-    isMarkerKnownSafe = stored.status !== 'valid' || stored.data !== 'phoneAndServer';
+    isLocalDeletionRuledOut = stored.status !== 'valid' || stored.data !== 'phoneAndServer';
     if (stored.status === 'valid') return stored.data;
     // A damaged marker is treated as `server`, because it does not prove that local data must be
     // deleted.
@@ -149,9 +123,9 @@ export function createDeletionStore({
 
     // Sets `pendingDeletion` to `server`, so that the next launch does not delete local data again.
     const isMarkerStored = await writeMarker('server');
-    const isMarkerSafe = isMarkerStored || (await runSteps(pendingDeletion.removeValue));
+    const isMarkerUpdated = isMarkerStored || (await runSteps(pendingDeletion.removeValue));
     return {
-      status: isMarkerSafe && areCopiesDeleted ? 'serverQueued' : 'localFailed',
+      status: isMarkerUpdated && areCopiesDeleted ? 'serverQueued' : 'localFailed',
       isMarkerStored,
     };
   }
@@ -159,10 +133,10 @@ export function createDeletionStore({
   const store = createStore<DeletionState>((set, get) => ({
     status: localDeletionResult?.status ?? 'none',
     isMarkerStored: localDeletionResult?.isMarkerStored ?? true,
-    isPhoneEmptied: localDeletionResult?.status === 'serverQueued',
+    isLocalDataDeleted: localDeletionResult?.status === 'serverQueued',
     async resumeDeletion() {
       if (localDeletionResult) return;
-      services.files.purgeCachedCopies().catch((error: unknown) => logError('Cache purge', error));
+      services.files.purgeCachedCopies().catch(createErrorLogger('Cache purge'));
       const marker = await readMarker();
       if (marker === 'phoneAndServer') await get().deleteAll();
       else if (marker === 'server' && get().status === 'none') set({ status: 'serverQueued' });
@@ -194,8 +168,8 @@ export function createDeletionStore({
   // them.
   database.setWriteGuard(async (key) => {
     if (key === 'pendingDeletion') return true;
-    if (!isMarkerKnownSafe) await readMarker();
-    return isMarkerKnownSafe && store.getState().status !== 'deletingLocal';
+    if (!isLocalDeletionRuledOut) await readMarker();
+    return isLocalDeletionRuledOut && store.getState().status !== 'deletingLocal';
   });
   return store;
 }

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { logError } from '../domain/common/logError';
+import { createErrorLogger } from '../domain/common/logError';
 import type { FavoritePerson } from '../schemas/favoritePerson';
 import type { StoreContext } from './storeContext';
 
@@ -17,11 +17,6 @@ export interface FavoritePersonState {
   /** If the photo cannot be stored, the texts are still saved and the previous photo is kept. */
   savePerson(input: FavoritePersonInput): Promise<{ hasPhotoFailed: boolean }>;
   removePerson(): Promise<void>;
-}
-
-/** Returns a rejection handler that logs the error and resolves to undefined. */
-function createErrorLogger(context: string): (error: unknown) => undefined {
-  return (error) => void logError(context, error);
 }
 
 export function createFavoritePersonStore({

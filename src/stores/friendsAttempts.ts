@@ -1,3 +1,4 @@
+import { logError } from '../domain/common/logError';
 import type { FriendsList } from '../domain/friends/friends';
 import { type ActionResult, type FriendsAction, performAction } from './friendsActions';
 import type { CallServer } from './friendsClient';
@@ -83,6 +84,7 @@ export function createAttemptActions(
       storeAttempt({ action, requestId, status: 'succeeded', result });
       return true;
     } catch (error) {
+      logError(action.name, error);
       storeAttempt({ action, requestId, status: 'failed', error });
       return false;
     } finally {

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import type { StoreApi } from 'zustand';
 
 import { nicknameSchema } from '../../contract/models';
-import { logError } from '../domain/common/logError';
+import { createErrorLogger, logError } from '../domain/common/logError';
 import { shareInFlightCall } from '../domain/common/shareInFlightCall';
 import {
   createProfilePatch,
@@ -73,7 +73,7 @@ export function createFriendsSync(
     // A failed write only means that a notice appears again after the next launch.
     repositories.friendsActivity
       .updateValue(() => activity)
-      .catch((error: unknown) => logError('updateActivity', error));
+      .catch(createErrorLogger('updateActivity'));
   }
 
   function applyPatch(patch: ListPatch): void {
@@ -107,9 +107,7 @@ export function createFriendsSync(
 
   function syncProfile(): Promise<void> {
     // After a failure the profile still differs, so the next refresh sends it again.
-    return profileMutex
-      .runExclusive(sendProfile)
-      .catch((error: unknown) => logError('syncProfile', error));
+    return profileMutex.runExclusive(sendProfile).catch(createErrorLogger('syncProfile'));
   }
 
   async function loadAccess(): Promise<void> {

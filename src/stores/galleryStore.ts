@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { GALLERY_PHOTO_MAX_COUNT } from '../constants/limits';
 import { logError } from '../domain/common/logError';
+import { upsertById } from '../domain/common/upsertById';
 import type { GalleryPhoto } from '../schemas/galleryPhoto';
 import type { StoreContext } from './storeContext';
 
@@ -51,7 +52,7 @@ export function createGalleryStore({
       }
       const photo = await resolvePhoto({ id });
       // A concurrent load may have read the new record already.
-      set(({ photos }) => ({ photos: [...photos.filter((other) => other.id !== id), photo] }));
+      set(({ photos }) => ({ photos: upsertById(photos, photo) }));
     },
     async removePhoto(id) {
       // The file is deleted before its record, so that a failure never leaves an unlisted photo.

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
 
-import { logError } from '../domain/common/logError';
+import { createErrorLogger, logError } from '../domain/common/logError';
 import {
   type AccessLevel,
   type ClockReading,
@@ -85,7 +85,7 @@ export function createLockStore({ services, repositories }: StoreContext): Store
     async function saveFailures(lock: AppLock, failures: AppLock['failures']): Promise<void> {
       await appLock
         .updateValue(() => ({ ...lock, failures }))
-        .catch((error: unknown) => logError('Saving the PIN failure count', error));
+        .catch(createErrorLogger('Saving the PIN failure count'));
     }
 
     async function deleteLock(): Promise<void> {
@@ -196,7 +196,7 @@ export function createLockStore({ services, repositories }: StoreContext): Store
           }
 
           await saveFailures(lock, null);
-          await saveReset(null).catch((error: unknown) => logError('Cancelling the reset', error));
+          await saveReset(null).catch(createErrorLogger('Cancelling the reset'));
           set({ lock: { ...lock, failures: null } });
           unlockApp();
           return true;

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { logError } from '../domain/common/logError';
+import { createErrorLogger } from '../domain/common/logError';
 import { listSeenIds } from '../domain/practice/practice';
 import type { PracticeChoice } from '../schemas/practiceLog';
 import { createDatedRecord } from './createDatedRecord';
@@ -31,9 +31,7 @@ export function createPracticeStore({
     const loggedIds = listSeenIds(await repositories.practiceLogs.readAll());
     // A failed write only means that the next load rebuilds the ids again.
     if (loggedIds.length > 0) {
-      await storeSeenIds(loggedIds).catch((error) =>
-        logError('Rebuild of seenSituationIds', error),
-      );
+      await storeSeenIds(loggedIds).catch(createErrorLogger('Rebuild of seenSituationIds'));
     }
     return loggedIds;
   }

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
 
-import { logError } from '../domain/common/logError';
+import { createErrorLogger, logError } from '../domain/common/logError';
 import { translate } from '../i18n/translate';
 import { DEFAULT_SETTINGS } from '../schemas/settings';
 import type { ReminderText } from '../services/reminders';
@@ -53,7 +53,7 @@ export function createReminderStore({
       // After a failed read the settings store holds defaults, which would cancel the reminder.
       const stored = await repositories.settings
         .readFields()
-        .catch((error: unknown) => logError('Reading the reminder settings', error));
+        .catch(createErrorLogger('Reading the reminder settings'));
       if (!stored) return;
 
       const { isReminderEnabled, reminderTime } = { ...DEFAULT_SETTINGS, ...stored };

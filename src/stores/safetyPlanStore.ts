@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { buildSafetyPlanHtml } from '../documents/safetyPlan/buildSafetyPlanHtml';
+import { upsertById } from '../domain/common/upsertById';
 import { EMPTY_PLAN, type PlanContent } from '../domain/safetyPlan/safetyPlan';
 import { translate } from '../i18n/translate';
 import type { PlanPartId, SafetyPlan, StoredContact } from '../schemas/safetyPlan';
@@ -38,11 +39,7 @@ export function createSafetyPlanStore({
       loadPlan: async () => set({ plan: (await safetyPlan.readValue()) ?? EMPTY_PLAN }),
       saveItems: (partId, items) => updatePlan(() => ({ [partId]: items })),
       saveContact: (contact) =>
-        updatePlan(({ contacts }) => ({
-          contacts: contacts.some(({ id }) => id === contact.id)
-            ? contacts.map((stored) => (stored.id === contact.id ? contact : stored))
-            : [...contacts, contact],
-        })),
+        updatePlan(({ contacts }) => ({ contacts: upsertById(contacts, contact) })),
       removeContact: (contactId) =>
         updatePlan(({ contacts }) => ({ contacts: contacts.filter(({ id }) => id !== contactId) })),
       async removePlan() {

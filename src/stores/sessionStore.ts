@@ -1,7 +1,7 @@
 import pTimeout from 'p-timeout';
 import { createStore, type StoreApi } from 'zustand';
 
-import { logError } from '../domain/common/logError';
+import { createErrorLogger, logError } from '../domain/common/logError';
 import { completeCompanion } from '../domain/companion/companion';
 import { changeSpecies, listCustomTraits } from '../domain/companion/companionEditing';
 import type { Species } from '../schemas/companion';
@@ -36,10 +36,10 @@ export function createSessionStore({
   const deletion = getStore(createDeletionStore);
 
   async function loadHomeData(): Promise<void> {
-    await Promise.allSettled([
-      getStore(createLockStore).getState().loadLock(),
-      settings.getState().loadSettings(),
-      companion.getState().loadCompanion(),
+    await Promise.all([
+      getStore(createLockStore).getState().loadLock().catch(createErrorLogger('Reading the lock')),
+      settings.getState().loadSettings().catch(createErrorLogger('Reading settings')),
+      companion.getState().loadCompanion().catch(createErrorLogger('Reading companion')),
     ]);
   }
 
@@ -69,11 +69,11 @@ export function createSessionStore({
     async startSession() {
       let isFirstRun: boolean | undefined;
       const firstRunRead = readIsFirstRun().then((result) => (isFirstRun = result));
-      const reads = Promise.allSettled([
+      const reads = Promise.all([
         firstRunRead,
-        services.launchScreen.loadFonts(),
+        services.launchScreen.loadFonts().catch(createErrorLogger('Loading the fonts')),
         loadHomeData(),
-        deletion.getState().resumeDeletion(),
+        deletion.getState().resumeDeletion().catch(createErrorLogger('Resuming the deletion')),
       ]);
       await pTimeout(reads, { milliseconds: STARTUP_TIMEOUT_MS, message: false });
       if (isFirstRun) return get().startFirstRun();

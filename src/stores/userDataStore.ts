@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 import { createStore, type StoreApi } from 'zustand';
 
-import { logError } from '../domain/common/logError';
+import { createErrorLogger, logError } from '../domain/common/logError';
 import type { ReadProblem } from '../repositories/database';
 import {
   createExportText,
@@ -63,7 +63,7 @@ export function createUserDataStore({
     if (!enabledReminderSchema.safeParse(data.settings).success) return 'off';
     const hasPermission = await reminders
       .hasPermission()
-      .catch((error: unknown) => logError('Notification permission check', error));
+      .catch(createErrorLogger('Notification permission check'));
     return hasPermission ? 'on' : 'blocked';
   }
 
@@ -83,7 +83,7 @@ export function createUserDataStore({
       logError('Reading the picked file', error);
       return { refusalCause: 'unreadable' };
     }
-    await files.purgeCachedCopies().catch((error: unknown) => logError('Cache purge', error));
+    await files.purgeCachedCopies().catch(createErrorLogger('Cache purge'));
     return { refusalCause: 'too_large' };
   }
 
@@ -115,7 +115,7 @@ export function createUserDataStore({
         await files.shareJson(fileName, text);
         await repositories.lastExportedAt
           .updateValue(() => now.toISOString())
-          .catch((error: unknown) => logError('Saving the export date', error));
+          .catch(createErrorLogger('Saving the export date'));
         return { fileName };
       },
       async pickExportFile({ isFirstRun }) {
@@ -152,9 +152,7 @@ export function createUserDataStore({
         });
 
         if (previousPhotoId && !(await repositories.favoritePerson.readValue())?.photoId) {
-          await mediaStore
-            .remove(previousPhotoId)
-            .catch((error: unknown) => logError('Photo removal', error));
+          await mediaStore.remove(previousPhotoId).catch(createErrorLogger('Photo removal'));
         }
         const { isReminderEnabled } = await repositories.settings.readFields();
         return { results, isReminderLeftOff: fileReminder !== 'off' && !isReminderEnabled };

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import type { TextVariant } from '../../constants/typography';
 import { useAppearance } from '../../hooks/useAppearance';
-import { Artwork } from '../sos/Artwork';
 import { AppText } from '../ui/AppText';
+import { Artwork } from '../ui/Artwork';
 import { Card } from '../ui/Card';
 import { COMPANION_SCENES, type CompanionSceneId } from './companionScenes';
 import { InteractiveCompanion } from './InteractiveCompanion';

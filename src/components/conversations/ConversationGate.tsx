@@ -23,14 +23,14 @@ export function ConversationGate({
   renderScreen,
 }: ConversationGateProps): ReactElement {
   const navigation = useNavigation();
-  const status = useLoadOnFocus(useConversationStore((state) => state.loadConversations));
+  const loadStatus = useLoadOnFocus(useConversationStore((state) => state.loadConversations));
   const conversation = useConversationStore(({ conversations }) =>
     conversations.find(({ id }) => id === conversationId),
   );
   if (conversation) return renderScreen(conversation);
   return (
     <Screen>
-      <LoadGate status={status}>
+      <LoadGate status={loadStatus}>
         <EmptyState
           icon={MessageSquareText}
           title={translate('conversations.missing.title')}

@@ -6,9 +6,8 @@ import type { ReactElement } from 'react';
 
 import { formatPhoneNumber } from '../../domain/common/phoneNumber';
 import { getTurns } from '../../domain/conversations/script';
-import { useExternalApp } from '../../hooks/useExternalApp';
+import { useCall } from '../../hooks/useCall';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
-import { useServices } from '../../hooks/useServices';
 import { translate } from '../../i18n/translate';
 import type { Conversation } from '../../schemas/conversation';
 import { CallFailureNotice } from '../contact/CallFailureNotice';
@@ -26,8 +25,7 @@ import { ReplyRows } from './ReplyRows';
 export function ConversationPage({ conversation }: { conversation: Conversation }): ReactElement {
   const { id: conversationId, title, phone, details } = conversation;
   const navigation = useNavigation();
-  const { dialer } = useServices();
-  const call = useExternalApp((phoneNumber: string) => dialer.openCall(phoneNumber));
+  const call = useCall(phone);
   const number = phone ? formatPhoneNumber(phone) : '';
   useKeepAwake();
 
@@ -44,7 +42,7 @@ export function ConversationPage({ conversation }: { conversation: Conversation 
           icon={Phone}
           label={translate('conversations.page.call')}
           accessibleName={translate('conversations.page.callName', { number })}
-          onPress={() => call.openApp(phone)}
+          onPress={call.startCall}
         />
       )}
     </ButtonRow>

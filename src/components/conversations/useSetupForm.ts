@@ -8,9 +8,9 @@ import { refillScript } from '../../domain/conversations/script';
 import { defineDraft } from '../../hooks/useDraft';
 import { type Form, type TextRules, useForm } from '../../hooks/useForm';
 import { useConversationStore } from '../../hooks/useStores';
-import { translate } from '../../i18n/translate';
 import type { Conversation } from '../../schemas/conversation';
 import type { ConversationTemplate } from '../../schemas/conversationTemplate';
+import { describePhoneProblem } from '../contact/contactForm';
 
 type FieldName = 'title' | 'phone' | `blank.${string}`;
 type SetupFields = Record<FieldName, string>;
@@ -70,8 +70,7 @@ export function useSetupForm({ conversation, template, isNew, onSaved }: SetupOp
     isPrefilled: true,
     findErrors({ phone }) {
       const { problem } = parseDialableNumber(phone);
-      if (!problem || problem === 'blank') return {};
-      return { phone: translate(`contact.form.phoneProblem.${problem}`) };
+      return problem === 'blank' ? {} : { phone: describePhoneProblem(problem) };
     },
     async onSubmit(fields, recordId) {
       const saved = { ...applyFields(fields), id: isNew ? recordId : conversation.id };

@@ -50,7 +50,7 @@ export function CrisisView({
   onClose,
 }: CrisisViewProps): ReactElement {
   // With a `reason`, the user did not expect this screen and can still be tapping the previous one.
-  const closeDeliberately = useMountDelay(onClose);
+  const closeAfterMountDelay = useMountDelay(onClose);
   const explanation = reason && translate(`crisis.reason.${reason}`);
   useAnnouncement(explanation);
 
@@ -61,7 +61,7 @@ export function CrisisView({
           <Button
             variant="plain"
             label={translate('crisis.notNow')}
-            onPress={reason ? closeDeliberately : onClose}
+            onPress={reason ? closeAfterMountDelay : onClose}
           />
           <Button
             variant="secondary"

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { CuteAnimalId } from '../../constants/animals';
 import { CUTE_ANIMAL_IMAGES } from '../../constants/illustrations';
-import { Artwork } from '../sos/Artwork';
+import { Artwork } from '../ui/Artwork';
 
 /** A decorative round picture. `size` is its diameter. */
 export function AnimalPicture({

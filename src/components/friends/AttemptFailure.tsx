@@ -36,7 +36,7 @@ export function AttemptFailure({
       message={`${subject ?? translate(`friends.unconfirmed.${name}`)} ${cause}`}
       action={{ label: translate('common.retry'), onPress: handleRetry }}
       secondaryAction={{
-        label: translate('common.readProblem.dismiss'),
+        label: translate('common.dismissNotice'),
         onPress: () => dismissAttempts((other) => other === attempt),
       }}
     />

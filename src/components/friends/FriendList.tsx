@@ -45,7 +45,7 @@ export function FriendList({ list: { friends, profile } }: { list: FriendsList }
       {isListReset && (
         <Notice
           message={translate('friends.list.reset')}
-          action={{ label: translate('common.readProblem.dismiss'), onPress: dismissListReset }}
+          action={{ label: translate('common.dismissNotice'), onPress: dismissListReset }}
         />
       )}
       <ListRefreshRow />

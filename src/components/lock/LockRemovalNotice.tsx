@@ -19,7 +19,7 @@ export function LockRemovalNotice({ isPermanent }: LockRemovalNoticeProps): Reac
   const dismissal = useAction(useLockStore((state) => state.dismissRemovalNotice));
   if (!reset?.removedAt || (reset.isNoticeDismissed && !isPermanent)) return null;
 
-  const action = { label: translate('common.readProblem.dismiss'), onPress: dismissal.runAction };
+  const action = { label: translate('common.dismissNotice'), onPress: dismissal.runAction };
   return (
     <>
       <Notice

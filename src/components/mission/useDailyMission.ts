@@ -2,12 +2,9 @@ import { useCallback } from 'react';
 
 import { useLoadOnFocus, type LoadStatus } from '../../hooks/useLoadOnFocus';
 import { useMissionStore } from '../../hooks/useStores';
-import { defineTextDraft } from '../../hooks/useTextForm';
 import { useToday } from '../../hooks/useToday';
 import type { DailyMission } from '../../schemas/dailyMission';
 import type { LocalDate } from '../../schemas/datedRecord';
-
-export const CUSTOM_MISSION_DRAFT = defineTextDraft();
 
 interface DailyMissionState {
   today: LocalDate;

@@ -1,13 +1,11 @@
-import CircleStop from 'lucide-react-native/icons/circle-stop';
-import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useSpeech } from '../../hooks/useSpeech';
 import { translate } from '../../i18n/translate';
+import { SpeakLink } from '../speech/SpeakLink';
 import { SpeechProblemNotice } from '../speech/SpeechProblemNotice';
 import { ActionRow } from '../ui/ActionRow';
-import { TextLink } from '../ui/TextLink';
 
 interface ListenActionsProps extends PropsWithChildren {
   text: string;
@@ -21,21 +19,21 @@ export function ListenActions({
   accessibleName,
   children,
 }: ListenActionsProps): ReactElement {
-  const { isSpeaking, problem, toggleSpeech } = useSpeech(text);
+  const speech = useSpeech(text);
   return (
     <View>
       <ActionRow>
-        <TextLink
-          icon={isSpeaking ? CircleStop : Volume2}
-          label={translate(isSpeaking ? 'practice.stopListening' : 'speech.listen')}
-          accessibleName={isSpeaking ? translate('speech.stop') : accessibleName}
-          onPress={toggleSpeech}
+        <SpeakLink
+          speech={speech}
+          label={translate('speech.listen')}
+          stopLabel={translate('practice.stopListening')}
+          accessibleName={accessibleName}
         />
         {children}
       </ActionRow>
-      {problem && (
+      {speech.problem && (
         <View className="pb-3">
-          <SpeechProblemNotice problem={problem} />
+          <SpeechProblemNotice problem={speech.problem} />
         </View>
       )}
     </View>

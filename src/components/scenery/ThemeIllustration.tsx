@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppearance, useColors } from '../../hooks/useAppearance';
 import type { ThemeId } from '../../schemas/content';
-import { Artwork } from '../sos/Artwork';
+import { Artwork } from '../ui/Artwork';
 import { THEME_IMAGES, THEME_SKY_COLORS } from './themeImages';
 
 /** Keeps the subject in view when a wide container crops the top and the bottom. */

@@ -53,7 +53,6 @@ export function ScreenerItemView({
     <Screen
       footer={
         <>
-          {' '}
           <ChoiceList
             isCompact
             label={translate('screeners.item.options')}

@@ -23,7 +23,7 @@ export function ScreenerResultDetails({
   onRemoved,
   children,
 }: ScreenerResultDetailsProps): ReactElement {
-  const remove = useScreenerStore((state) => state.removeScreener);
+  const removeScreener = useScreenerStore((state) => state.removeScreener);
   const flagReason = findFlagReason(screener);
   return (
     <>
@@ -49,7 +49,7 @@ export function ScreenerResultDetails({
         question={translate('screeners.result.removeQuestion')}
         confirmLabel={translate('screeners.result.removeConfirm')}
         failureMessage={translate('screeners.result.removeFailed')}
-        onRemove={() => remove(screener).then(onRemoved)}
+        onRemove={() => removeScreener(screener).then(onRemoved)}
       />
       <AppText variant="caption" color="textMuted" className="px-1">
         {getScreenerCredit()}

@@ -16,10 +16,10 @@ import { SCREENER_ICONS } from './screenerIcons';
 export function ScreenerRow({ screener }: { screener: Screener }): ReactElement {
   const navigation = useNavigation();
   const { isLargeText } = useAppearance();
-  const { caption, total, band, guidancePointer } = describeScreener(screener);
+  const { caption, total, band, guidanceHint } = describeScreener(screener);
   return (
     <TouchableCard
-      label={joinLabels(caption, total, band, guidancePointer)}
+      label={joinLabels(caption, total, band, guidanceHint)}
       onPress={() => navigation.navigate('ScreenerResult', { screener })}
       className="flex-row items-center gap-3 px-3.5 py-3"
     >
@@ -30,9 +30,9 @@ export function ScreenerRow({ screener }: { screener: Screener }): ReactElement 
         </AppText>
         <AppText variant="strong">{total}</AppText>
         <AppText variant="caption">{band}</AppText>
-        {guidancePointer && (
+        {guidanceHint && (
           <AppText variant="label" color="primary" className="mt-1">
-            {guidancePointer}
+            {guidanceHint}
           </AppText>
         )}
       </View>

@@ -11,7 +11,7 @@ interface ScreenerDescription {
   /**
    * Refers a flagged result to its guidance, without naming a symptom. Lists show it with `band`.
    */
-  guidancePointer: string | undefined;
+  guidanceHint: string | undefined;
 }
 
 export function describeScreener(screener: Screener): ScreenerDescription {
@@ -23,8 +23,6 @@ export function describeScreener(screener: Screener): ScreenerDescription {
     }),
     total: translate('screeners.result.total', { total, maxTotal: getMaxTotal(type) }),
     band: translate('screeners.result.band', { band: getBandLabel(type, band).toLowerCase() }),
-    guidancePointer: findFlagReason(screener)
-      ? translate('screeners.result.guidancePointer')
-      : undefined,
+    guidanceHint: findFlagReason(screener) ? translate('screeners.result.guidanceHint') : undefined,
   };
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ClockTime } from '../../domain/common/localTime';
-import { stepReminderTime } from '../../domain/settings/settingSteps';
+import { stepClockTime } from '../../domain/settings/settingSteps';
 import { useAppearance } from '../../hooks/useAppearance';
 import { translate } from '../../i18n/translate';
 import { AppText } from '../ui/AppText';
@@ -29,7 +29,7 @@ export function TimeSteppers({ time, onChange }: TimeSteppersProps): ReactElemen
             valueText={String(time[unit]).padStart(2, '0')}
             decreaseLabel={translate(`reminder.${unit}.decrease`)}
             increaseLabel={translate(`reminder.${unit}.increase`)}
-            onStep={(direction) => onChange(stepReminderTime(time, unit, direction))}
+            onStep={(direction) => onChange(stepClockTime(time, unit, direction))}
           />
         </View>
       ))}

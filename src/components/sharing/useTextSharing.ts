@@ -15,9 +15,9 @@ interface TextSharingState {
 export function useTextSharing(): TextSharingState {
   const { textSharing } = useServices();
   const [copiedText, setCopiedText] = useState<string | null>(null);
-  const { openApp, hasFailed } = useExternalApp((perform: () => Promise<void>) => {
+  const { openApp, hasFailed } = useExternalApp((sendText: () => Promise<void>) => {
     setCopiedText(null);
-    return perform();
+    return sendText();
   });
   return {
     copiedText,

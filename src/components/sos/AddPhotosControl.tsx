@@ -16,7 +16,7 @@ import { StatusLine } from '../ui/StatusLine';
 interface ImportResult {
   addedCount: number;
   /** Counts the picked photos that exceeded `GALLERY_PHOTO_MAX_COUNT`. */
-  leftOutCount: number;
+  excessCount: number;
   errors: unknown[];
 }
 
@@ -40,12 +40,12 @@ export function AddPhotosControl(): ReactElement {
     setIsSaving(false);
     setResult({
       addedCount: uris.length - errors.length,
-      leftOutCount: pickedUris.length - uris.length,
+      excessCount: pickedUris.length - uris.length,
       errors,
     });
   });
 
-  const { addedCount = 0, leftOutCount = 0, errors = [] } = result ?? {};
+  const { addedCount = 0, excessCount = 0, errors = [] } = result ?? {};
   const storageError = errors.find((error) => error instanceof StorageError);
   // The result is rendered above the button, because the button can be at the bottom of the
   // viewport.
@@ -54,10 +54,10 @@ export function AddPhotosControl(): ReactElement {
       {addedCount > 0 && (
         <StatusLine message={translate('sos.gallery.added', { count: addedCount })} />
       )}
-      {leftOutCount > 0 && (
+      {excessCount > 0 && (
         <Notice
           message={translate('sos.gallery.leftOut', {
-            count: leftOutCount,
+            count: excessCount,
             maxCount: GALLERY_PHOTO_MAX_COUNT,
           })}
         />

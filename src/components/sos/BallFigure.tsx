@@ -4,7 +4,7 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 
 import { BALL_IMAGE } from '../../constants/illustrations';
 import { BALL_MAX_HEIGHT, BALL_RADIUS, type BallPose } from '../../domain/sos/ball';
-import { Artwork } from './Artwork';
+import { Artwork } from '../ui/Artwork';
 
 const SHADOW_FLATNESS = 0.24;
 

@@ -12,8 +12,8 @@ import { useContentWidth } from '../../hooks/useContentWidth';
 import { useCompanionStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import { CompanionFigure } from '../companion/artwork/CompanionFigure';
+import { Artwork } from '../ui/Artwork';
 import { Touchable } from '../ui/Touchable';
-import { Artwork } from './Artwork';
 import { BallFigure } from './BallFigure';
 import { useBall } from './useBall';
 

@@ -12,8 +12,8 @@ import { FARM_ANIMALS, type FarmAnimalId } from '../../constants/farm';
 import { useAppearance } from '../../hooks/useAppearance';
 import { translate } from '../../i18n/translate';
 import { AppText } from '../ui/AppText';
+import { Artwork } from '../ui/Artwork';
 import { Touchable } from '../ui/Touchable';
-import { Artwork } from './Artwork';
 
 const REACTION_DURATION_MS = 1100;
 const SWAY_DEGREES = 4;

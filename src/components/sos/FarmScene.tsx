@@ -11,7 +11,7 @@ import { useContentWidth } from '../../hooks/useContentWidth';
 import { useServices } from '../../hooks/useServices';
 import { translate } from '../../i18n/translate';
 import { AppText } from '../ui/AppText';
-import { Artwork } from './Artwork';
+import { Artwork } from '../ui/Artwork';
 import { FarmAnimalButton } from './FarmAnimalButton';
 
 const CAPTION_MAX_TEXT_SCALE = 1.5;

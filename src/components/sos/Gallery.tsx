@@ -21,7 +21,7 @@ import { RemovePhotoControl } from './RemovePhotoControl';
 import { ThumbnailGrid } from './ThumbnailGrid';
 
 /** The illustrations and the user's photos. The illustrations never wait for storage. */
-export function Gallery(): ReactElement {
+export function Gallery(): ReactElement | null {
   const { accessibility } = useServices();
   const loadStatus = useLoadOnFocus(useGalleryStore((state) => state.loadPhotos));
   const isLocked = useIsLocked('private');
@@ -37,12 +37,14 @@ export function Gallery(): ReactElement {
   const items = [...illustrationItems, ...photoItems];
   // Removing the last photo selects the item before it.
   const index = Math.min(selectedIndex, items.length - 1);
-  const item = items[index] as GalleryItem;
+  const item = items[index];
+  if (!item) return null;
 
   function selectIndex(nextIndex: number): void {
     setSelectedIndex(nextIndex);
     setIsRemovalShown(false);
-    accessibility.announceMessage((items[nextIndex] as GalleryItem).description);
+    const nextItem = items[nextIndex];
+    if (nextItem) accessibility.announceMessage(nextItem.description);
   }
 
   function selectThumbnail(thumbnailItem: GalleryItem): void {

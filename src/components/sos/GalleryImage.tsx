@@ -2,8 +2,8 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactElement } from 'react';
 
 import { useGalleryStore } from '../../hooks/useStores';
+import { Artwork } from '../ui/Artwork';
 import { Icon } from '../ui/Icon';
-import { Artwork } from './Artwork';
 import type { GalleryItem } from './galleryItems';
 
 interface GalleryImageProps {

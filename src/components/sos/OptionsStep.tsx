@@ -12,8 +12,8 @@ import { useFavoritePersonTile } from '../favoritePerson/useFavoritePersonTile';
 import { Screen } from '../layout/Screen';
 import { SosPlanRow } from '../safetyPlan/SosPlanRow';
 import { AppText } from '../ui/AppText';
+import { Artwork } from '../ui/Artwork';
 import { Button } from '../ui/Button';
-import { Artwork } from './Artwork';
 import { CardsRow } from './CardsRow';
 import { OptionTile } from './OptionTile';
 

@@ -58,7 +58,7 @@ export function useBall(): Ball {
     [playImpact, pose],
   );
 
-  const holdBall = useCallback(
+  const stopAtHeight = useCallback(
     (height: number) => {
       stillPose.set({ ...INITIAL_BALL_POSE, x: pose.get().x, height });
       flight.set(null);
@@ -68,11 +68,11 @@ export function useBall(): Ball {
   );
 
   // Stops a flight, and its vibrations, when the screen is hidden or the motion setting changes.
-  useEffect(() => holdBall(0), [holdBall, isActive, isMotionReduced]);
+  useEffect(() => stopAtHeight(0), [stopAtHeight, isActive, isMotionReduced]);
 
   function hitBall(apexHeight: number): void {
     if (isMotionReduced) {
-      holdBall(isHigh ? 0 : apexHeight);
+      stopAtHeight(isHigh ? 0 : apexHeight);
       if (isHigh) playImpact('light');
       return;
     }

@@ -17,7 +17,7 @@ export function ReadProblemNotice(): ReactElement | null {
   return (
     <Notice
       message={translate(`common.readProblem.${problem}`)}
-      action={{ label: translate('common.readProblem.dismiss'), onPress: dismissReadProblem }}
+      action={{ label: translate('common.dismissNotice'), onPress: dismissReadProblem }}
     />
   );
 }

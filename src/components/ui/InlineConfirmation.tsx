@@ -22,14 +22,14 @@ export function InlineConfirmation({
   onConfirm,
   onCancel,
 }: InlineConfirmationProps): ReactElement {
-  const confirmDeliberately = useMountDelay(onConfirm);
+  const handleConfirm = useMountDelay(onConfirm);
   useAnnouncement(message);
   return (
     <ScrollTarget className="gap-3 rounded-option border border-outline bg-surface p-4">
       <AppText>{message}</AppText>
       <ButtonRow>
         <Button label={translate('common.cancel')} variant="secondary" onPress={onCancel} />
-        <Button label={confirmLabel} variant="destructive" onPress={confirmDeliberately} />
+        <Button label={confirmLabel} variant="destructive" onPress={handleConfirm} />
       </ButtonRow>
     </ScrollTarget>
   );

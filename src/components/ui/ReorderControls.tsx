@@ -25,7 +25,7 @@ export function ReorderControls({
   const { accessibility } = useServices();
   const [requestedIndex, setRequestedIndex] = useState<number | null>(null);
 
-  function moveTo(toIndex: number): void {
+  function moveToIndex(toIndex: number): void {
     onMove(index, toIndex);
     setRequestedIndex(toIndex);
     accessibility.announceMessage(
@@ -39,13 +39,13 @@ export function ReorderControls({
         icon={ArrowUp}
         label={translate('forms.reorder.up', { name })}
         isDisabled={index === 0}
-        onPress={() => moveTo(index - 1)}
+        onPress={() => moveToIndex(index - 1)}
       />
       <IconButton
         icon={ArrowDown}
         label={translate('forms.reorder.down', { name })}
         isDisabled={index === itemCount - 1}
-        onPress={() => moveTo(index + 1)}
+        onPress={() => moveToIndex(index + 1)}
       />
     </ScrollTarget>
   );

@@ -18,7 +18,7 @@ const SERVER_NOTICES = {
 /** Reports which parts of "delete all" are confirmed as finished, and which is pending. */
 export function DeletionNotice(): ReactElement | null {
   const navigation = useNavigation();
-  const { status, isPhoneEmptied, isMarkerStored, resumeServerDeletion } = useDeletionStore(
+  const { status, isLocalDataDeleted, isMarkerStored, resumeServerDeletion } = useDeletionStore(
     (state) => state,
   );
   const retryLabel = translate('common.retry');
@@ -36,14 +36,14 @@ export function DeletionNotice(): ReactElement | null {
   }
   if (status === 'finished') {
     const message = translate(
-      `userData.deletionStatus.${isPhoneEmptied ? 'allDeleted' : 'serverDeleted'}`,
+      `userData.deletionStatus.${isLocalDataDeleted ? 'allDeleted' : 'serverDeleted'}`,
     );
     return <Notice tone="primary" icon={CircleCheck} message={message} />;
   }
 
   const { icon, textName } = SERVER_NOTICES[status];
   const sentences = [
-    isPhoneEmptied && translate('userData.deletionStatus.phoneDeleted'),
+    isLocalDataDeleted && translate('userData.deletionStatus.phoneDeleted'),
     translate(`userData.deletionStatus.${textName}`),
     !isMarkerStored && translate('userData.deletionStatus.markerUnsaved'),
   ];

@@ -7,3 +7,8 @@ export function logError(context: string, error: unknown): void {
   const code = error instanceof Error && 'code' in error ? ` (${String(error.code)})` : '';
   console.info(`${context} failed: ${name}${code}`);
 }
+
+/** Returns a handler for `Promise.catch` that logs the error and resolves to undefined. */
+export function createErrorLogger(context: string): (error: unknown) => undefined {
+  return (error) => void logError(context, error);
+}

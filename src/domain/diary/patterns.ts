@@ -120,7 +120,7 @@ function getSerialPValue({ pattern, observations }: Comparison): number {
  * Returns the patterns that pass both tests at the Bonferroni threshold, strongest first. Fisher's
  * exact test is valid for small counts, and the prewhitened test for autocorrelated days.
  */
-function selectSupported(comparisons: Comparison[]): Pattern[] {
+function selectSignificantPatterns(comparisons: Comparison[]): Pattern[] {
   // Each comparison is tested in both directions.
   const maxPValue = FAMILY_ERROR_RATE / (2 * comparisons.length);
   return comparisons
@@ -141,9 +141,10 @@ export function getPatternKey({ tagId, scale, timing }: Pattern): string {
 }
 
 /**
- * Removes a `high` pattern that is the inverse of a `low` one, because both state the same finding.
+ * Keeps one pattern for each key. "Low more often" and "high less often" state the same finding, so
+ * the one that is more frequent with the tag is preferred.
  */
-function removeMirrored(patterns: Pattern[]): Pattern[] {
+function removeInversePatterns(patterns: Pattern[]): Pattern[] {
   const patternsByKey = new Map<string, Pattern>();
   for (const pattern of patterns) {
     const kept = patternsByKey.get(getPatternKey(pattern));
@@ -159,7 +160,7 @@ export function analyzePatterns(entries: readonly MoodEntry[]): PatternAnalysis 
   const days = listDays(entries);
   const comparisons = SCALE_NAMES.flatMap((scale) => listComparisons(days, scale));
   return {
-    patterns: removeMirrored(selectSupported(comparisons)),
+    patterns: removeInversePatterns(selectSignificantPatterns(comparisons)),
     tagCounts: Array.from(countTags(days), ([tagId, dayCount]) => ({ tagId, dayCount })).sort(
       (first, second) => second.dayCount - first.dayCount,
     ),
@@ -171,7 +172,7 @@ export function analyzePatterns(entries: readonly MoodEntry[]): PatternAnalysis 
 /**
  * Returns the first requirement that `analysis` does not meet, to explain why it has no pattern.
  */
-export function getMissingInput(
+export function getUnmetRequirement(
   analysis: PatternAnalysis,
 ): 'entries' | 'tags' | 'days' | 'evidence' {
   if (analysis.dayCount === 0) return 'entries';

@@ -1,4 +1,4 @@
-import { stepReminderTime, stepTextScale } from './settingSteps';
+import { stepClockTime, stepTextScale } from './settingSteps';
 
 it.each([
   [1, 1, 1.25],
@@ -17,5 +17,5 @@ it.each([
   [{ hour: 9, minute: 0 }, 'minute', -1, { hour: 9, minute: 55 }],
   [{ hour: 9, minute: 7 }, 'minute', -1, { hour: 9, minute: 5 }],
 ])('steps %j by %s in direction %d to %j', (time, unit, direction, expected) => {
-  expect(stepReminderTime(time, unit, direction)).toEqual(expected);
+  expect(stepClockTime(time, unit, direction)).toEqual(expected);
 });

@@ -1,4 +1,5 @@
-import { type ReminderTime, TEXT_SCALE_MAX } from '../../schemas/settings';
+import { TEXT_SCALE_MAX } from '../../schemas/settings';
+import type { ClockTime } from '../common/localTime';
 
 export type StepDirection = -1 | 1;
 
@@ -18,11 +19,11 @@ export function stepTextScale(textScale: number, direction: StepDirection): numb
 }
 
 /** Moves one `unit` of `time` in `direction`. It wraps around and leaves the other unit as it is. */
-export function stepReminderTime(
-  time: ReminderTime,
-  unit: keyof ReminderTime,
+export function stepClockTime(
+  time: ClockTime,
+  unit: keyof ClockTime,
   direction: StepDirection,
-): ReminderTime {
+): ClockTime {
   const [step, modulus] = unit === 'hour' ? [1, 24] : [MINUTE_STEP, 60];
   return { ...time, [unit]: (getNextMultiple(time[unit], step, direction) + modulus) % modulus };
 }

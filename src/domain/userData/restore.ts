@@ -55,7 +55,7 @@ export function resolveMissionConflict(stored: DailyMission, incoming: DailyMiss
     : 'stored';
 }
 
-/** Prefers a phrase with a `customText`, because one without it contains no text of the user. */
+/** A phrase that was never rewritten contains no text of the user, so the other version is kept. */
 export function resolvePhraseConflict(stored: SavedPhrase, incoming: SavedPhrase): Resolution {
   if (!stored.customText && !stored.updatedAt) return 'incoming';
   if (!incoming.customText && !incoming.updatedAt) return 'stored';

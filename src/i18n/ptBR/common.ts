@@ -43,8 +43,8 @@ export const common = {
       'Uma parte dos seus dados está danificada e não aparece. Ela não foi apagada, e o restante funciona.',
     newer_format:
       'Uma parte dos seus dados é de uma versão mais nova do Ao Lado. Nada foi apagado. Atualize o app para ver tudo.',
-    dismiss: 'Fechar aviso',
   },
+  dismissNotice: 'Fechar aviso',
   errorScreen: {
     title: 'Esta tela não abriu.',
     body: 'O erro é do app. Seus dados continuam guardados.',

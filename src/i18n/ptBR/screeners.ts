@@ -73,7 +73,7 @@ export const screeners = {
       answer: 'Inclui pensamentos de se ferir ou morrer. Procure apoio, qualquer que seja o total.',
       total: 'O total é alto. Procure apoio.',
     },
-    guidancePointer: 'Abra para ler a orientação.',
+    guidanceHint: 'Abra para ler a orientação.',
     nextStepHeading: 'O que você pode fazer',
     nextStep: {
       minimal:

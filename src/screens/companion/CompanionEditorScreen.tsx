@@ -31,7 +31,7 @@ export function CompanionEditorScreen(): ReactElement {
   const loadStatus = useLoadOnFocus(useCompanionStore((state) => state.loadCompanion));
   const { companion, saveSpecies, saveTrait } = useCompanionEditor();
   const [trait, setTrait] = useState<VisualTrait>('fur');
-  const save = useAction((write: () => Promise<void>) => write());
+  const save = useAction((writeChange: () => Promise<void>) => writeChange());
 
   return (
     <>

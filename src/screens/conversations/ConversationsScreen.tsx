@@ -19,20 +19,20 @@ type Tab = (typeof TABS)[number];
 
 export function ConversationsScreen(): ReactElement {
   const navigation = useNavigation();
-  const status = useLoadOnFocus(useConversationStore((state) => state.loadConversations));
+  const loadStatus = useLoadOnFocus(useConversationStore((state) => state.loadConversations));
   const conversations = useConversationStore((state) => state.conversations);
   const [tab, setTab] = useState<Tab>('own');
   const hasConversations = conversations.length > 0;
-  const showsOwn = hasConversations && tab === 'own';
+  const isOwnListShown = hasConversations && tab === 'own';
 
   return (
     <ListScreen
       isGrouped
-      items={showsOwn ? conversations : []}
+      items={isOwnListShown ? conversations : []}
       getKey={({ id }) => id}
       renderItem={(conversation) => <ConversationRow conversation={conversation} />}
       actions={
-        showsOwn ? (
+        isOwnListShown ? (
           <Button
             icon={Plus}
             label={translate('conversations.prepare')}
@@ -48,7 +48,7 @@ export function ConversationsScreen(): ReactElement {
         )
       }
     >
-      {status === 'failed' && <ReadFailureNotice />}
+      {loadStatus === 'failed' && <ReadFailureNotice />}
       {hasConversations && (
         <SegmentedControl<Tab>
           label={translate('conversations.list.tabs.label')}
@@ -60,7 +60,7 @@ export function ConversationsScreen(): ReactElement {
           onChange={setTab}
         />
       )}
-      {!showsOwn && (status === 'loading' ? <Skeleton /> : <TemplateBrowser />)}
+      {!isOwnListShown && (loadStatus === 'loading' ? <Skeleton /> : <TemplateBrowser />)}
     </ListScreen>
   );
 }

@@ -11,7 +11,11 @@ import { ReadProblemNotice } from '../../components/storage/ReadProblemNotice';
 import { AppText } from '../../components/ui/AppText';
 import { EmptyState } from '../../components/ui/EmptyState';
 import type { Period } from '../../domain/diary/moodHistory';
-import { getMissingInput, getPatternKey, GROUP_MIN_DAY_COUNT } from '../../domain/diary/patterns';
+import {
+  getUnmetRequirement,
+  getPatternKey,
+  GROUP_MIN_DAY_COUNT,
+} from '../../domain/diary/patterns';
 import { findTags } from '../../domain/diary/tags';
 import { useQuery } from '../../hooks/useQuery';
 import { useDiaryTagStore, useMoodEntryStore } from '../../hooks/useStores';
@@ -49,7 +53,7 @@ export function PatternsScreen(): ReactElement {
           <EmptyState
             icon={ChartNoAxesColumn}
             title={translate('diary.patterns.noneTitle')}
-            body={translate(`diary.patterns.missing.${getMissingInput(analysis)}`, {
+            body={translate(`diary.patterns.missing.${getUnmetRequirement(analysis)}`, {
               minDayCount: GROUP_MIN_DAY_COUNT,
             })}
           />

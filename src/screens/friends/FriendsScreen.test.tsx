@@ -5,7 +5,7 @@ import { createFullFriendList, seedFriends } from '../../../dev/seeds/seedFriend
 import { failReads } from '../../../dev/fakes/simulateFailures';
 import { getCallableNames, getRequests } from '../../../test/friendsCalls';
 import { advanceTime, fillField, pressControl, renderApp } from '../../../test/renderApp';
-import { FRIENDS_API_TIMEOUT_MS, runWithDeadline } from '../../services/friendsApiDeadline';
+import { FRIENDS_API_TIMEOUT_MS, runWithTimeout } from '../../services/friendsApiTimeout';
 
 const tab = 'Friends';
 const RESET_NOTICE = /sua lista começa vazia/;
@@ -95,7 +95,7 @@ describe('the list', () => {
         await seedFriends({ failure: 'hang' })(context);
         const originalCall = context.services.friendsApi.callFunction;
         context.services.friendsApi.callFunction = (name, request) =>
-          runWithDeadline(() => originalCall(name, request));
+          runWithTimeout(() => originalCall(name, request));
       },
     });
 

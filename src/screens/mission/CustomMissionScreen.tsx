@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { DraftNotice } from '../../components/forms/DraftNotice';
 import { FormFeedback } from '../../components/forms/FormFeedback';
 import { Screen } from '../../components/layout/Screen';
-import { CUSTOM_MISSION_DRAFT } from '../../components/mission/useDailyMission';
+import { CUSTOM_MISSION_DRAFT } from '../../components/mission/customMissionDraft';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { FactRow } from '../../components/ui/FactRow';
@@ -20,13 +20,13 @@ import { translate } from '../../i18n/translate';
 export function CustomMissionScreen(): ReactElement {
   const { closeScreen } = useRouteActions();
   const today = useToday();
-  const complete = useMissionStore((state) => state.completeMission);
+  const completeMission = useMissionStore((state) => state.completeMission);
   const playImpact = useHaptics();
   const form = useTextForm({
     draft: CUSTOM_MISSION_DRAFT,
     maxLength: MISSION_TEXT_MAX_LENGTH,
     async onSubmit(text) {
-      await complete(today, text);
+      await completeMission(today, text);
       playImpact('light');
       closeScreen();
     },

@@ -3,9 +3,10 @@ import Pin from 'lucide-react-native/icons/pin';
 import type { ReactElement } from 'react';
 
 import { Screen } from '../../components/layout/Screen';
+import { CUSTOM_MISSION_DRAFT } from '../../components/mission/customMissionDraft';
 import { MissionDetails } from '../../components/mission/MissionDetails';
 import { OpenMissionButtons } from '../../components/mission/OpenMissionButtons';
-import { CUSTOM_MISSION_DRAFT, useDailyMission } from '../../components/mission/useDailyMission';
+import { useDailyMission } from '../../components/mission/useDailyMission';
 import { LoadGate } from '../../components/storage/LoadGate';
 import { SaveErrorNotice } from '../../components/storage/SaveErrorNotice';
 import { AppText } from '../../components/ui/AppText';
@@ -33,31 +34,31 @@ export function MissionScreen(): ReactElement {
   const { chooseMission, selectLevel, swapMission, completeMission, reopenMission } =
     useMissionStore((state) => state);
   const customDraft = useDraft(CUSTOM_MISSION_DRAFT, { text: '' });
-  const write = useAction((perform: () => Promise<void>) => perform());
+  const write = useAction((writeChange: () => Promise<void>) => writeChange());
   const { accessibility } = useServices();
   const playImpact = useHaptics();
   const record = storedRecord ?? createDailyMission(getMissions(), today);
   const offeredMission = getOfferedMission(getMissions(), record);
   const isDone = record.status === 'done';
 
-  async function chooseOffered(): Promise<void> {
+  async function chooseOfferedMission(): Promise<void> {
     await chooseMission(today);
     accessibility.announceMessage(translate('mission.chosen'));
   }
 
-  async function markDone(): Promise<void> {
+  async function markMissionDone(): Promise<void> {
     await completeMission(today);
     playImpact('light');
   }
 
-  async function undoDone(): Promise<void> {
+  async function undoCompletion(): Promise<void> {
     await reopenMission(today);
     if (record.customText) customDraft.setValue({ text: record.customText });
   }
 
   const openButtons = (
     <OpenMissionButtons
-      onComplete={() => write.runAction(markDone)}
+      onComplete={() => write.runAction(markMissionDone)}
       onSwap={() => write.runAction(() => swapMission(today))}
       onOpenCustom={() => navigation.navigate('CustomMission')}
     />
@@ -71,7 +72,7 @@ export function MissionScreen(): ReactElement {
       <Button
         variant="secondary"
         label={translate('common.undo')}
-        onPress={() => write.runAction(undoDone)}
+        onPress={() => write.runAction(undoCompletion)}
       />
     </>
   );
@@ -106,7 +107,7 @@ export function MissionScreen(): ReactElement {
             <TextLink
               icon={Pin}
               label={translate('mission.choose')}
-              onPress={() => write.runAction(chooseOffered)}
+              onPress={() => write.runAction(chooseOfferedMission)}
               className="mx-auto"
             />
           ))}

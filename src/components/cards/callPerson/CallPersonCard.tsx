@@ -3,10 +3,9 @@ import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
 
 import { formatPhoneNumber } from '../../../domain/common/phoneNumber';
+import { useCall } from '../../../hooks/useCall';
 import { defineDraft, useDraft } from '../../../hooks/useDraft';
-import { useExternalApp } from '../../../hooks/useExternalApp';
 import { usePlanWithContacts } from '../../../hooks/usePlanWithContacts';
-import { useServices } from '../../../hooks/useServices';
 import { translate } from '../../../i18n/translate';
 import { CallFailureNotice } from '../../contact/CallFailureNotice';
 import { ActionRow } from '../../ui/ActionRow';
@@ -20,13 +19,12 @@ const TYPED_CONTACT_DRAFT = defineDraft<CallContact | null>();
 
 /** Shows a request to call the first stored contact, or the contact that the user chooses. */
 export function CallPersonCard(): ReactElement {
-  const { dialer } = useServices();
   const { contacts } = usePlanWithContacts();
   const typedContact = useDraft(TYPED_CONTACT_DRAFT, null);
   const [storedContactIndex, setStoredContactIndex] = useState(0);
   const [isChoosing, setIsChoosing] = useState(false);
-  const call = useExternalApp((phone: string) => dialer.openCall(phone));
   const contact = typedContact.value ?? contacts[storedContactIndex];
+  const call = useCall(contact?.phone);
 
   function chooseContact(newContact: CallContact): void {
     const index = contacts.findIndex(
@@ -82,7 +80,7 @@ export function CallPersonCard(): ReactElement {
             <TextLink
               icon={Phone}
               label={translate('cards.callPerson.call')}
-              onPress={() => call.openApp(phone)}
+              onPress={call.startCall}
             />
           </ActionRow>
           {call.hasFailed && <CallFailureNotice phone={phone} />}

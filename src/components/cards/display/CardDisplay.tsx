@@ -46,7 +46,7 @@ export function CardDisplay({
   const area = useCardArea(links ? LINK_ROW_HEIGHT : 0);
   const canSaveCard = !useIsLocked('private');
   const draft = useDraft(WRITTEN_ANSWER_DRAFT, '', draftId);
-  const playHaptic = useHaptics();
+  const playImpact = useHaptics();
   const [answer, setAnswer] = useState<Answer | null>(null);
   const [isWriting, setIsWriting] = useState(false);
   const [isTurned, setIsTurned] = useState(false);
@@ -60,7 +60,7 @@ export function CardDisplay({
     const repeatCount = !isWritten && answer?.text === answerText ? answer.repeatCount + 1 : 1;
     setAnswer({ text: answerText, repeatCount, isWritten });
     setIsWriting(false);
-    playHaptic('light');
+    playImpact('light');
   }
 
   function clearWrittenAnswer(): void {

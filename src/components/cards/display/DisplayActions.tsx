@@ -1,10 +1,9 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import Square from 'lucide-react-native/icons/square';
-import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 
 import { useSpeech } from '../../../hooks/useSpeech';
 import { translate } from '../../../i18n/translate';
+import { SpeakLink } from '../../speech/SpeakLink';
 import { SpeechProblemNotice } from '../../speech/SpeechProblemNotice';
 import { ActionRow } from '../../ui/ActionRow';
 import { TextLink } from '../../ui/TextLink';
@@ -21,15 +20,14 @@ export function DisplayActions({
   isTurned,
   onTurn,
 }: DisplayActionsProps): ReactElement {
-  const { isSpeaking, problem, toggleSpeech } = useSpeech(spokenText);
+  const speech = useSpeech(spokenText);
   return (
     <>
-      <SpeechProblemNotice problem={problem} />
+      <SpeechProblemNotice problem={speech.problem} />
       <ActionRow>
-        <TextLink
-          icon={isSpeaking ? Square : Volume2}
-          label={translate(isSpeaking ? 'speech.stop' : 'speech.speakAloud')}
-          onPress={toggleSpeech}
+        <SpeakLink
+          speech={speech}
+          label={translate('speech.speakAloud')}
           className="min-w-[138px]"
         />
         <TextLink

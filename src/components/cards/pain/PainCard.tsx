@@ -19,7 +19,7 @@ export function PainCard(): ReactElement {
   const [pain, setPain] = useState<Pain>({ regions: [], level: null });
   const [isEnlarged, setIsEnlarged] = useState(false);
 
-  const board = (
+  const painPicker = (
     <View className="gap-2">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <AppText role="heading" variant="title" color="accent" className="shrink">
@@ -50,7 +50,7 @@ export function PainCard(): ReactElement {
     <CardDisplay
       draftId="pain"
       text={describePain(pain)}
-      content={isEnlarged ? undefined : board}
+      content={isEnlarged ? undefined : painPicker}
       links={isEnlarged ? editLink : undefined}
       onBack={isEnlarged ? () => setIsEnlarged(false) : undefined}
     />

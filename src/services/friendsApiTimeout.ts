@@ -6,18 +6,18 @@ export const FRIENDS_API_TIMEOUT_MS = 10_000;
 
 /**
  * Runs `task` and rejects with `timeout` after `FRIENDS_API_TIMEOUT_MS`. The task keeps running,
- * so it calls `assertWithinDeadline` before each step that must not start late.
+ * so it calls `assertNotTimedOut` before each step that must not start late.
  */
-export function runWithDeadline<Result>(
-  task: (assertWithinDeadline: () => void) => Promise<Result>,
+export function runWithTimeout<Result>(
+  task: (assertNotTimedOut: () => void) => Promise<Result>,
 ): Promise<Result> {
   let isTimedOut = false;
 
-  function assertWithinDeadline(): void {
+  function assertNotTimedOut(): void {
     if (isTimedOut) throw new FriendsApiError('timeout');
   }
 
-  return pTimeout(task(assertWithinDeadline), {
+  return pTimeout(task(assertNotTimedOut), {
     milliseconds: FRIENDS_API_TIMEOUT_MS,
     fallback: () => {
       isTimedOut = true;
