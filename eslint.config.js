@@ -64,13 +64,12 @@ const FIXED_FUNCTION_NAMES = [
   'get',
   'remove',
   'register',
-  // React, React Navigation, MiniSearch, Testing Library and the interface strings.
+  // React, React Navigation, Testing Library and the interface strings.
   'constructor',
   'render',
   'children',
   'inject',
   'layout',
-  'tokenize',
   'wrapper',
   'translate',
   // Expo's native objects.

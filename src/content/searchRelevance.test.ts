@@ -1,5 +1,5 @@
 import queries from '../../test/searchQueries.json';
-import { buildSearchIndex, searchSituations } from './situationSearch';
+import { searchContent } from './contentSearch';
 
 // Each query maps to its model-labelled relevant ids: scenes with the same problem, in the same
 // role. An empty list means that no scene fits, and counts as a miss. The keywords and weights were
@@ -8,13 +8,11 @@ import { buildSearchIndex, searchSituations } from './situationSearch';
 function findMissedQueries(relevantIdsByQuery) {
   return Object.keys(relevantIdsByQuery).filter(
     (query) =>
-      !searchSituations(query)
+      !searchContent(query).situations
         .slice(0, 3)
         .some(({ id }) => relevantIdsByQuery[query].includes(id)),
   );
 }
-
-beforeAll(buildSearchIndex);
 
 it.each([
   ['tuning', 29, 30],

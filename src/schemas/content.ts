@@ -68,6 +68,8 @@ export type TopicTag = (typeof TOPIC_TAGS)[number];
 export type MissionLevel = (typeof MISSION_LEVELS)[number];
 export type Theme = z.infer<typeof themeSchema>;
 export type Situation = z.infer<typeof situationSchema>;
+/** The fields that a row of a list shows. */
+export type SituationSummary = Pick<Situation, 'id' | 'themeId' | 'title' | 'tags'>;
 export type SituationOption = Situation['options'][number];
 export type FollowUp = NonNullable<SituationOption['followUp']>;
 export type Mission = z.infer<typeof missionSchema>;

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import type { ConversationTemplate } from '../../schemas/conversationTemplate';
+import type { TemplateSummary } from '../../schemas/conversationTemplate';
 import { ListRow } from '../ui/ListRow';
 
 /** Opens the blanks of `template`. It goes inside `RowGroup`. */
-export function TemplateRow({ template }: { template: ConversationTemplate }): ReactElement {
+export function TemplateRow({ template }: { template: TemplateSummary }): ReactElement {
   const navigation = useNavigation();
   return (
     <ListRow

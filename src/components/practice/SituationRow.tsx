@@ -7,7 +7,7 @@ import { isSensitive } from '../../domain/practice/practice';
 import { useAppearance } from '../../hooks/useAppearance';
 import { usePracticeStore, useReviewStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
-import type { Situation } from '../../schemas/content';
+import type { SituationSummary } from '../../schemas/content';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { joinLabels } from '../ui/joinLabels';
@@ -15,9 +15,9 @@ import { Touchable } from '../ui/Touchable';
 import { useOpenSituation } from './useOpenSituation';
 
 interface SituationRowProps {
-  situation: Situation;
+  situation: SituationSummary;
   /** The list that contains the row, in display order. */
-  list: readonly Situation[];
+  list: readonly SituationSummary[];
   /** Precedes the row's status, such as the theme's title in a list across themes. */
   caption?: string;
 }

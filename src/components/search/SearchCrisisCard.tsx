@@ -8,7 +8,7 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 
-/** Replaces the results of a query that states a crisis. Its button stays above the keyboard. */
+/** Stands above the results of a query that states a crisis. Its button stays above the keyboard. */
 export function SearchCrisisCard({ onOpenCrisis }: { onOpenCrisis(): void }): ReactElement {
   const title = translate('crisis.title');
   const crisisLine = translate('search.crisis.number', { number: CRISIS_LINE_NUMBER });
@@ -22,7 +22,6 @@ export function SearchCrisisCard({ onOpenCrisis }: { onOpenCrisis(): void }): Re
         {crisisLine}
       </AppText>
       <Button icon={LifeBuoy} label={translate('search.crisis.open')} onPress={onOpenCrisis} />
-      <AppText>{translate('crisis.body')}</AppText>
       <AppText variant="caption" color="textMuted">
         {translate('search.crisis.privacy')}
       </AppText>

@@ -1,34 +1,50 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, type ReactElement, useEffect } from 'react';
 
-import { RESULT_MAX_COUNT } from '../../domain/search/searchIndex';
+import { searchContent } from '../../content/contentSearch';
+import {
+  type SearchableConversation,
+  searchConversations,
+} from '../../domain/search/conversationSearch';
+import { isQueryIncomplete } from '../../domain/search/queryTerms';
 import { useServices } from '../../hooks/useServices';
 import { translate } from '../../i18n/translate';
-import { searchSituations } from '../../content/situationSearch';
-import { FilteredSituationRows } from '../practice/FilteredSituationRows';
-import { ThemeGrid } from '../practice/ThemeGrid';
+import type { ThemeId } from '../../schemas/content';
+import { ConversationRow } from '../conversations/ConversationRow';
+import { TemplateRow } from '../conversations/TemplateRow';
+import { ChooseThemeButton } from '../practice/ChooseThemeButton';
 import { AppText } from '../ui/AppText';
 import { EmptyState } from '../ui/EmptyState';
+import { ResultSection } from './ResultSection';
+import { SituationResults } from './SituationResults';
+import { ToolRow } from './ToolRow';
+import { isToolId } from './tools';
 
 /** The summary is announced after this pause in typing, so that it does not interrupt key echo. */
 const ANNOUNCEMENT_DELAY_MS = 800;
 
-function getSummary(count: number): string {
-  if (count === 0) return translate('search.noMatch.title');
-  return translate(count < RESULT_MAX_COUNT ? 'search.resultCount' : 'search.closestResults', {
-    count,
-  });
+interface SearchResultsProps {
+  query: string;
+  searchableConversations: readonly SearchableConversation[];
+  isThemeVisible(themeId: ThemeId): boolean;
 }
 
-/** Needs the built index. It is memoized so that a deferred `query` keeps it out of a keystroke. */
+function getSummary(query: string, count: number): string {
+  if (count > 0) return translate('search.resultCount', { count });
+  return translate(isQueryIncomplete(query) ? 'search.incomplete' : 'search.noMatch.title');
+}
+
+/** It is memoized so that a deferred `query` keeps the search out of a keystroke's first render. */
 export const SearchResults = memo(function SearchResults({
   query,
-}: {
-  query: string;
-}): ReactElement {
+  searchableConversations,
+  isThemeVisible,
+}: SearchResultsProps): ReactElement {
   const { accessibility } = useServices();
-  const situations = searchSituations(query);
-  const summary = getSummary(situations.length);
+  const { situations, templates, toolIds, isTemplateFirst } = searchContent(query, isThemeVisible);
+  const conversations = searchConversations(searchableConversations, query);
+  const count = situations.length + templates.length + toolIds.length + conversations.length;
+  const summary = getSummary(query, count);
 
   useEffect(() => {
     const timeoutId = setTimeout(
@@ -38,21 +54,41 @@ export const SearchResults = memo(function SearchResults({
     return () => clearTimeout(timeoutId);
   }, [accessibility, query, summary]);
 
-  if (situations.length === 0) {
-    return (
-      <>
-        <EmptyState icon={SearchX} title={summary} body={translate('search.noMatch.body')} />
-        <ThemeGrid />
-      </>
+  if (count === 0) {
+    return isQueryIncomplete(query) ? (
+      <AppText color="textMuted">{summary}</AppText>
+    ) : (
+      <EmptyState icon={SearchX} title={summary} body={translate('search.noMatch.body')}>
+        <ChooseThemeButton />
+      </EmptyState>
     );
   }
 
+  const templateSection = (
+    <ResultSection
+      section="templates"
+      rows={templates.map((template, index) => (
+        <TemplateRow key={index} template={template} />
+      ))}
+    />
+  );
   return (
     <>
-      <AppText role="heading" variant="label" color="textMuted">
-        {summary}
-      </AppText>
-      <FilteredSituationRows situations={situations} />
+      <ResultSection
+        section="tools"
+        rows={toolIds.filter(isToolId).map((toolId, index) => (
+          <ToolRow key={index} toolId={toolId} />
+        ))}
+      />
+      <ResultSection
+        section="conversations"
+        rows={conversations.map((conversation, index) => (
+          <ConversationRow key={index} conversation={conversation} />
+        ))}
+      />
+      {isTemplateFirst && templateSection}
+      {situations.length > 0 && <SituationResults situations={situations} />}
+      {!isTemplateFirst && templateSection}
     </>
   );
 });

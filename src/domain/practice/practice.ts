@@ -23,7 +23,7 @@ export function countSeenByTheme(seenIds: ReadonlySet<string>): Map<ThemeId, num
   return counts;
 }
 
-export function isSensitive(situation: Situation): boolean {
+export function isSensitive(situation: Pick<Situation, 'tags'>): boolean {
   return situation.tags.includes('sensitive');
 }
 

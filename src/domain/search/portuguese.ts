@@ -1,33 +1,56 @@
+import { stemmer } from '@orama/stemmers/portuguese';
+
 import { foldText } from '../common/text';
 
-/** Function words, auxiliary verbs, relative days and chat abbreviations, without accents. */
-const STOP_WORDS = new Set(
+function createWordSet(words: string): Set<string> {
+  return new Set(words.split(/\s+/));
+}
+
+/** Function words, copulas, relative days and chat abbreviations, without accents. */
+const STOP_WORDS = createWordSet(
   `agora ai ainda algo alguem algum alguma algumas alguns ali amanha ao aos apenas aquela aquele
-  aqui aquilo as assim ate bem cada coisa coisas com comigo como consigo contigo da daqui das de
-  dela delas dele deles demais depois dessa desse desta deste devo disso do dos ela elas ele eles
-  em entao entre era essa essas esse esses esta estao estar estava este estou eu faco faz fazem
-  fazendo fazer fez fica ficam ficar fico ficou fiquei fiz foi for fui ha hj hoje ir isso isto ja
-  la lhe lidar mais mas me mesma mesmo meu meus mim minha minhas mt mto muita muitas muito muitos
-  na nada nao nas nem nessa nesse no nos num numa onde ontem oq os ou outra outras outro outros
-  para pela pelas pelo pelos pode podem por porque posso pq pra pras precisa preciso pro pros
-  quais qual qdo quando que quem quer querem queria quero sao se sei seja sem sempre ser seu seus sim
-  so sobre sou sua suas ta tambem tao tava tb te tem tenho ter tinha tive to toda todas todo todos
-  tou tudo um uma umas uns vai vao vc vcs voce voces vou`.split(/\s+/),
+  aqui aquilo as assim ate bem cada cmg coisa coisas com comigo como contigo da daqui das de dela
+  delas dele deles dessa desse desta deste devo disso do dos eh ela elas ele eles em entao entre era
+  essa essas esse esses esta estao estar estava este estou eu fica ficam ficando ficar fico ficou
+  fiquei foi for fui ha hj hoje isso isto ja la lhe lidar mais mas me meio mesma mesmo meu meus mim
+  minha minhas msm mt mto muita muitas muito muitos na nas ne nela nele nem nessa nesse nisso no nos
+  num numa onde ontem oq os ou outra outras outro outros para pela pelas pelo pelos pode podem por
+  porque posso pq pra pras precisa preciso pro pros quais qual qdo quando que quem sao se seja sempre
+  sendo ser seu seus sim so sobre sou sua suas super ta tambem tao tava tb tbm te tem tenho ter teve
+  tinha tipo tive to toda todas todo todos tou tudo um uma umas uns vai vao vc vcs voce voces vou`,
 );
 
 /** Words that frame a question or state a feeling, whatever its subject is, without accents. */
-const GENERIC_WORDS = new Set(
-  `acha acham acho ajuda ansiedade ansiosa ansioso boa bom cara consegue consegui conseguir da dando
-  dar deu dia dias dificil dificuldade disse diz dizem dizer fala falar falo gente gosta gostando
-  gosto hora jeito levei medo mundo nervosa nervoso ninguem nunca odeio pede pedir pediu pessoa pessoas
-  primeira primeiro problema proxima proximo saber semana sentindo sinto tomar veio vem vergonha
-  vez vezes vontade`.split(/\s+/),
-);
+const LIGHT_WORDS = `acabei achar aguentar ajuda ansiedade ansioso antes boa bom cara chamar coloco
+  comecar conseguir dar deixar demais depois dia dificil dificuldade direito dizer entender explicar
+  falar fazer frente gente gostar hora inteiro ir jeito levar mal mandar medo mundo nada nao nervoso
+  ninguem novo nunca odeio parecer passar pedir pessoa primeiro problema proximo querer saber sem
+  semana sentir tempo tomar ver vergonha vez vir vive vontade`;
 
-/** Stop words that change the meaning of a phrase: `dizer nao`, `sem assunto`. */
-const NEGATIONS = new Set(['nao', 'sem']);
+/** Each line is a word followed by the irregular forms and abbreviations that share its stem. */
+const IRREGULAR_FORMS = `conseguir consigo
+  dar dou dei deu dando deram dao
+  dizer digo diz disse disseram diga dito
+  dor doi doem doendo doeu doer
+  dormir durmo
+  fazer faco faz fez fiz fizeram faca feito
+  ir indo
+  mentir minto
+  nao n nn
+  ouvir ouco
+  pedir peco
+  perder perco
+  querer quis
+  repetir repito
+  rir ri riu rio riram riem rindo risada riso
+  saber sei soube
+  sair saio saia
+  sentir sinto
+  trazer trago traz trouxe trouxeram
+  ver vejo vi viu vendo
+  vir vem veio vieram vindo`;
 
-/** The first rule that matches applies. */
+/** Snowball misses these plurals when they have no accents. The first rule that matches applies. */
 const PLURAL_RULES: [suffix: RegExp, replacement: string][] = [
   [/^(mae|pai)s$/, '$1'],
   [/[oa]es$/, 'ao'],
@@ -37,49 +60,48 @@ const PLURAL_RULES: [suffix: RegExp, replacement: string][] = [
   [/(..[aeo]|..i)s$/, '$1'],
 ];
 
-/** The endings of gender, common verb forms and verbal nouns, after at least three letters. */
-const INFLECTED_WORD =
-  /^(.{3,}?)(?:[ai]mento|acao|[aei](?:ndo|ram|mos|r)|[ai]d[ao]|avam?|[ae]m|ei|[eio]u|[aeio])$/;
-
 /** Words whose regular stem is that of an unrelated word: `casamento` and `casa` would give `cas`. */
-const IRREGULAR_STEMS = new Map([
-  ['bebe', 'bebe'],
-  ['casamento', 'casar'],
-  ['casar', 'casar'],
-  ['conta', 'conta'],
-  ['correio', 'correio'],
-  ['medo', 'medo'],
-]);
+const UNSTEMMED_WORDS = createWordSet(
+  'bebe bolo bolsa caro casa conta correio marido medo metro mudo ponto posto vaga',
+);
+
+const BASE_WORDS_BY_FORM = new Map(
+  IRREGULAR_FORMS.split('\n').flatMap((line) => {
+    const [baseWord = '', ...forms] = line.trim().split(' ');
+    return forms.map((form) => [form, baseWord] as const);
+  }),
+);
+const LIGHT_STEMS = new Set(LIGHT_WORDS.split(/\s+/).map(getStem));
 
 /** Returns the words of `text` in lower case and without accents. */
 export function splitWords(text: string): string[] {
   return foldText(text).match(/[a-z0-9]+/g) ?? [];
 }
 
-export function isStopWord(word: string): boolean {
-  return word.length < 2 || STOP_WORDS.has(word);
+/** Returns the words of `text` that are not stop words. */
+export function listContentWords(text: string): string[] {
+  return splitWords(text).filter(
+    (word) => BASE_WORDS_BY_FORM.has(word) || (word.length > 1 && !STOP_WORDS.has(word)),
+  );
 }
 
-export function isGenericWord(word: string): boolean {
-  return GENERIC_WORDS.has(word);
+export function isLightStem(stem: string): boolean {
+  return LIGHT_STEMS.has(stem);
 }
 
-export function getSingular(word: string): string {
+function getSingular(word: string): string {
   const rule = word.endsWith('s') && PLURAL_RULES.find(([suffix]) => suffix.test(word));
   return rule ? word.replace(...rule) : word;
 }
 
-/** Returns the part that the inflections of `word` share: `perdi` and `perdeu` give `perd`. */
+/** Returns the Snowball stem of a word from `splitWords`: `perdi` and `perdeu` give `perd`. */
 export function getStem(word: string): string {
-  const singular = getSingular(word);
-  return (
-    IRREGULAR_STEMS.get(singular) ??
-    singular.replace(INFLECTED_WORD, '$1').replace(/qu$/, 'c').replace(/gu$/, 'g')
-  );
+  const baseWord = BASE_WORDS_BY_FORM.get(word) ?? getSingular(word);
+  if (UNSTEMMED_WORDS.has(baseWord)) return baseWord;
+  // Snowball expects the accents of the suffix `ção`, which `splitWords` has removed.
+  return foldText(stemmer(baseWord.replace(/cao$/, 'ção'))).replace(/qu$/, 'c').replace(/gu$/, 'g');
 }
 
-/** Returns each two consecutive words of `phrase`, skipping stop words other than negations. */
-export function listWordPairs(phrase: string): string[][] {
-  const words = splitWords(phrase).filter((word) => NEGATIONS.has(word) || !isStopWord(word));
-  return words.slice(1).map((_, index) => words.slice(index, index + 2));
+export function listStems(text: string): string[] {
+  return listContentWords(text).map(getStem);
 }

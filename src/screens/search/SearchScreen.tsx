@@ -1,64 +1,94 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { CrisisOffer } from '../../components/forms/CrisisOffer';
 import { Screen } from '../../components/layout/Screen';
+import { TopicList } from '../../components/practice/TopicList';
 import { useLoadSituationMarks } from '../../components/practice/useLoadSituationMarks';
 import { SearchCrisisCard } from '../../components/search/SearchCrisisCard';
 import { SearchField } from '../../components/search/SearchField';
 import { SearchResults } from '../../components/search/SearchResults';
-import { TopicList } from '../../components/practice/TopicList';
+import { useSearchableConversations } from '../../components/search/useSearchableConversations';
 import { LoadGate } from '../../components/storage/LoadGate';
 import { AppText } from '../../components/ui/AppText';
+import { Notice } from '../../components/ui/Notice';
 import { SectionHeading } from '../../components/ui/SectionHeading';
-import { detectCrisisText } from '../../domain/crisis/crisisText';
-import { isSearchable } from '../../domain/search/searchIndex';
+import { cleanText, findTextProblem } from '../../domain/common/text';
+import { type CrisisSignal, detectCrisisText } from '../../domain/crisis/crisisText';
+import { QUERY_MAX_LENGTH } from '../../domain/search/queryTerms';
 import { useAppearance } from '../../hooks/useAppearance';
-import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
+import { useThemeFilter } from '../../hooks/useThemeFilter';
 import { translate } from '../../i18n/translate';
-import { buildSearchIndex } from '../../content/situationSearch';
+
+/** Added to a statement of crisis, so that the situations written for that need rank first. */
+const CRISIS_KEYWORDS = 'suicídio ideação';
+
+/** Reads only up to the limit, so that a pasted text of any length takes the same time. */
+function detectQueryCrisis(query: string): CrisisSignal | null {
+  return query === '' ? null : detectCrisisText(query.slice(0, QUERY_MAX_LENGTH));
+}
 
 /** The query exists only in this component's state: not in a draft, a route param or storage. */
 export function SearchScreen(): ReactElement {
   const navigation = useNavigation();
   const { colorScheme } = useAppearance();
-  const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const loadStatus = useLoadOnFocus(buildSearchIndex);
+  const [input, setInput] = useState('');
+  const deferredInput = useDeferredValue(input);
+  const { query, problem, crisisSignal } = useMemo(() => {
+    const text = cleanText(deferredInput);
+    return {
+      query: text,
+      problem: findTextProblem(text, QUERY_MAX_LENGTH),
+      crisisSignal: detectQueryCrisis(text),
+    };
+  }, [deferredInput]);
+  const { isThemeVisible, loadStatus } = useThemeFilter();
+  const searchableConversations = useSearchableConversations();
   useLoadSituationMarks();
 
-  function openCrisis(): void {
+  function openCrisis(reason?: 'unsavedText'): void {
     Keyboard.dismiss();
-    navigation.navigate('Crisis', { reason: 'unsavedText', isDark: colorScheme === 'dark' });
+    navigation.navigate('Crisis', { reason, isDark: colorScheme === 'dark' });
   }
 
   function submitQuery(): void {
-    if (detectCrisisText(query) === 'statement') openCrisis();
+    if (detectQueryCrisis(cleanText(input)) === 'statement') openCrisis('unsavedText');
   }
 
   function renderContent(): ReactElement {
-    if (detectCrisisText(deferredQuery)) return <SearchCrisisCard onOpenCrisis={openCrisis} />;
-    if (isSearchable(deferredQuery)) {
+    if (problem === 'tooLong') {
+      return <Notice message={translate('common.textProblem.tooLong', { maxLength: QUERY_MAX_LENGTH })} />;
+    }
+    if (problem === 'blank') {
       return (
-        <LoadGate status={loadStatus}>
-          <SearchResults query={deferredQuery} />
-        </LoadGate>
+        <>
+          <AppText variant="caption" color="textMuted">
+            {translate('search.hint')}
+          </AppText>
+          <SectionHeading title={translate('practice.sections.topics')} />
+          <TopicList />
+        </>
       );
     }
     return (
-      <>
-        <AppText variant="caption" color="textMuted">
-          {translate('search.hint')}
-        </AppText>
-        <SectionHeading title={translate('practice.sections.topics')} />
-        <TopicList />
-      </>
+      <LoadGate status={loadStatus}>
+        <SearchResults
+          query={crisisSignal === 'statement' ? `${CRISIS_KEYWORDS} ${query}` : query}
+          searchableConversations={searchableConversations}
+          isThemeVisible={isThemeVisible}
+        />
+      </LoadGate>
     );
   }
 
   return (
     <Screen>
-      <SearchField query={query} onChange={setQuery} onSubmit={submitQuery} />
+      <SearchField query={input} onChange={setInput} onSubmit={submitQuery} />
+      {crisisSignal === 'statement' && (
+        <SearchCrisisCard onOpenCrisis={() => openCrisis('unsavedText')} />
+      )}
+      {crisisSignal === 'concern' && <CrisisOffer onOpenCrisis={() => openCrisis()} />}
       {renderContent()}
     </Screen>
   );

@@ -1,18 +1,17 @@
 import fc from 'fast-check';
 
-import keywordsById from '../../content/searchKeywords.json';
 import synonyms from '../../content/synonyms.json';
-import { RESULT_MAX_COUNT } from '../domain/search/searchIndex';
-import { THEME_IDS } from '../schemas/content';
-import { getSituations } from './bundledContent';
-import { buildSearchIndex, searchSituations } from './situationSearch';
+import { search } from '../i18n/ptBR/search';
+import { getConversationTemplates } from './bundledContent';
+import { RESULT_LIMITS, searchContent } from './contentSearch';
+
+function searchSituations(query) {
+  return searchContent(query).situations;
+}
 
 function searchIds(query) {
   return searchSituations(query).map(({ id }) => id);
 }
-
-// Two callers overlap when Search is closed and opened again during the build.
-beforeAll(() => Promise.all([buildSearchIndex(), buildSearchIndex()]));
 
 it.each([
   ['case and accents', 'RESSONANCIA', 'health-029'],
@@ -23,6 +22,10 @@ it.each([
   ['a wrong letter', 'dentosta', 'health-002'],
   ['swapped letters', 'dentsita', 'health-002'],
   ['a word of a response only', 'pomar', 'family-034'],
+  ['a word of a title only', 'TITLEWORD', 'TITLEID'],
+  ['a word of a follow-up only', 'FOLLOWWORD', 'FOLLOWID'],
+  ['an expression', 'me mandaram embora', 'work-039'],
+  ['a word of two letters', 'meu ex', 'dating-042'],
   ['the synonym zap', 'áudio no zap', 'phone-001'],
   ['the synonym patrão', 'patrão', expect.stringMatching(/^work-/)],
   ['the synonym busão', 'busão', expect.stringMatching(/^(street-0(01|12)|setbacks-008)$/)],
@@ -34,6 +37,61 @@ it.each([
 
 it('ranks the subject of a query above its generic words', () => {
   expect(searchIds('medo de falar pela primeira vez no cartório')[0]).toBe('money-010');
+});
+
+it('ranks appointments above the internet plan for a cancelled appointment', () => {
+  expect(searchIds('cancelar a consulta de amanhã')[0]).toMatch(/^health-/);
+});
+
+it('ranks the situations of a topic first for its technical name', () => {
+  const topResults = searchSituations('ruminação').slice(0, 3);
+
+  expect(topResults.map(({ tags }) => tags.includes('rumination'))).toEqual([true, true, true]);
+});
+
+it.each(['não quero ir', 'não sei o que fazer'])('finds situations for "%s"', (query) => {
+  expect(searchIds(query)).not.toEqual([]);
+});
+
+it('fills the results from other themes when a theme is hidden', () => {
+  const { situations } = searchContent('chefe', (themeId) => themeId !== 'work');
+
+  expect(situations.map(({ id }) => id)).toContain('phone-026');
+  expect(situations.map(({ themeId }) => themeId)).not.toContain('work');
+});
+
+it.each([
+  ['plano de segurança', 'safetyPlan'],
+  ['cartão', 'cards'],
+  ['PHQ', 'screeners'],
+  ['gad-7', 'screeners'],
+  ['preciso respirar', 'breathing'],
+  ['diario', 'diary'],
+  ['como exportar', 'export'],
+  ['PIN', 'lock'],
+  ['colocar senha no app', 'lock'],
+  ['modo escuro', 'comfort'],
+])('ranks a tool first for "%s"', (query, expectedId) => {
+  expect(searchContent(query).toolIds[0]).toBe(expectedId);
+});
+
+it.each(Object.entries(search.tools))('finds the tool %s by its name', (toolId, name) => {
+  expect(searchContent(name).toolIds).toContain(toolId);
+});
+
+it.each(['cobrança errada no cartão', 'plano de saúde negou', 'meu amigo sumiu'])(
+  'offers no tool for "%s"',
+  (query) => {
+    expect(searchContent(query).toolIds).toEqual([]);
+  },
+);
+
+it('finds each template by its title', () => {
+  const missedTemplates = getConversationTemplates().filter(
+    ({ id, title }) => !searchContent(title).templates.some((template) => template.id === id),
+  );
+
+  expect(missedTemplates.map(({ id }) => id)).toEqual([]);
 });
 
 it('ranks a negated phrase above the same word without the negation', () => {
@@ -69,7 +127,7 @@ it.each([
   expect(searchIds(query)[0]).toBe(expectedId);
 });
 
-it.each(['', 'o que eu faço', 'xilofone', '?!'])('finds nothing for "%s"', (query) => {
+it.each(['', 'o que', 'xilofone', '?!'])('finds nothing for "%s"', (query) => {
   expect(searchIds(query)).toEqual([]);
 });
 
@@ -78,17 +136,11 @@ it('returns a few distinct situations for any input', () => {
   fc.assert(
     fc.property(fc.array(word), (words) => {
       const ids = searchIds(words.join(' '));
-      expect(ids.length).toBeLessThanOrEqual(RESULT_MAX_COUNT);
+      expect(ids.length).toBeLessThanOrEqual(RESULT_LIMITS.situation.maxCount);
       expect(new Set(ids).size).toBe(ids.length);
     }),
     { seed: 8 },
   );
-});
-
-it('has keywords for exactly the bundled situations', () => {
-  const situationIds = THEME_IDS.flatMap(getSituations).map(({ id }) => id);
-
-  expect(Object.keys(keywordsById).sort()).toEqual(situationIds.sort());
 });
 
 it('finds a situation for each word of the synonym list', () => {

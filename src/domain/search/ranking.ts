@@ -1,0 +1,132 @@
+import { isSensitive } from '../practice/practice';
+import { isLightStem } from './portuguese';
+import type { QueryTerm } from './queryTerms';
+import {
+  type IndexedDocument,
+  mergePostings,
+  type Postings,
+  type SearchIndex,
+} from './searchIndex';
+
+/** Only this many of the best documents are compared with the query phrase by phrase. */
+const CANDIDATE_COUNT = 24;
+/** Limits the rarity of a word that only one or two documents mention in passing. */
+const RARITY_SMOOTHING = 2;
+/** Scales the score of the title or keyword phrase that shares most with the query. */
+const PHRASE_WEIGHT = 0.5;
+/** Scales the score of two words that are adjacent both in the query and in a phrase. */
+const PAIR_WEIGHT = 0.15;
+/** What a light word adds to the length of a phrase. */
+const LIGHT_WORD_LENGTH = 0.5;
+/** Scales a sensitive situation, unless a query word describes it with `SUBJECT_MIN_STRENGTH`. */
+const SENSITIVE_WEIGHT = 0.6;
+const SUBJECT_MIN_STRENGTH = 0.62;
+
+export interface Match {
+  document: IndexedDocument;
+  score: number;
+  /** The share of the query's weight that the document matches, from 0 to 1. */
+  coverage: number;
+}
+
+interface WeighedTerm extends QueryTerm {
+  postings: Postings;
+}
+
+/** The query term that a stem can stand for. */
+interface StemMatch {
+  termIndex: number;
+  stemWeight: number;
+  termWeight: number;
+}
+
+function sumValues(values: Iterable<number>): number {
+  let total = 0;
+  for (const value of values) total += value;
+  return total;
+}
+
+/** Multiplies the weight of `term` by its rarity. A document counts only the term's best stem. */
+function weighTerm(index: SearchIndex, term: QueryTerm): WeighedTerm {
+  const postings: Postings = new Map();
+  term.weightsByStem.forEach((weight, stem) => mergePostings(postings, index, stem, weight));
+  const frequency = RARITY_SMOOTHING + sumValues(postings.values());
+  return { ...term, postings, weight: term.weight * Math.log(index.documents.length / frequency) };
+}
+
+function mapStemsToTerms(terms: WeighedTerm[]): Map<string, StemMatch> {
+  const matchesByStem = new Map<string, StemMatch>();
+  terms.forEach(({ weightsByStem, weight: termWeight }, termIndex) => {
+    weightsByStem.forEach((stemWeight, stem) => {
+      if (stemWeight <= (matchesByStem.get(stem)?.stemWeight ?? 0)) return;
+      matchesByStem.set(stem, { termIndex, stemWeight, termWeight });
+    });
+  });
+  return matchesByStem;
+}
+
+/** Rewards query words that fill one phrase, and those that are adjacent in any phrase. */
+function scorePhrases(phrases: string, matchesByStem: Map<string, StemMatch>): number {
+  let bestPhraseScore = 0;
+  const pairScores: number[] = [];
+  for (const phrase of phrases.split(',')) {
+    const termScores: number[] = [];
+    let length = 0;
+    let matchedLength = 0;
+    let previousMatch: StemMatch | undefined;
+    for (const stem of phrase.split(' ')) {
+      const match = matchesByStem.get(stem);
+      const wordLength = isLightStem(stem) ? LIGHT_WORD_LENGTH : 1;
+      length += wordLength;
+      if (match) {
+        const { termIndex, stemWeight, termWeight } = match;
+        matchedLength += wordLength * stemWeight;
+        termScores[termIndex] = stemWeight * termWeight;
+        if (previousMatch?.termIndex === termIndex - 1) {
+          pairScores[termIndex] = stemWeight * (termWeight + previousMatch.termWeight);
+        }
+      }
+      previousMatch = match;
+    }
+    if (matchedLength === 0) continue;
+    const phraseScore = (sumValues(Object.values(termScores)) * matchedLength) / length;
+    bestPhraseScore = Math.max(bestPhraseScore, phraseScore);
+  }
+  return PHRASE_WEIGHT * bestPhraseScore + PAIR_WEIGHT * sumValues(Object.values(pairScores));
+}
+
+/** Returns the best documents for `queryTerms` among those that `isVisible` accepts, best first. */
+export function rankDocuments(
+  index: SearchIndex,
+  queryTerms: QueryTerm[],
+  isVisible: (document: IndexedDocument) => boolean,
+): Match[] {
+  const terms = queryTerms.map((term) => weighTerm(index, term));
+  const totalWeight = sumValues(terms.map(({ weight }) => weight));
+  const matchesByStem = mapStemsToTerms(terms);
+  const termScores = new Map<number, number>();
+  for (const { postings, weight } of terms) {
+    postings.forEach((strength, position) =>
+      termScores.set(position, (termScores.get(position) ?? 0) + weight * strength),
+    );
+  }
+
+  const matches: Match[] = [];
+  for (const [position, termScore] of [...termScores].sort((a, b) => b[1] - a[1])) {
+    if (matches.length === CANDIDATE_COUNT) break;
+    const document = index.documents[position];
+    if (!document || !isVisible(document)) continue;
+    const matchedTerms = terms.filter(({ postings }) => postings.has(position));
+    const isDemoted =
+      document.kind === 'situation' &&
+      isSensitive(document) &&
+      terms.every(({ postings }) => (postings.get(position) ?? 0) < SUBJECT_MIN_STRENGTH);
+    const score = termScore + scorePhrases(document.phrases, matchesByStem);
+    matches.push({
+      document,
+      score: isDemoted ? score * SENSITIVE_WEIGHT : score,
+      coverage: sumValues(matchedTerms.map(({ weight }) => weight)) / totalWeight,
+    });
+  }
+  return matches.sort((first, second) => second.score - first.score);
+}
