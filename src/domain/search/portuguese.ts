@@ -8,24 +8,29 @@ function createWordSet(words: string): Set<string> {
 
 /** Function words, copulas, relative days and chat abbreviations, without accents. */
 const STOP_WORDS = createWordSet(
-  `agora ai ainda algo alguem algum alguma algumas alguns ali amanha ao aos apenas aquela aquele
-  aqui aquilo as assim ate bem cada cmg coisa coisas com comigo como contigo da daqui das de dela
-  delas dele deles dessa desse desta deste devo disso do dos eh ela elas ele eles em entao entre era
-  essa essas esse esses esta estao estar estava este estou eu fica ficam ficando ficar fico ficou
-  fiquei foi for fui ha hj hoje isso isto ja la lhe lidar mais mas me meio mesma mesmo meu meus mim
-  minha minhas msm mt mto muita muitas muito muitos na nas ne nela nele nem nessa nesse nisso no nos
-  num numa onde ontem oq os ou outra outras outro outros para pela pelas pelo pelos pode podem por
-  porque posso pq pra pras precisa preciso pro pros quais qual qdo quando que quem sao se seja sempre
-  sendo ser seu seus sim so sobre sou sua suas super ta tambem tao tava tb tbm te tem tenho ter teve
-  tinha tipo tive to toda todas todo todos tou tudo um uma umas uns vai vao vc vcs voce voces vou`,
+  `acabei agora ai ainda algo alguem algum alguma algumas alguns ali amanha ao aos aparentemente
+  apenas aquela aquele aqui aquilo as assim ate bastante bem cada cmg coisa coisas com comigo como
+  contigo da dai daquele daqui das de dela delas dele deles dessa desse desta deste deveria devo
+  disso do dos eh ela elas ele eles em enquanto entao entre era essa essas esse esses esta estao
+  estar estava estavam este estou eu fica ficam ficando ficar fico ficou fiquei foi for fui
+  gostaria ha hj hoje isso isto ja kkk la lhe lidar logo mais mas me meio mesma mesmo meu meus mim
+  minha minhas msm mt mto muita muitas muito muitos na nas ne nela nele nem nenhum nenhuma nessa
+  nesse nisso no nos nossa nosso num numa onde ontem oq os ou outra outras outro outros para pela
+  pelas pelo pelos pode podem pois por porque posso pq pra pras precisa preciso pro pros qdo quais
+  qual quando quase que quem realmente sao se seja sempre sendo ser sera seria seu seus sim
+  simplesmente so sobre sou sua suas super ta tal tambem tanta tanto tao tava tb tbm te tem tenho
+  ter terei teve tinha tipo tive to toda todas todo todos totalmente tou tudo um uma umas uns vai
+  vamos vao vc vcs vive vivem voce voces vou`,
 );
 
 /** Words that frame a question or state a feeling, whatever its subject is, without accents. */
-const LIGHT_WORDS = `acabei achar aguentar ajuda ansiedade ansioso antes boa bom cara chamar coloco
-  comecar conseguir dar deixar demais depois dia dificil dificuldade direito dizer entender explicar
-  falar fazer frente gente gostar hora inteiro ir jeito levar mal mandar medo mundo nada nao nervoso
-  ninguem novo nunca odeio parecer passar pedir pessoa primeiro problema proximo querer saber sem
-  semana sentir tempo tomar ver vergonha vez vir vive vontade`;
+const LIGHT_WORDS = `achar acontecer agir aguentar ajuda ansiedade ansioso antes atras boa
+  bom cara certo chamar chato coloco comecar conseguir continuar dar deixar demais depois dia
+  dificil dificuldade direito dizer entender evitar explicar falar fazer forma frente gente gostar
+  hora horrivel inteiro ir jeito levar mal mandar medo mes monte mundo nada nao nervoso ninguem
+  noite normal novo nunca odeio parar parecer passar pavor pedir perceber pessoa pessoal pouco
+  precisar primeiro problema proximo querer saber sem semana sentir situacao tempo tentar tomar
+  usar ver vergonha vez vir vontade`;
 
 /** Each line is a word followed by the irregular forms and abbreviations that share its stem. */
 const IRREGULAR_FORMS = `conseguir consigo
