@@ -1,3 +1,4 @@
+import { isSensitive } from '../../src/domain/practice/practice';
 import { isLightStem, listContentWords, listStems } from '../../src/domain/search/portuguese';
 import {
   encodePostings,
@@ -108,7 +109,13 @@ function createIndexedDocument(document: SourceDocument): IndexedDocument {
   const phrases = PHRASE_FIELDS.flatMap((field) => getFieldText(document, field).split(','))
     .map((phrase) => listStems(phrase).join(' '))
     .filter(Boolean);
-  return { ...document.summary, phrases: [...new Set(phrases)].join(',') };
+  const { summary } = document;
+  const hasSensitiveSubject = summary.kind === 'situation' && isSensitive(summary);
+  return {
+    ...summary,
+    phrases: [...new Set(phrases)].join(','),
+    ...(hasSensitiveSubject && { sensitiveStems: listStems(getFieldText(document, 'subject')) }),
+  };
 }
 
 export function buildIndex(documents: SourceDocument[], synonyms: Synonym[]): SearchIndex {

@@ -1,4 +1,3 @@
-import { isSensitive } from '../practice/practice';
 import { isLightStem } from './portuguese';
 import type { QueryTerm } from './queryTerms';
 import {
@@ -18,9 +17,8 @@ const PHRASE_WEIGHT = 0.5;
 const PAIR_WEIGHT = 0.15;
 /** What a light word adds to the length of a phrase. */
 const LIGHT_WORD_LENGTH = 0.5;
-/** Scales a sensitive situation, unless a query word describes it with `SUBJECT_MIN_STRENGTH`. */
-const SENSITIVE_WEIGHT = 0.6;
-const SUBJECT_MIN_STRENGTH = 0.62;
+/** Scales a sensitive situation, unless the query has a word of its subject. */
+const SENSITIVE_WEIGHT = 0.5;
 
 export interface Match {
   document: IndexedDocument;
@@ -112,15 +110,13 @@ export function rankDocuments(
   }
 
   const matches: Match[] = [];
-  for (const [position, termScore] of [...termScores].sort((a, b) => b[1] - a[1])) {
+  for (const [position, termScore] of [...termScores].sort((first, second) => second[1] - first[1])) {
     if (matches.length === CANDIDATE_COUNT) break;
     const document = index.documents[position];
     if (!document || !isVisible(document)) continue;
     const matchedTerms = terms.filter(({ postings }) => postings.has(position));
     const isDemoted =
-      document.kind === 'situation' &&
-      isSensitive(document) &&
-      terms.every(({ postings }) => (postings.get(position) ?? 0) < SUBJECT_MIN_STRENGTH);
+document.sensitiveStems?.every((stem) => !matchesByStem.has(stem));
     const score = termScore + scorePhrases(document.phrases, matchesByStem);
     matches.push({
       document,

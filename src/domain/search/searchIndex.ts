@@ -22,6 +22,8 @@ export type DocumentSummary =
 export type IndexedDocument = DocumentSummary & {
   /** The stems of the title and of each keyword phrase. Commas separate the phrases. */
   phrases: string;
+  /** The stems of a sensitive situation's subject. Other documents have none. */
+  sensitiveStems?: string[];
 };
 
 /** Maps a document's position to how strongly a stem describes it, from 0 to 1. */

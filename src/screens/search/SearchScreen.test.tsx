@@ -128,11 +128,11 @@ describe('search', () => {
 
   it('opens a conversation template', async () => {
     await renderApp({ route });
-    await typeQuery('pedir instruções por escrito ao chefe');
+    await typeQuery('trabalhar de casa');
 
-    await pressControl('Pedir instruções por escrito');
+    await pressControl('Pedir para trabalhar de casa');
 
-    expect(screen.getByLabelText(/^Qual é a tarefa/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Com quem vou falar/)).toBeOnTheScreen();
   });
 
   it("opens one of the user's conversations", async () => {
@@ -210,7 +210,7 @@ describe('search', () => {
   it('works when storage cannot be read', async () => {
     await renderApp({
       route,
-      setUp: failReads(/seenSituationIds/),
+      setUp: failReads(/seenSituationIds|hiddenThemeIds|conversations/),
     });
 
     await typeQuery('dentista');

@@ -10,10 +10,10 @@ import { SearchCrisisCard } from '../../components/search/SearchCrisisCard';
 import { SearchField } from '../../components/search/SearchField';
 import { SearchResults } from '../../components/search/SearchResults';
 import { useSearchableConversations } from '../../components/search/useSearchableConversations';
-import { LoadGate } from '../../components/storage/LoadGate';
 import { AppText } from '../../components/ui/AppText';
 import { Notice } from '../../components/ui/Notice';
 import { SectionHeading } from '../../components/ui/SectionHeading';
+import { Skeleton } from '../../components/ui/Skeleton';
 import { cleanText, findTextProblem } from '../../domain/common/text';
 import { type CrisisSignal, detectCrisisText } from '../../domain/crisis/crisisText';
 import { QUERY_MAX_LENGTH } from '../../domain/search/queryTerms';
@@ -71,14 +71,13 @@ export function SearchScreen(): ReactElement {
         </>
       );
     }
+    if (loadStatus === 'loading') return <Skeleton />;
     return (
-      <LoadGate status={loadStatus}>
         <SearchResults
           query={crisisSignal === 'statement' ? `${CRISIS_KEYWORDS} ${query}` : query}
           searchableConversations={searchableConversations}
           isThemeVisible={isThemeVisible}
         />
-      </LoadGate>
     );
   }
 
