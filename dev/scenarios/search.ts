@@ -16,7 +16,10 @@ export const searchScenarios: Scenario[] = [
   createQueryScenario('search-results', 'tenho dentista amanhã'),
   createQueryScenario('search-sensitive', 'assédio'),
   createQueryScenario('search-tool', 'cartão'),
-  { ...createQueryScenario('search-conversations', 'remarcar consulta'), setUp: seedConversations({}) },
+  {
+    ...createQueryScenario('search-conversations', 'remarcar consulta'),
+    setUp: seedConversations({}),
+  },
   createQueryScenario('search-incomplete', 'o que eu'),
   createQueryScenario('search-too-long', 'a'.repeat(400)),
   createQueryScenario('search-concern', 'só queria sumir'),

@@ -10,7 +10,7 @@ import {
 
 /** What one occurrence of a stem in each field adds to its frequency, as in BM25F. */
 const FIELD_WEIGHTS = {
-  title: 1.2,
+  title: 0.8,
   subject: 2,
   related: 1,
   labels: 0.6,
@@ -66,7 +66,10 @@ function listPostingLines(documents: SourceDocument[]): string[] {
   documents.forEach((document, position) => {
     countStems(document).forEach((frequency, stem) => {
       const postings: Postings = postingsByStem.get(stem) ?? new Map();
-      postingsByStem.set(stem, postings.set(position, frequency / (frequency + SATURATION_FREQUENCY)));
+      postingsByStem.set(
+        stem,
+        postings.set(position, frequency / (frequency + SATURATION_FREQUENCY)),
+      );
     });
   });
   return [...postingsByStem]
@@ -96,7 +99,9 @@ function listSynonymLines(synonyms: Synonym[]): string[] {
 
 function createVocabulary(documents: SourceDocument[], synonyms: Synonym[]): string {
   const texts = [
-    ...documents.flatMap((document) => VOCABULARY_FIELDS.map((field) => getFieldText(document, field))),
+    ...documents.flatMap((document) =>
+      VOCABULARY_FIELDS.map((field) => getFieldText(document, field)),
+    ),
     ...synonyms.flatMap(({ words }) => words),
   ];
   const counts = new Map<string, number>();

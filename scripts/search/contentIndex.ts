@@ -54,7 +54,10 @@ function createTemplateDocument(template: ConversationTemplate): SourceDocument 
 }
 
 function createToolDocument([id, title]: [string, string]): SourceDocument {
-  return { summary: { kind: 'tool', id, title }, fields: { subject: getKeywords(labelKeywords.tools, id) } };
+  return {
+    summary: { kind: 'tool', id, title },
+    fields: { subject: getKeywords(labelKeywords.tools, id) },
+  };
 }
 
 function listSourceDocuments(): SourceDocument[] {

@@ -8,8 +8,8 @@ import { searchContent } from './contentSearch';
 function findMissedQueries(relevantIdsByQuery) {
   return Object.keys(relevantIdsByQuery).filter(
     (query) =>
-      !searchContent(query).situations
-        .slice(0, 3)
+      !searchContent(query)
+        .situations.slice(0, 3)
         .some(({ id }) => relevantIdsByQuery[query].includes(id)),
   );
 }

@@ -14,7 +14,9 @@ export interface FilteredSituations<Item = SituationSummary> {
 }
 
 /** Holds a list's filter. The screen loads the marks with `useLoadSituationMarks`. */
-export function useSituationFilter<Item extends SituationSummary>(situations: readonly Item[]): FilteredSituations<Item> {
+export function useSituationFilter<Item extends SituationSummary>(
+  situations: readonly Item[],
+): FilteredSituations<Item> {
   const [filter, setFilter] = useState<SituationFilter>('all');
   const seenIds = usePracticeStore((state) => state.seenIds);
   const reviewIds = useReviewStore((state) => state.reviewIds);

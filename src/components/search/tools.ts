@@ -7,6 +7,7 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Compass from 'lucide-react-native/icons/compass';
 import Download from 'lucide-react-native/icons/download';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import Footprints from 'lucide-react-native/icons/footprints';
@@ -70,6 +71,7 @@ export const TOOLS: Record<ToolId, Tool> = {
   conversations: { icon: MessageSquareText, openTool: ({ navigate }) => navigate('Conversations') },
   phrases: { icon: Bookmark, openTool: ({ navigate }) => navigate('Phrases') },
   reviewList: { icon: Flag, openTool: ({ navigate }) => navigate('ReviewList') },
+  visibleThemes: { icon: EyeOff, openTool: ({ navigate }) => navigate('VisibleThemes') },
   selfCheck: { icon: Compass, openTool: ({ navigate }) => navigate('SelfCheck') },
   mission: { icon: Footprints, openTool: ({ navigate }) => navigate('Mission') },
   reminder: { icon: Bell, openTool: ({ navigate }) => navigate('Reminder') },

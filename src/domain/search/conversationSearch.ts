@@ -36,7 +36,8 @@ export async function prepareConversations(
 /** Returns whether a word of `text` starts with `prefix`. */
 function hasPrefix(text: string, prefix: string): boolean {
   let offset = text.indexOf(prefix);
-  while (offset > 0 && /\w/.test(text.charAt(offset - 1))) offset = text.indexOf(prefix, offset + 1);
+  while (offset > 0 && /\w/.test(text.charAt(offset - 1)))
+    offset = text.indexOf(prefix, offset + 1);
   return offset !== -1;
 }
 

@@ -38,9 +38,7 @@ it.each([
 });
 
 it('drops the stop words of a sentence', () => {
-  expect(
-    listContentWords('Eu tenho q ir ao dentista amanhã'),
-  ).toEqual(['ir', 'dentista']);
+  expect(listContentWords('Eu tenho q ir ao dentista amanhã')).toEqual(['ir', 'dentista']);
 });
 
 it('keeps a negation', () => {

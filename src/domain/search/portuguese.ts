@@ -104,7 +104,9 @@ export function getStem(word: string): string {
   const baseWord = BASE_WORDS_BY_FORM.get(word) ?? getSingular(word);
   if (UNSTEMMED_WORDS.has(baseWord)) return baseWord;
   // Snowball expects the accents of the suffix `ção`, which `splitWords` has removed.
-  return foldText(stemmer(baseWord.replace(/cao$/, 'ção'))).replace(/qu$/, 'c').replace(/gu$/, 'g');
+  return foldText(stemmer(baseWord.replace(/cao$/, 'ção')))
+    .replace(/qu$/, 'c')
+    .replace(/gu$/, 'g');
 }
 
 export function listStems(text: string): string[] {

@@ -6,8 +6,8 @@ export const QUERY_MAX_LENGTH = 300;
 const TERM_MAX_COUNT = 16;
 
 /** The weight of a stem that stands in for the typed word, whose own stem has the weight 1. */
-const STEM_WEIGHTS = { synonym: 0.75, correction: 0.8, completion: 0.8, extension: 0.3 };
-const LIGHT_WORD_WEIGHT = 0.45;
+const STEM_WEIGHTS = { synonym: 0.85, correction: 0.8, completion: 0.8, extension: 0.3 };
+const LIGHT_WORD_WEIGHT = 0.55;
 
 export interface QueryTerm {
   /** Below 1 for a word such as `medo` or `dizer`, so that the query's subject decides the order. */
@@ -23,7 +23,10 @@ function listReadings(index: SearchIndex, word: string, isLast: boolean): [strin
     ...words.map((candidate): [string, number] => [candidate, weight]),
   ];
   if (hasStem(index, getStem(word))) {
-    return weighWords(isLast ? findCompletions(index.vocabulary, word) : [], STEM_WEIGHTS.extension);
+    return weighWords(
+      isLast ? findCompletions(index.vocabulary, word) : [],
+      STEM_WEIGHTS.extension,
+    );
   }
   const completions = findCompletions(index.vocabulary, word);
   return completions.length > 0

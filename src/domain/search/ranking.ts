@@ -1,3 +1,4 @@
+import type { ThemeId } from '../../schemas/content';
 import { isLightStem } from './portuguese';
 import type { QueryTerm } from './queryTerms';
 import {
@@ -10,11 +11,13 @@ import {
 /** Only this many of the best documents are compared with the query phrase by phrase. */
 const CANDIDATE_COUNT = 24;
 /** Limits the rarity of a word that only one or two documents mention in passing. */
-const RARITY_SMOOTHING = 2;
+const RARITY_SMOOTHING = 5;
 /** Scales the score of the title or keyword phrase that shares most with the query. */
-const PHRASE_WEIGHT = 0.5;
+const PHRASE_WEIGHT = 0.35;
 /** Scales the score of two words that are adjacent both in the query and in a phrase. */
 const PAIR_WEIGHT = 0.15;
+/** Scales the score that a situation gets from its theme. */
+const THEME_WEIGHT = 0.4;
 /** What a light word adds to the length of a phrase. */
 const LIGHT_WORD_LENGTH = 0.5;
 /** Scales a sensitive situation, unless the query has a word of its subject. */
@@ -29,6 +32,8 @@ export interface Match {
 
 interface WeighedTerm extends QueryTerm {
   postings: Postings;
+  /** The smoothed sum of the strengths in `postings`. */
+  frequency: number;
 }
 
 /** The query term that a stem can stand for. */
@@ -49,7 +54,8 @@ function weighTerm(index: SearchIndex, term: QueryTerm): WeighedTerm {
   const postings: Postings = new Map();
   term.weightsByStem.forEach((weight, stem) => mergePostings(postings, index, stem, weight));
   const frequency = RARITY_SMOOTHING + sumValues(postings.values());
-  return { ...term, postings, weight: term.weight * Math.log(index.documents.length / frequency) };
+  const rarity = Math.log(index.documents.length / frequency);
+  return { ...term, postings, frequency, weight: term.weight * rarity };
 }
 
 function mapStemsToTerms(terms: WeighedTerm[]): Map<string, StemMatch> {
@@ -93,6 +99,20 @@ function scorePhrases(phrases: string, matchesByStem: Map<string, StemMatch>): n
   return PHRASE_WEIGHT * bestPhraseScore + PAIR_WEIGHT * sumValues(Object.values(pairScores));
 }
 
+/** Divides the weight of each term among the themes that use it: `chefe` points to `work`. */
+function scoreThemes(index: SearchIndex, terms: WeighedTerm[]): Map<ThemeId, number> {
+  const scores = new Map<ThemeId, number>();
+  for (const { postings, weight, frequency } of terms) {
+    postings.forEach((strength, position) => {
+      const document = index.documents[position];
+      if (document?.kind !== 'situation') return;
+      const score = (THEME_WEIGHT * weight * strength) / frequency;
+      scores.set(document.themeId, (scores.get(document.themeId) ?? 0) + score);
+    });
+  }
+  return scores;
+}
+
 /** Returns the best documents for `queryTerms` among those that `isVisible` accepts, best first. */
 export function rankDocuments(
   index: SearchIndex,
@@ -102,6 +122,8 @@ export function rankDocuments(
   const terms = queryTerms.map((term) => weighTerm(index, term));
   const totalWeight = sumValues(terms.map(({ weight }) => weight));
   const matchesByStem = mapStemsToTerms(terms);
+  const themeScores = scoreThemes(index, terms);
+  const bestThemeScore = Math.max(0, ...themeScores.values());
   const termScores = new Map<number, number>();
   for (const { postings, weight } of terms) {
     postings.forEach((strength, position) =>
@@ -110,14 +132,18 @@ export function rankDocuments(
   }
 
   const matches: Match[] = [];
-  for (const [position, termScore] of [...termScores].sort((first, second) => second[1] - first[1])) {
+  for (const [position, termScore] of [...termScores].sort(
+    (first, second) => second[1] - first[1],
+  )) {
     if (matches.length === CANDIDATE_COUNT) break;
     const document = index.documents[position];
     if (!document || !isVisible(document)) continue;
     const matchedTerms = terms.filter(({ postings }) => postings.has(position));
-    const isDemoted =
-document.sensitiveStems?.every((stem) => !matchesByStem.has(stem));
-    const score = termScore + scorePhrases(document.phrases, matchesByStem);
+    const isDemoted = document.sensitiveStems?.every((stem) => !matchesByStem.has(stem));
+    // Templates and tools have no theme, and must not rank lower for that.
+    const themeScore =
+      document.kind === 'situation' ? (themeScores.get(document.themeId) ?? 0) : bestThemeScore;
+    const score = termScore + themeScore + scorePhrases(document.phrases, matchesByStem);
     matches.push({
       document,
       score: isDemoted ? score * SENSITIVE_WEIGHT : score,

@@ -46,6 +46,7 @@ export const search = {
     conversations: 'Preparar conversa',
     phrases: 'Minhas frases',
     reviewList: 'Para rever',
+    visibleThemes: 'Mostrar ou ocultar temas',
     selfCheck: 'Por onde começar',
     mission: 'Missão do dia',
     reminder: 'Lembrete',

@@ -132,7 +132,7 @@ describe('search', () => {
 
     await pressControl('Pedir para trabalhar de casa');
 
-    expect(screen.getByLabelText(/^Com quem vou falar/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Nome da pessoa/)).toBeOnTheScreen();
   });
 
   it("opens one of the user's conversations", async () => {

@@ -58,7 +58,11 @@ export function SearchScreen(): ReactElement {
 
   function renderContent(): ReactElement {
     if (problem === 'tooLong') {
-      return <Notice message={translate('common.textProblem.tooLong', { maxLength: QUERY_MAX_LENGTH })} />;
+      return (
+        <Notice
+          message={translate('common.textProblem.tooLong', { maxLength: QUERY_MAX_LENGTH })}
+        />
+      );
     }
     if (problem === 'blank') {
       return (
@@ -73,11 +77,11 @@ export function SearchScreen(): ReactElement {
     }
     if (loadStatus === 'loading') return <Skeleton />;
     return (
-        <SearchResults
-          query={crisisSignal === 'statement' ? `${CRISIS_KEYWORDS} ${query}` : query}
-          searchableConversations={searchableConversations}
-          isThemeVisible={isThemeVisible}
-        />
+      <SearchResults
+        query={crisisSignal === 'statement' ? `${CRISIS_KEYWORDS} ${query}` : query}
+        searchableConversations={searchableConversations}
+        isThemeVisible={isThemeVisible}
+      />
     );
   }
 
