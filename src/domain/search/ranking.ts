@@ -21,7 +21,7 @@ const THEME_WEIGHT = 0.4;
 /** What a light word adds to the length of a phrase. */
 const LIGHT_WORD_LENGTH = 0.5;
 /** Scales a sensitive situation, unless the query has a word of its subject. */
-const SENSITIVE_WEIGHT = 0.5;
+const SENSITIVE_WEIGHT = 0.4;
 
 export interface Match {
   document: IndexedDocument;
