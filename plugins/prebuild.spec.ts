@@ -278,7 +278,7 @@ describe('iOS prebuild', () => {
     assert.equal(readIosPlist('PrivacyInfo.xcprivacy').NSPrivacyTracking, false);
   });
 
-  it('declares only the data of Friends as collected', () => {
+  it('declares the anonymous identity and the data of Friends as collected', () => {
     const dataTypes: Record<string, unknown>[] =
       readIosPlist('PrivacyInfo.xcprivacy').NSPrivacyCollectedDataTypes;
 

@@ -4,6 +4,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { AppearanceProvider } from './components/layout/AppearanceProvider';
 import { ErrorBoundary } from './components/layout/ErrorBoundary';
+import { LockTimers } from './components/lock/LockTimers';
 import type { Tap } from './domain/interaction/doubleTap';
 import { LastTapContext } from './hooks/useDoubleTapFilter';
 import { ServicesContext } from './hooks/useServices';
@@ -97,6 +98,7 @@ function Session({
   return (
     <ServicesContext value={stores.services}>
       <StoresContext value={stores}>
+        <LockTimers />
         <AppearanceProvider>
           <ErrorBoundary renderFallback={(retry) => <FatalErrorScreen onRetry={retry} />}>
             <RootNavigator initialState={initialState} navigationRef={navigationRef} />

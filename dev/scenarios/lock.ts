@@ -1,6 +1,8 @@
+import { THEME_IDS } from '../../src/schemas/content';
 import { FAKE_START_TIME } from '../fakes/fakeClock';
 import { failReads } from '../fakes/simulateFailures';
 import type { AppContext } from '../prepareApp';
+import { createResult } from '../seeds/sampleDiary';
 import { SAMPLE_PIN, seedDamagedLock, seedLock, seedLockReset } from '../seeds/seedLock';
 import type { Scenario, ScenarioStep } from './scenario';
 
@@ -43,6 +45,16 @@ export const lockScenarios: Scenario[] = [
     name: 'lock-options',
     route,
     steps: [{ press: 'Criar PIN' }, ...enterPin(SAMPLE_PIN), ...enterPin(SAMPLE_PIN)],
+  },
+  {
+    name: 'lock-offer',
+    route: { name: 'ScreenerResult', params: { screener: createResult(0, 'GAD7', '1111111') } },
+  },
+  { name: 'lock-cards', route: { name: 'Cards' }, setUp: seedFullLock },
+  {
+    name: 'lock-hidden-situations',
+    route: { name: 'Topic', params: { tag: 'rumination' } },
+    setUp: ({ repositories }) => repositories.hiddenThemeIds.updateValue(() => [...THEME_IDS]),
   },
   {
     name: 'lock-visible-themes',

@@ -10,7 +10,6 @@ import { Platform, View } from 'react-native';
 
 import { useAppearance, useColors } from '../hooks/useAppearance';
 import { useLateFirstRun } from '../hooks/useLateFirstRun';
-import { useLockTimers } from '../hooks/useLockTimers';
 import { usePendingDeletion } from '../hooks/usePendingDeletion';
 import { useSessionStore } from '../hooks/useStores';
 import type { RouteDefinitions } from './defineRoute';
@@ -40,7 +39,6 @@ export function RootNavigator({ initialState, navigationRef }: RootNavigatorProp
   const phase = useSessionStore((state) => state.phase);
   const { colorScheme, isMotionReduced } = useAppearance();
   const { background } = useColors();
-  useLockTimers();
   usePendingDeletion();
   useLateFirstRun(navigationRef);
   useAppSwitcherCover(navigationRef);

@@ -56,7 +56,7 @@ export function LockView(): ReactElement | null {
     <Screen footer={!isLargeText && <SupportButtons />}>
       {isLargeText && <SupportButtons />}
       <ResetWaitNotice />
-      <View className="grow justify-center gap-1">
+      <View className="grow justify-center gap-2">
         {status === 'locked' ? (
           <PinChallenge hint={translate('lock.hint')} />
         ) : (

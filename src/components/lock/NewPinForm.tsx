@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { PIN_MAX_LENGTH, PIN_MIN_LENGTH } from '../../domain/lock/lockRules';
 import { useAction } from '../../hooks/useAction';
@@ -30,17 +31,19 @@ export function NewPinForm({ onSave, onCancel }: NewPinFormProps): ReactElement 
 
   return (
     <Screen>
-      <PinPad
-        key={firstPin === null ? 'first' : 'repeat'}
-        title={translate(firstPin ? 'lock.newPin.repeatTitle' : 'lock.newPin.title')}
-        hint={translate(firstPin ? 'lock.newPin.repeatHint' : 'lock.newPin.hint', {
-          min: PIN_MIN_LENGTH,
-          max: PIN_MAX_LENGTH,
-        })}
-        error={isMismatched ? translate('lock.newPin.mismatch') : undefined}
-        onSubmit={submitPin}
-      />
-      <SaveErrorNotice error={save.error} />
+      <View className="grow justify-center gap-2">
+        <PinPad
+          key={firstPin === null ? 'first' : 'repeat'}
+          title={translate(firstPin ? 'lock.newPin.repeatTitle' : 'lock.newPin.title')}
+          hint={translate(firstPin ? 'lock.newPin.repeatHint' : 'lock.newPin.hint', {
+            min: PIN_MIN_LENGTH,
+            max: PIN_MAX_LENGTH,
+          })}
+          error={isMismatched ? translate('lock.newPin.mismatch') : undefined}
+          onSubmit={submitPin}
+        />
+        <SaveErrorNotice error={save.error} />
+      </View>
     </Screen>
   );
 }

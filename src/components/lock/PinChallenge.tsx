@@ -2,40 +2,35 @@ import Clock from 'lucide-react-native/icons/clock';
 import { type ReactElement, useState } from 'react';
 
 import { useAction } from '../../hooks/useAction';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLockStore } from '../../hooks/useStores';
 import { formatTime } from '../../i18n/formatDate';
 import { roundUpToMinute } from '../../i18n/formatLock';
 import { translate } from '../../i18n/translate';
 import { selectRetryTimeMs } from '../../stores/lockStore';
-import { Notice } from '../ui/Notice';
+import { EmptyState } from '../ui/EmptyState';
 import { PinPad } from './PinPad';
 
 interface PinChallengeProps {
-  hint?: string;
+  hint: string;
   onVerified?(): void;
 }
 
-/** Asks for the stored PIN. During a retry delay, the time of its end replaces the keypad. */
-export function PinChallenge({ hint, onVerified }: PinChallengeProps): ReactElement {
+function RetryDelay({ retryTimeMs }: { retryTimeMs: number }): ReactElement {
+  const count = useLockStore(({ lock }) => lock?.failures?.count ?? 0);
+  const body = translate('lock.delayed', { count, time: formatTime(roundUpToMinute(retryTimeMs)) });
+  useAnnouncement(body);
+  return <EmptyState icon={Clock} title={translate('lock.delayedTitle')} body={body} />;
+}
+
+function PinEntry({ hint, onVerified }: PinChallengeProps): ReactElement {
   const verifyPin = useLockStore((state) => state.verifyPin);
-  const retryTimeMs = useLockStore(selectRetryTimeMs);
-  const failureCount = useLockStore(({ lock }) => lock?.failures?.count);
   const [isRefused, setIsRefused] = useState(false);
   const verification = useAction(async (pin: string) => {
     setIsRefused(false);
     if (await verifyPin(pin)) onVerified?.();
     else setIsRefused(true);
   });
-
-  if (retryTimeMs !== null) {
-    const time = formatTime(roundUpToMinute(retryTimeMs));
-    return (
-      <Notice
-        icon={Clock}
-        message={translate('lock.delayed', { count: failureCount ?? 0, time })}
-      />
-    );
-  }
 
   const refusal = isRefused ? translate('lock.wrongPin') : undefined;
   return (
@@ -46,4 +41,10 @@ export function PinChallenge({ hint, onVerified }: PinChallengeProps): ReactElem
       onSubmit={verification.runAction}
     />
   );
+}
+
+/** Asks for the stored PIN. During a retry delay, the time of its end replaces the keypad. */
+export function PinChallenge(props: PinChallengeProps): ReactElement {
+  const retryTimeMs = useLockStore(selectRetryTimeMs);
+  return retryTimeMs === null ? <PinEntry {...props} /> : <RetryDelay retryTimeMs={retryTimeMs} />;
 }

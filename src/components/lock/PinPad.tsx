@@ -16,7 +16,7 @@ const DIGIT_ROWS = [
 
 interface PinPadProps {
   title: string;
-  hint?: string;
+  hint: string;
   /** The reason why the last submitted PIN was refused. The next key hides it. */
   error?: string;
   onSubmit(pin: string): void;

@@ -1,11 +1,13 @@
 export const lock = {
   title: 'Bloqueio com PIN',
+  shortTitle: 'Bloqueio',
   enterPin: 'Digite o PIN do app',
   unlock: 'Desbloquear',
   wrongPin: 'O PIN não está certo. Digite de novo.',
   verificationFailed: 'O app não conseguiu conferir o PIN. Digite de novo.',
   cards: 'Não consigo falar',
   hint: 'SOS e CVV 188 abrem sem PIN.',
+  delayedTitle: 'O app está bloqueado',
   delayed: 'Foram %{count} tentativas com PIN errado. Você pode tentar de novo às %{time}.',
   instant: '%{date}, às %{time}',
   pad: {

@@ -3,7 +3,7 @@ import { UnlockScreen } from '../../screens/lock/UnlockScreen';
 import { createHeaderGetter, defineRoute } from '../defineRoute';
 
 export const lockRoutes = {
-  LockSettings: defineRoute(() => LockSettingsScreen, createHeaderGetter('lock.title')),
+  LockSettings: defineRoute(() => LockSettingsScreen, createHeaderGetter('lock.shortTitle')),
   Unlock: defineRoute(
     () => UnlockScreen,
     ({ isDark }) => ({ isDark }),

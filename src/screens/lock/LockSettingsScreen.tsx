@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { Screen } from '../../components/layout/Screen';
 import { EmergencyDataSwitch } from '../../components/lock/EmergencyDataSwitch';
@@ -84,11 +85,13 @@ export function LockSettingsScreen(): ReactElement {
     return (
       <Screen key="challenge" footer={lockButton}>
         <ResetWaitNotice />
-        <PinChallenge
-          hint={translate('lock.options.verifyHint')}
-          onVerified={() => setIsVerified(true)}
-        />
-        <ResetControl />
+        <View className="grow justify-center gap-2">
+          <PinChallenge
+            hint={translate('lock.options.verifyHint')}
+            onVerified={() => setIsVerified(true)}
+          />
+          <ResetControl />
+        </View>
       </Screen>
     );
   }

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { failReads } from '../../../dev/fakes/simulateFailures';
-import { seedFavoritePerson } from '../../../dev/seeds/seedFavoritePerson';
 import { SAMPLE_PIN, seedDamagedLock, seedLockReset } from '../../../dev/seeds/seedLock';
+import { seedSafetyPlan } from '../../../dev/seeds/seedSafetyPlan';
 import {
   enterPin,
   getMountedText,
@@ -206,7 +206,7 @@ describe('"Esqueci o PIN"', () => {
 
 describe('an open route', () => {
   async function seedUserData(context) {
-    await seedFavoritePerson(context);
+    await seedSafetyPlan(context);
     await context.repositories.communicationCards.saveRecord({ id: 'own', text: 'Moro na Lapa' });
     await context.repositories.galleryPhotos.saveRecord({ id: 'photo' });
   }
@@ -214,6 +214,7 @@ describe('an open route', () => {
     ['Crisis', {}, /Mari/],
     ['FavoritePerson', undefined, /Mari/],
     ['CardDisplay', { cardId: 'callPerson' }, /Mari/],
+    ['SafetyPlan', undefined, /Perco a fala/],
     ['Cards', undefined, /Lapa/],
   ];
 

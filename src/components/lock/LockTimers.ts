@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
-import { getRemovalTimeMs, getRetryTimeMs } from '../domain/lock/lockRules';
-import type { LockState } from '../stores/lockStore';
-import { useServices } from './useServices';
-import { useLockStore } from './useStores';
+import { getRemovalTimeMs, getRetryTimeMs } from '../../domain/lock/lockRules';
+import { useServices } from '../../hooks/useServices';
+import { useLockStore } from '../../hooks/useStores';
+import type { LockState } from '../../stores/lockStore';
 
 /** Returns `Infinity` when no deadline is ahead. */
 function selectNextDeadlineMs({ lock, reset, checkedAtMs }: LockState): number {
@@ -13,8 +13,11 @@ function selectNextDeadlineMs({ lock, reset, checkedAtMs }: LockState): number {
   );
 }
 
-/** Runs the timers of the lock's background timeout, retry delay and pending reset. */
-export function useLockTimers(): void {
+/**
+ * Runs the timers of the background timeout, the retry delay and the pending reset. It is outside the
+ * navigator, so that the timeout also runs on the fatal error screen.
+ */
+export function LockTimers(): null {
   const { clock, lifecycle } = useServices();
   const handleForegroundChange = useLockStore((state) => state.handleForegroundChange);
   const checkDeadlines = useLockStore((state) => state.checkDeadlines);
@@ -29,4 +32,6 @@ export function useLockTimers(): void {
     const timeoutId = setTimeout(checkDeadlines, deadlineMs - clock.getNow().getTime());
     return () => clearTimeout(timeoutId);
   }, [checkDeadlines, checkedAtMs, clock, deadlineMs]);
+
+  return null;
 }
