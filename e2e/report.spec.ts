@@ -6,10 +6,29 @@ import {
   createResult,
   SAMPLE_TODAY,
 } from '../dev/seeds/sampleDiary';
+import {
+  ABOUT_ME,
+  ALL_PARTS_OPTIONS,
+  createFillerText,
+  createLargestAboutMe,
+  createNoteEntry,
+  createOptionalData,
+  createReportData,
+} from '../dev/seeds/seedConsultation';
+import {
+  AGENDA_ITEM_MAX_COUNT,
+  AGENDA_ITEM_MAX_LENGTH,
+  REPORT_NOTE_MAX_COUNT,
+} from '../src/constants/consultationLimits';
+import { NOTE_MAX_LENGTH } from '../src/constants/limits';
+import { getSituations, getThemes } from '../src/content/bundledContent';
+import { buildAboutMeDocument } from '../src/documents/buildAboutMe';
+import { renderDocumentHtml } from '../src/documents/renderDocumentHtml';
+import { buildReport } from '../src/documents/report/buildReport';
 import { addDays } from '../src/domain/common/dates';
-import { DEFAULT_REPORT_OPTIONS } from '../src/domain/report/report';
-import { buildReportHtml } from '../src/documents/report/buildReportHtml';
-import * as wording from '../src/content/screenerContent';
+import { getAboutMeContent } from '../src/i18n/formatAboutMe';
+import { EMPTY_ABOUT_ME } from '../src/schemas/aboutMe';
+import { DEFAULT_REPORT_OPTIONS } from '../src/schemas/report';
 import { completeFirstRun, expect, test } from './fixtures';
 
 /** Android lays A4 out 794 CSS pixels wide. WebKit uses 1.25 pixels a point, which is 744. */
@@ -42,7 +61,21 @@ const REPORTS = [
     options: { mood: false },
     pageCount: 1,
   },
+  {
+    name: 'all-parts',
+    dayCount: 90,
+    screeners: flaggedResults,
+    options: ALL_PARTS_OPTIONS,
+    extraData: createOptionalData(),
+    pageCount: 3,
+  },
 ];
+
+const TEXT_SAMPLES = {
+  prose: 'Preciso de mais tempo para responder quando mudam a sala. ',
+  capitals: 'NÃO ME TOQUE SEM AVISAR COM ANTECEDÊNCIA. ',
+  'the widest letter': 'W',
+};
 
 async function countPrintedPages(page, html, pdfOptions = {}) {
   await page.setContent(html);
@@ -50,24 +83,73 @@ async function countPrintedPages(page, html, pdfOptions = {}) {
   return pdf.toString('latin1').match(/\/Type\s*\/Page\b/g).length;
 }
 
-for (const { name, dayCount, entries, screeners, options, pageCount } of REPORTS) {
-  test(`the ${name} report has a page count of ${pageCount}`, async ({ page }, testInfo) => {
-    const html = buildReportHtml({
-      data: {
-        firstDate: addDays(SAMPLE_TODAY, 1 - dayCount),
-        lastDate: SAMPLE_TODAY,
-        entries: entries ?? createMoodEntries(dayCount),
-        screeners,
-      },
-      options: { ...DEFAULT_REPORT_OPTIONS, ...options },
-      nickname: '',
-      wording,
-    });
+/** Prints `document` at each platform's scale, and keeps the PDFs among the test's results. */
+async function expectPageCount(page, testInfo, document, pageCount) {
+  const html = renderDocumentHtml(document);
+  for (const [platform, scale] of Object.entries(PRINT_SCALES)) {
+    const path = testInfo.outputPath(`${platform}.pdf`);
+    expect(await countPrintedPages(page, html, { scale, path }), platform).toBe(pageCount);
+  }
+}
 
-    for (const [platform, scale] of Object.entries(PRINT_SCALES)) {
-      const path = testInfo.outputPath(`${name}.${platform}.pdf`);
-      expect(await countPrintedPages(page, html, { scale, path }), platform).toBe(pageCount);
-    }
+for (const { name, dayCount, entries, screeners, options, extraData, pageCount } of REPORTS) {
+  test(`the ${name} report has a page count of ${pageCount}`, async ({ page }, testInfo) => {
+    const data = createReportData({
+      firstDate: addDays(SAMPLE_TODAY, 1 - dayCount),
+      entries: entries ?? createMoodEntries(dayCount),
+      screeners,
+      ...extraData,
+    });
+    const document = buildReport(data, { ...DEFAULT_REPORT_OPTIONS, ...options }, '');
+
+    expect(document.pages).toHaveLength(pageCount);
+    await expectPageCount(page, testInfo, document, pageCount);
+  });
+}
+
+for (const [name, sample] of Object.entries(TEXT_SAMPLES)) {
+  test(`the largest Sobre mim in ${name} has one page`, async ({ page }, testInfo) => {
+    const content = getAboutMeContent(createLargestAboutMe(sample));
+
+    await expectPageCount(page, testInfo, buildAboutMeDocument(content, SAMPLE_TODAY), 1);
+  });
+
+  test(`the largest report in ${name} prints the pages that it numbers`, async ({
+    page,
+  }, testInfo) => {
+    const notes = Array.from({ length: REPORT_NOTE_MAX_COUNT }, (_, daysAgo) =>
+      createNoteEntry(
+        daysAgo,
+        createFillerText(daysAgo > 0 ? sample : `${sample}\n`, NOTE_MAX_LENGTH),
+      ),
+    );
+    const data = createReportData({
+      ...createOptionalData(),
+      entries: createMoodEntries(365),
+      screeners: createDailyResults(365),
+      agenda: Array(AGENDA_ITEM_MAX_COUNT).fill(createFillerText(sample, AGENDA_ITEM_MAX_LENGTH)),
+      aboutMe: createLargestAboutMe(sample),
+      reviewIds: getThemes().flatMap(({ id }) =>
+        getSituations(id).map((situation) => situation.id),
+      ),
+      incompleteSources: ['diary'],
+      notes,
+    });
+    const options = { ...ALL_PARTS_OPTIONS, noteIds: notes.map(({ id }) => id) };
+    const document = buildReport(data, options, '');
+
+    await expectPageCount(page, testInfo, document, document.pages.length);
+  });
+}
+
+for (const [name, aboutMe] of Object.entries({
+  smallest: { ...EMPTY_ABOUT_ME, pain: ABOUT_ME.pain },
+  typical: ABOUT_ME,
+})) {
+  test(`the ${name} Sobre mim has one page`, async ({ page }, testInfo) => {
+    const document = buildAboutMeDocument(getAboutMeContent(aboutMe), SAMPLE_TODAY);
+
+    await expectPageCount(page, testInfo, document, 1);
   });
 }
 
@@ -86,6 +168,7 @@ test('an offline check-in reaches the report, where markup in the nickname is te
   await page.getByRole('tab', { name: 'Diário' }).click();
   await page.getByRole('button', { name: 'Consulta' }).click();
   await page.getByRole('switch', { name: 'Seu apelido' }).click();
+  await page.getByRole('button', { name: 'Ver o resumo' }).click();
 
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Criar PDF' }).click();

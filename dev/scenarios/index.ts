@@ -1,3 +1,4 @@
+import { aboutMeScenarios } from './aboutMe';
 import { cardScenarios } from './card';
 import { companionScenarios } from './companion';
 import { conversationScenarios } from './conversation';
@@ -22,6 +23,7 @@ import { userDataScenarios } from './userData';
 import type { Scenario } from './scenario';
 
 export const SCENARIOS: Scenario[] = [
+  ...aboutMeScenarios,
   ...cardScenarios,
   ...companionScenarios,
   ...conversationScenarios,

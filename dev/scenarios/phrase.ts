@@ -1,6 +1,6 @@
 import { findSituation } from '../../src/content/bundledContent';
-import type { SavedPhrase } from '../../src/schemas/savedPhrase';
-import { PHRASES, seedPhrases } from '../seeds/seedPhrases';
+import type { Phrase } from '../../src/schemas/ownPhrase';
+import { OWN_PHRASE, PHRASES, seedPhrases } from '../seeds/seedPhrases';
 import { failReads, failWrites } from '../fakes/simulateFailures';
 import type { Scenario, ScenarioStep } from './scenario';
 
@@ -10,9 +10,10 @@ const situationRoute = {
   params: { situationId: 'health-002' },
 } as const;
 const openResponse = { press: findSituation('health-002')?.options[0]?.text ?? '' };
+const seedAllPhrases = seedPhrases(OWN_PHRASE, ...Object.values(PHRASES).reverse());
 const saveSteps = [openResponse, { press: 'Guardar em Minhas frases' }];
 
-function createPhraseScenario(name: string, phrase: SavedPhrase, steps?: ScenarioStep[]): Scenario {
+function createPhraseScenario(name: string, phrase: Phrase, steps?: ScenarioStep[]): Scenario {
   const route = { name: 'Phrase', params: { phraseId: phrase.id } } as const;
   return { name, route, setUp: seedPhrases(phrase), steps };
 }
@@ -30,8 +31,17 @@ export const phraseScenarios: Scenario[] = [
   {
     name: 'phrase-list',
     route: listRoute,
-    setUp: seedPhrases(...Object.values(PHRASES).reverse()),
+    setUp: seedAllPhrases,
   },
+  {
+    name: 'phrase-search-empty',
+    route: listRoute,
+    setUp: seedAllPhrases,
+    steps: [{ fill: 'Buscar nas frases', text: 'bicicleta' }],
+  },
+  { name: 'phrase-order', route: { name: 'PhraseOrder' }, setUp: seedAllPhrases },
+  { name: 'phrase-new', route: listRoute, steps: [{ press: 'Escrever uma frase' }] },
+  createPhraseScenario('phrase-own', OWN_PHRASE),
   {
     name: 'phrase-list-read-failed',
     route: listRoute,

@@ -1,6 +1,7 @@
 import type { Screener } from '../../src/schemas/screener';
 import type { AppContext } from '../prepareApp';
 import { createDailyResults, createMoodEntries, createResult } from '../seeds/sampleDiary';
+import { ALL_PARTS_OPTIONS, seedConsultation } from '../seeds/seedConsultation';
 import { failReads } from '../fakes/simulateFailures';
 import type { Scenario } from './scenario';
 
@@ -12,6 +13,11 @@ async function seedReport({ repositories }: AppContext, screeners: Screener[]): 
   await repositories.settings.writeFields({ nickname: 'Maria Aparecida Lima' });
   await repositories.moodEntries.mergeRecords(createMoodEntries(90));
   await repositories.screeners.mergeRecords(screeners);
+}
+
+async function seedAllParts(context: AppContext): Promise<void> {
+  await seedConsultation(context);
+  await context.repositories.reportOptions.writeFields(ALL_PARTS_OPTIONS);
 }
 
 export const reportScenarios: Scenario[] = [
@@ -41,6 +47,12 @@ export const reportScenarios: Scenario[] = [
       context.services.files.isFailing = true;
       return seedReport(context, results);
     },
-    steps: [{ press: 'Criar PDF' }],
+    steps: [{ press: 'Ver o resumo' }, { press: 'Criar PDF' }],
   },
+  { name: 'report-all-parts', route, setUp: seedAllParts },
+  { name: 'report-preview', route: { name: 'ReportPreview' }, setUp: seedAllParts },
+  { name: 'report-notes', route: { name: 'ReportNotes' }, setUp: seedAllParts },
+  { name: 'report-notes-empty', route: { name: 'ReportNotes' } },
+  { name: 'report-agenda', route: { name: 'Agenda' }, setUp: seedConsultation },
+  { name: 'report-agenda-empty', route: { name: 'Agenda' } },
 ];

@@ -1,4 +1,5 @@
 import { createPhraseId } from '../../src/domain/practice/phrases';
+import { isSavedPhrase, type OwnPhrase, type Phrase } from '../../src/schemas/ownPhrase';
 import type { SavedPhrase } from '../../src/schemas/savedPhrase';
 import type { AppContext } from '../prepareApp';
 
@@ -23,6 +24,18 @@ export const PHRASES = {
   unknownSituation: createPhrase('work-999', 0),
 } satisfies Record<string, SavedPhrase>;
 
-export function seedPhrases(...phrases: SavedPhrase[]): (context: AppContext) => Promise<void> {
-  return ({ repositories }) => repositories.savedPhrases.mergeRecords(phrases);
+export const OWN_PHRASE: OwnPhrase = {
+  id: 'own-phrase',
+  at: '2027-01-05T12:00:00.000Z',
+  date: '2027-01-05',
+  customText: 'Preciso pensar. Respondo amanhã, por escrito.',
+};
+
+export function seedPhrases(...phrases: Phrase[]): (context: AppContext) => Promise<void> {
+  return async ({ repositories }) => {
+    for (const phrase of phrases) {
+      if (isSavedPhrase(phrase)) await repositories.savedPhrases.saveRecord(phrase);
+      else await repositories.ownPhrases.saveRecord(phrase);
+    }
+  };
 }

@@ -1,9 +1,13 @@
+import { containsTerms, listSearchTerms } from '../domain/common/searchTerms';
 import { getResponseWords, type PhraseWords } from '../domain/practice/phrases';
+import { isSensitive } from '../domain/practice/practice';
+import { formatDayAndMonth } from '../i18n/formatDate';
+import { translate } from '../i18n/translate';
 import type { Situation, SituationOption } from '../schemas/content';
-import type { SavedPhrase } from '../schemas/savedPhrase';
+import { isSavedPhrase, type Phrase } from '../schemas/ownPhrase';
 import { findSituation } from './bundledContent';
 
-/** A field is undefined when it needs content that only a later release has. */
+/** A field is undefined for an own phrase, and when it needs content that only a later release has. */
 interface PhraseContent {
   situation: Situation | undefined;
   /** The response that the phrase is, or that its follow-up continues. */
@@ -19,14 +23,52 @@ function getOriginalWords(option: SituationOption, isFollowUp = false): PhraseWo
 }
 
 /** Joins `phrase` with the bundled situation that it refers to. */
-export function getPhraseContent(phrase: SavedPhrase): PhraseContent {
-  const situation = findSituation(phrase.situationId);
-  const option = situation?.options[phrase.optionIndex];
-  const originalWords = option && getOriginalWords(option, phrase.isFollowUp);
+export function getPhraseContent(phrase: Phrase): PhraseContent {
+  const source = isSavedPhrase(phrase) ? phrase : undefined;
+  const situation = source && findSituation(source.situationId);
+  const option = source && situation?.options[source.optionIndex];
+  const originalWords = option && getOriginalWords(option, source?.isFollowUp);
   return {
     situation,
     responseText: option?.text,
     originalWords,
     words: phrase.customText ? { source: 'custom', parts: [phrase.customText] } : originalWords,
   };
+}
+
+/** What a list shows of a phrase. */
+export interface PhraseSummary {
+  title: string;
+  caption: string;
+  /** The text that a row can open in full screen. Absent when it is concealed or has several parts. */
+  displayText?: string;
+}
+
+/** A phrase of a sensitive situation shows only that situation's title, even when it was rewritten. */
+export function getPhraseSummary(phrase: Phrase): PhraseSummary {
+  const { situation, words } = getPhraseContent(phrase);
+  if (situation && isSensitive(situation)) {
+    const caption = translate('phrases.sensitive', { date: formatDayAndMonth(phrase.date) });
+    return { title: situation.title, caption };
+  }
+  const fallbackKey = isSavedPhrase(phrase) ? 'phrases.unknownSituation' : 'phrases.own.caption';
+  const details = [
+    situation?.title ?? translate(fallbackKey),
+    situation && phrase.customText && translate('phrases.rewritten'),
+  ];
+  return {
+    title: words?.parts.join(' ') ?? translate('phrases.phraseTitle'),
+    caption: details.filter(Boolean).join(' · '),
+    displayText: words?.parts.length === 1 ? words.parts[0] : undefined,
+  };
+}
+
+/** Returns the phrases whose row contains every word of `query`. Concealed text is not searched. */
+export function filterPhrases(phrases: readonly Phrase[], query: string): readonly Phrase[] {
+  const terms = listSearchTerms(query);
+  if (terms.length === 0) return phrases;
+  return phrases.filter((phrase) => {
+    const { title, caption } = getPhraseSummary(phrase);
+    return containsTerms(`${title} ${caption}`, terms);
+  });
 }

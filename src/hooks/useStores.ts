@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
+import { createAboutMeStore } from '../stores/aboutMeStore';
 import { createCommunicationCardStore } from '../stores/communicationCardStore';
 import { createCompanionStore } from '../stores/companionStore';
 import { createConversationStore } from '../stores/conversationStore';
@@ -41,6 +42,7 @@ function createStoreHook<State>(createStore: StoreFactory<State>): StoreHook<Sta
   };
 }
 
+export const useAboutMeStore = createStoreHook(createAboutMeStore);
 export const useCommunicationCardStore = createStoreHook(createCommunicationCardStore);
 export const useCompanionStore = createStoreHook(createCompanionStore);
 export const useConversationStore = createStoreHook(createConversationStore);

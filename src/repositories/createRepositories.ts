@@ -15,7 +15,11 @@ export function createRepositories(
   storage: KeyValueStorage,
   reportProblem: (problem: ReadProblem) => void,
 ): Repositories {
-  const database = new Database(storage, reportProblem);
+  return bindRepositories(new Database(storage, reportProblem));
+}
+
+/** Returns the repositories of `database`, which can be a view with its own problem handler. */
+export function bindRepositories(database: Database): Repositories {
   const entries = Object.entries(RECORD_KINDS).map(([name, kind]) => [
     name,
     kind.createRepository(database, name),

@@ -7,6 +7,7 @@ import { createPhraseId } from '../domain/practice/phrases';
 import { isPlanEmpty } from '../domain/safetyPlan/safetyPlan';
 import { rescoreScreener } from '../domain/screeners/screeners';
 import {
+  joinFields,
   joinIds,
   keepLatestEdit,
   keepNewerOrBoth,
@@ -24,6 +25,8 @@ import {
 import { describeCompanion, describeFavoritePerson, describeSettings } from '../i18n/describeValue';
 import { appLockSchema, lockResetSchema } from '../schemas/appLock';
 import { describeSafetyPlan } from '../i18n/formatSafetyPlan';
+import { describeAboutMe, getAboutMeContent } from '../i18n/formatAboutMe';
+import { aboutMeSchema } from '../schemas/aboutMe';
 import { communicationCardSchema } from '../schemas/communicationCard';
 import { companionSchema } from '../schemas/companion';
 import { themeIdSchema } from '../schemas/content';
@@ -36,8 +39,10 @@ import { friendPictureSchema } from '../schemas/friendPicture';
 import { friendsActivitySchema } from '../schemas/friendsActivity';
 import { galleryPhotoSchema } from '../schemas/galleryPhoto';
 import { moodEntrySchema } from '../schemas/moodEntry';
+import { ownPhraseSchema } from '../schemas/ownPhrase';
 import { pendingDeletionSchema } from '../schemas/pendingDeletion';
 import { practiceLogSchema } from '../schemas/practiceLog';
+import { agendaSchema, reportOptionsSchema } from '../schemas/report';
 import { reviewMarkSchema } from '../schemas/reviewMark';
 import { safetyPlanSchema } from '../schemas/safetyPlan';
 import { savedPhraseSchema } from '../schemas/savedPhrase';
@@ -117,6 +122,37 @@ export const RECORD_KINDS = {
       getContentKey: (phrase) => `${createPhraseId(phrase)} ${phrase.customText ?? ''}`,
       getText: ({ customText }) => customText,
     },
+  }),
+  ownPhrases: defineList({
+    schema: ownPhraseSchema,
+    maxCount: 500,
+    section: {
+      label: 'phrases.own.section',
+      mergeRule: keepNewerOrBoth,
+      getContentKey: ({ customText }) => customText,
+      getText: ({ customText }) => customText,
+    },
+  }),
+  phraseOrder: defineValue({
+    schema: z.array(idSchema),
+    section: { label: 'phrases.order.section', mergeRule: joinIds, describeValue: null },
+  }),
+  aboutMe: defineValue({
+    schema: aboutMeSchema,
+    section: {
+      label: 'aboutMe.title',
+      mergeRule: keepPreferred,
+      describeValue: describeAboutMe,
+      isPlaceholder: (stored) => getAboutMeContent(stored) === null,
+    },
+  }),
+  agenda: defineValue({
+    schema: agendaSchema,
+    section: { label: 'report.sections.agenda', mergeRule: joinIds, describeValue: null },
+  }),
+  reportOptions: defineFields({
+    schema: reportOptionsSchema,
+    section: { label: 'report.optionsSection', mergeRule: joinFields, describeValue: null },
   }),
   conversations: defineList({
     schema: conversationSchema,

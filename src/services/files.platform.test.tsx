@@ -107,7 +107,7 @@ describe('an export', () => {
 
 describe('a PDF', () => {
   it("is shared without access to the print module's file", async () => {
-    await renderWithFiles('Report');
+    await renderWithFiles('ReportPreview');
 
     await pressControl('Criar PDF');
 
@@ -118,7 +118,7 @@ describe('a PDF', () => {
 
   it('shows a notice when printing fails', async () => {
     printToFileAsync.mockRejectedValue(new Error('An error occurred while writing the PDF data'));
-    await renderWithFiles('Report');
+    await renderWithFiles('ReportPreview');
 
     await pressControl('Criar PDF');
 

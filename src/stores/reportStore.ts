@@ -1,47 +1,49 @@
+import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
 
-import {
-  createMoodHistory,
-  getLastDate,
-  getReadRange,
-  type Period,
-} from '../domain/diary/moodHistory';
-import type { ReportData, ReportOptions } from '../domain/report/report';
-import { buildReportHtml } from '../documents/report/buildReportHtml';
-import { translate } from '../i18n/translate';
-import * as wording from '../content/screenerContent';
+import type { ReportData } from '../domain/report/report';
 import type { LocalDate } from '../schemas/datedRecord';
-import { hasScaleAnswer } from '../schemas/moodEntry';
+import { DEFAULT_REPORT_OPTIONS, type ReportOptions } from '../schemas/report';
+import { readReportData, type ReportQuery } from './readReportData';
 import type { StoreContext } from './storeContext';
 
 export interface ReportState {
-  data: ReportData | null;
-  loadReport(period: Period, today: LocalDate): Promise<void>;
-  /** Opens the share sheet with the PDF. It also resolves when the user cancels. */
-  shareReport(data: ReportData, options: ReportOptions, nickname: string): Promise<void>;
+  /** Null until the first load. */
+  options: ReportOptions | null;
+  /** The items of "Quero falar sobre". */
+  agenda: readonly string[];
+  loadOptions(): Promise<void>;
+  /** `createPatch` receives the stored options, so that quick changes do not undo each other. */
+  updateOptions(createPatch: (options: ReportOptions) => Partial<ReportOptions>): Promise<void>;
+  loadAgenda(): Promise<void>;
+  saveAgenda(agenda: string[]): Promise<void>;
+  readData(query: ReportQuery, today: LocalDate): Promise<ReportData>;
 }
 
-export function createReportStore({ services, repositories }: StoreContext): StoreApi<ReportState> {
-  let loadCount = 0;
+export function createReportStore({ repositories }: StoreContext): StoreApi<ReportState> {
+  const optionsMutex = new Mutex();
+
+  async function readOptions(): Promise<ReportOptions> {
+    return { ...DEFAULT_REPORT_OPTIONS, ...(await repositories.reportOptions.readFields()) };
+  }
 
   return createStore((set) => ({
-    data: null,
-    async loadReport(period, today) {
-      const loadNumber = ++loadCount;
-      const { firstDate, lastDate } = getReadRange(period, today);
-      const [entries, screeners] = await Promise.all([
-        repositories.moodEntries.readRange(firstDate, lastDate),
-        repositories.screeners.readRange(firstDate, lastDate),
-      ]);
-      if (loadNumber !== loadCount) return;
-      const history = createMoodHistory(period, today, entries.filter(hasScaleAnswer));
-      set({ data: { ...history, lastDate: getLastDate(history.lastDate, screeners), screeners } });
+    options: null,
+    agenda: [],
+    loadOptions: () => optionsMutex.runExclusive(async () => set({ options: await readOptions() })),
+    updateOptions: (createPatch) =>
+      optionsMutex.runExclusive(async () => {
+        const options = await readOptions();
+        const patch = createPatch(options);
+        await repositories.reportOptions.writeFields(patch);
+        set({ options: { ...options, ...patch } });
+      }),
+    async loadAgenda() {
+      set({ agenda: (await repositories.agenda.readValue()) ?? [] });
     },
-    async shareReport(data, options, nickname) {
-      await services.files.sharePdf(
-        translate('report.fileName', { date: data.lastDate }),
-        buildReportHtml({ data, options, nickname, wording }),
-      );
+    async saveAgenda(agenda) {
+      set({ agenda: await repositories.agenda.updateValue(() => agenda) });
     },
+    readData: (query, today) => readReportData(repositories.database, query, today),
   }));
 }

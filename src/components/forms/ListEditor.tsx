@@ -30,6 +30,8 @@ export interface ListProps<Item> {
   onChange(items: Item[]): unknown;
   suggestions?: readonly Item[];
   maxCount: number;
+  /** Replaces the refusal of a full list, for a limit that it shares with other items. */
+  fullMessage?: string;
   isReorderable?: boolean;
 }
 
@@ -61,6 +63,7 @@ export function ListEditor<Item>({
   onChange,
   suggestions = [],
   maxCount,
+  fullMessage = translate('forms.list.full', { maxCount }),
   isReorderable = false,
   getText,
   getDetail,
@@ -71,7 +74,6 @@ export function ListEditor<Item>({
   const [refusalCount, setRefusalCount] = useState(0);
   const openItem = items.find((item) => getText(item) === openText);
   const isFull = items.length >= maxCount;
-  const fullMessage = translate('forms.list.full', { maxCount });
   const isListed = (text: string, ignoredItem?: Item): boolean =>
     items.some((item) => item !== ignoredItem && foldText(getText(item)) === foldText(text));
 

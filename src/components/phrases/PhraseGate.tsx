@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
 import { usePhraseStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
-import type { SavedPhrase } from '../../schemas/savedPhrase';
+import type { Phrase } from '../../schemas/ownPhrase';
 import { Screen } from '../layout/Screen';
 import { LoadGate } from '../storage/LoadGate';
 import { Notice } from '../ui/Notice';
 
 interface PhraseGateProps {
   phraseId: string;
-  renderPhrase(phrase: SavedPhrase): ReactElement;
+  renderPhrase(phrase: Phrase): ReactElement;
 }
 
 /** Renders the phrase `phraseId`, or a screen that says why it is not available. */

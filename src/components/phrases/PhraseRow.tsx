@@ -1,46 +1,53 @@
 import { useNavigation } from '@react-navigation/native';
+import Maximize from 'lucide-react-native/icons/maximize';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { isSensitive } from '../../domain/practice/practice';
-import { formatDayAndMonth } from '../../i18n/formatDate';
+import { getPhraseSummary, type PhraseSummary } from '../../content/phraseContent';
+import { useAppearance } from '../../hooks/useAppearance';
 import { translate } from '../../i18n/translate';
-import { getTheme } from '../../content/bundledContent';
-import { getPhraseContent } from '../../content/phraseContent';
-import type { SavedPhrase } from '../../schemas/savedPhrase';
+import type { Phrase } from '../../schemas/ownPhrase';
 import { AppText } from '../ui/AppText';
-import { Badge } from '../ui/Badge';
-import { TouchableCard } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
 import { joinLabels } from '../ui/joinLabels';
+import { Touchable } from '../ui/Touchable';
 
-/** A saved phrase above its scene. A sensitive one shows neither, even when it was rewritten. */
-export function PhraseRow({ phrase }: { phrase: SavedPhrase }): ReactElement {
+export function PhraseRowText({ title, caption }: PhraseSummary): ReactElement {
+  return (
+    <>
+      <AppText hasLongWords variant="emphasis">
+        {title}
+      </AppText>
+      <AppText variant="caption" color="textMuted">
+        {caption}
+      </AppText>
+    </>
+  );
+}
+
+/** A row of a grouped `ListScreen`. It opens the phrase, and its button opens the full screen. */
+export function PhraseRow({ phrase }: { phrase: Phrase }): ReactElement {
   const navigation = useNavigation();
-  const { situation, words } = getPhraseContent(phrase);
-  const isHidden = situation !== undefined && isSensitive(situation);
-  const caption = situation ? getTheme(situation.themeId).title : translate('phrases.phraseTitle');
-  const badge = phrase.customText ? translate('phrases.rewritten') : undefined;
-  const text = isHidden ? undefined : words?.parts.join(' ');
-  const context = isHidden
-    ? translate('phrases.sensitive', { date: formatDayAndMonth(phrase.date) })
-    : (situation?.text ?? translate('phrases.unknownSituation'));
+  const summary = getPhraseSummary(phrase);
+  const { displayText } = summary;
+  const { isLargeText } = useAppearance();
 
   return (
-    <TouchableCard
-      label={joinLabels(caption, text, badge, context)}
-      onPress={() => navigation.navigate('Phrase', { phraseId: phrase.id })}
-      className="gap-1.5 p-4"
-    >
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <AppText variant="label" color="primary">
-          {caption}
-        </AppText>
-        {badge && <Badge label={badge} />}
-      </View>
-      {text && <AppText variant="strong">{text}</AppText>}
-      <AppText variant="caption" color="textMuted">
-        {context}
-      </AppText>
-    </TouchableCard>
+    <View className="flex-row items-center pr-1">
+      <Touchable
+        label={joinLabels(summary.title, summary.caption)}
+        onPress={() => navigation.navigate('Phrase', { phraseId: phrase.id })}
+        className="flex-1 gap-0.5 py-2.5 pl-4 pr-2"
+      >
+        <PhraseRowText {...summary} />
+      </Touchable>
+      {displayText && !isLargeText && (
+        <IconButton
+          icon={Maximize}
+          label={joinLabels(translate('phrases.show'), displayText)}
+          onPress={() => navigation.navigate('CardDisplay', { text: displayText })}
+        />
+      )}
+    </View>
   );
 }

@@ -29,6 +29,9 @@ export function PhraseSourceCard({
       <AppText role="heading" variant="label" color="textMuted">
         {translate('phrases.situationHeading')}
       </AppText>
+      <AppText hasLongWords variant="emphasis">
+        {situation.title}
+      </AppText>
       <AppText>{isHidden ? translate('practice.sensitive.hiddenText') : situation.text}</AppText>
       {responseText && !isHidden && (
         <>

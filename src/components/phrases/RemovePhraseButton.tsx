@@ -1,4 +1,3 @@
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { useDraft } from '../../hooks/useDraft';
@@ -6,14 +5,12 @@ import { useRouteActions } from '../../hooks/useRouteActions';
 import { useServices } from '../../hooks/useServices';
 import { usePhraseStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
-import type { SavedPhrase } from '../../schemas/savedPhrase';
-import { SaveErrorNotice } from '../storage/SaveErrorNotice';
-import { Button } from '../ui/Button';
-import { ConfirmedAction } from '../ui/ConfirmedAction';
+import type { Phrase } from '../../schemas/ownPhrase';
+import { RemoveControl } from '../storage/RemoveControl';
 import { PHRASE_DRAFT } from './phraseDraft';
 
-/** Asks, removes `phrase` with its unsaved draft, and closes the screen. */
-export function RemovePhraseButton({ phrase }: { phrase: SavedPhrase }): ReactElement {
+/** After a confirmation, removes `phrase` with its unsaved draft and closes the screen. */
+export function RemovePhraseButton({ phrase }: { phrase: Phrase }): ReactElement {
   const { closeScreen } = useRouteActions();
   const { accessibility } = useServices();
   const removePhrase = usePhraseStore((state) => state.removePhrase);
@@ -27,21 +24,14 @@ export function RemovePhraseButton({ phrase }: { phrase: SavedPhrase }): ReactEl
   }
 
   return (
-    <ConfirmedAction
+    <RemoveControl
+      label={translate('phrases.remove.action')}
       question={translate(
         phrase.customText ? 'phrases.remove.rewrittenQuestion' : 'phrases.remove.question',
       )}
       confirmLabel={translate('phrases.remove.confirm')}
-      onConfirm={removeAndClose}
-      renderError={(error) => <SaveErrorNotice error={error} />}
-      renderTrigger={(showQuestion) => (
-        <Button
-          variant="plain"
-          icon={Trash}
-          label={translate('phrases.remove.action')}
-          onPress={showQuestion}
-        />
-      )}
+      failureMessage={translate('phrases.remove.failed')}
+      onRemove={removeAndClose}
     />
   );
 }

@@ -10,6 +10,7 @@ import { useScrollToView } from '../../hooks/useScrollToView';
 import { useServices } from '../../hooks/useServices';
 import { usePhraseStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
+import { isSavedPhrase } from '../../schemas/ownPhrase';
 import type { PhraseSource } from '../../schemas/savedPhrase';
 import { SaveErrorNotice } from '../storage/SaveErrorNotice';
 import { TextLink } from '../ui/TextLink';
@@ -31,7 +32,9 @@ export function SavePhraseButton({ source }: { source: PhraseSource }): ReactEle
   });
   // A restored phrase can have any id, so the comparison uses its source.
   const isSaved = usePhraseStore(({ phrases }) =>
-    phrases.some((phrase) => createPhraseId(phrase) === createPhraseId(source)),
+    phrases
+      .filter(isSavedPhrase)
+      .some((phrase) => createPhraseId(phrase) === createPhraseId(source)),
   );
   const saveLabel = translate(source.isFollowUp ? 'phrases.saveFollowUp' : 'phrases.save');
 

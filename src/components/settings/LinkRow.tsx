@@ -7,6 +7,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 
 import { translate } from '../../i18n/translate';
@@ -15,6 +16,7 @@ import type { Tone } from '../ui/tones';
 
 const ROUTE_ICONS = {
   About: ShieldCheck,
+  AboutMe: UserRound,
   Cards: IdCard,
   ChangePhone: Smartphone,
   Comfort: SlidersHorizontal,

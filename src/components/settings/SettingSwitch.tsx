@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { useSetting } from '../../hooks/useSetting';
+import { useSettingsStore } from '../../hooks/useStores';
 import type { Settings } from '../../schemas/settings';
-import { SaveErrorNotice } from '../storage/SaveErrorNotice';
-import { SwitchRow } from '../ui/SwitchRow';
+import { StoredSwitchRow } from '../storage/StoredSwitchRow';
 
 interface SettingSwitchProps {
   name: { [Name in keyof Settings]: Settings[Name] extends boolean ? Name : never }[keyof Settings];
@@ -14,16 +12,13 @@ interface SettingSwitchProps {
 
 /** A row of a `RowGroup` that stores the setting `name` at once. */
 export function SettingSwitch({ name, title, subtitle }: SettingSwitchProps): ReactElement {
-  const { value, saveValue, saveError } = useSetting(name);
-
+  const { settings, updateSettings } = useSettingsStore((state) => state);
   return (
-    <>
-      <SwitchRow title={title} subtitle={subtitle} isOn={value} onChange={saveValue} />
-      {saveError && (
-        <View className="px-3 pb-3">
-          <SaveErrorNotice error={saveError} />
-        </View>
-      )}
-    </>
+    <StoredSwitchRow
+      title={title}
+      subtitle={subtitle}
+      isOn={settings[name]}
+      onSave={(isOn) => updateSettings({ [name]: isOn })}
+    />
   );
 }

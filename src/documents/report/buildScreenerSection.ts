@@ -1,98 +1,72 @@
+import { getBandLabel, getScreenerContent } from '../../content/screenerContent';
+import {
+  hasPositiveItemNine,
+  isFlagged,
+  listIncludedResults,
+  type ReportData,
+  selectTableResults,
+} from '../../domain/report/report';
+import { getMaxTotal } from '../../domain/screeners/screeners';
 import { formatNumericDate } from '../../i18n/formatDate';
 import { translate } from '../../i18n/translate';
-import {
-  type Screener,
-  SCREENER_TYPES,
-  type ScreenerBand,
-  type ScreenerType,
-} from '../../schemas/screener';
-import type { ScreenerContent } from '../../schemas/screenerContent';
-import { hasPositiveItemNine, isFlagged, type ReportOptions } from '../../domain/report/report';
-import { getMaxTotal } from '../../domain/screeners/screeners';
-import { escapeHtml, translateToHtml } from '../markup';
+import type { ReportOptions } from '../../schemas/report';
+import { type Screener, SCREENER_TYPES } from '../../schemas/screener';
+import type { Block, TableRow } from '../documentModel';
 
-const COLUMNS = ['name', 'date', 'band', 'total', 'flag'] as const;
-
-/** The published wording of the screeners, which the domain layer cannot load itself. */
-interface ScreenerWording {
-  getScreenerContent(type: ScreenerType): ScreenerContent;
-  getBandLabel(type: ScreenerType, band: ScreenerBand): string;
-  getScreenerCredit(): string;
-}
-
-export interface ScreenerContext {
-  options: ReportOptions;
-  wording: ScreenerWording;
-}
+const COLUMNS = ['name', 'date', 'band', 'total'] as const;
 
 /** Without item 9, every flagged result gets the same words, so that none reveals the answer. */
-function getFlagText(result: Screener, { options, wording }: ScreenerContext): string {
+function getFlagText(result: Screener, options: ReportOptions): string {
   if (!isFlagged(result)) return '';
   if (!options.itemNine) return translate('report.pdf.undisclosedFlag');
   if (!hasPositiveItemNine(result)) return translate('report.pdf.totalFlag');
-  const { options: answerOptions } = wording.getScreenerContent('PHQ9');
+  const { options: answerOptions } = getScreenerContent('PHQ9');
   const answer = answerOptions.find(({ value }) => value === result.answers.at(-1));
   return translate('report.pdf.itemNineFlag', { answer: answer?.label ?? '' });
 }
 
-function buildRow(result: Screener, context: ScreenerContext): string {
+function buildRow(result: Screener, options: ReportOptions): TableRow {
   const { type, date, band, total } = result;
-  const cells = [
-    translate(`report.sections.${type}`),
-    formatNumericDate(date),
-    context.wording.getBandLabel(type, band),
-    translate('report.pdf.total', { total, maxTotal: getMaxTotal(type) }),
-  ].map((text) => `<td>${escapeHtml(text)}</td>`);
-  return `<tr>${cells.join('')}<td class="flag">${escapeHtml(getFlagText(result, context))}</td></tr>`;
+  return {
+    cells: [
+      translate(`report.sections.${type}`),
+      formatNumericDate(date),
+      getBandLabel(type, band),
+      translate('report.pdf.total', { total, maxTotal: getMaxTotal(type) }),
+    ],
+    flag: getFlagText(result, options),
+  };
 }
 
-/** An empty flag column is left without a heading: it would read as "no risk". */
-export function buildResultTable(rows: readonly Screener[], context: ScreenerContext): string {
-  if (rows.length === 0) return '';
-  const headings = COLUMNS.map((column) =>
-    column === 'flag' && !rows.some(isFlagged)
-      ? '<th></th>'
-      : `<th>${translateToHtml(`report.pdf.columns.${column}`)}</th>`,
-  );
-  return `<table><tr>${headings.join('')}</tr>${rows.map((row) => buildRow(row, context)).join('')}</table>`;
+/** An empty flag column has no heading, because with one it would read as "no risk". */
+function buildResultTable(rows: readonly Screener[], options: ReportOptions): Block {
+  const headings = [
+    ...COLUMNS.map((column) => translate(`report.pdf.columns.${column}`)),
+    rows.some(isFlagged) ? translate('report.pdf.columns.flag') : '',
+  ];
+  return { type: 'table', headings, items: rows.map((row) => buildRow(row, options)) };
 }
 
-function buildItemNineAlert(results: readonly Screener[], context: ScreenerContext): string {
+function buildItemNineAlert(results: readonly Screener[], options: ReportOptions): Block[] {
   const positives = results.filter(hasPositiveItemNine);
   const [latest] = positives;
-  if (!latest || !context.options.itemNine) return '';
-  const alert = translateToHtml('report.pdf.itemNineAlert', {
+  if (!latest || !options.itemNine) return [];
+  const title = translate('report.pdf.itemNineAlert', {
     count: positives.length,
     date: formatNumericDate(latest.date),
   });
-  const wording = context.wording.getScreenerContent('PHQ9').items.at(-1) ?? '';
-  return `<p class="alert"><span class="flag">${alert}</span><br>${translateToHtml('report.pdf.itemNineWording', { wording })}</p>`;
+  const wording = getScreenerContent('PHQ9').items.at(-1) ?? '';
+  return [{ type: 'alert', title, text: translate('report.pdf.itemNineWording', { wording }) }];
 }
 
-/** `results` are all that the report includes, newest first within a type. */
-export function buildScreenerIntroduction(
-  results: readonly Screener[],
-  context: ScreenerContext,
-): string {
-  const subjects = SCREENER_TYPES.filter((type) => context.options[type]).map((type) =>
-    results.some((result) => result.type === type)
-      ? translateToHtml(`report.pdf.subjects.${type}`)
-      : translateToHtml('report.pdf.noResults', { name: translate(`report.sections.${type}`) }),
-  );
-  if (subjects.length === 0) return '';
-  const note = results.length > 0 ? translateToHtml('report.pdf.screeningNote') : '';
-  return `<h2>${translateToHtml('report.pdf.screenersHeading')}</h2>
-<p>${subjects.join('<br>')}</p>${note && `<p><strong>${note}</strong></p>`}${buildItemNineAlert(results, context)}`;
-}
-
-/** Counts the results that the table has no room for, and the flagged ones among them. */
-export function buildOmissionNote(omitted: readonly Screener[], options: ReportOptions): string {
-  const lines = SCREENER_TYPES.flatMap((type) => {
+/** Counts the results that are not in the table, and the flagged ones among them. */
+function buildOmissionNote(omitted: readonly Screener[], options: ReportOptions): Block[] {
+  const blocks = SCREENER_TYPES.flatMap((type): Block[] => {
     const results = omitted.filter((result) => result.type === type);
     const [latest] = results;
     if (!latest) return [];
     const totals = [...new Set(results.map(({ total }) => total))];
-    return translateToHtml('report.pdf.omitted', {
+    const text = translate('report.pdf.omitted', {
       name: translate(`report.sections.${type}`),
       count: results.length,
       firstDate: formatNumericDate((results.at(-1) ?? latest).date),
@@ -100,6 +74,7 @@ export function buildOmissionNote(omitted: readonly Screener[], options: ReportO
       min: Math.min(...totals),
       max: Math.max(...totals),
     });
+    return [{ type: 'paragraph', text }];
   });
   const flagCounts = [
     ['omittedFlagged', omitted.filter(isFlagged).length],
@@ -107,7 +82,34 @@ export function buildOmissionNote(omitted: readonly Screener[], options: ReportO
   ] as const;
   for (const [key, count] of flagCounts) {
     if (count === 0) continue;
-    lines.push(`<span class="flag">${translateToHtml(`report.pdf.${key}`, { count })}</span>`);
+    blocks.push({
+      type: 'paragraph',
+      style: 'flag',
+      text: translate(`report.pdf.${key}`, { count }),
+    });
   }
-  return lines.length > 0 ? `<p>${lines.join('<br>')}</p>` : '';
+  return blocks;
+}
+
+export function buildScreenerSection(data: ReportData, options: ReportOptions): Block[] {
+  const results = listIncludedResults(data, options);
+  const subjects = SCREENER_TYPES.filter((type) => options[type]).map((type): Block => ({
+    type: 'paragraph',
+    text: results.some((result) => result.type === type)
+      ? translate(`report.pdf.subjects.${type}`)
+      : translate('report.pdf.noResults', { name: translate(`report.sections.${type}`) }),
+  }));
+  if (subjects.length === 0) return [];
+  const heading: Block = { type: 'heading', text: translate('report.pdf.screenersHeading') };
+  if (results.length === 0) return [heading, ...subjects];
+
+  const { rows, omitted } = selectTableResults(data, options);
+  return [
+    heading,
+    ...subjects,
+    { type: 'paragraph', style: 'strong', text: translate('report.pdf.screeningNote') },
+    ...buildItemNineAlert(results, options),
+    buildResultTable(rows, options),
+    ...buildOmissionNote(omitted, options),
+  ];
 }

@@ -1,4 +1,5 @@
 import type { MoodEntry } from '../../schemas/moodEntry';
+import { containsTerms, listSearchTerms } from '../common/searchTerms';
 import { foldText } from '../common/text';
 
 const EXCERPT_WORD_COUNT = 16;
@@ -10,22 +11,13 @@ export interface EntryFilter {
   tagIds: readonly string[];
 }
 
-/** Returns the words of `query`, without case, accents or punctuation. */
-function listSearchTerms(query: string): string[] {
-  return foldText(query).match(/[\p{L}\p{N}]+/gu) ?? [];
-}
-
 /** Returns a test for the entries that pass `filter`. An empty filter passes every entry with a note. */
 export function createEntryMatcher({ query, tagIds }: EntryFilter): (entry: MoodEntry) => boolean {
-  const words = listSearchTerms(query);
-  // A query of only symbols, such as an emoji, is matched literally.
-  const terms = words.length > 0 ? words : [foldText(query)].filter(Boolean);
+  const terms = listSearchTerms(query);
   return (entry) => {
     if (!tagIds.every((tagId) => entry.tagIds?.includes(tagId))) return false;
     if (terms.length === 0) return tagIds.length > 0 || entry.note !== undefined;
-    if (entry.note === undefined) return false;
-    const foldedNote = foldText(entry.note);
-    return terms.every((term) => foldedNote.includes(term));
+    return entry.note !== undefined && containsTerms(entry.note, terms);
   };
 }
 

@@ -1,4 +1,5 @@
-import type { PhraseSource, SavedPhrase } from '../../schemas/savedPhrase';
+import type { Phrase } from '../../schemas/ownPhrase';
+import type { PhraseSource } from '../../schemas/savedPhrase';
 import { compareNewestFirst } from '../common/dates';
 
 export interface PhraseWords {
@@ -34,6 +35,13 @@ export function getResponseWords(responseText: string): PhraseWords {
     : { source: 'action', parts: [responseText] };
 }
 
-export function sortPhrasesNewestFirst(phrases: readonly SavedPhrase[]): SavedPhrase[] {
-  return [...phrases].reverse().sort(compareNewestFirst);
+/** The phrases that `orderedIds` lacks come first, newest first. The others follow its order. */
+export function orderPhrases(phrases: readonly Phrase[], orderedIds: readonly string[]): Phrase[] {
+  const indexesById = new Map(orderedIds.map((id, index) => [id, index]));
+  const getIndex = ({ id }: Phrase): number => indexesById.get(id) ?? -1;
+  return [...phrases]
+    .reverse()
+    .sort(
+      (first, second) => getIndex(first) - getIndex(second) || compareNewestFirst(first, second),
+    );
 }

@@ -1,37 +1,44 @@
-import { SCREENER_TYPES, type Screener, type ScreenerType } from '../../schemas/screener';
+import type { AboutMe } from '../../schemas/aboutMe';
+import type { DiaryTag } from '../../schemas/diaryTag';
+import type { MoodEntry } from '../../schemas/moodEntry';
+import type { ReportOptions } from '../../schemas/report';
+import { SCREENER_TYPES, type Screener } from '../../schemas/screener';
 import { sortNewestFirst, type MoodHistory } from '../diary/moodHistory';
+import type { Pattern } from '../diary/patterns';
 import { findCrisisReason, findFlagReason } from '../screeners/screeners';
 
-/** Table rows that fit each A4 page at the print width of WebKit, which is the narrowest. */
-const ROW_COUNTS = { firstPageWithChart: 8, firstPage: 21, secondPage: 25 };
+/** The table rows that keep a report without optional parts within two A4 pages. */
+const ROW_MAX_COUNTS = { withChart: 33, withoutChart: 46 };
 
-/** Everything that a report can hold. Practice data is not part of it. */
+export type NoteEntry = MoodEntry & { note: string };
+
+/** A group of stored records that a report reads. */
+export type ReportSource = 'diary' | 'screeners' | 'agenda' | 'aboutMe' | 'review';
+
+/** Everything that a report can contain. The responses chosen in practice are not part of it. */
 export interface ReportData extends MoodHistory {
   screeners: readonly Screener[];
+  /** Newest first. */
+  notes: readonly NoteEntry[];
+  /** Empty unless the patterns were requested. */
+  patterns: readonly Pattern[];
+  tags: readonly DiaryTag[];
+  agenda: readonly string[];
+  aboutMe: AboutMe;
+  reviewIds: readonly string[];
+  /** The sources in which the read skipped a damaged record or one of a newer format. */
+  incompleteSources: readonly ReportSource[];
 }
 
-export type ReportOptions = Record<'mood' | ScreenerType | 'itemNine' | 'nickname', boolean>;
-
-export const DEFAULT_REPORT_OPTIONS: ReportOptions = {
-  mood: true,
-  PHQ9: true,
-  GAD7: true,
-  itemNine: true,
-  nickname: false,
-};
-
-interface ResultLayout {
-  /** The table rows of each page. The first page exists even with no rows. */
-  pages: Screener[][];
-  /** The results that the second page only counts. */
-  omitted: Screener[];
+export function hasNote(entry: MoodEntry): entry is NoteEntry {
+  return entry.note !== undefined;
 }
 
 export function hasPositiveItemNine({ type, answers }: Screener): boolean {
   return findCrisisReason(type, answers) === 'answer';
 }
 
-/** The answers decide too, so that an edited backup cannot clear the flag. */
+/** It also checks the answers, so that an edited export file cannot clear the flag. */
 export function isFlagged(screener: Screener): boolean {
   return findFlagReason(screener) !== null;
 }
@@ -43,14 +50,39 @@ export function listIncludedResults({ screeners }: ReportData, options: ReportOp
   );
 }
 
-export function hasReportContent(data: ReportData, options: ReportOptions): boolean {
-  return (options.mood && data.entries.length > 0) || listIncludedResults(data, options).length > 0;
+export function listChosenNotes({ notes }: ReportData, { noteIds }: ReportOptions): NoteEntry[] {
+  return notes.filter(({ id }) => noteIds.includes(id));
 }
 
-/** Fills two pages at most: the latest of each type first, then flagged results, then the newest. */
-export function layOutResults(data: ReportData, options: ReportOptions): ResultLayout {
+/** Returns whether an included part other than Sobre mim has data. */
+export function hasReportContent(data: ReportData, options: ReportOptions): boolean {
+  return [
+    options.mood ? data.entries : [],
+    options.agenda ? data.agenda : [],
+    options.review ? data.reviewIds : [],
+    options.patterns ? data.patterns : [],
+    listIncludedResults(data, options),
+    listChosenNotes(data, options),
+  ].some((items) => items.length > 0);
+}
+
+/** Returns whether an included part lacks records that could not be read. */
+export function isIncomplete({ incompleteSources }: ReportData, options: ReportOptions): boolean {
+  const isIncluded: Record<ReportSource, boolean> = {
+    ...options,
+    diary: options.mood || options.patterns || options.noteIds.length > 0,
+    screeners: options.PHQ9 || options.GAD7,
+  };
+  return incompleteSources.some((source) => isIncluded[source]);
+}
+
+/** Fills the table with the latest result of each type, then the flagged ones, then the newest. */
+export function selectTableResults(
+  data: ReportData,
+  options: ReportOptions,
+): { rows: Screener[]; omitted: Screener[] } {
   const results = listIncludedResults(data, options);
-  const firstPageRowCount = options.mood ? ROW_COUNTS.firstPageWithChart : ROW_COUNTS.firstPage;
+  const maxCount = options.mood ? ROW_MAX_COUNTS.withChart : ROW_MAX_COUNTS.withoutChart;
   const newestFirst = sortNewestFirst(results);
   const byPriority = new Set([
     ...results.filter((result, index) => results[index - 1]?.type !== result.type),
@@ -58,13 +90,9 @@ export function layOutResults(data: ReportData, options: ReportOptions): ResultL
     ...newestFirst.filter(isFlagged),
     ...newestFirst,
   ]);
-  const printed = new Set([...byPriority].slice(0, firstPageRowCount + ROW_COUNTS.secondPage));
-  const rows = results.filter((result) => printed.has(result));
+  const printed = new Set([...byPriority].slice(0, maxCount));
   return {
-    pages:
-      rows.length > firstPageRowCount
-        ? [rows.slice(0, firstPageRowCount), rows.slice(firstPageRowCount)]
-        : [rows],
+    rows: results.filter((result) => printed.has(result)),
     omitted: results.filter((result) => !printed.has(result)),
   };
 }

@@ -1,4 +1,5 @@
 import { about } from './about';
+import { aboutMe } from './aboutMe';
 import { breathing } from './breathing';
 import { cards } from './cards';
 import { common } from './common';
@@ -30,6 +31,7 @@ import { userData } from './userData';
 
 export const ptBR = {
   about,
+  aboutMe,
   breathing,
   cards,
   common,

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { ParamListOf } from '../defineRoute';
 import { cardRoutes } from './cardRoutes';
+import { consultationRoutes } from './consultationRoutes';
 import { conversationRoutes } from './conversationRoutes';
 import { crisisRoutes } from './crisisRoutes';
 import { diaryRoutes } from './diaryRoutes';
@@ -22,6 +23,7 @@ import type { tabRoutes } from './tabRoutes';
 /** The screens that open above the tabs, or above first run. */
 export const stackRoutes = {
   ...cardRoutes,
+  ...consultationRoutes,
   ...conversationRoutes,
   ...crisisRoutes,
   ...diaryRoutes,

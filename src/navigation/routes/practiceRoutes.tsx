@@ -1,7 +1,9 @@
 import { ThemeSky } from '../../components/scenery/ThemeIllustration';
 import { getTheme } from '../../content/bundledContent';
 import { getThemeId } from '../../domain/practice/practice';
+import { translate } from '../../i18n/translate';
 import { PhraseEditorScreen } from '../../screens/phrases/PhraseEditorScreen';
+import { PhraseOrderScreen } from '../../screens/phrases/PhraseOrderScreen';
 import { PhraseScreen } from '../../screens/phrases/PhraseScreen';
 import { PhrasesScreen } from '../../screens/phrases/PhrasesScreen';
 import { ReviewListScreen } from '../../screens/practice/ReviewListScreen';
@@ -39,5 +41,11 @@ export const practiceRoutes = {
   Search: defineRoute(() => SearchScreen, createHeaderGetter('search.title')),
   Phrases: defineRoute(() => PhrasesScreen, createHeaderGetter('phrases.title')),
   Phrase: defineRoute(() => PhraseScreen, createHeaderGetter('phrases.phraseTitle')),
-  PhraseEditor: defineRoute(() => PhraseEditorScreen, createHeaderGetter('phrases.editor.title')),
+  PhraseEditor: defineRoute(
+    () => PhraseEditorScreen,
+    ({ phraseId }) => ({
+      title: translate(phraseId ? 'phrases.editor.title' : 'phrases.own.newTitle'),
+    }),
+  ),
+  PhraseOrder: defineRoute(() => PhraseOrderScreen, createHeaderGetter('phrases.order.title')),
 };

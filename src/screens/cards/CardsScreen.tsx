@@ -1,6 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Plus from 'lucide-react-native/icons/plus';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -13,6 +14,7 @@ import { LoadGate } from '../../components/storage/LoadGate';
 import { ReadProblemNotice } from '../../components/storage/ReadProblemNotice';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
+import { ListRow } from '../../components/ui/ListRow';
 import { SectionHeading } from '../../components/ui/SectionHeading';
 import { GRID_CARD_IDS } from '../../domain/cards/builtInCards';
 import { listPinnedCards } from '../../domain/cards/pinnedCards';
@@ -76,6 +78,13 @@ export function CardsScreen({ route }: StaticScreenProps<CardsParams>): ReactEle
         ),
       )}
       <BuiltInCardGrid cardIds={GRID_CARD_IDS.filter(isUnpinned)} />
+      <ListRow
+        icon={UserRound}
+        tone="accent"
+        title={translate('aboutMe.title')}
+        subtitle={translate('aboutMe.card.subtitle')}
+        onPress={() => navigation.navigate('AboutMeCard')}
+      />
       <SectionHeading
         title={translate('cards.own.heading')}
         subtitle={isEmpty ? translate('cards.own.empty') : undefined}

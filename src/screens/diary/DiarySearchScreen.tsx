@@ -15,18 +15,14 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { SectionHeading } from '../../components/ui/SectionHeading';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { TextField } from '../../components/ui/TextField';
-import { cleanText, findTextProblem } from '../../domain/common/text';
 import { useCrisisText } from '../../hooks/useCrisisText';
+import { useSearchInput } from '../../hooks/useSearchInput';
 import { translate } from '../../i18n/translate';
-
-const QUERY_MAX_LENGTH = 100;
 
 /** Finds entries by the words of their notes and by their tags. With no filter it lists the notes. */
 export function DiarySearchScreen({ route }: StaticScreenProps<{ tagId?: string }>): ReactElement {
-  const [input, setInput] = useState('');
+  const { query, isTooLong, field } = useSearchInput();
   const [tagIds, setTagIds] = useState(route.params.tagId ? [route.params.tagId] : []);
-  const isTooLong = findTextProblem(input, QUERY_MAX_LENGTH) === 'tooLong';
-  const query = isTooLong ? '' : cleanText(input);
   const search = useEntrySearch(useMemo(() => ({ query, tagIds }), [query, tagIds]));
   const crisis = useCrisisText([query], 'save');
   useTags();
@@ -56,20 +52,7 @@ export function DiarySearchScreen({ route }: StaticScreenProps<{ tagId?: string 
         )
       }
     >
-      <TextField
-        label={translate('diary.search.field')}
-        value={input}
-        onChangeText={setInput}
-        error={
-          isTooLong
-            ? translate('common.textProblem.tooLong', { maxLength: QUERY_MAX_LENGTH })
-            : undefined
-        }
-        returnKeyType="search"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-      />
+      <TextField {...field} label={translate('diary.search.field')} />
       {crisis.hasSignal && <CrisisOffer onOpenCrisis={crisis.openCrisis} />}
       <TagFilter selectedIds={tagIds} onChange={setTagIds} />
       {search.status === 'failed' ? <ReadFailureNotice /> : <ReadProblemNotice />}

@@ -17,31 +17,35 @@ import { usePhraseStore } from '../../hooks/useStores';
 import { useTextForm } from '../../hooks/useTextForm';
 import { translate } from '../../i18n/translate';
 import { getPhraseContent } from '../../content/phraseContent';
-import type { SavedPhrase } from '../../schemas/savedPhrase';
+import { isSavedPhrase, type Phrase } from '../../schemas/ownPhrase';
 
+/** Without `phraseId`, it writes a new phrase of the user's own. */
 export function PhraseEditorScreen({
-  route,
-}: StaticScreenProps<{ phraseId: string }>): ReactElement {
+  route: {
+    params: { phraseId },
+  },
+}: StaticScreenProps<{ phraseId?: string }>): ReactElement {
+  if (phraseId === undefined) return <PhraseForm />;
   return (
-    <PhraseGate
-      phraseId={route.params.phraseId}
-      renderPhrase={(phrase) => <PhraseForm phrase={phrase} />}
-    />
+    <PhraseGate phraseId={phraseId} renderPhrase={(phrase) => <PhraseForm phrase={phrase} />} />
   );
 }
 
-function PhraseForm({ phrase }: { phrase: SavedPhrase }): ReactElement {
+function PhraseForm({ phrase }: { phrase?: Phrase }): ReactElement {
   const { closeScreen } = useRouteActions();
-  const rewrite = usePhraseStore((state) => state.rewritePhrase);
-  const originalText = getPhraseContent(phrase).originalWords?.parts.join(' ');
+  const { rewritePhrase, saveOwnPhrase } = usePhraseStore((state) => state);
+  const savedPhrase = phrase && isSavedPhrase(phrase) ? phrase : undefined;
+  const originalText = phrase && getPhraseContent(phrase).originalWords?.parts.join(' ');
   const form = useTextForm({
     draft: PHRASE_DRAFT,
-    draftId: phrase.id,
-    initialValue: phrase.customText ?? originalText,
+    draftId: phrase?.id,
+    initialValue: phrase?.customText ?? originalText,
     maxLength: PHRASE_TEXT_MAX_LENGTH,
+    keepsLines: true,
     crisisPolicy: 'save',
-    async onSubmit(text) {
-      await rewrite(phrase, text === originalText ? null : text);
+    async onSubmit(text, recordId) {
+      if (savedPhrase) await rewritePhrase(savedPhrase, text === originalText ? null : text);
+      else await saveOwnPhrase(text, phrase?.id ?? recordId);
       closeScreen();
     },
   });
@@ -63,9 +67,8 @@ function PhraseForm({ phrase }: { phrase: SavedPhrase }): ReactElement {
       <DraftNotice draft={form} />
       <TextField
         {...form.field}
-        multiline
         label={translate('phrases.editor.field')}
-        hint={translate('phrases.editor.hint')}
+        hint={translate(savedPhrase ? 'phrases.editor.hint' : 'phrases.own.hint')}
       />
       <FormFeedback form={form} />
       {originalText && form.field.value !== originalText && (

@@ -9,7 +9,7 @@ const REWRITE = 'Reescrever com minhas palavras';
 
 async function openPhrase(phrase) {
   const app = await renderApp({ route: { name: 'Phrases' }, setUp: seedPhrases(phrase) });
-  await pressControl(/^(Saúde e consultas|Rua|Faculdade|Família|Trabalho|Frase)\./);
+  await pressControl(new RegExp(findSituation(phrase.situationId)?.title ?? 'versão mais nova'));
   return app;
 }
 
@@ -98,7 +98,7 @@ describe('removing a phrase', () => {
     await pressControl('Remover da lista');
     await pressControl('Remover');
 
-    expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();
+    expect(screen.getByText(/Não foi possível remover/)).toBeOnTheScreen();
     expect(screen.getByText(QUOTED_WORDS)).toBeOnTheScreen();
   });
 });

@@ -11,7 +11,7 @@ import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { translate } from '../../i18n/translate';
 import { getPhraseContent } from '../../content/phraseContent';
-import type { SavedPhrase } from '../../schemas/savedPhrase';
+import { isSavedPhrase, type Phrase } from '../../schemas/ownPhrase';
 
 export function PhraseScreen({ route }: StaticScreenProps<{ phraseId: string }>): ReactElement {
   return (
@@ -22,9 +22,10 @@ export function PhraseScreen({ route }: StaticScreenProps<{ phraseId: string }>)
   );
 }
 
-function PhraseDetails({ phrase }: { phrase: SavedPhrase }): ReactElement {
+function PhraseDetails({ phrase }: { phrase: Phrase }): ReactElement {
   const navigation = useNavigation();
   const { situation, responseText, words } = getPhraseContent(phrase);
+  const isSaved = isSavedPhrase(phrase);
   const isAction = words?.source === 'action';
   const hasSeveralParts = words !== undefined && words.parts.length > 1;
 
@@ -42,18 +43,17 @@ function PhraseDetails({ phrase }: { phrase: SavedPhrase }): ReactElement {
       <Button
         variant="secondary"
         icon={Pencil}
-        label={translate('phrases.rewrite')}
+        label={translate(isSaved ? 'phrases.rewrite' : 'phrases.own.edit')}
         onPress={() => navigation.navigate('PhraseEditor', { phraseId: phrase.id })}
       />
-      {situation ? (
+      {isSaved && situation && (
         <PhraseSourceCard
           situation={situation}
           optionIndex={phrase.optionIndex}
           responseText={isAction ? undefined : responseText}
         />
-      ) : (
-        <Notice isStatic message={translate('phrases.unknownSituation')} />
       )}
+      {isSaved && !situation && <Notice isStatic message={translate('phrases.unknownSituation')} />}
       <RemovePhraseButton phrase={phrase} />
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { PHRASES, seedPhrases } from '../../../dev/seeds/seedPhrases';
-import { pressControl, renderApp } from '../../../test/renderApp';
+import { OWN_PHRASE, PHRASES, seedPhrases } from '../../../dev/seeds/seedPhrases';
+import { fillField, pressControl, renderApp } from '../../../test/renderApp';
 import { findSituation } from '../../content/bundledContent';
 
 const SAVE = 'Guardar em Minhas frases';
@@ -12,6 +12,15 @@ const situationRoute = {
   name: 'Situation',
   params: { situationId: dentist.id },
 };
+
+const QUOTED_WORDS = 'Se eu levantar a mão esquerda, você para um pouco?';
+const seedThreePhrases = seedPhrases(PHRASES.quoted, PHRASES.rewritten, OWN_PHRASE);
+
+function listRowTexts() {
+  return screen
+    .queryAllByText(/^(Se eu levantar|Prefiro ir|Preciso pensar)/)
+    .map(({ props }) => props.children);
+}
 
 describe('saving a response', () => {
   it('adds it to the list with its situation', async () => {
@@ -24,7 +33,7 @@ describe('saving a response', () => {
     expect(
       screen.getByText('Se eu levantar a mão esquerda, você para um pouco?'),
     ).toBeOnTheScreen();
-    expect(screen.getByText(dentist.text)).toBeOnTheScreen();
+    expect(screen.getByText(dentist.title)).toBeOnTheScreen();
   });
 
   it('announces the save', async () => {
@@ -86,7 +95,12 @@ describe('saving a response', () => {
 describe('the list', () => {
   it('explains how to save a phrase when it is empty', async () => {
     await renderApp({ route });
+
     expect(screen.getByText('Nenhuma frase guardada')).toBeOnTheScreen();
+  });
+
+  it('leads to the themes when it is empty', async () => {
+    await renderApp({ route });
 
     await pressControl('Escolher um tema');
 
@@ -97,9 +111,7 @@ describe('the list', () => {
     const newest = { ...PHRASES.quoted, at: '2027-01-10T12:00:00.000Z' };
     await renderApp({ route, setUp: seedPhrases(newest, PHRASES.rewritten) });
 
-    const rows = screen.getAllByRole('button', { name: /^(Saúde e consultas|Rua)\./ });
-
-    expect(rows[0]).toHaveAccessibleName(/^Saúde e consultas/);
+    expect(listRowTexts()).toEqual([QUOTED_WORDS, PHRASES.rewritten.customText]);
   });
 
   it.each([null, 'Pare com isso.'])(
@@ -108,7 +120,9 @@ describe('the list', () => {
       await renderApp({ route, setUp: seedPhrases({ ...PHRASES.sensitive, customText }) });
 
       expect(
-        screen.getByRole('button', { name: /^Trabalho\..*Situação delicada/ }),
+        screen.getByRole('button', {
+          name: new RegExp(`^${findSituation('work-022').title}.*Situação delicada`),
+        }),
       ).toBeOnTheScreen();
       expect(screen.queryByText(/Pare com|comentários/)).toBeNull();
       expect(screen.queryByRole('button', { name: /Pare com|comentários/ })).toBeNull();
@@ -139,5 +153,123 @@ describe('the list', () => {
     await pressControl('Tentar de novo');
 
     expect(screen.getByText(PHRASES.rewritten.customText)).toBeOnTheScreen();
+  });
+});
+
+describe('an own phrase', () => {
+  it('is stored with its lines and listed', async () => {
+    const { repositories } = await renderApp({ route });
+
+    await pressControl('Escrever uma frase');
+    await fillField('Sua frase', ' Bom dia. \r\nUm café, por favor.');
+    await pressControl('Salvar');
+
+    const customText = 'Bom dia.\nUm café, por favor.';
+    expect(await repositories.ownPhrases.readAll()).toMatchObject([{ customText }]);
+    expect(screen.getByText('Escrita por você')).toBeOnTheScreen();
+  });
+
+  it('keeps its id and date when it is edited', async () => {
+    const { repositories } = await renderApp({ route, setUp: seedPhrases(OWN_PHRASE) });
+
+    await pressControl(/^Preciso pensar/);
+    await pressControl('Mudar o texto');
+    await fillField('Sua frase', 'Respondo depois.');
+    await pressControl('Salvar');
+
+    expect(await repositories.ownPhrases.readAll()).toEqual([
+      { ...OWN_PHRASE, customText: 'Respondo depois.', updatedAt: expect.any(String) },
+    ]);
+  });
+
+  it('is removed after a confirmation', async () => {
+    const { repositories } = await renderApp({ route, setUp: seedPhrases(OWN_PHRASE) });
+
+    await pressControl(/^Preciso pensar/);
+    await pressControl('Remover da lista');
+    await pressControl('Remover');
+
+    expect(await repositories.ownPhrases.readAll()).toEqual([]);
+  });
+
+  it('opens the shared display from its row', async () => {
+    await renderApp({ route, setUp: seedPhrases(OWN_PHRASE) });
+
+    await pressControl(/^Tela cheia/);
+
+    expect(screen.getByRole('button', { name: 'Não sei' })).toBeOnTheScreen();
+    expect(screen.getByText(/Preciso pensar/)).toBeOnTheScreen();
+  });
+});
+
+describe('searching the phrases', () => {
+  it.each([
+    [' SILENCIO  prefiro', [PHRASES.rewritten.customText]],
+    ['amanha', [OWN_PHRASE.customText]],
+    [dentist.title, [QUOTED_WORDS]],
+    ['bicicleta', []],
+  ])('for "%s" lists its matches', async (query, expectedTexts) => {
+    await renderApp({ route, setUp: seedThreePhrases });
+
+    await fillField('Buscar nas frases', query);
+
+    expect(listRowTexts()).toEqual(expectedTexts);
+  });
+
+  it('does not match the concealed text of a sensitive phrase', async () => {
+    const sensitive = { ...PHRASES.sensitive, customText: 'Bicicleta.' };
+    await renderApp({ route, setUp: seedPhrases(sensitive, OWN_PHRASE) });
+
+    await fillField('Buscar nas frases', 'bicicleta');
+
+    expect(screen.getByText('Nenhuma frase com essas palavras')).toBeOnTheScreen();
+  });
+
+  it('refuses a query past its limit', async () => {
+    await renderApp({ route, setUp: seedThreePhrases });
+
+    await fillField('Buscar nas frases', 'a'.repeat(70_000));
+
+    expect(screen.getByText(/O limite é de 100 caracteres/)).toBeOnTheScreen();
+  });
+});
+
+describe('ordering the phrases', () => {
+  it.each([
+    [
+      /^Para o começo: Se eu levantar/,
+      [QUOTED_WORDS, OWN_PHRASE.customText, PHRASES.rewritten.customText],
+    ],
+    [
+      /^Mover para baixo: Preciso pensar/,
+      [PHRASES.rewritten.customText, OWN_PHRASE.customText, QUOTED_WORDS],
+    ],
+  ])('with %s changes the order that the list reads', async (buttonName, expectedTexts) => {
+    await renderApp({ route, setUp: seedThreePhrases });
+
+    await pressControl('Mudar a ordem');
+    await pressControl(buttonName);
+    await pressControl('Concluir');
+
+    expect(listRowTexts()).toEqual(expectedTexts);
+  });
+
+  it('lists a phrase that was added afterwards first', async () => {
+    await renderApp({
+      route,
+      async setUp(context) {
+        await seedThreePhrases(context);
+        await context.repositories.phraseOrder.updateValue(() => [
+          PHRASES.quoted.id,
+          PHRASES.rewritten.id,
+        ]);
+      },
+    });
+
+    expect(listRowTexts()).toEqual([
+      OWN_PHRASE.customText,
+      QUOTED_WORDS,
+      PHRASES.rewritten.customText,
+    ]);
   });
 });

@@ -61,6 +61,7 @@ export function SettingsScreen(): ReactElement {
         />
         <LinkRow routeName="SafetyPlanEditor" />
         <LinkRow routeName="Cards" tone="accent" />
+        <LinkRow routeName="AboutMe" tone="accent" />
       </RowGroup>
       <SectionHeading title={translate('settings.sections.preferences')} />
       <RowGroup>

@@ -24,8 +24,22 @@ const TICK_LABEL_WIDTH = 44;
 const WEEKDAY_MAX_DAY_COUNT = 8;
 const WEEKDAY_LABEL_WIDTH = 27;
 
-/** Mood above energy, on the same dates and each with its own labels. */
+interface MoodPlotsProps {
+  history: MoodHistory;
+  /** Adds the sentence that explains the points. */
+  hasCaption?: boolean;
+}
+
 export function MoodChart({ history }: { history: MoodHistory }): ReactElement {
+  return (
+    <Card>
+      <MoodPlots hasCaption history={history} />
+    </Card>
+  );
+}
+
+/** Mood above energy, on the same dates and each with its own labels. It goes inside a `Card`. */
+export function MoodPlots({ history, hasCaption = false }: MoodPlotsProps): ReactElement {
   const colors = useColors();
   const width = useCardWidth() - AXIS_WIDTH;
   const hasWeekdays = countDaysBetween(history.firstDate, history.lastDate) < WEEKDAY_MAX_DAY_COUNT;
@@ -87,7 +101,7 @@ export function MoodChart({ history }: { history: MoodHistory }): ReactElement {
   }
 
   return (
-    <Card className="gap-4">
+    <View className="gap-4">
       {SCALE_NAMES.map((scale) => (
         <View key={scale} className="gap-1">
           <AppText role="heading" variant="heading" color={SCALE_COLOR_TOKENS[scale]}>
@@ -96,10 +110,12 @@ export function MoodChart({ history }: { history: MoodHistory }): ReactElement {
           {renderPlot(scale)}
         </View>
       ))}
-      <AppText variant="caption" color="textMuted">
-        {translate(`diary.chart.pointMeaning.${pointUnit}`)}
-        {hasUnknown && ` ${translate('diary.chart.unknownMeaning')}`}
-      </AppText>
-    </Card>
+      {hasCaption && (
+        <AppText variant="caption" color="textMuted">
+          {translate(`diary.chart.pointMeaning.${pointUnit}`)}
+          {hasUnknown && ` ${translate('diary.chart.unknownMeaning')}`}
+        </AppText>
+      )}
+    </View>
   );
 }

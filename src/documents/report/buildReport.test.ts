@@ -3,22 +3,25 @@ import {
   createMoodEntries,
   createMoodEntry,
   createResult,
-  SAMPLE_TODAY,
 } from '../../../dev/seeds/sampleDiary';
-import * as wording from '../../content/screenerContent';
-import { DEFAULT_REPORT_OPTIONS } from '../../domain/report/report';
-import { buildReportHtml } from './buildReportHtml';
+import {
+  ALL_PARTS_OPTIONS,
+  createNoteEntry,
+  createOptionalData,
+  createReportData,
+} from '../../../dev/seeds/seedConsultation';
+import { getScreenerCredit } from '../../content/screenerContent';
+import { DEFAULT_REPORT_OPTIONS } from '../../schemas/report';
+import { renderDocumentHtml } from '../renderDocumentHtml';
+import { buildReport } from './buildReport';
 
 const lowBandPositive = createResult(1, 'PHQ9', '110000001');
 const highTotal = createResult(2, 'PHQ9', '333333220');
 
-function buildHtml({ screeners = [], entries = [], options = {}, nickname = '' }) {
-  return buildReportHtml({
-    data: { firstDate: '2026-01-12', lastDate: SAMPLE_TODAY, entries, screeners },
-    options: { ...DEFAULT_REPORT_OPTIONS, ...options },
-    nickname,
-    wording,
-  });
+function buildHtml({ options = {}, nickname = '', ...fields }) {
+  return renderDocumentHtml(
+    buildReport(createReportData(fields), { ...DEFAULT_REPORT_OPTIONS, ...options }, nickname),
+  );
 }
 
 function listRows(html) {
@@ -27,26 +30,13 @@ function listRows(html) {
   );
 }
 
-describe('buildReportHtml', () => {
-  it('counts "Não sei" apart from the average, the minimum and the maximum', () => {
-    const entries = [
-      createMoodEntry(0, 5, null),
-      createMoodEntry(1, 4, null),
-      createMoodEntry(2, null, null),
-    ];
-
-    const html = buildHtml({ entries });
-
-    expect(html).toContain('Humor:</strong> média 4,5 (mínimo 4, máximo 5); 1 “não sei”');
-    expect(html).toContain('Energia:</strong> 3 “não sei”');
-  });
-
+describe('buildReport', () => {
   it('prints the date, band and total of a result, with the screening note and credit', () => {
     const html = buildHtml({ screeners: [createResult(0, 'GAD7', '2222200')] });
 
     expect(listRows(html)).toEqual([['GAD-7', '11/01/2027', 'Moderada', '10 de 21', '']]);
     expect(html).toContain('não são um diagnóstico');
-    expect(html).toContain(wording.getScreenerCredit());
+    expect(html).toContain(getScreenerCredit());
   });
 
   it('prints a positive item 9 and a high total beside their totals', () => {
@@ -120,5 +110,70 @@ describe('buildReportHtml', () => {
 
     expect(html).toContain('Nenhum registro neste período.');
     expect(html).toContain('Nenhum resultado do PHQ-9 neste período.');
+  });
+});
+
+describe('the averages of a report', () => {
+  it.each([
+    ['3.05', [...Array(19).fill(3), 4], '3,1'],
+    ['2.25', [2, 2, 2, 3], '2,3'],
+    ['1.15', [...Array(17).fill(1), 2, 2, 2], '1,2'],
+    ['3.04', [...Array(24).fill(3), 4], '3,0'],
+  ])('round %s half up', (_average, moods, expectedText) => {
+    const entries = moods.map((mood, daysAgo) => createMoodEntry(daysAgo, mood, 3));
+
+    expect(buildHtml({ entries })).toContain(`Humor: média ${expectedText} `);
+  });
+
+  it('count "Não sei" apart from the average, the minimum and the maximum', () => {
+    const entries = [
+      createMoodEntry(0, 5, null),
+      createMoodEntry(1, 4, null),
+      createMoodEntry(2, null, null),
+    ];
+
+    const html = buildHtml({ entries });
+
+    expect(html).toContain('Humor: média 4,5 (mínimo 4, máximo 5); 1 “não sei”');
+    expect(html).toContain('Energia: 3 “não sei”');
+  });
+});
+
+describe('the optional parts of a report', () => {
+  it('print no markup that the user typed', () => {
+    const text = '<img src=x> %{page}';
+    const optionalData = createOptionalData();
+
+    const html = buildHtml({
+      agenda: [text],
+      notes: [createNoteEntry(2, text)],
+      aboutMe: { ...optionalData.aboutMe, name: text, allergies: text, pain: [text] },
+      options: ALL_PARTS_OPTIONS,
+    });
+
+    expect(html.split('&#60;img src=x&#62; %{page}')).toHaveLength(6);
+    expect(html).not.toContain('<img');
+  });
+
+  it('print no heading while they are empty', () => {
+    const html = buildHtml({ options: ALL_PARTS_OPTIONS });
+
+    expect(html).not.toMatch(/Quero falar|Sobre mim|para rever|Padrões|Notas/);
+  });
+
+  it('keep every line of a note that spans pages, in order', () => {
+    const lines = Array.from({ length: 200 }, (_, index) => `linha ${index}`);
+
+    const html = buildHtml({
+      notes: [createNoteEntry(2, lines.join('\n'))],
+      options: ALL_PARTS_OPTIONS,
+    });
+
+    expect(html.match(/linha \d+/g)).toEqual(lines);
+    expect(html).toContain('Página 2 de');
+  });
+
+  it('do not report unreadable data of a part that is excluded', () => {
+    expect(buildHtml({ incompleteSources: ['agenda'] })).not.toContain('incompleto');
   });
 });

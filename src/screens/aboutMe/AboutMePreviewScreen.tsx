@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { useAboutMe } from '../../components/aboutMe/useAboutMe';
+import { DocumentPreview } from '../../components/documents/DocumentPreview';
+import { Notice } from '../../components/ui/Notice';
+import { buildAboutMeDocument } from '../../documents/buildAboutMe';
+import { useToday } from '../../hooks/useToday';
+import { getAboutMeContent } from '../../i18n/formatAboutMe';
+import { translate } from '../../i18n/translate';
+
+export function AboutMePreviewScreen(): ReactElement {
+  const today = useToday();
+  const { aboutMe, status } = useAboutMe();
+  const content = status === 'ready' ? getAboutMeContent(aboutMe) : null;
+
+  return (
+    <DocumentPreview document={content && buildAboutMeDocument(content, today)} status={status}>
+      {!content && <Notice isStatic message={translate('aboutMe.card.emptyTitle')} />}
+    </DocumentPreview>
+  );
+}
