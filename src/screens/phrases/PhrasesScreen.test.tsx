@@ -245,11 +245,12 @@ describe('ordering the phrases', () => {
       [PHRASES.rewritten.customText, OWN_PHRASE.customText, QUOTED_WORDS],
     ],
   ])('with %s changes the order that the list reads', async (buttonName, expectedTexts) => {
-    await renderApp({ route, setUp: seedThreePhrases });
+    await renderApp({ route: { name: 'PhraseOrder' }, tab: 'Practice', setUp: seedThreePhrases });
 
-    await pressControl('Mudar a ordem');
     await pressControl(buttonName);
     await pressControl('Concluir');
+    // A list that is already mounted recycles its rows, so only a new one has them in tree order.
+    await pressControl(/^Minhas frases/);
 
     expect(listRowTexts()).toEqual(expectedTexts);
   });
