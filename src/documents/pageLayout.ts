@@ -12,6 +12,8 @@ const LINE_HEIGHT = 18;
 const TEXT_GAP = 4;
 const LIST_INDENT = 18;
 const TABLE_ROW_HEIGHT = 25;
+/** A list or table is not split within its first items, so that a short one stays on one page. */
+const UNSPLIT_ITEM_COUNT = 4;
 const FIXED_HEIGHTS = { heading: 44, subheading: 30, moodChart: 218, table: 33, alertFrame: 31 };
 
 /** The height between the header without fields and a footer of one line. */
@@ -70,7 +72,8 @@ function getStartHeight(blocks: readonly Block[], index: number): number {
     block.type === 'subheading' ||
     blocks[index + 1]?.type === 'moodChart';
   const nextHeight = isKeptWithNext ? getStartHeight(blocks, index + 1) : 0;
-  return baseHeight + (itemHeights[0] ?? 0) + nextHeight;
+  const keptCount = block.type === 'lines' ? 1 : UNSPLIT_ITEM_COUNT;
+  return baseHeight + sumHeights(itemHeights.slice(0, keptCount)) + nextHeight;
 }
 
 function sliceItems<Split extends { items: readonly unknown[] }>(

@@ -54,8 +54,7 @@ export const report = {
       anxiety: 'Ansiedade',
       eating: 'Alimentação',
       pain: 'Uma dor',
-      document: 'Receita, laudo ou atestado',
-      referral: 'Um encaminhamento',
+      document: 'Receita ou laudo',
     },
   },
   notes: {
