@@ -1,4 +1,7 @@
+import { createLargestPlanContent } from '../dev/seeds/seedSafetyPlan';
+import { buildSafetyPlanHtml } from '../src/documents/safetyPlan/buildSafetyPlanHtml';
 import { expect, test } from './fixtures';
+import { countPrintedPages, PRINT_SCALES } from './printedPages';
 import { emulateDevice, getDevice, openScenario } from './scenarioRunner';
 
 const FIRST_CONTROL_NAMES = [
@@ -20,6 +23,16 @@ for (const name of ['crisis', 'crisis-with-person', 'crisis-from-text', 'crisis-
 
     for (const controlName of FIRST_CONTROL_NAMES) {
       await expect(page.getByRole('button', { name: controlName })).toBeInViewport({ ratio: 1 });
+    }
+  });
+}
+
+for (const filler of ['Pedir que alguém fique comigo. ', 'PEDIR QUE ALGUÉM FIQUE ', 'W', '🙂']) {
+  test(`the largest plan made of "${filler}" prints on one page`, async ({ page }) => {
+    const html = buildSafetyPlanHtml(createLargestPlanContent(filler));
+
+    for (const [platform, scale] of Object.entries(PRINT_SCALES)) {
+      expect(await countPrintedPages(page, html, { scale }), platform).toBe(1);
     }
   });
 }
