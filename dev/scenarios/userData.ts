@@ -21,6 +21,14 @@ function offerHistory(context: AppContext): void {
 /** Seeds the phone, and offers a later file from another phone on which some texts differ. */
 async function offerChangedHistory(context: AppContext): Promise<void> {
   const history = await seedHistory(context.repositories, 30);
+  const firstEntries = history.moodEntries?.slice(0, 1) ?? [];
+  for (const entry of firstEntries) {
+    await context.repositories.moodEntries.saveRecord({ ...entry, note: 'O ônibus estava cheio.' });
+  }
+  const editedEntries = firstEntries.map((entry) => ({
+    ...entry,
+    updatedAt: '2027-01-11T12:00:00.000Z',
+  }));
   offerFile(context, {
     ...history,
     companion: { species: 'duck', name: 'Tito', accessory: 8 },
@@ -32,9 +40,11 @@ async function offerChangedHistory(context: AppContext): Promise<void> {
     dailyMissions: history.dailyMissions?.map((mission, index) =>
       index === 0 ? { ...mission, customText: 'Liguei para a clínica' } : mission,
     ),
-    moodEntries: [history, generateHistory(4, { seed: 3 })].flatMap(
-      (data) => data.moodEntries ?? [],
-    ),
+    moodEntries: [
+      ...editedEntries,
+      ...(history.moodEntries?.slice(1) ?? []),
+      ...(generateHistory(4, { seed: 3 }).moodEntries ?? []),
+    ],
   });
 }
 

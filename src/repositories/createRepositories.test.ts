@@ -276,6 +276,17 @@ describe('a limit', () => {
     expect(storage.values.size).toBe(0);
   });
 
+  it('allows a removal from a format 1 list that exceeds the size limit', async () => {
+    const cards = Array.from({ length: 8700 }, (_, id) => ({ id: `${id}`, text: 'a'.repeat(200) }));
+    const { communicationCards } = setUpRepositories({
+      'aolado:communicationCards': encodeValue(cards, 1),
+    });
+
+    await communicationCards.removeRecord(cards[0]);
+
+    expect(await communicationCards.readAll()).toHaveLength(8699);
+  });
+
   it('refuses a move to a full month before it commits', async () => {
     const { moodEntries } = setUpRepositories();
     const entry = createEntry('moved', '2026-12-01');

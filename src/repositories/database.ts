@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import type { KeyValueStorage } from '../services/keyValueStorage';
 import { StorageError } from './storageError';
 import {
+  countBytes,
   decodeValue,
   encodeValue,
   isWithinSizeLimit,
@@ -89,7 +90,10 @@ export class Database {
 
       const data = change(stored.status === 'valid' ? stored.data : null);
       const text = data === null ? null : encodeValue(data);
-      if (text && !isWithinSizeLimit(text)) throw new StorageError('limit_reached', key);
+      // Format 1 had no size limit, so a readable value above it may still shrink.
+      if (text && !isWithinSizeLimit(text) && countBytes(text) > countBytes(previousText ?? '')) {
+        throw new StorageError('limit_reached', key);
+      }
       if (stored.status === 'damaged' && previousText)
         await this.copyDamagedText(key, previousText);
       await this.writeText(key, text, previousText);

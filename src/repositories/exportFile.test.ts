@@ -150,6 +150,13 @@ describe('writing a file', () => {
     });
   });
 
+  it('holds the other sections when the move journal cannot be read', async () => {
+    expect(await exportWithValues({}, /pendingMove/)).toMatchObject({
+      problem: 'read_failed',
+      data: { screeners: generateHistory(40).screeners },
+    });
+  });
+
   it('keeps a replacement character that the user typed', async () => {
     const repositories = createEmptyRepositories();
     const card = { id: 'card-1', text: 'a\uFFFDb' };

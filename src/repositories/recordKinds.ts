@@ -4,8 +4,8 @@ import { CONVERSATION_MAX_COUNT } from '../constants/conversationLimits';
 import { GALLERY_PHOTO_MAX_COUNT } from '../constants/limits';
 import { getScriptTexts } from '../domain/conversations/script';
 import { createPhraseId } from '../domain/practice/phrases';
-import { isPlanEmpty } from '../domain/safetyPlan/safetyPlan';
 import { rescoreScreener } from '../domain/screeners/screeners';
+import { deriveTopThemes } from '../domain/selfCheck/selfCheck';
 import {
   joinFields,
   joinIds,
@@ -91,7 +91,6 @@ export const RECORD_KINDS = {
       label: 'safetyPlan.title',
       mergeRule: keepPreferred,
       describeValue: describeSafetyPlan,
-      isPlaceholder: isPlanEmpty,
     },
   }),
 
@@ -200,7 +199,7 @@ export const RECORD_KINDS = {
     section: { label: 'userData.sections.screeners', mergeRule: keepLatestEdit },
   }),
   selfChecks: defineLog({
-    schema: selfCheckSchema,
+    schema: selfCheckSchema.transform(deriveTopThemes),
     identityField: 'id',
     maxCount: 1000,
     section: { label: 'userData.sections.selfChecks', mergeRule: keepStored },

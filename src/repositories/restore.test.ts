@@ -193,6 +193,18 @@ describe('a log', () => {
     ]);
   });
 
+  it('derives the suggested themes of a self-check from its answers', async () => {
+    const { repositories, restoreFile } = createPhone();
+
+    await restoreFile({
+      selfChecks: [{ ...data.selfChecks[0], topThemes: ['dating', 'dating', 'money'] }],
+    });
+
+    expect(await repositories.selfChecks.readAll()).toMatchObject([
+      { topThemes: ['street', 'friends', 'work'] },
+    ]);
+  });
+
   it.each(['2026-11-03T09:00:00-03:00', '2026-11-03T09:00:00-0300', '2026-11-03 09:00:00-03:00'])(
     'accepts the instant %s',
     async (at) => {

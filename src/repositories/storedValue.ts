@@ -38,10 +38,14 @@ export function encodeValue(data: unknown): string {
   return JSON.stringify({ version: FORMAT_VERSION, data });
 }
 
+export function countBytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
 export function isWithinSizeLimit(text: string): boolean {
   // One UTF-16 code unit takes at most three bytes in UTF-8.
   if (text.length * 3 <= VALUE_MAX_SIZE_BYTES) return true;
-  return new TextEncoder().encode(text).length <= VALUE_MAX_SIZE_BYTES;
+  return countBytes(text) <= VALUE_MAX_SIZE_BYTES;
 }
 
 /** Returns whether one key can hold `records`. */

@@ -18,6 +18,8 @@ export interface MoodEntryState extends DiaryReads {
   selection: DiarySelection | null;
   /** The scale that the month and the year draw. */
   scale: ScaleName;
+  /** The entry of the latest `saveEntry` or `removeEntry` that succeeded. */
+  lastChangedEntry: MoodEntry | null;
   setSelection(selection: DiarySelection | null): void;
   setScale(scale: ScaleName): void;
   /** Adds `entry`, or replaces `previous`, which has its id and may have another date. */
@@ -35,7 +37,7 @@ export function createMoodEntryStore({
   /** The stored version of each check-in's entry. A write that failed does not change it. */
   const storedEntriesById = new Map<string, MoodEntry>();
 
-  const saveEntry: MoodEntryState['saveEntry'] = (entry, previous) => {
+  const writeEntry: MoodEntryState['saveEntry'] = (entry, previous) => {
     if (!previous) return repositories.moodEntries.saveRecord(entry);
     const updatedAt = services.clock.getNow().toISOString();
     return repositories.moodEntries.moveRecord(previous, { ...entry, updatedAt });
@@ -45,15 +47,22 @@ export function createMoodEntryStore({
     ...createDiaryReads(repositories, () => checkInMutex.waitForUnlock()),
     selection: null,
     scale: 'mood',
+    lastChangedEntry: null,
     setSelection: (selection) => set({ selection }),
     setScale: (scale) => set({ scale }),
-    saveEntry,
-    removeEntry: (entry) => repositories.moodEntries.removeRecord(entry),
+    async saveEntry(entry, previous) {
+      await writeEntry(entry, previous);
+      set({ lastChangedEntry: entry });
+    },
+    async removeEntry(entry) {
+      await repositories.moodEntries.removeRecord(entry);
+      set({ lastChangedEntry: entry });
+    },
     applyCheckInWrite: ({ kind, entry }) =>
       checkInMutex.runExclusive(async () => {
         const storedEntry = storedEntriesById.get(entry.id);
         if (kind === 'removed') return repositories.moodEntries.removeRecord(storedEntry ?? entry);
-        await saveEntry(entry, storedEntry);
+        await writeEntry(entry, storedEntry);
         storedEntriesById.set(entry.id, entry);
       }),
   }));

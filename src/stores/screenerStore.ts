@@ -90,6 +90,9 @@ export function createScreenerStore({
         const result = {
           ...(attempt.result ?? createDatedRecord(services)),
           ...scoreScreener(type, attempt.answers),
+          ...(hasPendingCorrection(attempt) && {
+            updatedAt: services.clock.getNow().toISOString(),
+          }),
         };
         updateAttempt(type, { result, saveError: undefined });
         void saveResult(result);

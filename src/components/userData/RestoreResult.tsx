@@ -15,8 +15,8 @@ import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { RowGroup } from '../ui/RowGroup';
 import { formatSectionResult, hasChanges } from './formatRestore';
+import { QuotedTexts } from './QuotedTexts';
 import { SectionSummary } from './SectionSummary';
-import { SkippedTexts } from './SkippedTexts';
 
 interface RestoreResultProps {
   outcome: RestoreOutcome;
@@ -25,7 +25,7 @@ interface RestoreResultProps {
 
 function isRestored(result: SectionResult): boolean {
   return result.choice
-    ? result.selection === 'file'
+    ? result.selection === 'file' || result.choice.isPhoneValueCompleted
     : result.selection !== 'omitted' && hasChanges(result);
 }
 
@@ -63,7 +63,7 @@ export function RestoreResult({ outcome, isFirstRun }: RestoreResultProps): Reac
       {isReminderLeftOff && (
         <Notice isStatic icon={Bell} message={translate('userData.restore.reminderLeftOff')} />
       )}
-      <SkippedTexts reviews={results} />
+      <QuotedTexts kind="skippedTexts" reviews={results} />
       {results.length > 0 && (
         <RowGroup>
           {results.map((result) => (

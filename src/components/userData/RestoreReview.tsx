@@ -25,8 +25,8 @@ import { RowGroup } from '../ui/RowGroup';
 import { SectionHeading } from '../ui/SectionHeading';
 import { DataIntro } from './DataIntro';
 import { formatSectionReview, hasChanges } from './formatRestore';
+import { QuotedTexts } from './QuotedTexts';
 import { SectionSummary } from './SectionSummary';
-import { SkippedTexts } from './SkippedTexts';
 import { SourceChoice } from './SourceChoice';
 import { TransferProgress } from './TransferProgress';
 
@@ -142,7 +142,11 @@ export function RestoreReview({
         </>
       )}
 
-      <SkippedTexts reviews={reviews} />
+      <QuotedTexts
+        kind="replacedTexts"
+        reviews={reviews.filter((review) => getSelection(review) !== 'omitted')}
+      />
+      <QuotedTexts kind="skippedTexts" reviews={reviews} />
 
       {unchangedReviews.length > 0 && (
         <>

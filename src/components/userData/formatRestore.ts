@@ -56,7 +56,7 @@ export function formatSectionResult(result: SectionResult): string[] {
   if (result.exceededLimit) return formatSectionReview(result);
   if (result.selection === 'omitted') return [translate('userData.restore.result.omitted')];
   if (!result.choice) return formatOutcomes(result, 'result');
-  return [
-    translate(`userData.restore.result.value.${result.selection === 'file' ? 'added' : 'skipped'}`),
-  ];
+  const phoneOutcome = result.choice.isPhoneValueCompleted ? 'completed' : 'skipped';
+  const outcome = result.selection === 'file' ? 'added' : phoneOutcome;
+  return [translate(`userData.restore.result.value.${outcome}`)];
 }

@@ -48,6 +48,7 @@ export type CheckInAction =
   | { type: 'undo' }
   | { type: 'retry' }
   | { type: 'finishWrite'; write: CheckInWrite; error: Error | null }
+  | { type: 'releaseEntry'; entryId: string }
   | { type: 'leave' }
   | { type: 'return'; nowMs: number };
 
@@ -169,6 +170,8 @@ export function reduceCheckIn(state: CheckInState, action: CheckInAction): Check
       return action.write === state.write
         ? { ...state, writeResult: { error: action.error } }
         : state;
+    case 'releaseEntry':
+      return state.versions.at(-1)?.id === action.entryId ? createCheckIn(state.pastDate) : state;
     case 'leave':
       return isWritten && !isChoiceOpen(state) ? createCheckIn(state.pastDate) : state;
     case 'return': {

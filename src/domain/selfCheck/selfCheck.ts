@@ -47,6 +47,11 @@ export function selectTopThemes(answered: AnsweredSituations): ThemeId[] {
     .map(({ themeId }) => themeId);
 }
 
+/** Replaces the stored `topThemes`, which an edited file can contradict, with those of the answers. */
+export function deriveTopThemes(selfCheck: SelfCheck): SelfCheck {
+  return { ...selfCheck, topThemes: selectTopThemes(selfCheck) };
+}
+
 /** Returns whether a wrong clock dated `selfCheck` after `now`. */
 export function isFutureSelfCheck({ at }: SelfCheck, now: Date): boolean {
   return Date.parse(at) - now.getTime() > CLOCK_TOLERANCE_MS;

@@ -4,13 +4,14 @@ export interface RecordMergeOptions<Item> {
   mergeRule: RecordMergeRule<Item>;
   /** Records with equal content keys are the same to the user, whatever their ids. */
   getContentKey?(item: Item): string;
-  /** Records with equal match keys are versions of one record, whatever their ids. */
+  /** Records with equal match keys are versions of one record. It requires `getContentKey`. */
   getMatchKey?(item: Item): string;
 }
 
 /** What a restore does with one record of the file. `item` is the record to store. */
 export type MergeStep<Item> =
-  | { outcome: 'identical' | 'skipped'; stored?: Item }
+  | { outcome: 'identical' }
+  | { outcome: 'skipped'; stored: Item }
   | { outcome: 'added' | 'duplicated'; item: Item }
   | { outcome: 'replaced'; item: Item; stored: Item };
 
@@ -32,20 +33,33 @@ function createCopyId(item: object): string {
 export class RecordMerger<Item extends object> {
   private readonly itemsByIdentity = new Map<unknown, Item>();
   private readonly storedByMatchKey = new Map<string, Item>();
+  /** Omits the records that the file replaces, because their content does not stay. */
   private readonly storedContentKeys = new Set<string>();
+  private readonly incomingContentKeys: ReadonlySet<string>;
 
   constructor(
     private readonly identityField: keyof Item,
     private readonly options: RecordMergeOptions<Item>,
-    private readonly incomingIdentities: ReadonlySet<unknown>,
-  ) {}
+    private readonly incomingByIdentity: ReadonlyMap<unknown, Item>,
+  ) {
+    const { getContentKey } = options;
+    this.incomingContentKeys = new Set(
+      getContentKey && Array.from(incomingByIdentity.values(), getContentKey),
+    );
+  }
 
   /** Every stored record must be added before the first call of `mergeRecord`. */
   addStoredRecord(item: Item): void {
-    const { getContentKey, getMatchKey } = this.options;
+    const { mergeRule, getContentKey, getMatchKey } = this.options;
     this.itemsByIdentity.set(item[this.identityField], item);
-    if (getContentKey) this.storedContentKeys.add(getContentKey(item));
-    if (getMatchKey && !this.incomingIdentities.has(item[this.identityField])) {
+    if (!getContentKey) return;
+
+    const contentKey = getContentKey(item);
+    const incoming = this.incomingByIdentity.get(item[this.identityField]);
+    const isReplaced =
+      incoming && !this.isIdentical(item, incoming) && mergeRule(item, incoming) === 'incoming';
+    if (!isReplaced) this.storedContentKeys.add(contentKey);
+    if (getMatchKey && !incoming && !this.incomingContentKeys.has(contentKey)) {
       this.storedByMatchKey.set(getMatchKey(item), item);
     }
   }
@@ -54,6 +68,11 @@ export class RecordMerger<Item extends object> {
     const step = this.selectStep(incoming);
     if ('item' in step) this.itemsByIdentity.set(step.item[this.identityField], step.item);
     return step;
+  }
+
+  private isIdentical(first: Item, second: Item): boolean {
+    const getKey = this.options.getContentKey ?? serializeContent;
+    return getKey(first) === getKey(second);
   }
 
   private selectStep(incoming: Item): MergeStep<Item> {
@@ -67,11 +86,7 @@ export class RecordMerger<Item extends object> {
       this.storedByMatchKey.delete(getMatchKey(incoming));
     }
     if (!stored) return { outcome: 'added', item: incoming };
-
-    const isIdentical = getContentKey
-      ? getContentKey(stored) === getContentKey(incoming)
-      : serializeContent(stored) === serializeContent(incoming);
-    if (isIdentical) return { outcome: 'identical' };
+    if (this.isIdentical(stored, incoming)) return { outcome: 'identical' };
 
     const resolution = mergeRule(stored, incoming);
     if (resolution === 'stored') return { outcome: 'skipped', stored };
@@ -79,8 +94,13 @@ export class RecordMerger<Item extends object> {
       const item = { ...incoming, [identityField]: stored[identityField] };
       return { outcome: 'replaced', item, stored };
     }
-    const copyId = createCopyId(incoming);
-    if (hasStoredContent || this.itemsByIdentity.has(copyId)) return { outcome: 'identical' };
-    return { outcome: 'duplicated', item: { ...incoming, [identityField]: copyId } };
+    if (hasStoredContent) return { outcome: 'identical' };
+
+    const copy = { ...incoming, [identityField]: createCopyId(incoming) };
+    const storedCopy = this.itemsByIdentity.get(copy[identityField]);
+    if (!storedCopy) return { outcome: 'duplicated', item: copy };
+    return this.isIdentical(storedCopy, copy)
+      ? { outcome: 'identical' }
+      : { outcome: 'skipped', stored: storedCopy };
   }
 }

@@ -42,8 +42,8 @@ export function mergeSettings(
   preferred: Partial<Settings>,
   other: Partial<Settings>,
 ): Partial<Settings> {
-  const isDefaultTimeInUse = preferred.isReminderEnabled && other.reminderTime;
-  const implicitFields = isDefaultTimeInUse ? { reminderTime: DEFAULT_SETTINGS.reminderTime } : {};
+  const { reminderTime } = DEFAULT_SETTINGS;
+  const implicitFields = preferred.isReminderEnabled ? { reminderTime } : {};
   return joinFields({ ...implicitFields, ...preferred }, other);
 }
 

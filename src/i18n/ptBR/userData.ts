@@ -78,7 +78,8 @@ export const userData = {
     concealedText: 'um texto que não aparece nesta lista',
     unchanged: 'Não muda',
     skippedTexts: 'Textos que ficam só no arquivo',
-    moreSkippedTexts: { one: 'E mais 1 texto.', other: 'E mais %{count} textos.' },
+    replacedTexts: 'Textos deste celular que o arquivo substitui',
+    moreTexts: { one: 'E mais 1 texto.', other: 'E mais %{count} textos.' },
     limit: {
       total: 'no máximo %{maxCount} registros',
       monthly: 'no máximo %{maxCount} registros por mês',
@@ -113,6 +114,7 @@ export const userData = {
         added: 'Veio do arquivo',
         identical: 'Já estava neste celular',
         skipped: 'Ficou o deste celular',
+        completed: 'Ficou o deste celular. Do arquivo veio só o que faltava',
       },
       records: {
         added: { one: '1 registro adicionado', other: '%{countText} registros adicionados' },

@@ -17,7 +17,7 @@ import {
 
 export interface ListSectionOptions<Item> extends RecordMergeOptions<Item> {
   label: TranslationKey;
-  /** Returns the user's own text in `item`, which the restore review quotes when it is skipped. */
+  /** Returns the user's own text in `item`, which the restore review quotes when it is not kept. */
   getText?(item: Item): string | null | undefined;
 }
 
@@ -50,14 +50,19 @@ export function createListSection<Item extends object>(
   const { label, getText } = options;
   const limit: SectionLimit = { label, maxCount, isMonthly };
 
+  function listDroppedTexts(droppedItem: Item, keptItem: Item): string[] {
+    const text = getText?.(droppedItem);
+    return text && text !== getText?.(keptItem) ? [text] : [];
+  }
+
   async function planMerge(
     database: Database,
     incomingByShard: Map<string, Item[]>,
-    incomingIdentities: Set<unknown>,
+    incomingByIdentity: Map<unknown, Item>,
   ): Promise<SectionPlan> {
     const yieldIfDue = createTimeSlicer();
     const { listShards, readShard, mergeRecords, moveRecord } = createAccess(database);
-    const merger = new RecordMerger(identityField, options, incomingIdentities);
+    const merger = new RecordMerger(identityField, options, incomingByIdentity);
     const storedByShard = new Map<string, Item[]>();
     for (const shard of await listShards()) {
       if (!moveRecord && !incomingByShard.has(shard)) continue;
@@ -69,6 +74,7 @@ export function createListSection<Item extends object>(
 
     const counts = createMergeCounts();
     const skippedTexts: string[] = [];
+    const replacedTexts: string[] = [];
     const writesByShard = new Map<string, Item[]>();
     const moves: [previous: Item, item: Item][] = [];
     let isOverLimit = false;
@@ -79,6 +85,11 @@ export function createListSection<Item extends object>(
       for (const incoming of items) {
         const step = merger.mergeRecord(incoming);
         counts[step.outcome] += 1;
+        if (step.outcome === 'skipped') {
+          skippedTexts.push(...listDroppedTexts(incoming, step.stored));
+        } else if (step.outcome === 'replaced') {
+          replacedTexts.push(...listDroppedTexts(step.stored, incoming));
+        }
         if ('item' in step) {
           mergedItems.set(step.item[identityField], step.item);
           if (step.outcome === 'replaced' && getShard(step.stored) !== shard) {
@@ -86,9 +97,6 @@ export function createListSection<Item extends object>(
           } else {
             appendToShard(writesByShard, shard, step.item);
           }
-        } else if (step.stored) {
-          const text = getText?.(incoming);
-          if (text && text !== getText?.(step.stored)) skippedTexts.push(text);
         }
       }
       const hasGrown = writesByShard.has(shard) || moves.length > 0;
@@ -101,6 +109,7 @@ export function createListSection<Item extends object>(
       fileText: null,
       choice: null,
       skippedTexts,
+      replacedTexts,
       exceededLimit: isOverLimit ? limit : null,
       async applyPlan(_source, reportProgress) {
         const yieldBetweenWrites = createTimeSlicer();
@@ -123,26 +132,26 @@ export function createListSection<Item extends object>(
     async readData(database, receiveData) {
       const yieldIfDue = createTimeSlicer();
       const { listShards, readShard } = createAccess(database);
-      for (const shard of await listShards()) {
+      for (const shard of (await listShards().catch(ignoreReadFailure)) ?? []) {
         await readShard(shard).then(receiveData, ignoreReadFailure);
         await yieldIfDue();
       }
     },
     createContent() {
       const incomingByShard = new Map<string, Item[]>();
-      const incomingIdentities = new Set<unknown>();
+      const incomingByIdentity = new Map<unknown, Item>();
       return {
         addData(data) {
           for (const record of z.custom<unknown[]>(Array.isArray).parse(data)) {
             const item = schema.parse(record);
-            incomingIdentities.add(item[identityField]);
+            incomingByIdentity.set(item[identityField], item);
             const count = appendToShard(incomingByShard, getShard(item), item);
             if (count > maxCount) throw new SectionLimitError(limit);
           }
         },
         planMerge: async (database) =>
           incomingByShard.size > 0
-            ? planMerge(database, incomingByShard, incomingIdentities)
+            ? planMerge(database, incomingByShard, incomingByIdentity)
             : null,
       };
     },

@@ -26,9 +26,16 @@ export interface SectionPlan {
   /** The text of a single value in the file, or null for a list. */
   fileText: string | null;
   /** Set when a single value differs, so that the user chooses a side. */
-  choice: { phoneText: string; defaultSource: RestoreSource } | null;
+  choice: {
+    phoneText: string;
+    defaultSource: RestoreSource;
+    /** Choosing the phone's value still takes from the file the parts that it lacks. */
+    isPhoneValueCompleted: boolean;
+  } | null;
   /** The user's texts in the file that the restore does not store. */
   skippedTexts: string[];
+  /** The user's texts on the phone that the restore overwrites. */
+  replacedTexts: string[];
   /** Set when the phone's and the file's records together exceed what one key may hold. */
   exceededLimit: SectionLimit | null;
   /** Every write is idempotent. */
@@ -60,7 +67,7 @@ export interface Section {
 }
 
 /** Lets an export continue past a key whose read failed, which the database has already reported. */
-export function ignoreReadFailure(error: unknown): void {
+export function ignoreReadFailure(error: unknown): undefined {
   if (!(error instanceof StorageError)) throw error;
 }
 

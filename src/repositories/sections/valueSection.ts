@@ -24,8 +24,9 @@ export interface ValueAccess<Value> {
   writeValue(value: Value): Promise<unknown>;
 }
 
+/** Returns true for null, and for an array or object that contains only empty values. */
 function isEmptyValue(value: unknown): boolean {
-  return value === null || (typeof value === 'object' && Object.keys(value).length === 0);
+  return value === null || (typeof value === 'object' && Object.values(value).every(isEmptyValue));
 }
 
 export function createValueSection<Value>(
@@ -58,6 +59,7 @@ export function createValueSection<Value>(
       fileText: describeValue?.(incoming) ?? '',
       choice: null,
       skippedTexts: [],
+      replacedTexts: [],
       exceededLimit: null,
     };
     const isUnset = (value: Value): boolean =>
@@ -71,6 +73,8 @@ export function createValueSection<Value>(
     }
 
     const results = { phone: mergeValues(stored, incoming), file: mergeValues(incoming, stored) };
+    // A merge can spell out default fields, which is not a change.
+    const isChange = (value: Value): boolean => !isEqual(value, mergeValues(stored, stored));
     const applyPlan: SectionPlan['applyPlan'] = async (source) => {
       if (!isEqual(results[source], stored)) await writeValue(results[source]);
     };
@@ -79,7 +83,12 @@ export function createValueSection<Value>(
       return {
         ...plan,
         counts: createMergeCounts(),
-        choice: { phoneText: describeValue(stored), defaultSource: isFirstRun ? 'file' : 'phone' },
+        fileText: describeValue(results.file),
+        choice: {
+          phoneText: describeValue(results.phone),
+          defaultSource: isFirstRun ? 'file' : 'phone',
+          isPhoneValueCompleted: isChange(results.phone),
+        },
         applyPlan,
       };
     }
@@ -87,7 +96,7 @@ export function createValueSection<Value>(
     return {
       ...plan,
       counts: createMergeCounts({
-        [isEqual(results.phone, stored) ? unchangedOutcome : 'added']: 1,
+        [isChange(results.phone) ? 'added' : unchangedOutcome]: 1,
       }),
       applyPlan: (_source, reportProgress) => applyPlan('phone', reportProgress),
     };

@@ -247,6 +247,19 @@ describe('an own card', () => {
     expect(screen.getByLabelText(FIELD)).toHaveDisplayValue('Preciso de água.');
   });
 
+  it('is stored once by a retry after a rejected write that iOS stored', async () => {
+    const { services, repositories } = await writeCard('Preciso de água.');
+    Object.assign(services.storage, { isFull: true, storesRejectedWrites: true });
+    await pressControl('Salvar');
+    services.storage.isFull = false;
+
+    await pressControl('Salvar');
+
+    expect(await repositories.communicationCards.readAll()).toMatchObject([
+      { text: 'Preciso de água.' },
+    ]);
+  });
+
   it('is edited in its record', async () => {
     const { repositories } = await renderOwnCard();
 

@@ -197,7 +197,12 @@ describe('item 9', () => {
     await pressControl('Ver resultado');
 
     expect(await repositories.screeners.readAll()).toMatchObject([
-      { date: '2027-01-11', total: 0, crisisFlag: false },
+      {
+        date: '2027-01-11',
+        total: 0,
+        crisisFlag: false,
+        updatedAt: expect.stringMatching(/^2027-02-01/),
+      },
     ]);
   });
 });

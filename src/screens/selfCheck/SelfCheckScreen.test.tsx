@@ -202,6 +202,18 @@ describe('the result', () => {
     expect(await repositories.selfChecks.readAll()).toHaveLength(1);
   });
 
+  it('is stored once by a retry after a rejected write that iOS stored', async () => {
+    const { services, repositories } = await renderApp({ route: questionsRoute });
+    await answerAll(situationIds);
+    Object.assign(services.storage, { isFull: true, storesRejectedWrites: true });
+    await pressControl(FINISH);
+    services.storage.isFull = false;
+
+    await pressControl(FINISH);
+
+    expect(await repositories.selfChecks.readAll()).toHaveLength(1);
+  });
+
   it('opens below a Crisis screen that was opened during the write', async () => {
     const { services } = await renderApp({ route: questionsRoute });
     await answerAll(situationIds);

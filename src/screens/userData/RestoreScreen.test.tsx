@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createPickedFile } from '../../../dev/fakes/fakeFiles';
+import { createResult } from '../../../dev/seeds/sampleDiary';
 import { createFileText, restoreUserData } from '../../../dev/seeds/userData';
 import { readExportedData } from '../../../test/exportAndRestore';
 import fixture from '../../../test/fixtures/export-v1.json';
@@ -146,6 +147,18 @@ describe('the review', () => {
     expect(screen.getByText('Missões: “Liguei”')).toBeOnTheScreen();
   });
 
+  it('quotes a note of the phone that the file replaces', async () => {
+    const [entry] = fixture.data.moodEntries;
+
+    await pickOverFixture(
+      { moodEntries: [{ ...entry, mood: 1, updatedAt: '2027-01-11T12:00:00.000Z' }] },
+      ({ repositories }) => repositories.moodEntries.saveRecord({ ...entry, note: 'Dia difícil' }),
+    );
+
+    expect(screen.getByText('Textos deste celular que o arquivo substitui')).toBeOnTheScreen();
+    expect(screen.getByText('Registros do Diário: “Dia difícil”')).toBeOnTheScreen();
+  });
+
   it('does not quote a skipped text that has a sign of crisis', async () => {
     const [entry] = fixture.data.moodEntries;
 
@@ -190,6 +203,47 @@ describe('after the user removed the favourite person and a screener', () => {
     expect(screen.getByText('Uma parte dos dados foi restaurada.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Questionários. Ficou de fora')).toBeOnTheScreen();
   });
+});
+
+describe('settings that differ, with a nickname only in the file', () => {
+  const pickSettings = () =>
+    pickFile(
+      createPickedFile(createFileText({ settings: { colorScheme: 'dark', nickname: 'Ana' } })),
+      { setUp: ({ repositories }) => repositories.settings.writeFields({ colorScheme: 'light' }) },
+    );
+
+  it('are described as each choice would leave them', async () => {
+    await pickSettings();
+
+    expect(screen.getByRole('radio', { name: /^Deste celular. Ana,/ })).toBeOnTheScreen();
+  });
+
+  it('are reported as completed when the user keeps those of the phone', async () => {
+    await pickSettings();
+
+    await pressControl('Restaurar');
+
+    expect(screen.getByText('Uma parte dos dados foi restaurada.')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Apelido e ajustes.*só o que faltava/)).toBeOnTheScreen();
+  });
+});
+
+it('prints the total that the answers of a restored PHQ-9 give', async () => {
+  const screener = {
+    ...createResult(1, 'PHQ9', '222222220'),
+    total: 0,
+    band: 'minimal',
+  };
+  const { services } = await pickFile(createPickedFile(createFileText({ screeners: [screener] })));
+  await pressControl('Restaurar');
+  screen.unmount();
+  await renderApp({ services, route: { name: 'Report' } });
+
+  await pressControl('Criar PDF');
+
+  const { content } = services.files.cachedFiles.at(-1);
+  expect(content).toContain('16 de 27');
+  expect(content).not.toMatch(/\b0 de 27/);
 });
 
 describe('the companion of the file', () => {

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, pressControl, renderApp } from '../../../../test/renderApp';
+import { advanceTime, fillField, pressControl, renderApp } from '../../../../test/renderApp';
 import { CHECK_IN_TIMEOUT_MS } from '../../../domain/diary/checkIn';
+import { diary } from '../../../i18n/ptBR/diary';
 
 const NINE_MINUTES_MS = 9 * 60_000;
 
@@ -193,6 +194,31 @@ describe('a second check-in nine minutes later', () => {
     await pressControl('Corrigir o anterior');
 
     expect(await readEntries()).toMatchObject([{ mood: 2, energy: 4, time: '09:41' }]);
+  });
+
+  it('cannot overwrite a note that was added in Diário while the choice was open', async () => {
+    const { readEntries } = await renderSecondCheckIn('Humor: ruim');
+    await pressControl('Diário', 'tab');
+    await pressControl(/^9:41/);
+    await fillField('Anotação (opcional)', 'Muito barulho');
+
+    await pressControl('Concluir');
+    await pressControl('Início', 'tab');
+
+    expect(screen.queryByRole('button', { name: 'Corrigir o anterior' })).toBeNull();
+    expect(await readEntries()).toMatchObject([{ mood: 3, note: 'Muito barulho' }]);
+  });
+
+  it('cannot bring back an entry that was deleted while the choice was open', async () => {
+    await renderSecondCheckIn('Humor: ruim');
+    await pressControl('Diário', 'tab');
+    await pressControl(/^9:41/);
+
+    await pressControl(diary.entry.remove);
+    await pressControl(diary.entry.removeConfirm);
+    await pressControl('Início', 'tab');
+
+    expect(screen.queryByRole('button', { name: 'Corrigir o anterior' })).toBeNull();
   });
 });
 

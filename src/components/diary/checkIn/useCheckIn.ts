@@ -24,6 +24,7 @@ export interface CheckIn {
 export function useCheckIn(pastDate: LocalDate | null = null): CheckIn {
   const services = useServices();
   const applyCheckInWrite = useMoodEntryStore((store) => store.applyCheckInWrite);
+  const lastChangedEntry = useMoodEntryStore((store) => store.lastChangedEntry);
   const [state, dispatchAction] = useReducer(reduceCheckIn, pastDate, createCheckIn);
   const { write } = state;
 
@@ -37,6 +38,11 @@ export function useCheckIn(pastDate: LocalDate | null = null): CheckIn {
       },
     );
   }, [applyCheckInWrite, write]);
+
+  // After an edit on another screen, a correction, retry or undo would write an outdated version.
+  useEffect(() => {
+    if (lastChangedEntry) dispatchAction({ type: 'releaseEntry', entryId: lastChangedEntry.id });
+  }, [lastChangedEntry]);
 
   return {
     state,

@@ -17,14 +17,19 @@ function quoteText(text: string): string {
     : translate('userData.restore.concealedText');
 }
 
-/** Lists the user's texts that were not restored, because the stored version takes precedence. */
-export function SkippedTexts({ reviews }: { reviews: SectionReview[] }): ReactElement | null {
-  const texts = reviews.flatMap(({ label, skippedTexts }) =>
-    skippedTexts.map((text) => ({ label, text })),
+interface QuotedTextsProps {
+  reviews: SectionReview[];
+  kind: 'skippedTexts' | 'replacedTexts';
+}
+
+/** Quotes the user's texts that a restore does not keep: those of the file, or those of the phone. */
+export function QuotedTexts({ reviews, kind }: QuotedTextsProps): ReactElement | null {
+  const texts = reviews.flatMap((review) =>
+    review[kind].map((text) => ({ label: review.label, text })),
   );
   if (texts.length === 0) return null;
   return (
-    <FactCard title={translate('userData.restore.skippedTexts')}>
+    <FactCard title={translate(`userData.restore.${kind}`)}>
       {texts.slice(0, SHOWN_TEXT_COUNT).map(({ label, text }, index) => (
         <FactRow
           key={index}
@@ -35,7 +40,7 @@ export function SkippedTexts({ reviews }: { reviews: SectionReview[] }): ReactEl
       ))}
       {texts.length > SHOWN_TEXT_COUNT && (
         <AppText variant="caption" color="textMuted">
-          {translate('userData.restore.moreSkippedTexts', {
+          {translate('userData.restore.moreTexts', {
             count: texts.length - SHOWN_TEXT_COUNT,
           })}
         </AppText>
