@@ -4,13 +4,20 @@ import type { SignalKind } from '../../contract/models';
 
 /** Records a signal to a former friend, because it still counts against a rate limit. */
 export interface FormerFriendSignal {
-  /** From `getRecipientDigest`, so that the profile does not contain the former friend's uid. */
+  /** From `getRecipientDigest`, so that the profile holds nothing derived from the recipient's uid. */
   recipientDigest: string;
   kind: SignalKind;
   atMs: number;
 }
 
-export interface ProfileDocument {
+/** The profile fields that are first written when a friendship ends. */
+export interface SignalLimitFields {
+  formerFriendSignals?: FormerFriendSignal[];
+  /** A random value that stands for this user in the `formerFriendSignals` of other profiles. */
+  signalSalt?: string;
+}
+
+export interface ProfileDocument extends SignalLimitFields {
   nickname: string;
   inviteCode: string;
   /** Absent from a profile whose code was issued before codes had an expiry. */
@@ -21,7 +28,6 @@ export interface ProfileDocument {
   failedGuessTimesMs: number[];
   /** The `requestId` of the call that issued `inviteCode`. */
   codeRequestId: string | null;
-  formerFriendSignals?: FormerFriendSignal[];
 }
 
 export interface InviteCodeDocument {

@@ -3,7 +3,7 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import type { Friend } from '../../contract/models';
 import type { CallContext } from './context';
 import { getFriendshipId, getSignalFeedId } from './documentIds';
-import { getDocumentRef, type ProfileDocument } from './documents';
+import { getDocumentRef, type SignalLimitFields } from './documents';
 import { buildDuoResponse, readDuoState } from './duoMissions';
 
 /** Returns null if the friendship does not exist. */
@@ -54,7 +54,7 @@ export function deleteFriendship(
   { firestore, userId }: CallContext,
   transaction: Transaction,
   friendId: string,
-  friendProfileChanges: Pick<ProfileDocument, 'formerFriendSignals'> = {},
+  friendProfileChanges: SignalLimitFields = {},
 ): void {
   const friendshipId = getFriendshipId(userId, friendId);
   transaction.delete(getDocumentRef(firestore, 'friendships', friendshipId));

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 
 import type { Transaction } from 'firebase-admin/firestore';
 
@@ -10,55 +10,78 @@ import {
   type FormerFriendSignal,
   getDocumentRef,
   type ProfileDocument,
+  type SignalLimitFields,
   type StoredSignal,
 } from './documents';
 import { assertWithinRateLimit } from './rateLimits';
 
 const RATE_LIMIT_BY_KIND = { paw: PAW_RATE_LIMIT, preset: PRESET_RATE_LIMIT };
 
-function getRecipientDigest(senderId: string, recipientId: string): string {
-  return createHash('sha256').update(getSignalFeedId(senderId, recipientId)).digest('hex');
+/** Only the recipient's profile holds `recipientSalt`, so the digest identifies nobody without it. */
+function getRecipientDigest(senderId: string, recipientSalt: string): string {
+  return createHash('sha256').update(`${recipientSalt}:${senderId}`).digest('hex');
 }
 
-/** Counts the caller's `feedSignals`, and those of earlier friendships with `friendId`. */
-export function assertSignalAllowed(
-  { userId, nowMs }: CallContext,
+function filterCountedSignals(signals: FormerFriendSignal[], nowMs: number): FormerFriendSignal[] {
+  return signals.filter(({ kind, atMs }) => nowMs - atMs < RATE_LIMIT_BY_KIND[kind].windowMs);
+}
+
+/** Returns the caller's signals to `friendId` in earlier friendships, if they still count. */
+export async function readFormerFriendSignals(
+  { firestore, userId, nowMs }: CallContext,
+  transaction: Transaction,
   { formerFriendSignals = [] }: ProfileDocument,
-  { friendId, kind }: { friendId: string; kind: SignalKind },
-  feedSignals: StoredSignal[],
+  friendId: string,
+): Promise<FormerFriendSignal[]> {
+  const signals = filterCountedSignals(formerFriendSignals, nowMs);
+  if (signals.length === 0) return [];
+  const friendSnapshot = await transaction.get(getDocumentRef(firestore, 'profiles', friendId));
+  const salt = friendSnapshot.data()?.signalSalt;
+  const digest = salt && getRecipientDigest(userId, salt);
+  return signals.filter(({ recipientDigest }) => recipientDigest === digest);
+}
+
+/** Throws `rate_limited` if a signal of `kind`, after `sentSignals`, would exceed its limit. */
+export function assertSignalAllowed(
+  kind: SignalKind,
+  sentSignals: Pick<StoredSignal, 'kind' | 'atMs'>[],
+  nowMs: number,
 ): void {
-  const digest = getRecipientDigest(userId, friendId);
-  const earlierSignals = formerFriendSignals.filter(
-    ({ recipientDigest }) => recipientDigest === digest,
-  );
-  const timesMs = [...earlierSignals, ...feedSignals]
-    .filter((signal) => signal.kind === kind)
-    .map(({ atMs }) => atMs);
+  const timesMs = sentSignals.filter((signal) => signal.kind === kind).map(({ atMs }) => atMs);
   assertWithinRateLimit(timesMs, RATE_LIMIT_BY_KIND[kind], nowMs);
 }
 
-/**
- * Returns the `formerFriendSignals` that `senderId` must have once the feed to `recipientId` is
- * deleted: the signals that are still inside the window of their rate limit.
- */
-export async function readFormerFriendSignals(
-  { firestore, nowMs }: CallContext,
+/** Returns the fields that keep the limits of both users once their two feeds are deleted. */
+export async function readSignalLimitFields(
+  { firestore, userId, nowMs }: CallContext,
   transaction: Transaction,
-  senderId: string,
-  recipientId: string,
-): Promise<FormerFriendSignal[]> {
-  const feedId = getSignalFeedId(senderId, recipientId);
-  const [profileSnapshot, feedSnapshot] = await Promise.all([
-    transaction.get(getDocumentRef(firestore, 'profiles', senderId)),
-    transaction.get(getDocumentRef(firestore, 'signalFeeds', feedId)),
+  profile: ProfileDocument,
+  friendId: string,
+): Promise<{ ownFields: SignalLimitFields; friendFields: SignalLimitFields }> {
+  const friendSnapshot = await transaction.get(getDocumentRef(firestore, 'profiles', friendId));
+  const caller = { signalSalt: randomUUID(), ...profile, id: userId };
+  const friend = { signalSalt: randomUUID(), ...friendSnapshot.data(), id: friendId };
+
+  async function readSenderFields(
+    sender: typeof friend,
+    recipient: typeof friend,
+  ): Promise<SignalLimitFields> {
+    const feedId = getSignalFeedId(sender.id, recipient.id);
+    const feed = (await transaction.get(getDocumentRef(firestore, 'signalFeeds', feedId))).data();
+    const recipientDigest = getRecipientDigest(sender.id, recipient.signalSalt);
+    const signals = [
+      ...(sender.formerFriendSignals ?? []),
+      ...(feed?.signals ?? []).map(({ kind, atMs }) => ({ recipientDigest, kind, atMs })),
+    ];
+    return {
+      signalSalt: sender.signalSalt,
+      formerFriendSignals: filterCountedSignals(signals, nowMs),
+    };
+  }
+
+  const [ownFields, friendFields] = await Promise.all([
+    readSenderFields(caller, friend),
+    readSenderFields(friend, caller),
   ]);
-  const recipientDigest = getRecipientDigest(senderId, recipientId);
-  return [
-    ...(profileSnapshot.data()?.formerFriendSignals ?? []),
-    ...(feedSnapshot.data()?.signals ?? []).map(({ kind, atMs }) => ({
-      recipientDigest,
-      kind,
-      atMs,
-    })),
-  ].filter(({ kind, atMs }) => nowMs - atMs < RATE_LIMIT_BY_KIND[kind].windowMs);
+  return { ownFields, friendFields };
 }

@@ -41,6 +41,18 @@ it("leaves no uid in a former friend's profile", async () => {
   expect(await findPathsMentioning(ana.id)).toEqual([]);
 });
 
+it('leaves nothing by which the limits of a former friend could recognize the uid', async () => {
+  const { ana, bia } = await createFriendPair();
+  await bia.callFunction('sendPaw', { friendId: ana.id });
+  await ana.callFunction('removeFriend', { friendId: bia.id });
+  await ana.callFunction('deleteAll', {});
+  await auth.createUser({ uid: ana.id });
+  await ana.callFunction('createProfile', { nickname: '' });
+  await ana.callFunction('redeemCode', { code: bia.inviteCode });
+
+  expect(await getOutcome(bia.callFunction('sendPaw', { friendId: ana.id }))).toBe('ok');
+});
+
 it('works without a profile, and when repeated', async () => {
   const user = await createUserWithoutProfile();
 

@@ -4,7 +4,7 @@ import { getDocumentRef } from '../documents';
 import { deleteFriendship } from '../friendships';
 import { renewExpiredInviteCode, replaceInviteCode } from '../inviteCodes';
 import { readOwnProfile } from '../profiles';
-import { readFormerFriendSignals } from '../signalLimits';
+import { readSignalLimitFields } from '../signalLimits';
 
 /**
  * Also replaces the caller's code. If the other side has already ended the friendship, a new
@@ -24,15 +24,12 @@ export function removeFriend(
         : renewExpiredInviteCode(context, transaction, profile);
     }
 
-    const [sentSignals, receivedSignals] = await Promise.all([
-      readFormerFriendSignals(context, transaction, userId, friendId),
-      readFormerFriendSignals(context, transaction, friendId, userId),
-    ]);
+    const limits = await readSignalLimitFields(context, transaction, profile, friendId);
     const invitation = await replaceInviteCode(context, transaction, profile, requestId);
-    deleteFriendship(context, transaction, friendId, { formerFriendSignals: receivedSignals });
+    deleteFriendship(context, transaction, friendId, limits.friendFields);
     transaction.update(getDocumentRef(firestore, 'profiles', userId), {
       friendIds: profile.friendIds.filter((id) => id !== friendId),
-      formerFriendSignals: sentSignals,
+      ...limits.ownFields,
     });
     return invitation;
   });

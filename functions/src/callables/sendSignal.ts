@@ -10,7 +10,7 @@ import { getDocumentRef, type StoredSignal } from '../documents';
 import { createDomainError } from '../errors';
 import { readOwnProfile } from '../profiles';
 import { appendSignal, filterUnexpiredSignals } from '../signalFeeds';
-import { assertSignalAllowed } from '../signalLimits';
+import { assertSignalAllowed, readFormerFriendSignals } from '../signalLimits';
 
 /** Returns the stored signal, which is the earlier one if `content.requestId` is repeated. */
 async function sendSignal(
@@ -32,7 +32,8 @@ async function sendSignal(
         kind === content.kind && requestId && requestId === content.requestId,
     );
     if (duplicate) return duplicate;
-    assertSignalAllowed(context, profile, { friendId, kind: content.kind }, signals);
+    const formerSignals = await readFormerFriendSignals(context, transaction, profile, friendId);
+    assertSignalAllowed(content.kind, [...formerSignals, ...signals], nowMs);
 
     const signal = { ...content, id: randomUUID(), atMs: nowMs };
     transaction.set(feedRef, {
