@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Pin from 'lucide-react-native/icons/pin';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useConversationStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
@@ -11,7 +11,7 @@ import { ListRow } from '../ui/ListRow';
 const SUBTITLE_VALUE_COUNT = 3;
 
 /** Opens `conversation`. The subtitle lists its `blankValues`, which distinguish equal titles. */
-export function ConversationRow({ conversation }: { conversation: Conversation }): ReactElement {
+export const ConversationRow = memo(function ConversationRow({ conversation }: { conversation: Conversation }): ReactElement {
   const navigation = useNavigation();
   const isPinned = useConversationStore(({ pinnedId }) => pinnedId === conversation.id);
   const facts = [
@@ -27,4 +27,4 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
       onPress={() => navigation.navigate('Conversation', { conversationId: conversation.id })}
     />
   );
-}
+});

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { TemplateSummary } from '../../schemas/conversationTemplate';
 import { ListRow } from '../ui/ListRow';
 
 /** Opens the blanks of `template`. It goes inside `RowGroup`. */
-export function TemplateRow({ template }: { template: TemplateSummary }): ReactElement {
+export const TemplateRow = memo(function TemplateRow({ template }: { template: TemplateSummary }): ReactElement {
   const navigation = useNavigation();
   return (
     <ListRow
@@ -14,4 +14,4 @@ export function TemplateRow({ template }: { template: TemplateSummary }): ReactE
       onPress={() => navigation.navigate('ConversationSetup', { templateId: template.id })}
     />
   );
-}
+});

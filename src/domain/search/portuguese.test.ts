@@ -21,6 +21,8 @@ it.each([
   ['amigas', 'amigo'],
   ['perdi', 'perdeu'],
   ['cheguei', 'chegando'],
+  ['acho', 'achar'],
+  ['errei', 'errado'],
   ['durmo', 'dormir'],
   ['cancelamento', 'cancelar'],
 ])('gives %s the stem of %s', (word, inflection) => {
@@ -32,6 +34,7 @@ it.each([
   ['pai', 'pao'],
   ['dente', 'dentista'],
   ['casa', 'casamento'],
+  ['medico', 'medicamento'],
   ['conta', 'contar'],
 ])('keeps %s apart from %s', (word, otherWord) => {
   expect(getStem(word)).not.toBe(getStem(otherWord));

@@ -32,25 +32,29 @@ const LIGHT_WORDS = `achar acontecer agir aguentar ajuda ansiedade ansioso antes
   precisar primeiro problema proximo querer saber sem semana sentir situacao tempo tentar tomar
   usar ver vergonha vez vir vontade`;
 
-/** Each line is a word followed by the irregular forms and abbreviations that share its stem. */
-const IRREGULAR_FORMS = `conseguir consigo
+/** Each line is a word followed by the forms and abbreviations that Snowball does not reduce to it. */
+const IRREGULAR_FORMS = `cair cai caindo caiu
+  conseguir consigo
   dar dou dei deu dando deram dao
   dizer digo diz disse disseram diga dito
   dor doi doem doendo doeu doer
   dormir durmo
   fazer faco faz fez fiz fizeram faca feito
   ir indo
+  ler leio lendo leu li
   mentir minto
   nao n nn
   ouvir ouco
   pedir peco
   perder perco
   querer quis
+  remedio medicacao medicamento medicamentos
   repetir repito
   rir ri riu rio riram riem rindo risada riso
   saber sei soube
-  sair saio saia
+  sair sai saia saem saindo saio sairam saiu
   sentir sinto
+  tio tia tias
   trazer trago traz trouxe trouxeram
   ver vejo vi viu vendo
   vir vem veio vieram vindo`;
@@ -104,9 +108,12 @@ export function getStem(word: string): string {
   const baseWord = BASE_WORDS_BY_FORM.get(word) ?? getSingular(word);
   if (UNSTEMMED_WORDS.has(baseWord)) return baseWord;
   // Snowball expects the accents of the suffix `ção`, which `splitWords` has removed.
-  return foldText(stemmer(baseWord.replace(/cao$/, 'ção')))
-    .replace(/qu$/, 'c')
-    .replace(/gu$/, 'g');
+  const accentedWord = baseWord.replace(/cao$/, 'ção');
+  // It leaves a short word that starts with a vowel whole (`acho`), unless a consonant precedes it.
+  const stem = /^[aeiou][^aeiou]/.test(baseWord)
+    ? stemmer(`h${accentedWord}`).slice(1)
+    : stemmer(accentedWord);
+  return foldText(stem).replace(/qu$/, 'c').replace(/gu$/, 'g');
 }
 
 export function listStems(text: string): string[] {
