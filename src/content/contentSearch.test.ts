@@ -63,6 +63,7 @@ it('fills the results from other themes when a theme is hidden', () => {
 it.each([
   ['plano de segurança', 'safetyPlan'],
   ['cartão', 'cards'],
+  ['sobre mim', 'aboutMe'],
   ['PHQ', 'screeners'],
   ['gad-7', 'screeners'],
   ['preciso respirar', 'breathing'],

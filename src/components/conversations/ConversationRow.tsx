@@ -11,7 +11,11 @@ import { ListRow } from '../ui/ListRow';
 const SUBTITLE_VALUE_COUNT = 3;
 
 /** Opens `conversation`. The subtitle lists its `blankValues`, which distinguish equal titles. */
-export const ConversationRow = memo(function ConversationRow({ conversation }: { conversation: Conversation }): ReactElement {
+export const ConversationRow = memo(function ConversationRow({
+  conversation,
+}: {
+  conversation: Conversation;
+}): ReactElement {
   const navigation = useNavigation();
   const isPinned = useConversationStore(({ pinnedId }) => pinnedId === conversation.id);
   const facts = [

@@ -5,7 +5,11 @@ import type { TemplateSummary } from '../../schemas/conversationTemplate';
 import { ListRow } from '../ui/ListRow';
 
 /** Opens the blanks of `template`. It goes inside `RowGroup`. */
-export const TemplateRow = memo(function TemplateRow({ template }: { template: TemplateSummary }): ReactElement {
+export const TemplateRow = memo(function TemplateRow({
+  template,
+}: {
+  template: TemplateSummary;
+}): ReactElement {
   const navigation = useNavigation();
   return (
     <ListRow

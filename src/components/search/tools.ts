@@ -17,6 +17,7 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Info from 'lucide-react-native/icons/info';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import ListTodo from 'lucide-react-native/icons/list-todo';
 import Lock from 'lucide-react-native/icons/lock';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
@@ -61,6 +62,8 @@ export const TOOLS: Record<ToolId, Tool> = {
   cuteAnimals: { icon: ImageIcon, openTool: ({ navigate }) => navigate('CuteAnimals') },
   favoritePerson: { icon: Heart, openTool: ({ navigate }) => navigate('FavoritePerson') },
   screeners: { icon: ClipboardList, openTool: ({ navigate }) => navigate('Screeners') },
+  aboutMe: { icon: UserRound, openTool: ({ navigate }) => navigate('AboutMe') },
+  agenda: { icon: ListTodo, openTool: ({ navigate }) => navigate('Agenda') },
   report: { icon: FileText, openTool: ({ navigate }) => navigate('Report') },
   diary: { icon: NotebookPen, openTool: createTabOpener('Diary') },
   checkIn: { icon: PencilLine, openTool: ({ navigate }) => navigate('CheckIn', {}) },

@@ -13,12 +13,12 @@ const STOP_WORDS = createWordSet(
   contigo da dai daquele daqui das de dela delas dele deles dessa desse desta deste deveria devo
   disso do dos eh ela elas ele eles em enquanto entao entre era essa essas esse esses esta estao
   estar estava estavam este estou eu fica ficam ficando ficar fico ficou fiquei foi for fui
-  gostaria ha hj hoje isso isto ja kkk la lhe lidar logo mais mas me meio mesma mesmo meu meus mim
+  gostaria ha hj hoje isso isto ja kkk la lhe lidar logo mais mas me meio mesma mesmo meu meus
   minha minhas msm mt mto muita muitas muito muitos na nas ne nela nele nem nenhum nenhuma nessa
   nesse nisso no nos nossa nosso num numa onde ontem oq os ou outra outras outro outros para pela
   pelas pelo pelos pode podem pois por porque posso pq pra pras precisa preciso pro pros qdo quais
   qual quando quase que quem realmente sao se seja sempre sendo ser sera seria seu seus sim
-  simplesmente so sobre sou sua suas super ta tal tambem tanta tanto tao tava tb tbm te tem tenho
+  simplesmente so sou sua suas super ta tal tambem tanta tanto tao tava tb tbm te tem tenho
   ter terei teve tinha tipo tive to toda todas todo todos totalmente tou tudo um uma umas uns vai
   vamos vao vc vcs vive vivem voce voces vou`,
 );
@@ -27,9 +27,9 @@ const STOP_WORDS = createWordSet(
 const LIGHT_WORDS = `achar acontecer agir aguentar ajuda ansiedade ansioso antes atras boa
   bom cara certo chamar chato coloco comecar conseguir continuar dar deixar demais depois dia
   dificil dificuldade direito dizer entender evitar explicar falar fazer forma frente gente gostar
-  hora horrivel inteiro ir jeito levar mal mandar medo mes monte mundo nada nao nervoso ninguem
+  hora horrivel inteiro ir jeito levar mal mandar medo mes mim monte mundo nada nao nervoso ninguem
   noite normal novo nunca odeio parar parecer passar pavor pedir perceber pessoa pessoal pouco
-  precisar primeiro problema proximo querer saber sem semana sentir situacao tempo tentar tomar
+  precisar primeiro problema proximo querer saber sem semana sentir situacao sobre tempo tentar tomar
   usar ver vergonha vez vir vontade`;
 
 /** Each line is a word followed by the forms and abbreviations that Snowball does not reduce to it. */

@@ -36,6 +36,8 @@ export const search = {
     cuteAnimals: 'Fotos de animais',
     favoritePerson: 'Pessoa favorita',
     screeners: 'Questionários PHQ-9 e GAD-7',
+    aboutMe: 'Sobre mim',
+    agenda: 'Assuntos para a consulta',
     report: 'Resumo para consulta',
     diary: 'Diário',
     checkIn: 'Registrar humor e energia',
