@@ -30,9 +30,7 @@ import { getAboutMeContent } from '../src/i18n/formatAboutMe';
 import { EMPTY_ABOUT_ME } from '../src/schemas/aboutMe';
 import { DEFAULT_REPORT_OPTIONS } from '../src/schemas/report';
 import { completeFirstRun, expect, test } from './fixtures';
-
-/** Android lays A4 out 794 CSS pixels wide. WebKit uses 1.25 pixels a point, which is 744. */
-const PRINT_SCALES = { android: 1, ios: 794 / 744 };
+import { countPrintedPages, PRINT_SCALES } from './printedPages';
 
 const flaggedResults = [
   createResult(2, 'PHQ9', '110000001'),
@@ -76,12 +74,6 @@ const TEXT_SAMPLES = {
   capitals: 'NÃO ME TOQUE SEM AVISAR COM ANTECEDÊNCIA. ',
   'the widest letter': 'W',
 };
-
-async function countPrintedPages(page, html, pdfOptions = {}) {
-  await page.setContent(html);
-  const pdf = await page.pdf({ format: 'A4', ...pdfOptions });
-  return pdf.toString('latin1').match(/\/Type\s*\/Page\b/g).length;
-}
 
 /** Prints `document` at each platform's scale, and keeps the PDFs among the test's results. */
 async function expectPageCount(page, testInfo, document, pageCount) {
