@@ -1,20 +1,16 @@
-import { AxeBuilder } from '@axe-core/playwright';
-
 import { expect, test } from './fixtures';
 import { emulateDevice, getDevice, listScenarios, openScenario } from './scenarioRunner';
 
 const SHARD_COUNT = 4;
 const TARGET_MIN_SIZE = 48;
 
-async function findAxeViolations(page) {
-  // The legacy mode skips the second page that the default mode opens for frames.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`);
+function findAxeViolations(page) {
+  return page.evaluate(async () => {
+    const { violations } = await globalThis.axe.run({ resultTypes: ['violations'] });
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`);
+  });
 }
 
 function findSmallTargets(page) {
@@ -67,6 +63,7 @@ for (let shardIndex = 0; shardIndex < SHARD_COUNT; shardIndex += 1) {
     // The small phone with 200% text is the hardest layout.
     const device = getDevice('small-200');
     await emulateDevice(page, device);
+    await page.addInitScript({ path: require.resolve('axe-core/axe.min.js') });
     await page.emulateMedia({ colorScheme: shardIndex % 2 === 0 ? 'light' : 'dark' });
     const scenarios = (await listScenarios(page, previewUrl)).filter(
       (_, index) => index % SHARD_COUNT === shardIndex,

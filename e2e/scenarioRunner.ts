@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import type { PreviewGlobals } from '../dev/browser/BrowserPreview';
 import type { Scenario, ScenarioStep } from '../dev/scenarios/scenario';
 
 export type ScenarioScript = Pick<Scenario, 'name' | 'steps'>;
@@ -90,6 +91,18 @@ async function runStep(page: Page, step: ScenarioStep): Promise<void> {
   await ('press' in step ? control.click() : control.fill(step.text));
 }
 
+/** Shows a scenario without a page load. Returns false if `page` has no running preview. */
+function replaceRunningApp(page: Page, name: string, textScale: number): Promise<boolean> {
+  return page.evaluate(
+    async (scenario) => {
+      const { showScenario } = globalThis as PreviewGlobals;
+      await showScenario?.(scenario.name, scenario.textScale);
+      return showScenario !== undefined;
+    },
+    { name, textScale },
+  );
+}
+
 /** Opens a scenario and performs its steps. `inspectPage` runs after the load and after each step. */
 export async function openScenario(
   page: Page,
@@ -98,7 +111,9 @@ export async function openScenario(
   { textScale }: Device,
   inspectPage?: (step?: ScenarioStep) => Promise<void>,
 ): Promise<void> {
-  await page.goto(`${previewUrl}/?scenario=${name}&textScale=${textScale}`);
+  if (!(await replaceRunningApp(page, name, textScale))) {
+    await page.goto(`${previewUrl}/?scenario=${name}&textScale=${textScale}`);
+  }
   await page.getByRole('button', { name: 'Linha de apoio em crise' }).last().waitFor();
   await waitUntilSettled(page);
   await inspectPage?.();

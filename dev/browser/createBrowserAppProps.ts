@@ -38,6 +38,13 @@ async function createBenchmarkProps(prepareLaunch: PrepareLaunch): Promise<AppPr
   return { services, initialState: await prepareLaunch(services) };
 }
 
+export async function createScenarioProps(name: string, textScale: number): Promise<AppProps> {
+  const scenario = SCENARIOS.find((candidate) => candidate.name === name);
+  if (!scenario) throw new RangeError(`scenario "${name}" is not in dev/scenarios`);
+  const { services, initialState } = await prepareApp({ ...scenario, textScale });
+  return { services: { ...services, launchScreen: deviceLaunchScreen }, initialState };
+}
+
 /** Returns the props of the preview, or of the scenario in `?scenario=<name>&textScale=<1..2>`. */
 export async function createBrowserAppProps(): Promise<AppProps> {
   // Precedes any use of SCENARIOS, which loads content that the benchmark must find unloaded.
@@ -50,12 +57,5 @@ export async function createBrowserAppProps(): Promise<AppProps> {
   const query = new URLSearchParams(location.search);
   const scenarioName = query.get('scenario');
   if (scenarioName === null) return { services: createBrowserServices() };
-
-  const scenario = SCENARIOS.find(({ name }) => name === scenarioName);
-  if (!scenario) throw new RangeError(`scenario "${scenarioName}" is not in dev/scenarios`);
-  const { services, initialState } = await prepareApp({
-    ...scenario,
-    textScale: Number(query.get('textScale') ?? 1),
-  });
-  return { services: { ...services, launchScreen: deviceLaunchScreen }, initialState };
+  return createScenarioProps(scenarioName, Number(query.get('textScale') ?? 1));
 }
