@@ -133,16 +133,21 @@ test.describe('delete all', () => {
     expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
   });
 
+  /** Blocks the callable, confirms the deletion, and checks that the server part is pending. */
+  async function deleteWithUnreachableServer(page, userId) {
+    await page.route('**/deleteAll', (route) => route.abort());
+    await confirmDeletion(page);
+    await expect(page.getByText('Falta apagar os dados do servidor')).toBeVisible();
+    expect(await findPathsMentioning(userId)).not.toEqual([]);
+  }
+
   test('finishes the server part on a later launch when the server was unreachable', async ({
     page,
     previewUrl,
   }) => {
     const userId = await prepareUser(page, previewUrl);
-    await page.route('**/deleteAll', (route) => route.abort());
+    await deleteWithUnreachableServer(page, userId);
 
-    await confirmDeletion(page);
-    await expect(page.getByText('Falta apagar os dados do servidor')).toBeVisible();
-    expect(await findPathsMentioning(userId)).not.toEqual([]);
     await page.unrouteAll();
     await page.reload();
 

@@ -1,4 +1,4 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, cleanup, render, screen, userEvent } from '@testing-library/react-native';
 
 import { type AppSetup, prepareApp } from '../dev/prepareApp';
 import { App } from '../src/App';
@@ -9,8 +9,12 @@ export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Starts the real navigator, stores and repositories on fake services and fake timers. */
+/**
+ * Starts the real navigator, stores and repositories on fake services and fake timers. It unmounts
+ * an earlier app first, so a second call with the same `services` is a restart.
+ */
 export async function renderApp(setup: AppSetup = {}) {
+  cleanup();
   jest.useFakeTimers();
   const { services, repositories, initialState } = await prepareApp(setup);
   render(<App services={services} initialState={initialState} />);

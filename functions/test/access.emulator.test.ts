@@ -40,6 +40,16 @@ async function callWithoutChanges(
   return outcomes;
 }
 
+async function callSuccessfully(clients: FirebaseClients, name: CallableName, request: object) {
+  expect(await getHttpOutcome(clients, name, request)).toBe('ok');
+}
+
+async function createSignedInFriend(user: TestUser) {
+  const clients = await createSignedInClients();
+  await callSuccessfully(clients, 'redeemCode', { code: user.inviteCode });
+  return clients;
+}
+
 function mapAllCallablesTo(outcome: string): Record<string, string> {
   return Object.fromEntries(CALLABLE_NAMES.map((name) => [name, outcome]));
 }
@@ -61,9 +71,8 @@ it('rejects every call without a token', async () => {
 
 it("lets a deleted user's unexpired token read and write nothing", async () => {
   const { ana } = await createFriendPair();
-  const clients = await createSignedInClients();
-  expect(await getHttpOutcome(clients, 'redeemCode', { code: ana.inviteCode })).toBe('ok');
-  expect(await getHttpOutcome(clients, 'deleteAll', {})).toBe('ok');
+  const clients = await createSignedInFriend(ana);
+  await callSuccessfully(clients, 'deleteAll', {});
 
   const outcomes = await callWithoutChanges(clients, createRequests(ana, clients.userId));
 
@@ -86,8 +95,7 @@ it("lets a stranger change nothing in other users' friendship", async () => {
 
 it('lets a removed friend change nothing', async () => {
   const { ana } = await createFriendPair();
-  const clients = await createSignedInClients();
-  expect(await getHttpOutcome(clients, 'redeemCode', { code: ana.inviteCode })).toBe('ok');
+  const clients = await createSignedInFriend(ana);
   await ana.callFunction('removeFriend', { friendId: clients.userId });
   const { removeFriend, sendPaw, sendPreset, setDuoDone } = createRequests(ana, clients.userId);
   const requests = { removeFriend, sendPaw, sendPreset, setDuoDone };

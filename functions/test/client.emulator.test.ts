@@ -98,11 +98,18 @@ it('finishes deleteAccount when the auth user is already deleted', async () => {
   expect(await findPathsMentioning(userId)).toEqual([]);
 });
 
-it('replaces a session whose auth user was deleted while its token is valid', async () => {
-  const { api, clients, userId } = await createClientWithProfile();
+it('rejects with no_profile when the auth user was deleted while its token is valid', async () => {
+  const { api, clients } = await createClientWithProfile();
   await getHttpOutcome(clients, 'deleteAll', {});
 
   await expect(api.callFunction('listFriends', {})).rejects.toMatchObject({ code: 'no_profile' });
+});
+
+it('replaces a session whose auth user was deleted while its token is valid', async () => {
+  const { api, clients, userId } = await createClientWithProfile();
+  await getHttpOutcome(clients, 'deleteAll', {});
+  await Promise.allSettled([api.callFunction('listFriends', {})]);
+
   await api.callFunction('createProfile', { nickname: '' });
 
   expect((await api.callFunction('listFriends', {})).profile.userId).not.toBe(userId);

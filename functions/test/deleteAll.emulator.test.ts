@@ -13,7 +13,8 @@ const USER_NOT_FOUND = { code: 'auth/user-not-found' };
 
 afterEach(() => jest.restoreAllMocks());
 
-it('leaves no document that mentions the uid, and no auth user', async () => {
+/** Returns a pair whose first user is mentioned in every collection that stores a uid. */
+async function createPairInAllCollections() {
   const { ana, bia } = await createFriendPair();
   await createSharedHistory(ana, bia);
   await createFriendsOf(ana, 2);
@@ -23,6 +24,16 @@ it('leaves no document that mentions the uid, and no auth user', async () => {
   expect(new Set(collectionNames)).toEqual(
     new Set(COLLECTION_NAMES.filter((name) => name !== 'addressGuesses')),
   );
+  return { ana, bia };
+}
+
+async function interruptDeletion(user) {
+  jest.spyOn(auth, 'deleteUser').mockRejectedValueOnce(new Error('interrupted'));
+  await expect(user.callFunction('deleteAll', {})).rejects.toThrow('interrupted');
+}
+
+it('leaves no document that mentions the uid, and no auth user', async () => {
+  const { ana, bia } = await createPairInAllCollections();
 
   await ana.callFunction('deleteAll', {});
 
@@ -64,8 +75,7 @@ it('works without a profile, and when repeated', async () => {
 
 it('resumes after an interruption before the auth user is deleted', async () => {
   const { ana } = await createFriendPair();
-  jest.spyOn(auth, 'deleteUser').mockRejectedValueOnce(new Error('interrupted'));
-  await expect(ana.callFunction('deleteAll', {})).rejects.toThrow('interrupted');
+  await interruptDeletion(ana);
 
   await ana.callFunction('deleteAll', {});
 

@@ -79,25 +79,29 @@ afterEach(() => {
 });
 
 describe('call', () => {
-  it('creates the clients once, on first use', async () => {
+  it('creates no clients before the first use', () => {
     expect(getClients).not.toHaveBeenCalled();
+  });
 
+  it('creates the clients once', async () => {
     await runToCompletion(api.signIn(), api.callFunction('regenerateCode', {}));
 
     expect(getClients).toHaveBeenCalledTimes(1);
   });
 
-  it('applies one deadline to sign-in, token and request together', async () => {
+  it.each([
+    [FRIENDS_API_TIMEOUT_MS - 1, []],
+    [FRIENDS_API_TIMEOUT_MS, [['timeout']]],
+  ])('applies one deadline to sign-in, token and request (at %i ms)', async (elapsedMs, expectedCalls) => {
     auth.currentUser = null;
     getIdToken.mockImplementation(() => waitForDuration(4000).then(() => 'token'));
     sendRequest.mockImplementation(() => waitForDuration(4000));
     const onSettled = jest.fn();
     void getOutcome(api.callFunction('regenerateCode', {})).then(onSettled);
 
-    await jest.advanceTimersByTimeAsync(FRIENDS_API_TIMEOUT_MS - 1);
-    expect(onSettled).not.toHaveBeenCalled();
-    await jest.advanceTimersByTimeAsync(1);
-    expect(onSettled).toHaveBeenCalledWith('timeout');
+    await jest.advanceTimersByTimeAsync(elapsedMs);
+
+    expect(onSettled.mock.calls).toEqual(expectedCalls);
   });
 
   it('sends no request after the deadline', async () => {

@@ -89,11 +89,19 @@ it('creates no profile when "delete all" finishes during a refresh', async () =>
   expect([...services.storage.values.keys()]).toEqual(['aolado:pendingDeletion']);
 });
 
+it('stores a seen entry for a friend', async () => {
+  const { repositories, friends } = await createSeededStores();
+  await friends.refreshFriends('lifecycle');
+
+  friends.markSeen(createFakeFriend());
+
+  expect((await repositories.friendsActivity.readValue()).seenAtByFriendId).toHaveProperty('rafa');
+});
+
 it('keeps no seen entry of a person who has left the list', async () => {
   const { services, repositories, friends } = await createSeededStores();
   await friends.refreshFriends('lifecycle');
   friends.markSeen(createFakeFriend());
-  expect((await repositories.friendsActivity.readValue()).seenAtByFriendId).toHaveProperty('rafa');
   services.friendsApi.state.friends = [];
 
   await friends.refreshFriends('lifecycle');

@@ -25,9 +25,14 @@ const ROUTE_SETUPS = [
   ...Object.keys(stackRoutes).map((name) => [name, { route: createRoute(name) }]),
 ];
 
-it.each(ROUTE_SETUPS)('opens Crisis from the header of %s', async (_name, setup) => {
+/** Opens a route, and checks that it shows its own screen and not the error boundary. */
+async function renderRoute(setup) {
   await renderApp(setup);
   expect(screen.queryByText('Esta tela não abriu.')).toBeNull();
+}
+
+it.each(ROUTE_SETUPS)('opens Crisis from the header of %s', async (_name, setup) => {
+  await renderRoute(setup);
 
   await pressControl('Linha de apoio em crise, CVV 188');
 

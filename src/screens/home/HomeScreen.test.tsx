@@ -19,7 +19,7 @@ it('opens when the fonts fail to load', async () => {
   expect(screen.getByText('Olá.')).toBeOnTheScreen();
 });
 
-it('opens after the start-up timeout when storage never answers', async () => {
+it('opens after the start-up timeout when getItem never settles', async () => {
   await renderApp({ setUp: ({ services }) => (services.storage.getItem = createPendingPromise) });
 
   await advanceTime(STARTUP_TIMEOUT_MS);
@@ -51,18 +51,25 @@ describe('when every read is rejected', () => {
   });
 });
 
-it.each([
+describe.each([
   ['truncated JSON', '{"version":1,"data":{"na', /danificada/],
   ['an invalid field', '{"version":1,"data":{"fur":99}}', /danificada/],
   ['a newer format', '{"version":99,"data":{}}', /versão mais nova/],
-])('tells the user about %s and keeps it', async (_case, storedText, expectedNotice) => {
-  const { services } = await renderApp({
-    setUp: ({ services }) => services.storage.setItem('aolado:companion', storedText),
-  });
+])('a stored value with %s', (_case, storedText, expectedNotice) => {
+  const setUp = ({ services }) => services.storage.setItem('aolado:companion', storedText);
+
+  it('is reported', async () => {
+  await renderApp({ setUp });
+
   expect(screen.getByText(expectedNotice)).toBeOnTheScreen();
+  });
+
+  it('is kept when its notice is closed', async () => {
+  const { services } = await renderApp({ setUp });
 
   await pressControl('Fechar aviso');
 
   expect(screen.queryByText(expectedNotice)).toBeNull();
   expect(services.storage.values.get('aolado:companion')).toBe(storedText);
+});
 });

@@ -140,15 +140,18 @@ describe('item 9', () => {
     expect(services.dialer.requests).toEqual([{ kind: 'call', target: '188' }]);
   });
 
-  it('opens Crisis before any write', async () => {
+  it('opens Crisis before its single write', async () => {
     const { services } = await openItem9();
     const setItem = jest.spyOn(services.storage, 'setItem');
 
     fireEvent.press(screen.getByRole('radio', { name: LABELS[1] }));
-
-    expect(screen.getByText(CRISIS_TITLE)).toBeOnTheScreen();
-    expect(setItem).not.toHaveBeenCalled();
+    const stateAfterPress = {
+      isCrisisOpen: screen.queryByText(CRISIS_TITLE) !== null,
+      writeCount: setItem.mock.calls.length,
+    };
     await advanceTime();
+
+    expect(stateAfterPress).toEqual({ isCrisisOpen: true, writeCount: 0 });
     expect(setItem).toHaveBeenCalledTimes(1);
   });
 

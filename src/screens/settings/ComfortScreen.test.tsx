@@ -40,9 +40,14 @@ it('shows the sample with the wide line spacing at once', async () => {
   expect(screen.getByText(/^Os textos e as cores/)).toHaveStyle({ lineHeight: 28 });
 });
 
+it('offers no text size below 100%', async () => {
+  await renderApp({ route });
+
+  expect(screen.getByRole('button', { name: 'Diminuir o texto' })).toBeDisabled();
+});
+
 it('raises the text size up to 200% and announces each step', async () => {
   const { services, repositories } = await renderApp({ route });
-  expect(screen.getByRole('button', { name: 'Diminuir o texto' })).toBeDisabled();
 
   for (let stepCount = 0; stepCount < 4; stepCount += 1) await pressControl('Aumentar o texto');
 

@@ -82,9 +82,14 @@ describe('a denied permission', () => {
     expect(services.dialer.requests).toEqual([{ kind: 'settings' }]);
   });
 
+  it('is reported', async () => {
+    await denyPermission();
+
+    expect(screen.getByText(/não permitiu as notificações/)).toBeOnTheScreen();
+  });
+
   it('is no longer reported once it is granted', async () => {
     const services = await denyPermission();
-    expect(screen.getByText(/não permitiu as notificações/)).toBeOnTheScreen();
 
     services.reminders.isPermissionGranted = true;
     await returnToForeground(services);
@@ -93,7 +98,8 @@ describe('a denied permission', () => {
   });
 });
 
-it('reports a restored reminder that lacks permission, and prompts only after a tap', async () => {
+describe('a restored reminder that lacks permission', () => {
+async function openFromSettings() {
   const { services } = await renderApp({
     route: { name: 'Settings' },
     setUp(context) {
@@ -102,12 +108,23 @@ it('reports a restored reminder that lacks permission, and prompts only after a 
     },
   });
   await pressControl(/Ligado, mas não vai aparecer/);
-  expect(services.reminders.permissionRequestCount).toBe(0);
+  return services;
+}
 
+it('is reported without a permission prompt', async () => {
+  const services = await openFromSettings();
+
+  expect(services.reminders.permissionRequestCount).toBe(0);
+});
+
+it('is scheduled when the user grants the permission', async () => {
+  const services = await openFromSettings();
   services.reminders.isPermissionGranted = true;
+
   await pressControl('Permitir notificações');
 
   expect(services.reminders.scheduled.time).toEqual(reminderTime);
+});
 });
 
 it('reports a failed schedule and retries it', async () => {

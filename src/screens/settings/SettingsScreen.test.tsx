@@ -5,7 +5,7 @@ import { getScreenerCredit } from '../../content/screenerContent';
 
 const route = { name: 'Settings' };
 
-it.each([
+describe.each([
   /^Companheiro/,
   /^Cartões/,
   /^Conforto/,
@@ -14,14 +14,23 @@ it.each([
   /^Restaurar dados/,
   /^Trocar de celular/,
   /^Apagar tudo/,
-])('opens a screen from the row %s and returns', async (name) => {
+])('the row %s', (name) => {
+it('opens another screen', async () => {
   await renderApp({ route });
 
   await pressControl(name);
+
   expect(screen.queryByRole('heading', { name: 'Ajustes' })).toBeNull();
+});
+
+it('is shown again after Back', async () => {
+  await renderApp({ route });
+  await pressControl(name);
 
   await pressControl('Voltar');
+
   expect(screen.getByRole('heading', { name: 'Ajustes' })).toBeOnTheScreen();
+});
 });
 
 describe('the nickname', () => {
