@@ -76,5 +76,7 @@ module.exports = {
     createPlatformProject('ios', PLATFORM_TESTS),
   ],
   maxWorkers: '100%',
+  // A worker retains memory from each test file, so Jest replaces it above this size.
+  workerIdleMemoryLimit: '1500MB',
   testTimeout: 60_000,
 };
