@@ -45,7 +45,9 @@ async function captureScenario(page: Page, name: string, device: Device): Promis
   // Only the page grows: the app still reads the phone's window size.
   const { width, height } = device.viewport;
   const fullHeight = Math.min(height + hiddenHeight, FULL_HEIGHT_MAX);
-  const styleTag = await page.addStyleTag({ content: `html, body { height: ${fullHeight}px; overflow: visible }` });
+  const styleTag = await page.addStyleTag({
+    content: `html, body { height: ${fullHeight}px; overflow: visible }`,
+  });
   await page.waitForTimeout(150);
   await page.screenshot({
     path: `${basePath}.light-full.png`,

@@ -92,17 +92,20 @@ describe('call', () => {
   it.each([
     [FRIENDS_API_TIMEOUT_MS - 1, []],
     [FRIENDS_API_TIMEOUT_MS, [['timeout']]],
-  ])('applies one deadline to sign-in, token and request (at %i ms)', async (elapsedMs, expectedCalls) => {
-    auth.currentUser = null;
-    getIdToken.mockImplementation(() => waitForDuration(4000).then(() => 'token'));
-    sendRequest.mockImplementation(() => waitForDuration(4000));
-    const onSettled = jest.fn();
-    void getOutcome(api.callFunction('regenerateCode', {})).then(onSettled);
+  ])(
+    'applies one deadline to sign-in, token and request (at %i ms)',
+    async (elapsedMs, expectedCalls) => {
+      auth.currentUser = null;
+      getIdToken.mockImplementation(() => waitForDuration(4000).then(() => 'token'));
+      sendRequest.mockImplementation(() => waitForDuration(4000));
+      const onSettled = jest.fn();
+      void getOutcome(api.callFunction('regenerateCode', {})).then(onSettled);
 
-    await jest.advanceTimersByTimeAsync(elapsedMs);
+      await jest.advanceTimersByTimeAsync(elapsedMs);
 
-    expect(onSettled.mock.calls).toEqual(expectedCalls);
-  });
+      expect(onSettled.mock.calls).toEqual(expectedCalls);
+    },
+  );
 
   it('sends no request after the deadline', async () => {
     getIdToken.mockImplementation(() =>

@@ -59,17 +59,17 @@ describe.each([
   const setUp = ({ services }) => services.storage.setItem('aolado:companion', storedText);
 
   it('is reported', async () => {
-  await renderApp({ setUp });
+    await renderApp({ setUp });
 
-  expect(screen.getByText(expectedNotice)).toBeOnTheScreen();
+    expect(screen.getByText(expectedNotice)).toBeOnTheScreen();
   });
 
   it('is kept when its notice is closed', async () => {
-  const { services } = await renderApp({ setUp });
+    const { services } = await renderApp({ setUp });
 
-  await pressControl('Fechar aviso');
+    await pressControl('Fechar aviso');
 
-  expect(screen.queryByText(expectedNotice)).toBeNull();
-  expect(services.storage.values.get('aolado:companion')).toBe(storedText);
-});
+    expect(screen.queryByText(expectedNotice)).toBeNull();
+    expect(services.storage.values.get('aolado:companion')).toBe(storedText);
+  });
 });

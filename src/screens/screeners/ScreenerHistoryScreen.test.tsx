@@ -124,56 +124,56 @@ it('shows an empty state', async () => {
 });
 
 describe('after a failed read', () => {
-async function openUnreadableHistory() {
-  const { services } = await renderScreeners();
-  services.storage.failingReadKeys = /screeners/;
-  await pressControl(/^Resultados anteriores/);
-  return services;
-}
+  async function openUnreadableHistory() {
+    const { services } = await renderScreeners();
+    services.storage.failingReadKeys = /screeners/;
+    await pressControl(/^Resultados anteriores/);
+    return services;
+  }
 
-it('shows no empty state', async () => {
-  await openUnreadableHistory();
+  it('shows no empty state', async () => {
+    await openUnreadableHistory();
 
-  expect(screen.queryByText('Nenhum resultado salvo')).toBeNull();
-});
+    expect(screen.queryByText('Nenhum resultado salvo')).toBeNull();
+  });
 
-it('shows the results on retry', async () => {
-  const services = await openUnreadableHistory();
-  services.storage.failingReadKeys = null;
+  it('shows the results on retry', async () => {
+    const services = await openUnreadableHistory();
+    services.storage.failingReadKeys = null;
 
-  await pressControl('Tentar de novo');
+    await pressControl('Tentar de novo');
 
-  expect(screen.getAllByRole('button', { name: /Total/ })).toHaveLength(2);
-});
+    expect(screen.getAllByRole('button', { name: /Total/ })).toHaveLength(2);
+  });
 });
 
 describe('an older month', () => {
-async function openLongHistory() {
-  const recentResults = Array.from({ length: 20 }, (_, index) => ({
-    ...unflagged,
-    id: `recent-${index}`,
-  }));
-  const { services } = await renderApp({
-    route: { name: 'Screeners' },
-    setUp: ({ repositories }) => repositories.screeners.mergeRecords([flagged, ...recentResults]),
+  async function openLongHistory() {
+    const recentResults = Array.from({ length: 20 }, (_, index) => ({
+      ...unflagged,
+      id: `recent-${index}`,
+    }));
+    const { services } = await renderApp({
+      route: { name: 'Screeners' },
+      setUp: ({ repositories }) => repositories.screeners.mergeRecords([flagged, ...recentResults]),
+    });
+    const getItem = jest.spyOn(services.storage, 'getItem');
+    await pressControl(/^Resultados anteriores/);
+    return getItem;
+  }
+
+  it('is not read when the list opens', async () => {
+    const getItem = await openLongHistory();
+
+    expect(getItem).not.toHaveBeenCalledWith('aolado:screeners:2019-03');
   });
-  const getItem = jest.spyOn(services.storage, 'getItem');
-  await pressControl(/^Resultados anteriores/);
-  return getItem;
-}
 
-it('is not read when the list opens', async () => {
-  const getItem = await openLongHistory();
+  it('is read on request', async () => {
+    const getItem = await openLongHistory();
 
-  expect(getItem).not.toHaveBeenCalledWith('aolado:screeners:2019-03');
-});
+    await pressControl('Ver resultados mais antigos');
 
-it('is read on request', async () => {
-  const getItem = await openLongHistory();
-
-  await pressControl('Ver resultados mais antigos');
-
-  expect(getItem).toHaveBeenCalledWith('aolado:screeners:2019-03');
-  expect(screen.queryByRole('button', { name: 'Ver resultados mais antigos' })).toBeNull();
-});
+    expect(getItem).toHaveBeenCalledWith('aolado:screeners:2019-03');
+    expect(screen.queryByRole('button', { name: 'Ver resultados mais antigos' })).toBeNull();
+  });
 });

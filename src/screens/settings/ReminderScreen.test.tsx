@@ -99,32 +99,32 @@ describe('a denied permission', () => {
 });
 
 describe('a restored reminder that lacks permission', () => {
-async function openFromSettings() {
-  const { services } = await renderApp({
-    route: { name: 'Settings' },
-    setUp(context) {
-      context.services.reminders.isPermissionGranted = false;
-      return seedEnabledReminder(context);
-    },
+  async function openFromSettings() {
+    const { services } = await renderApp({
+      route: { name: 'Settings' },
+      setUp(context) {
+        context.services.reminders.isPermissionGranted = false;
+        return seedEnabledReminder(context);
+      },
+    });
+    await pressControl(/Ligado, mas não vai aparecer/);
+    return services;
+  }
+
+  it('is reported without a permission prompt', async () => {
+    const services = await openFromSettings();
+
+    expect(services.reminders.permissionRequestCount).toBe(0);
   });
-  await pressControl(/Ligado, mas não vai aparecer/);
-  return services;
-}
 
-it('is reported without a permission prompt', async () => {
-  const services = await openFromSettings();
+  it('is scheduled when the user grants the permission', async () => {
+    const services = await openFromSettings();
+    services.reminders.isPermissionGranted = true;
 
-  expect(services.reminders.permissionRequestCount).toBe(0);
-});
+    await pressControl('Permitir notificações');
 
-it('is scheduled when the user grants the permission', async () => {
-  const services = await openFromSettings();
-  services.reminders.isPermissionGranted = true;
-
-  await pressControl('Permitir notificações');
-
-  expect(services.reminders.scheduled.time).toEqual(reminderTime);
-});
+    expect(services.reminders.scheduled.time).toEqual(reminderTime);
+  });
 });
 
 it('reports a failed schedule and retries it', async () => {

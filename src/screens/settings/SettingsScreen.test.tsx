@@ -15,22 +15,22 @@ describe.each([
   /^Trocar de celular/,
   /^Apagar tudo/,
 ])('the row %s', (name) => {
-it('opens another screen', async () => {
-  await renderApp({ route });
+  it('opens another screen', async () => {
+    await renderApp({ route });
 
-  await pressControl(name);
+    await pressControl(name);
 
-  expect(screen.queryByRole('heading', { name: 'Ajustes' })).toBeNull();
-});
+    expect(screen.queryByRole('heading', { name: 'Ajustes' })).toBeNull();
+  });
 
-it('is shown again after Back', async () => {
-  await renderApp({ route });
-  await pressControl(name);
+  it('is shown again after Back', async () => {
+    await renderApp({ route });
+    await pressControl(name);
 
-  await pressControl('Voltar');
+    await pressControl('Voltar');
 
-  expect(screen.getByRole('heading', { name: 'Ajustes' })).toBeOnTheScreen();
-});
+    expect(screen.getByRole('heading', { name: 'Ajustes' })).toBeOnTheScreen();
+  });
 });
 
 describe('the nickname', () => {
