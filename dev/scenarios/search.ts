@@ -2,12 +2,14 @@ import { seedConversations } from '../seeds/seedConversations';
 import type { Scenario } from './scenario';
 
 const route = { name: 'Search' } as const;
+/** The results follow the field in a deferred render. */
+const RENDER_DELAY_MS = 500;
 
 function createQueryScenario(name: string, text: string): Scenario {
   return {
     name,
     route,
-    steps: [{ fill: 'Buscar uma situação', text }],
+    steps: [{ fill: 'Buscar uma situação', text }, { waitMs: RENDER_DELAY_MS }],
   };
 }
 

@@ -21,8 +21,8 @@ import { useAppearance } from '../../hooks/useAppearance';
 import { useThemeFilter } from '../../hooks/useThemeFilter';
 import { translate } from '../../i18n/translate';
 
-/** Added to a statement of crisis, so that the situations written for that need rank first. */
-const CRISIS_KEYWORDS = 'suicídio ideação';
+/** Searched in place of a statement of crisis, whose own words would find unrelated situations. */
+const CRISIS_QUERY = 'suicídio';
 
 /** Reads only up to the limit, so that a pasted text of any length takes the same time. */
 function detectQueryCrisis(query: string): CrisisSignal | null {
@@ -78,7 +78,7 @@ export function SearchScreen(): ReactElement {
     if (loadStatus === 'loading') return <Skeleton />;
     return (
       <SearchResults
-        query={crisisSignal === 'statement' ? `${CRISIS_KEYWORDS} ${query}` : query}
+        query={crisisSignal === 'statement' ? CRISIS_QUERY : query}
         searchableConversations={searchableConversations}
         isThemeVisible={isThemeVisible}
       />
