@@ -41,9 +41,9 @@ function createSituationDocument(situation: Situation): SourceDocument {
 }
 
 function createTemplateDocument(template: ConversationTemplate): SourceDocument {
-  const { id, area, title, overview } = template;
+  const { id, title, overview } = template;
   return {
-    summary: { kind: 'template', id, area, title },
+    summary: { kind: 'template', id, title },
     fields: {
       subject: title,
       related: getKeywords(labelKeywords.templates, id),

@@ -39,4 +39,4 @@ export const conversationTemplateSchema = z.object({
 export type ConversationArea = (typeof CONVERSATION_AREAS)[number];
 export type ConversationTemplate = z.infer<typeof conversationTemplateSchema>;
 /** The fields that a row of a list shows. */
-export type TemplateSummary = Pick<ConversationTemplate, 'id' | 'area' | 'title'>;
+export type TemplateSummary = Pick<ConversationTemplate, 'id' | 'title'>;
