@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
 
 import { useServices } from './useServices';
 
@@ -8,21 +8,59 @@ export function useIsForeground(): boolean {
   return useSyncExternalStore(lifecycle.onChange, lifecycle.isForeground);
 }
 
-/** Unlike `useIsFocused`, it also works on the error screen, which is outside the navigator. */
-export function useIsScreenFocused(): boolean {
+interface FocusSource {
+  subscribe(handleChange: () => void): () => void;
+  isFocused(): boolean;
+}
+
+/** Unlike the navigator's hooks, it also works on the error screen, which is outside the navigator. */
+function useFocusSource(): FocusSource {
   const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (handleChange: () => void) => {
-      const unsubscribeFocus = navigation?.addListener('focus', handleChange);
-      const unsubscribeBlur = navigation?.addListener('blur', handleChange);
-      return () => {
-        unsubscribeFocus?.();
-        unsubscribeBlur?.();
-      };
-    },
+  return useMemo(
+    () => ({
+      subscribe(handleChange) {
+        const unsubscribeFocus = navigation?.addListener('focus', handleChange);
+        const unsubscribeBlur = navigation?.addListener('blur', handleChange);
+        return () => {
+          unsubscribeFocus?.();
+          unsubscribeBlur?.();
+        };
+      },
+      isFocused: () => navigation?.isFocused() ?? true,
+    }),
     [navigation],
   );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
+
+/** The caller renders again in the task of the navigation, so a screen uses `useEffectOnFocus`. */
+export function useIsScreenFocused(): boolean {
+  const { subscribe, isFocused } = useFocusSource();
+  return useSyncExternalStore(subscribe, isFocused);
+}
+
+/**
+ * Runs `runEffect` when the screen gains focus and when `runEffect` or `repeatKey` changes, and its
+ * cleanup on blur. A change of focus does not render the caller.
+ */
+export function useEffectOnFocus(runEffect: () => () => void, repeatKey?: number): void {
+  const { subscribe, isFocused } = useFocusSource();
+  useEffect(() => {
+    let cleanUp: (() => void) | undefined;
+    function applyFocus(): void {
+      if (isFocused()) {
+        cleanUp ??= runEffect();
+      } else {
+        cleanUp?.();
+        cleanUp = undefined;
+      }
+    }
+    applyFocus();
+    const unsubscribe = subscribe(applyFocus);
+    return () => {
+      unsubscribe();
+      cleanUp?.();
+    };
+  }, [isFocused, repeatKey, runEffect, subscribe]);
 }
 
 /** Returns whether the user can see this screen. A covered screen stays mounted. */

@@ -1,7 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { logError } from '../domain/common/logError';
-import { useIsScreenFocused } from './useIsActive';
+import { useEffectOnFocus } from './useIsActive';
 import { useReadProblemStore } from './useStores';
 
 export type LoadStatus = 'loading' | 'ready' | 'failed';
@@ -11,12 +11,10 @@ export type LoadStatus = 'loading' | 'ready' | 'failed';
  * read. The status stays `ready` during later loads, so that content does not flicker.
  */
 export function useLoadOnFocus(loadData: () => Promise<unknown>): LoadStatus {
-  const isFocused = useIsScreenFocused();
   const [status, setStatus] = useState<LoadStatus>('loading');
   const retryCount = useReadProblemStore((state) => state.retryCount);
 
-  useEffect(() => {
-    if (!isFocused) return;
+  const startLoad = useCallback(() => {
     let isCurrent = true;
     loadData().then(
       () => isCurrent && setStatus('ready'),
@@ -28,7 +26,8 @@ export function useLoadOnFocus(loadData: () => Promise<unknown>): LoadStatus {
     return () => {
       isCurrent = false;
     };
-  }, [isFocused, loadData, retryCount]);
+  }, [loadData]);
+  useEffectOnFocus(startLoad, retryCount);
 
   return status;
 }

@@ -7,9 +7,13 @@ import type { Schema } from './storedValue';
 /** Chooses the record to store when `incoming` has the identity of `stored`. */
 type ConflictResolver<Item> = (stored: Item, incoming: Item) => Item;
 
+/** Tests a stored record before its validation, which is most of the cost of a read. */
+export type RecordFilter = (record: unknown) => boolean;
+
 /** Records under one key. An invalid record is skipped by reads and kept by writes. */
 export interface ListRepository<Item> {
-  readAll(): Promise<Item[]>;
+  /** With `isCandidate`, it validates and returns only the records that pass. */
+  readAll(isCandidate?: RecordFilter): Promise<Item[]>;
   /** Appends `item`, or replaces the record that has its identity. */
   saveRecord(item: Item): Promise<void>;
   /** Appends the new `items` in one write. By default the stored record takes precedence. */
@@ -63,8 +67,9 @@ export function createListRepository<Item>(
   }
 
   return {
-    async readAll() {
-      const records = (await database.readValue(key, storedListSchema)) ?? [];
+    async readAll(isCandidate) {
+      const stored = (await database.readValue(key, storedListSchema)) ?? [];
+      const records = isCandidate ? stored.filter(isCandidate) : stored;
       const items = records.flatMap((record) => {
         const result = schema.safeParse(record);
         return result.success ? [result.data] : [];

@@ -3,7 +3,12 @@ import { groupBy } from '../domain/common/groupBy';
 import { createTimeSlicer } from '../domain/common/timeSlicer';
 import type { LocalDate } from '../schemas/datedRecord';
 import type { Database } from './database';
-import { createListRepository, type ListOptions, type ListRepository } from './listRepository';
+import {
+  createListRepository,
+  type ListOptions,
+  type ListRepository,
+  type RecordFilter,
+} from './listRepository';
 
 /**
  * Stores dated records under one key for each month (YYYY-MM), so write cost is independent of
@@ -19,15 +24,18 @@ export interface LogRepository<Item> extends ListRepository<Item> {
   readLatest(minCount: number): Promise<{ items: Item[]; hasOlder: boolean }>;
   /**
    * Calls `visitMonth` for each stored month, newest first, until it returns false. It yields to the
-   * event loop between months.
+   * event loop between months. With `isCandidate`, a month has only the records that pass.
    */
-  forEachMonth(visitMonth: (items: Item[], month: string) => boolean | void): Promise<void>;
+  forEachMonth(
+    visitMonth: (items: Item[], month: string) => boolean | void,
+    isCandidate?: RecordFilter,
+  ): Promise<void>;
 }
 
 /** The operations of a log from which `createLogReads` derives the others. */
 export interface MonthSource<Item> {
   listStoredMonths(): Promise<string[]>;
-  readMonths(months: string[]): Promise<Item[]>;
+  readMonths(months: string[], isCandidate?: RecordFilter): Promise<Item[]>;
 }
 
 type LogWrites<Item> = Omit<ListRepository<Item>, 'readAll'>;
@@ -36,10 +44,10 @@ export function createLogReads<Item extends { date: LocalDate }>({
   listStoredMonths,
   readMonths,
 }: MonthSource<Item>): Omit<LogRepository<Item>, keyof LogWrites<Item>> {
-  const forEachMonth: LogRepository<Item>['forEachMonth'] = async (visitMonth) => {
+  const forEachMonth: LogRepository<Item>['forEachMonth'] = async (visitMonth, isCandidate) => {
     const yieldIfDue = createTimeSlicer();
     for (const month of (await listStoredMonths()).reverse()) {
-      if (visitMonth(await readMonths([month]), month) === false) return;
+      if (visitMonth(await readMonths([month], isCandidate), month) === false) return;
       await yieldIfDue();
     }
   };
@@ -48,9 +56,9 @@ export function createLogReads<Item extends { date: LocalDate }>({
     listStoredMonths,
     forEachMonth,
     readMonth: (month) => readMonths([month]),
-    async readAll() {
+    async readAll(isCandidate) {
       const monthItems: Item[][] = [];
-      await forEachMonth((items) => void monthItems.unshift(items));
+      await forEachMonth((items) => void monthItems.unshift(items), isCandidate);
       return monthItems.flat();
     },
     async readLatest(minCount) {
@@ -82,8 +90,8 @@ export function createMonthShards<Item extends { date: LocalDate }>(
   return {
     listStoredMonths: async () =>
       (await database.listKeys(keyPrefix)).map((key) => key.slice(keyPrefix.length)),
-    readMonths: async (months) =>
-      (await Promise.all(months.map((month) => getShard(month).readAll()))).flat(),
+    readMonths: async (months, isCandidate) =>
+      (await Promise.all(months.map((month) => getShard(month).readAll(isCandidate)))).flat(),
     saveRecord: (item) => getShard(getMonth(item.date)).saveRecord(item),
     removeRecord: (item) => getShard(getMonth(item.date)).removeRecord(item),
     async mergeRecords(items, resolveConflict) {

@@ -69,13 +69,18 @@ export function createMovableLogRepository<Item extends { id: string; date: Loca
         const [move, months] = await Promise.all([journal.readValue(), shards.listStoredMonths()]);
         return move ? [...new Set([...months, getMonth(move.item.date)])].sort() : months;
       },
-      async readMonths(months) {
+      async readMonths(months, isCandidate) {
         await writeMutex.waitForUnlock();
         // These reads are queued together, so they precede every write of a later move.
-        const [move, items] = await Promise.all([journal.readValue(), shards.readMonths(months)]);
+        const [move, items] = await Promise.all([
+          journal.readValue(),
+          shards.readMonths(months, isCandidate),
+        ]);
         if (!move) return items;
         const otherItems = items.filter(({ id }) => id !== move.item.id);
-        return months.includes(getMonth(move.item.date)) ? [...otherItems, move.item] : otherItems;
+        const isIncluded =
+          months.includes(getMonth(move.item.date)) && isCandidate?.(move.item) !== false;
+        return isIncluded ? [...otherItems, move.item] : otherItems;
       },
     }),
     saveRecord: (item) => runWrite(() => shards.saveRecord(item)),

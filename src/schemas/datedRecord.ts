@@ -1,9 +1,12 @@
-import { z } from 'zod/v3';
+import { datetimeRegex, z } from 'zod/v3';
 
 /** A calendar date as YYYY-MM-DD. These strings sort chronologically. */
 export const localDateSchema = z.string().date();
 
 export const idSchema = z.string().min(1).max(64);
+
+/** `z.string().datetime()` would compile this pattern again for each value. */
+const INSTANT_PATTERN = datetimeRegex({ offset: true });
 
 /** Rewrites a space before the time, and an offset without a colon, in the form that `Date.parse` defines. */
 function normalizeInstant(text: string): string {
@@ -11,10 +14,12 @@ function normalizeInstant(text: string): string {
 }
 
 /** An ISO 8601 instant, in UTC or with an offset. Compare instants with `Date.parse`. */
-export const instantSchema = z
-  .string()
-  .transform(normalizeInstant)
-  .pipe(z.string().datetime({ offset: true }));
+export const instantSchema = z.string().transform((text, context) => {
+  const instant = normalizeInstant(text);
+  if (INSTANT_PATTERN.test(instant)) return instant;
+  context.addIssue({ code: 'invalid_string', validation: 'datetime' });
+  return z.NEVER;
+});
 
 /** Each save of a record that the user can edit sets `updatedAt`, by which a restore finds the newer. */
 export const editableRecordSchema = z.object({ updatedAt: instantSchema.optional() });

@@ -10,5 +10,8 @@ export function createTextSchema(maxLength: number): z.ZodType<string> {
   return z
     .string()
     .min(1)
-    .refine((text) => countCharacters(text) <= maxLength, `text exceeds maxLength ${maxLength}`);
+    .refine(
+      (text) => text.length <= maxLength || countCharacters(text) <= maxLength,
+      `text exceeds maxLength ${maxLength}`,
+    );
 }

@@ -97,18 +97,16 @@ export function createDiaryReads(
       return screeners.readRange(firstDate, lastDate);
     },
     async searchEntries({ filter, minCount, signal, onProgress }) {
-      const isMatch = createEntryMatcher(filter);
       let entries: MoodEntry[] = [];
       let hasOlder = false;
-      await moodEntries.forEachMonth((monthEntries) => {
+      await moodEntries.forEachMonth((matches) => {
         hasOlder = entries.length >= minCount;
         if (hasOlder || signal.aborted) return false;
-        const matches = monthEntries.filter(isMatch);
         if (matches.length === 0) return true;
         entries = [...entries, ...sortNewestFirst(matches)];
         onProgress(entries);
         return true;
-      });
+      }, createEntryMatcher(filter));
       return { entries, hasOlder };
     },
   };

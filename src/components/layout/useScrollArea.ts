@@ -1,8 +1,8 @@
-import { type RefObject, useContext, useEffect, useState } from 'react';
+import { type RefObject, useCallback, useContext, useState } from 'react';
 import type { ScrollViewProps, View } from 'react-native';
 
 import { LastTapContext } from '../../hooks/useDoubleTapFilter';
-import { useIsScreenFocused } from '../../hooks/useIsActive';
+import { useEffectOnFocus } from '../../hooks/useIsActive';
 import type { ScrollArea } from '../../hooks/useScrollToView';
 import { createScrollController } from './scrollController';
 
@@ -28,13 +28,17 @@ interface ScrollAreaBinding {
 /** Connects a scroll view to a scroll controller. Only the first `scrollToOffset` is used. */
 export function useScrollArea(scrollToOffset: (offset: number) => void): ScrollAreaBinding {
   const lastTapRef = useContext(LastTapContext);
-  const isFocused = useIsScreenFocused();
   const [hasContentBelow, setHasContentBelow] = useState(false);
   const [controller] = useState(() =>
     createScrollController({ lastTapRef, scrollToOffset, setHasContentBelow }),
   );
 
-  useEffect(() => controller.setScreenFocus(isFocused), [controller, isFocused]);
+  useEffectOnFocus(
+    useCallback(() => {
+      controller.setScreenFocus(true);
+      return () => controller.setScreenFocus(false);
+    }, [controller]),
+  );
 
   return {
     area: controller,

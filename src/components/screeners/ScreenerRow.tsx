@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAppearance } from '../../hooks/useAppearance';
@@ -13,7 +13,11 @@ import { joinLabels } from '../ui/joinLabels';
 import { describeScreener } from './describeScreener';
 import { SCREENER_ICONS } from './screenerIcons';
 
-export function ScreenerRow({ screener }: { screener: Screener }): ReactElement {
+export const ScreenerRow = memo(function ScreenerRow({
+  screener,
+}: {
+  screener: Screener;
+}): ReactElement {
   const navigation = useNavigation();
   const { isLargeText } = useAppearance();
   const { caption, total, band, guidanceHint } = describeScreener(screener);
@@ -39,4 +43,4 @@ export function ScreenerRow({ screener }: { screener: Screener }): ReactElement 
       {!isLargeText && <Icon icon={ChevronRight} color="textMuted" size={20} />}
     </TouchableCard>
   );
-}
+});

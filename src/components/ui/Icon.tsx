@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ColorToken } from '../../constants/designTokens';
@@ -12,11 +12,15 @@ interface IconProps {
 }
 
 /** Icons are hidden from screen readers, so each needs an adjacent text or a labelled parent. */
-export function Icon({ icon: Glyph, color = 'text', size = 22 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'text',
+  size = 22,
+}: IconProps): ReactElement {
   const colors = useColors();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} />
     </View>
   );
-}
+});

@@ -1,4 +1,3 @@
-import type { MoodEntry } from '../../schemas/moodEntry';
 import { containsTerms, listSearchTerms } from '../common/searchTerms';
 import { foldText } from '../common/text';
 
@@ -11,13 +10,19 @@ export interface EntryFilter {
   tagIds: readonly string[];
 }
 
-/** Returns a test for the entries that pass `filter`. An empty filter passes every entry with a note. */
-export function createEntryMatcher({ query, tagIds }: EntryFilter): (entry: MoodEntry) => boolean {
+/**
+ * Returns a test for the stored entries that pass the filter. It accepts an entry that has not been
+ * validated. An empty filter passes every entry with a note.
+ */
+export function createEntryMatcher({ query, tagIds }: EntryFilter): (entry: unknown) => boolean {
   const terms = listSearchTerms(query);
   return (entry) => {
-    if (!tagIds.every((tagId) => entry.tagIds?.includes(tagId))) return false;
-    if (terms.length === 0) return tagIds.length > 0 || entry.note !== undefined;
-    return entry.note !== undefined && containsTerms(entry.note, terms);
+    if (typeof entry !== 'object' || entry === null) return false;
+    const entryTagIds = 'tagIds' in entry && Array.isArray(entry.tagIds) ? entry.tagIds : [];
+    const note = 'note' in entry && typeof entry.note === 'string' ? entry.note : null;
+    if (!tagIds.every((tagId) => entryTagIds.includes(tagId))) return false;
+    if (terms.length === 0) return tagIds.length > 0 || note !== null;
+    return note !== null && containsTerms(note, terms);
   };
 }
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { getNoteExcerpt } from '../../../domain/diary/noteSearch';
@@ -20,7 +20,7 @@ import { EntryMark } from './EntryMark';
 const EXCERPT_MAX_LINE_COUNT = 12;
 
 /** Shows an excerpt of the note around `query`, unless the note has a crisis signal. */
-export function SearchResultCard({
+export const SearchResultCard = memo(function SearchResultCard({
   entry,
   query,
 }: {
@@ -70,4 +70,4 @@ export function SearchResultCard({
       )}
     </TouchableCard>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { PatternAnalysis } from '../../../domain/diary/patterns';
 import { findTags } from '../../../domain/diary/tags';
@@ -12,7 +12,11 @@ import { SectionHeading } from '../../ui/SectionHeading';
 import { getTagIcon } from '../tags/tagIcons';
 
 /** The number of days with each tag. A tag opens the entries that have it. */
-export function TagCounts({ analysis }: { analysis: PatternAnalysis }): ReactElement {
+export const TagCounts = memo(function TagCounts({
+  analysis,
+}: {
+  analysis: PatternAnalysis;
+}): ReactElement {
   const navigation = useNavigation();
   const tags = useDiaryTagStore((state) => state.tags);
   const title = translate('diary.patterns.countsTitle');
@@ -41,4 +45,4 @@ export function TagCounts({ analysis }: { analysis: PatternAnalysis }): ReactEle
       </AppText>
     </>
   );
-}
+});

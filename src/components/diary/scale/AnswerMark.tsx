@@ -1,6 +1,6 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ScaleAnswer, ScaleName } from '../../../schemas/moodEntry';
@@ -16,7 +16,11 @@ interface AnswerMarkProps {
 }
 
 /** The picture of an answer, centred in a box of height `size`. It is decorative. */
-export function AnswerMark({ scale, answer, size }: AnswerMarkProps): ReactElement {
+export const AnswerMark = memo(function AnswerMark({
+  scale,
+  answer,
+  size,
+}: AnswerMarkProps): ReactElement {
   function renderPicture(): ReactElement {
     if (answer === undefined)
       return <Icon icon={NotebookPen} color="textMuted" size={size * 0.7} />;
@@ -30,4 +34,4 @@ export function AnswerMark({ scale, answer, size }: AnswerMarkProps): ReactEleme
       {renderPicture()}
     </View>
   );
-}
+});
