@@ -1,5 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 
+import { keepIfEqual } from '../domain/common/keepIfEqual';
 import { type LoadStatus, useLoadOnFocus } from './useLoadOnFocus';
 
 /**
@@ -16,7 +17,7 @@ export function useQuery<Value>(readValue: () => Promise<Value>): {
     useCallback(async () => {
       const readNumber = ++readCountRef.current;
       const result = await readValue();
-      if (readNumber === readCountRef.current) setValue(result);
+      if (readNumber === readCountRef.current) setValue((current) => keepIfEqual(current, result));
     }, [readValue]),
   );
   return { value: status === 'ready' ? value : null, status };

@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { createAboutMeStore } from '../stores/aboutMeStore';
 import { createCommunicationCardStore } from '../stores/communicationCardStore';
@@ -34,11 +35,12 @@ export const StoresContext = createContext<Stores | null>(null);
 
 type StoreHook<State> = <Selected>(selector: (state: State) => Selected) => Selected;
 
+/** The hook renders its caller again only when the selected value, or one of its fields, changes. */
 function createStoreHook<State>(createStore: StoreFactory<State>): StoreHook<State> {
   return function useSelectedState(selector) {
     const stores = useContext(StoresContext);
     if (!stores) throw new Error(`The store of ${createStore.name} was read outside StoresContext`);
-    return useStore(stores.getStore(createStore), selector);
+    return useStore(stores.getStore(createStore), useShallow(selector));
   };
 }
 

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
 
+import { keepIfEqual } from '../domain/common/keepIfEqual';
 import type { Conversation } from '../schemas/conversation';
 import type { StoreContext } from './storeContext';
 
@@ -28,12 +29,13 @@ export function createConversationStore({
   const writeMutex = new Mutex();
   const getEditTime = ({ updatedAt }: Conversation): number => Date.parse(updatedAt ?? '') || 0;
 
-  async function readConversations(): Promise<Conversation[]> {
-    const conversations = await repository.readAll();
-    return conversations.sort((first, second) => getEditTime(second) - getEditTime(first));
-  }
-
   return createStore((set, get) => {
+    async function readConversations(): Promise<Conversation[]> {
+      const conversations = await repository.readAll();
+      conversations.sort((first, second) => getEditTime(second) - getEditTime(first));
+      return keepIfEqual(get().conversations, conversations);
+    }
+
     const getOtherConversations = (id: string): Conversation[] =>
       get().conversations.filter((conversation) => conversation.id !== id);
 

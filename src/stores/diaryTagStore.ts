@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { keepIfEqual } from '../domain/common/keepIfEqual';
 import { listTags } from '../domain/diary/tags';
 import type { DiaryTag } from '../schemas/diaryTag';
 import type { StoreContext } from './storeContext';
@@ -17,7 +18,10 @@ export function createDiaryTagStore({
 }: StoreContext): StoreApi<DiaryTagState> {
   return createStore((set) => ({
     tags: listTags([]),
-    loadTags: async () => set({ tags: listTags(await repositories.diaryTags.readAll()) }),
+    async loadTags() {
+      const storedTags = listTags(await repositories.diaryTags.readAll());
+      set(({ tags }) => ({ tags: keepIfEqual(tags, storedTags) }));
+    },
     async saveTag(tag) {
       const record = { ...tag, updatedAt: services.clock.getNow().toISOString() };
       await repositories.diaryTags.saveRecord(record);

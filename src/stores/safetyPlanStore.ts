@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { keepIfEqual } from '../domain/common/keepIfEqual';
 import { buildSafetyPlanHtml } from '../documents/safetyPlan/buildSafetyPlanHtml';
 import { upsertById } from '../domain/common/upsertById';
 import { EMPTY_PLAN, type PlanContent } from '../domain/safetyPlan/safetyPlan';
@@ -36,7 +37,10 @@ export function createSafetyPlanStore({
 
     return {
       plan: EMPTY_PLAN,
-      loadPlan: async () => set({ plan: (await safetyPlan.readValue()) ?? EMPTY_PLAN }),
+      async loadPlan() {
+        const storedPlan = (await safetyPlan.readValue()) ?? EMPTY_PLAN;
+        set(({ plan }) => ({ plan: keepIfEqual(plan, storedPlan) }));
+      },
       saveItems: (partId, items) => updatePlan(() => ({ [partId]: items })),
       saveContact: (contact) =>
         updatePlan(({ contacts }) => ({ contacts: upsertById(contacts, contact) })),
