@@ -94,7 +94,7 @@ export function defineList<Item extends { id: string }>({
           getShard: () => name,
           createAccess(database) {
             const { readAll, mergeRecords } = createListRepository(database, name, options);
-            return { listShards: async () => [name], readShard: () => readAll(), mergeRecords };
+            return { listShards: async () => [name], readShard: readAll, mergeRecords };
           },
         },
         section,

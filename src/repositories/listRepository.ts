@@ -12,13 +12,17 @@ export type RecordFilter = (record: unknown) => boolean;
 
 /** Records under one key. An invalid record is skipped by reads and kept by writes. */
 export interface ListRepository<Item> {
-  /** With `isCandidate`, it validates and returns only the records that pass. */
-  readAll(isCandidate?: RecordFilter): Promise<Item[]>;
+  readAll(): Promise<Item[]>;
   /** Appends `item`, or replaces the record that has its identity. */
   saveRecord(item: Item): Promise<void>;
   /** Appends the new `items` in one write. By default the stored record takes precedence. */
   mergeRecords(items: readonly Item[], resolveConflict?: ConflictResolver<Item>): Promise<void>;
   removeRecord(item: Item): Promise<void>;
+}
+
+export interface FilterableListRepository<Item> extends ListRepository<Item> {
+  /** With `isCandidate`, it validates and returns only the records that pass. */
+  readRecords(isCandidate?: RecordFilter): Promise<Item[]>;
 }
 
 export interface ListOptions<Item> {
@@ -36,7 +40,7 @@ export function createListRepository<Item>(
   database: Database,
   key: string,
   { schema, identityField, maxCount }: ListOptions<Item>,
-): ListRepository<Item> {
+): FilterableListRepository<Item> {
   function getIdentity(record: unknown): unknown {
     return (record as Partial<Item> | null)?.[identityField];
   }
@@ -66,17 +70,20 @@ export function createListRepository<Item>(
     });
   }
 
+  async function readRecords(isCandidate?: RecordFilter): Promise<Item[]> {
+    const stored = (await database.readValue(key, storedListSchema)) ?? [];
+    const records = isCandidate ? stored.filter(isCandidate) : stored;
+    const items = records.flatMap((record) => {
+      const result = schema.safeParse(record);
+      return result.success ? [result.data] : [];
+    });
+    if (items.length < records.length) database.reportProblem('damaged');
+    return items;
+  }
+
   return {
-    async readAll(isCandidate) {
-      const stored = (await database.readValue(key, storedListSchema)) ?? [];
-      const records = isCandidate ? stored.filter(isCandidate) : stored;
-      const items = records.flatMap((record) => {
-        const result = schema.safeParse(record);
-        return result.success ? [result.data] : [];
-      });
-      if (items.length < records.length) database.reportProblem('damaged');
-      return items;
-    },
+    readRecords,
+    readAll: () => readRecords(),
     saveRecord: (item) => mergeRecords([item], (_stored, incoming) => incoming),
     mergeRecords,
     async removeRecord(item) {

@@ -5,6 +5,7 @@ import type { LocalDate } from '../schemas/datedRecord';
 import type { Database } from './database';
 import {
   createListRepository,
+  type FilterableListRepository,
   type ListOptions,
   type ListRepository,
   type RecordFilter,
@@ -56,9 +57,9 @@ export function createLogReads<Item extends { date: LocalDate }>({
     listStoredMonths,
     forEachMonth,
     readMonth: (month) => readMonths([month]),
-    async readAll(isCandidate) {
+    async readAll() {
       const monthItems: Item[][] = [];
-      await forEachMonth((items) => void monthItems.unshift(items), isCandidate);
+      await forEachMonth((items) => void monthItems.unshift(items));
       return monthItems.flat();
     },
     async readLatest(minCount) {
@@ -83,7 +84,7 @@ export function createMonthShards<Item extends { date: LocalDate }>(
 ): MonthSource<Item> & LogWrites<Item> {
   const keyPrefix = `${name}:`;
 
-  function getShard(month: string): ListRepository<Item> {
+  function getShard(month: string): FilterableListRepository<Item> {
     return createListRepository(database, keyPrefix + month, options);
   }
 
@@ -91,7 +92,7 @@ export function createMonthShards<Item extends { date: LocalDate }>(
     listStoredMonths: async () =>
       (await database.listKeys(keyPrefix)).map((key) => key.slice(keyPrefix.length)),
     readMonths: async (months, isCandidate) =>
-      (await Promise.all(months.map((month) => getShard(month).readAll(isCandidate)))).flat(),
+      (await Promise.all(months.map((month) => getShard(month).readRecords(isCandidate)))).flat(),
     saveRecord: (item) => getShard(getMonth(item.date)).saveRecord(item),
     removeRecord: (item) => getShard(getMonth(item.date)).removeRecord(item),
     async mergeRecords(items, resolveConflict) {
