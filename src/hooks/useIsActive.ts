@@ -9,7 +9,7 @@ export function useIsForeground(): boolean {
 }
 
 interface FocusSource {
-  subscribe(handleChange: () => void): () => void;
+  subscribeToFocus(handleChange: () => void): () => void;
   isFocused(): boolean;
 }
 
@@ -18,7 +18,7 @@ function useFocusSource(): FocusSource {
   const navigation = useContext(NavigationContext);
   return useMemo(
     () => ({
-      subscribe(handleChange) {
+      subscribeToFocus(handleChange) {
         const unsubscribeFocus = navigation?.addListener('focus', handleChange);
         const unsubscribeBlur = navigation?.addListener('blur', handleChange);
         return () => {
@@ -34,8 +34,8 @@ function useFocusSource(): FocusSource {
 
 /** The caller renders again in the task of the navigation, so a screen uses `useEffectOnFocus`. */
 export function useIsScreenFocused(): boolean {
-  const { subscribe, isFocused } = useFocusSource();
-  return useSyncExternalStore(subscribe, isFocused);
+  const { subscribeToFocus, isFocused } = useFocusSource();
+  return useSyncExternalStore(subscribeToFocus, isFocused);
 }
 
 /**
@@ -43,7 +43,7 @@ export function useIsScreenFocused(): boolean {
  * cleanup on blur. A change of focus does not render the caller.
  */
 export function useEffectOnFocus(runEffect: () => () => void, repeatKey?: number): void {
-  const { subscribe, isFocused } = useFocusSource();
+  const { subscribeToFocus, isFocused } = useFocusSource();
   useEffect(() => {
     let cleanUp: (() => void) | undefined;
     function applyFocus(): void {
@@ -55,12 +55,12 @@ export function useEffectOnFocus(runEffect: () => () => void, repeatKey?: number
       }
     }
     applyFocus();
-    const unsubscribe = subscribe(applyFocus);
+    const unsubscribe = subscribeToFocus(applyFocus);
     return () => {
       unsubscribe();
       cleanUp?.();
     };
-  }, [isFocused, repeatKey, runEffect, subscribe]);
+  }, [isFocused, repeatKey, runEffect, subscribeToFocus]);
 }
 
 /** Returns whether the user can see this screen. A covered screen stays mounted. */
