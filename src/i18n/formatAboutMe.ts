@@ -44,7 +44,7 @@ export function getAboutMeContent(aboutMe: AboutMe): AboutMeContent | null {
 /** Returns Sobre mim as plain text, one line for each part. */
 export function describeAboutMe(aboutMe: AboutMe): string {
   const content = getAboutMeContent(aboutMe);
-  if (!content) return translate('aboutMe.unfilled');
+  if (!content) return '';
   return [
     content.lead,
     ...content.fields.map(({ label, value }) => `${label}: ${value}`),

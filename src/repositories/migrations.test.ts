@@ -1,13 +1,15 @@
 import { createFakeStorage } from '../../dev/fakes/fakeStorage';
 import { readExportedData } from '../../test/exportAndRestore';
 import exportFixture from '../../test/fixtures/export-v1.json';
+import exportFixtureV2 from '../../test/fixtures/export-v2.json';
 import storedFixture from '../../test/fixtures/stored-data-v1.json';
+import storedFixtureV2 from '../../test/fixtures/stored-data-v2.json';
 import { addDays, getMonth } from '../domain/common/dates';
 import { groupBy } from '../domain/common/groupBy';
 import { createRepositories } from './createRepositories';
 import { parseExportFile } from './exportFile';
 import { FORMAT_VERSION, migrateData } from './migrations';
-import { restoreSections, validateSections } from './restore';
+import { restoreSections, reviewSections, validateSections } from './restore';
 
 const LOG_NAMES = ['moodEntries', 'screeners', 'selfChecks', 'practiceLogs', 'dailyMissions'];
 
@@ -83,6 +85,50 @@ describe('the format 1 stored-data fixture', () => {
       ([, text]) => JSON.parse(text).version === FORMAT_VERSION,
     );
     expect(migratedEntries.map(([key]) => key)).toEqual(['aolado:settings']);
+  });
+});
+
+describe('the format 2 fixtures', () => {
+  const localKindNames = Object.keys(storedFixtureV2)
+    .map((key) => key.split(':')[1])
+    .filter((name) => name !== 'pendingMove' && !(name in exportFixtureV2.data));
+
+  it('export from storage as the data of the file', async () => {
+    const { repositories, problems } = openStoredValues(storedFixtureV2);
+
+    expect(await readExportedData(repositories)).toMatchObject(exportFixtureV2.data);
+    expect(problems).toEqual([]);
+  });
+
+  it('restore whole from the file', async () => {
+    const { repositories } = openStoredValues({});
+    const file = await parseExportFile(JSON.stringify(exportFixtureV2));
+
+    await restoreSections(repositories, await validateSections(file), { isFirstRun: true });
+
+    expect(await readExportedData(repositories)).toMatchObject(exportFixtureV2.data);
+  });
+
+  it('have nothing to restore over the data that the file was made from', async () => {
+    const { repositories } = openStoredValues(storedFixtureV2);
+    const sections = await validateSections(exportFixtureV2);
+
+    const reviews = await reviewSections(repositories, sections, { isFirstRun: false });
+
+    expect(reviews.map(({ name }) => name)).toEqual(Object.keys(exportFixtureV2.data));
+    expect(
+      reviews.filter(
+        ({ counts: { identical, ...others } }) => !identical || Object.values(others).some(Boolean),
+      ),
+    ).toEqual([]);
+  });
+
+  it.each(localKindNames)('open %s, which an export omits', async (name) => {
+    const repository = openStoredValues(storedFixtureV2).repositories[name];
+
+    expect(await (repository.readValue ?? repository.readAll)()).toEqual(
+      storedFixtureV2[`aolado:${name}`].data,
+    );
   });
 });
 

@@ -4,6 +4,7 @@ import { CONVERSATION_MAX_COUNT } from '../constants/conversationLimits';
 import { GALLERY_PHOTO_MAX_COUNT } from '../constants/limits';
 import { getScriptTexts } from '../domain/conversations/script';
 import { createPhraseId } from '../domain/practice/phrases';
+import { isPlanEmpty } from '../domain/safetyPlan/safetyPlan';
 import { rescoreScreener } from '../domain/screeners/screeners';
 import { deriveTopThemes } from '../domain/selfCheck/selfCheck';
 import {
@@ -91,6 +92,7 @@ export const RECORD_KINDS = {
       label: 'safetyPlan.title',
       mergeRule: keepPreferred,
       describeValue: describeSafetyPlan,
+      isEmpty: isPlanEmpty,
     },
   }),
 
@@ -142,7 +144,7 @@ export const RECORD_KINDS = {
       label: 'aboutMe.title',
       mergeRule: keepPreferred,
       describeValue: describeAboutMe,
-      isPlaceholder: (stored) => getAboutMeContent(stored) === null,
+      isEmpty: (aboutMe) => getAboutMeContent(aboutMe) === null,
     },
   }),
   agenda: defineValue({

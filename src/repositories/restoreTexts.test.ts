@@ -4,6 +4,7 @@ import { restoreUserData } from '../../dev/seeds/userData';
 import { createEmptyRepositories } from '../../test/exportAndRestore';
 import exportFixture from '../../test/fixtures/export-v1.json';
 import { EMPTY_PLAN } from '../domain/safetyPlan/safetyPlan';
+import { EMPTY_ABOUT_ME } from '../schemas/aboutMe';
 
 const [moodEntry] = exportFixture.data.moodEntries;
 const [savedPhrase] = exportFixture.data.savedPhrases;
@@ -95,10 +96,13 @@ it.each([
   );
 });
 
-it('does not offer an emptied safety plan in place of a filled one', async () => {
+it.each([
+  ['safetyPlan', EMPTY_PLAN, { coping: ['Usar o abafador'] }],
+  ['aboutMe', EMPTY_ABOUT_ME, { allergies: 'Amendoim' }],
+])('does not offer an emptied %s in place of a filled one', async (name, emptyValue, fields) => {
   const { results } = await restoreOverPhone(
-    { safetyPlan: { ...EMPTY_PLAN, coping: ['Usar o abafador'] } },
-    { safetyPlan: EMPTY_PLAN },
+    { [name]: { ...emptyValue, ...fields } },
+    { [name]: emptyValue },
   );
 
   expect(results).toEqual([]);

@@ -35,6 +35,22 @@ describe('the size of a month', () => {
     expect(getMonthByteCount()).toBeLessThanOrEqual(16_000);
   });
 
+  it.each([
+    [146, undefined],
+    [93, ['meeting']],
+    [83, ['meeting', 'badSleep', 'headache']],
+  ])('is at most 16 KB with %d entries that have the tags %j', async (entryCount, tagIds) => {
+    const { saveEntry, getMonthByteCount } = openStore();
+
+    for (let index = 0; index < entryCount; index += 1) {
+      const entry = { ...createMoodEntry(0, 3, 3), id: String(index).padStart(12, '0') };
+      await saveEntry(entry);
+      if (tagIds) await saveEntry({ ...entry, tagIds }, entry);
+    }
+
+    expect(getMonthByteCount()).toBeLessThanOrEqual(16_000);
+  });
+
   it('stays clear of the Android limit with five notes of four-byte characters a day', async () => {
     const { repositories, getMonthByteCount } = openStore();
     const note = '🐕'.repeat(NOTE_MAX_LENGTH);

@@ -9,7 +9,6 @@ export const aboutMe = {
     included: 'O texto começa com “Sou autista”.',
     excluded: 'O app não coloca essa palavra no texto.',
   },
-  unfilled: 'Não preenchido',
   statementCount: { zero: 'Nenhuma frase', one: '1 frase', other: '%{count} frases' },
   details: {
     title: 'Meus dados',

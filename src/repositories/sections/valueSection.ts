@@ -12,6 +12,8 @@ export interface ValueSectionOptions<Value> {
    * that differ. With null there is no choice, and `mergeRule` prefers the phone's value.
    */
   describeValue: ((value: Value) => string) | null;
+  /** Returns whether `value` holds nothing, so that it counts as unset on either side. */
+  isEmpty?(value: Value): boolean;
   /** Returns whether `stored` is a default that the user did not choose, so `incoming` is new. */
   isPlaceholder?(stored: Value, incoming: Value): boolean;
   /** The fields that stay on the phone, with the values that they have after a restore. */
@@ -24,15 +26,21 @@ export interface ValueAccess<Value> {
   writeValue(value: Value): Promise<unknown>;
 }
 
-/** Returns true for null, and for an array or object that contains only empty values. */
-function isEmptyValue(value: unknown): boolean {
-  return value === null || (typeof value === 'object' && Object.values(value).every(isEmptyValue));
+function hasNoMembers(value: unknown): boolean {
+  return value === null || (typeof value === 'object' && Object.keys(value).length === 0);
 }
 
 export function createValueSection<Value>(
   schema: Schema<Value>,
   createAccess: (database: Database) => ValueAccess<Value>,
-  { label, mergeRule, describeValue, isPlaceholder, localFields }: ValueSectionOptions<Value>,
+  {
+    label,
+    mergeRule,
+    describeValue,
+    isEmpty = hasNoMembers,
+    isPlaceholder,
+    localFields,
+  }: ValueSectionOptions<Value>,
 ): Section {
   /** Keeps `preferred` when the merged value exceeds a limit of `schema`. */
   function mergeValues(preferred: Value, other: Value): Value {
@@ -63,7 +71,7 @@ export function createValueSection<Value>(
       exceededLimit: null,
     };
     const isUnset = (value: Value): boolean =>
-      !isEqual(value, incoming) && (isEmptyValue(value) || !!isPlaceholder?.(value, incoming));
+      !isEqual(value, incoming) && (isEmpty(value) || !!isPlaceholder?.(value, incoming));
     if (stored === null || isUnset(stored)) {
       return {
         ...plan,
@@ -118,9 +126,7 @@ export function createValueSection<Value>(
           incoming = schema.parse(localFields ? Object.assign({}, data, localFields) : data);
         },
         planMerge: async (database, isFirstRun) =>
-          incoming === null || isEmptyValue(incoming)
-            ? null
-            : planMerge(database, incoming, isFirstRun),
+          incoming === null || isEmpty(incoming) ? null : planMerge(database, incoming, isFirstRun),
       };
     },
   };

@@ -238,6 +238,7 @@ it('prints the total that the answers of a restored PHQ-9 give', async () => {
   await pressControl('Restaurar');
   screen.unmount();
   await renderApp({ services, route: { name: 'Report' } });
+  await pressControl('Ver o resumo');
 
   await pressControl('Criar PDF');
 
