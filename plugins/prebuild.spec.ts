@@ -15,7 +15,7 @@ const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets/images', 'plugins']
 const ANDROID_MAIN = 'android/app/src/main';
 const IOS_APP = 'ios/AoLado';
 
-/** docs/release.md gives the reason for each. */
+/** docs/release.md explains why each permission is needed. */
 const ALLOWED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_NETWORK_STATE',
   'android.permission.DETECT_SCREEN_CAPTURE',

@@ -18,7 +18,7 @@ import { createSessionStore } from './stores/sessionStore';
 
 export interface AppProps {
   services: AppServices;
-  /** The screens to open with. The default is Home, or the welcome on first run. */
+  /** Sets the initial navigation state. The default is Home, or Welcome on first run. */
   initialState?: InitialState;
 }
 
@@ -34,11 +34,13 @@ interface Restart {
   initialState?: InitialState;
 }
 
-/** Reports a failed deletion, and keeps Crisis open if the user opened it during the deletion. */
+/**
+ * Returns the navigation state after a deletion: DeleteAll if it failed, and Crisis if it was open.
+ */
 function createRestartState({ status }: LocalDeletionResult, isCrisisOpen: boolean): InitialState {
   return {
     routes: [
-      // The navigator drops the one of Welcome and Tabs that it does not have.
+      // The navigator registers either Welcome or Tabs, and ignores the other route.
       { name: 'Welcome' },
       { name: 'Tabs' },
       ...(status === 'localFailed' ? [{ name: 'DeleteAll' }] : []),
@@ -77,7 +79,7 @@ export function App({ services, initialState }: AppProps): ReactElement {
   );
 }
 
-/** Owns the stores. "Delete all" replaces the session, and with it everything in memory. */
+/** Creates the stores. "Delete all" remounts this component, which discards all in-memory state. */
 function Session({
   services,
   initialState,

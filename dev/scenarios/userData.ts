@@ -18,7 +18,7 @@ function offerHistory(context: AppContext): void {
   offerFile(context, generateHistory(120));
 }
 
-/** Seeds the phone, and offers a later file from another phone on which some texts differ. */
+/** Seeds storage, and sets the picked file to a later export in which some texts differ. */
 async function offerChangedHistory(context: AppContext): Promise<void> {
   const history = await seedHistory(context.repositories, 30);
   const firstEntries = history.moodEntries?.slice(0, 1) ?? [];

@@ -39,5 +39,5 @@ export const LONG_WORD_MAX_FONT_SIZE = 28;
 /** Added to each `lineHeightRatio` when the wide line spacing is on. */
 export const WIDE_LINE_SPACING_RATIO = 0.3;
 
-/** From this text scale on, rows stack and decoration is hidden. */
+/** From this text scale, rows stack vertically and decorative icons are hidden. */
 export const LARGE_TEXT_SCALE = 1.4;

@@ -58,7 +58,8 @@ export function RootNavigator({ initialState, navigationRef }: RootNavigatorProp
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
-          // Android's fade shows the light window behind two dark screens.
+          // Android's fade transition would show the light window background between two dark
+          // screens.
           animation: isMotionReduced || Platform.OS === 'android' ? 'none' : 'fade',
           animationDuration: FADE_DURATION_MS,
         }}

@@ -14,7 +14,7 @@ import {
 const KEY_PREFIX = 'aolado:';
 export const DAMAGED_KEY_PREFIX = 'damaged:';
 
-/** Why a read returned less than the phone holds. */
+/** Identifies why a read omitted stored data. */
 export type ReadProblem = 'read_failed' | 'damaged' | 'newer_format';
 
 type WriteGuard = (key: string) => Promise<boolean>;
@@ -32,12 +32,17 @@ export class Database {
     private readonly shared: SharedState = { mutexesByKey: new Map(), canWrite: async () => true },
   ) {}
 
-  /** Returns this database, with the same queues, reporting its read problems to `reportProblem`. */
+  /**
+   * Returns a database that shares this one's mutexes and reports read problems to `reportProblem`.
+   */
   createView(reportProblem: (problem: ReadProblem) => void): Database {
     return new Database(this.storage, reportProblem, this.shared);
   }
 
-  /** Returns the queue of `key`. A name that is not a key can serialize work on several keys. */
+  /**
+   * Returns the mutex of `key`. A name that is not a storage key can serialize work on several
+   * keys.
+   */
   getMutex(key: string): Mutex {
     const mutex = this.shared.mutexesByKey.get(key) ?? new Mutex();
     this.shared.mutexesByKey.set(key, mutex);
@@ -101,7 +106,9 @@ export class Database {
     });
   }
 
-  /** From now on, a write rejects with `closed` unless `canWrite` resolves to true for its key. */
+  /**
+   * After this call, a write rejects with `closed` unless `canWrite` resolves to true for its key.
+   */
   setWriteGuard(canWrite: WriteGuard): void {
     this.shared.canWrite = canWrite;
   }

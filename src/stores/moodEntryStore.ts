@@ -7,16 +7,16 @@ import type { MoodEntry, ScaleName } from '../schemas/moodEntry';
 import { createDiaryReads, type DiaryReads } from './diaryReads';
 import type { StoreContext } from './storeContext';
 
-/** What Diário shows. A null `date` means that no day of `month` is selected. */
+/** Holds the month and date selected in Diário. A null `date` means that no day is selected. */
 export interface DiarySelection {
   month: string;
   date: LocalDate | null;
 }
 
 export interface MoodEntryState extends DiaryReads {
-  /** Null follows the current day. */
+  /** Null selects the current day. */
   selection: DiarySelection | null;
-  /** The scale that the month and the year draw. */
+  /** The month and year views display this scale. */
   scale: ScaleName;
   /** The entry of the latest `saveEntry` or `removeEntry` that succeeded. */
   lastChangedEntry: MoodEntry | null;

@@ -9,7 +9,7 @@ import type { StoreContext } from './storeContext';
 
 /** One run through a screener. It is kept in memory, so that leaving the screen loses nothing. */
 export interface ScreenerAttempt {
-  /** During a correction they differ from `result.answers`, until the next `submitAttempt`. */
+  /** During a correction, these differ from `result.answers` until the next `submitAttempt`. */
   answers: readonly number[];
   /** The instant of the first answer, or of the user's choice to keep stale answers. */
   startedAt?: Date;
@@ -31,9 +31,9 @@ export interface ScreenerState {
   /** Scores the attempt and starts its write. A failure is reported in `saveError`. */
   submitAttempt(type: ScreenerType): void;
   resetAttempt(type: ScreenerType): void;
-  /** Keeps stale answers, which then count as given now. */
+  /** Sets `startedAt` to the current time, so that the answers are no longer stale. */
   renewAttempt(type: ScreenerType): void;
-  /** Returns to the answers of the attempt's result. */
+  /** Resets `answers` to those of the attempt's `result`. */
   discardCorrection(type: ScreenerType): void;
   /** Resets the attempt if its result is stored and no correction is pending. */
   closeAttempt(type: ScreenerType): void;
@@ -107,7 +107,8 @@ export function createScreenerStore({
       async removeScreener(screener) {
         const { result, storedResult, saveError } = get().attempts[screener.type];
         const isOpenAttempt = result?.id === screener.id;
-        // A result that no write has stored can be discarded while storage still fails.
+        // A result that was never stored is discarded without a write, so that this works while
+        // storage fails.
         const isMemoryOnly = isOpenAttempt && saveError && !storedResult;
         if (!isMemoryOnly) await repositories.screeners.removeRecord(screener);
         if (isOpenAttempt) get().resetAttempt(screener.type);

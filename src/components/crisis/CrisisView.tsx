@@ -28,20 +28,20 @@ import { InPersonCard } from './InPersonCard';
 import { ShowCardRow } from './ShowCardRow';
 import { WriteToContactRow } from './WriteToContactRow';
 
-/** Why the app, and not the user, opened Crisis: a PHQ-9 answer, a PHQ-9 total or typed text. */
+/** Identifies what opened Crisis automatically: a PHQ-9 answer, a PHQ-9 total or typed text. */
 export type CrisisReason = ScreenerCrisisReason | 'text' | 'unsavedText';
 
 export interface CrisisViewProps {
   reason?: CrisisReason;
-  /** The person to write to or call. Without one, the message is for anyone. */
+  /** The recipient of the message and the call. Without it, the message goes to the share sheet. */
   contact?: PlanContact;
-  /** It is absent outside the navigator, where neither the plan nor the cards can open. */
+  /** Is undefined outside the navigator, where neither the plan nor the cards can open. */
   onOpenPlan?(): void;
   onBreathe(): void;
   onClose(): void;
 }
 
-/** Needs no storage, network or navigator. */
+/** Renders Crisis without depending on storage, the network or the navigator. */
 export function CrisisView({
   reason,
   contact,
@@ -49,7 +49,8 @@ export function CrisisView({
   onBreathe,
   onClose,
 }: CrisisViewProps): ReactElement {
-  // With a `reason`, the user did not expect this screen and can still be tapping the previous one.
+  // With a `reason`, Crisis opened automatically, so a tap meant for the previous screen must not
+  // close it.
   const closeAfterMountDelay = useMountDelay(onClose);
   const explanation = reason && translate(`crisis.reason.${reason}`);
   useAnnouncement(explanation);

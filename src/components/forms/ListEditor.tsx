@@ -22,9 +22,9 @@ const NEW_ITEM = '';
 export interface ListProps<Item> {
   /** The accessible name of the list. */
   label: string;
-  /** Unique in the app. It keys the text that is typed and not yet added. */
+  /** Keys the draft of the open item, so it must be unique in the app. */
   draftId: string;
-  /** Their texts are distinct. */
+  /** `getText` must return a distinct text for each item. */
   items: readonly Item[];
   /** May return the promise of a write. Its rejection is shown, and typed text is kept. */
   onChange(items: Item[]): unknown;
@@ -39,7 +39,7 @@ export interface ListItemFormProps<Item> {
   draftId: string;
   /** The item to rewrite, or undefined for a new one. */
   item: Item | undefined;
-  /** Returns the refusal of a duplicate `text` or of a full list. */
+  /** Returns an error message when `text` is a duplicate or the list is full. */
   findError(text: string): string | undefined;
   onSubmit(item: Item): Promise<void>;
   onClose(): void;

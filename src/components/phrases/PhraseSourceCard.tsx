@@ -16,7 +16,9 @@ interface PhraseSourceCardProps {
   responseText?: string;
 }
 
-/** The scene and the response that a phrase comes from. A sensitive scene stays behind its notice. */
+/**
+ * Shows the scene and the response from which a phrase was saved, unless the scene is sensitive.
+ */
 export function PhraseSourceCard({
   situation,
   optionIndex,

@@ -16,8 +16,8 @@ import { SaveErrorNotice } from '../storage/SaveErrorNotice';
 import { TextLink } from '../ui/TextLink';
 
 /**
- * Saves `source` as a phrase. It goes inside `ActionRow`. It is not a toggle, because a second tap
- * would remove the phrase together with the user's rewrite.
+ * Saves `source` as a phrase. Render it inside an `ActionRow`. It is not a toggle, because a second
+ * tap would remove the phrase together with its `customText`.
  */
 export function SavePhraseButton({ source }: { source: PhraseSource }): ReactElement {
   const navigation = useNavigation();

@@ -7,7 +7,7 @@ import { AppText } from '../ui/AppText';
 
 interface PartHeadingProps {
   partId: PlanPartId;
-  /** Without it, the heading is the smaller one of a list of parts. */
+  /** Without it, the heading uses the smaller style of the whole-plan view. */
   description?: string;
 }
 

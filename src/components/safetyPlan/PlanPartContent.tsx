@@ -25,7 +25,7 @@ interface PlanPartContentProps {
   content: PlanContent;
 }
 
-/** The contacts and items of one part in use. An empty step shows general items instead. */
+/** Shows the contacts and items of the part `partId`. An empty step shows `GENERAL_PLAN_ITEMS`. */
 export function PlanPartContent({ partId, content }: PlanPartContentProps): ReactElement {
   const navigation = useNavigation();
   const contacts = content.contacts.filter(({ stepId }) => stepId === partId);

@@ -33,7 +33,7 @@ interface LinkRowProps {
   subtitle?: string;
 }
 
-/** A row of Ajustes that opens `routeName`. */
+/** Renders a row of the settings screen that opens `routeName`. */
 export function LinkRow({ routeName, tone, subtitle }: LinkRowProps): ReactElement {
   const navigation = useNavigation();
   return (

@@ -10,7 +10,7 @@ interface SettingSwitchProps {
   subtitle?: string;
 }
 
-/** A row of a `RowGroup` that stores the setting `name` at once. */
+/** Renders a `RowGroup` switch that saves the setting `name` on each change. */
 export function SettingSwitch({ name, title, subtitle }: SettingSwitchProps): ReactElement {
   const { settings, updateSettings } = useSettingsStore((state) => state);
   return (

@@ -40,14 +40,14 @@ function getHeadingName(results: SectionResult[]): 'all' | 'some' | 'none' {
   return results.some(isPartlyLeftOut) ? 'some' : 'all';
 }
 
-/** Says what the restore did with each section. */
+/** Summarizes the result of the restore for each section. */
 export function RestoreResult({ outcome, isFirstRun }: RestoreResultProps): ReactElement {
   const { results, isReminderLeftOff } = outcome;
   const navigation = useNavigation();
   const enterApp = useSessionStore((state) => state.enterApp);
   const heading = translate(`userData.restore.doneHeading.${getHeadingName(results)}`);
   useAnnouncement(heading);
-  // The restore has completed first run, so Back must not return to the welcome.
+  // The restore has completed first run, so Back must not return to the Welcome screen.
   useBackInterceptor(isFirstRun, enterApp);
 
   function openHome(): void {

@@ -9,12 +9,14 @@ import {
 import { addDays } from '../common/dates';
 import { getTimestampOnDate } from './entryTimestamp';
 
-/** Until this time after the latest tap, another tap corrects the entry without a question. */
+/** Within this time of the latest tap, another tap corrects the entry without a confirmation. */
 const CORRECTION_TIMEOUT_MS = 60_000;
 /** After this time a tap starts a new check-in, so it cannot complete or change an old one. */
 export const CHECK_IN_TIMEOUT_MS = 10 * 60_000;
 
-/** A change that storage must receive. `removed` deletes `entry`, and the other kinds save it. */
+/**
+ * Describes a pending storage operation. `removed` deletes `entry`, and the other kinds save it.
+ */
 export interface CheckInWrite {
   kind: 'saved' | 'corrected' | 'restored' | 'removed';
   entry: MoodEntry;
@@ -22,9 +24,9 @@ export interface CheckInWrite {
 
 /** The two-tap flow that creates one mood entry. */
 export interface CheckInState {
-  /** The taps that are not part of an entry yet. */
+  /** Holds the selected answers until both scales are answered and an entry exists. */
   answers: ScaleAnswers;
-  /** The user chose "Ontem" for the entry that does not exist yet. */
+  /** True when the user selected "Ontem" before the entry was created. */
   isYesterday: boolean;
   /** The past day to which the user adds entries. Null means the current day. */
   pastDate: LocalDate | null;
@@ -64,7 +66,9 @@ export function createCheckIn(pastDate: LocalDate | null): CheckInState {
   };
 }
 
-/** Returns whether the user must say if the latest taps are a new entry or a correction. */
+/**
+ * Returns whether the user must choose between creating an entry and correcting the current one.
+ */
 export function isChoiceOpen({ answers, versions }: CheckInState): boolean {
   return versions.length > 0 && Object.keys(answers).length > 0;
 }

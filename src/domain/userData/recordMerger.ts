@@ -2,7 +2,7 @@ import type { RecordMergeRule } from './mergeRules';
 
 export interface RecordMergeOptions<Item> {
   mergeRule: RecordMergeRule<Item>;
-  /** Records with equal content keys are the same to the user, whatever their ids. */
+  /** Records with equal content keys are duplicates, even when their ids differ. */
   getContentKey?(item: Item): string;
   /** Records with equal match keys are versions of one record. It requires `getContentKey`. */
   getMatchKey?(item: Item): string;

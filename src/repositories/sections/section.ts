@@ -12,15 +12,15 @@ export type ProgressListener = (fraction: number) => void;
 export interface MergeCounts {
   added: number;
   identical: number;
-  /** Different, and the file's version replaces the phone's. */
+  /** Counts the differing records for which the file's version replaces the stored one. */
   replaced: number;
-  /** Different, and the phone's version stays. */
+  /** Counts the differing records for which the stored version is kept. */
   skipped: number;
-  /** Different, and both versions are stored. */
+  /** Counts the differing records for which both versions are stored. */
   duplicated: number;
 }
 
-/** What restoring one section would do. Making a plan writes nothing. */
+/** Describes what restoring one section would change. Creating it writes nothing. */
 export interface SectionPlan {
   counts: MergeCounts;
   /** The text of a single value in the file, or null for a list. */
@@ -38,7 +38,7 @@ export interface SectionPlan {
   replacedTexts: string[];
   /** Set when the phone's and the file's records together exceed what one key may hold. */
   exceededLimit: SectionLimit | null;
-  /** Every write is idempotent. */
+  /** Performs the planned writes, each of which is idempotent. */
   applyPlan(source: RestoreSource, reportProgress: ProgressListener): Promise<void>;
 }
 

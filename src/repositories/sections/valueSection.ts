@@ -16,7 +16,7 @@ export interface ValueSectionOptions<Value> {
   isEmpty?(value: Value): boolean;
   /** Returns whether `stored` is a default that the user did not choose, so `incoming` is new. */
   isPlaceholder?(stored: Value, incoming: Value): boolean;
-  /** The fields that stay on the phone, with the values that they have after a restore. */
+  /** These fields are never exported. A restore sets them to the values given here. */
   localFields?: Partial<Value>;
 }
 

@@ -25,14 +25,17 @@ function getNextLabel(nextPartId: PlanPartId | undefined): string {
   return translate(getStepNumber(nextPartId) ? 'safetyPlan.use.next' : 'safetyPlan.use.nextPart');
 }
 
-/** The plan in use. It never waits for storage: an unread plan shows the general items. */
+/**
+ * Displays the plan without waiting for storage. Until the read succeeds, it shows the general
+ * items.
+ */
 export function SafetyPlanScreen(): ReactElement {
   const navigation = useNavigation();
   const { loadStatus, ...content } = usePlanWithContacts();
   const [selectedPartId, setSelectedPartId] = useState<PlanPartId>('warningSigns');
   const [isWholePlanShown, setIsWholePlanShown] = useState(false);
   const partIds = listShownParts(content.plan);
-  // The editor can empty the optional part that is selected.
+  // The selected optional part is no longer shown after the editor removes its last item.
   const partId = partIds.includes(selectedPartId) ? selectedPartId : 'warningSigns';
   const partIndex = partIds.indexOf(partId);
   const nextPartId = partIds[partIndex + 1];

@@ -16,7 +16,7 @@ import { createDatedRecord } from '../../../stores/createDatedRecord';
 export interface CheckIn {
   state: CheckInState;
   dispatchAction(action: CheckInAction): void;
-  /** Returns the `now` of an action. */
+  /** Returns a new id and the current timestamp, for the `now` field of an action. */
   createCurrentRecord(): Required<DatedRecord>;
 }
 
