@@ -56,7 +56,7 @@ export function createFillerText(sample: string, length: number): string {
   return Array.from(sample.repeat(length)).slice(0, length).join('');
 }
 
-/** Returns a Sobre mim at every limit, whose texts repeat `sample`. */
+/** Returns an `AboutMe` value at every limit, whose texts repeat `sample`. */
 export function createLargestAboutMe(sample: string): AboutMe {
   const aboutMe = { ...EMPTY_ABOUT_ME, mentionsAutism: true };
   for (const field of ABOUT_ME_FIELDS)
@@ -70,7 +70,7 @@ export function createLargestAboutMe(sample: string): AboutMe {
   return aboutMe;
 }
 
-/** Returns the data of an empty year, with `fields` in place. */
+/** Returns the report data of an empty year, overridden by `fields`. */
 export function createReportData(fields: Partial<ReportData> = {}): ReportData {
   return {
     firstDate: '2026-01-12',
@@ -98,7 +98,7 @@ export function seedAboutMe(aboutMe: AboutMe): (context: AppContext) => Promise<
   return ({ repositories }) => repositories.aboutMe.updateValue(() => aboutMe);
 }
 
-/** Stores data for each part of the report, and chooses none. */
+/** Stores data for each part of the report, without changing the report options. */
 export async function seedConsultation(context: AppContext): Promise<void> {
   const { moodEntries, screeners, agenda } = context.repositories;
   await moodEntries.mergeRecords([...createTaggedEntries(90), ...NOTES]);

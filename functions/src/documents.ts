@@ -13,7 +13,7 @@ export interface FormerFriendSignal {
 /** The profile fields that are first written when a friendship ends. */
 export interface SignalLimitFields {
   formerFriendSignals?: FormerFriendSignal[];
-  /** A random value that stands for this user in the `formerFriendSignals` of other profiles. */
+  /** A random value that identifies this user in the `formerFriendSignals` of other profiles. */
   signalSalt?: string;
 }
 

@@ -8,7 +8,7 @@ import {
   type SearchIndex,
 } from '../../src/domain/search/searchIndex';
 
-/** What one occurrence of a stem in each field adds to its frequency, as in BM25F. */
+/** Each occurrence of a stem in a field adds that field's weight to its frequency, as in BM25F. */
 const FIELD_WEIGHTS = {
   title: 0.8,
   subject: 2,
@@ -24,7 +24,7 @@ const FIELDS = Object.keys(FIELD_WEIGHTS) as Field[];
 
 /** The frequency at which a stem has half of the greatest strength. */
 const SATURATION_FREQUENCY = 1.2;
-/** These fields are comma-separated phrases. Light words are indexed only in them. */
+/** These fields are comma-separated phrases. `LIGHT_WORDS` are indexed only in them. */
 const PHRASE_FIELDS: Field[] = ['title', 'subject', 'related'];
 const VOCABULARY_FIELDS: Field[] = [...PHRASE_FIELDS, 'labels', 'scene'];
 /** A stem keeps its weak postings only while it has few, to keep the index small. */

@@ -4,7 +4,7 @@ import type { SearchIndex } from '../domain/search/searchIndex';
 import type { SituationSummary, ThemeId } from '../schemas/content';
 import type { TemplateSummary } from '../schemas/conversationTemplate';
 
-/** For each kind of result: how many, the least share of the best score, and the least coverage. */
+/** Sets, for each kind of result, the maximum count, minimum score ratio and minimum coverage. */
 export const RESULT_LIMITS = {
   situation: { maxCount: 12, minScoreRatio: 0.4, minCoverage: 0 },
   template: { maxCount: 2, minScoreRatio: 0.65, minCoverage: 0.6 },
@@ -15,7 +15,7 @@ export interface ContentResults {
   situations: SituationSummary[];
   templates: TemplateSummary[];
   toolIds: string[];
-  /** A template matches better than every situation. */
+  /** True when a template scores higher than every situation. */
   isTemplateFirst: boolean;
 }
 

@@ -36,7 +36,7 @@ export function getPhraseContent(phrase: Phrase): PhraseContent {
   };
 }
 
-/** What a list shows of a phrase. */
+/** Holds the texts that a list row shows for a phrase. */
 export interface PhraseSummary {
   title: string;
   caption: string;

@@ -36,7 +36,9 @@ export interface DocumentPage {
   footer: readonly string[];
 }
 
-/** What a PDF says. `renderDocumentHtml` and `DocumentPreview` both draw it and add no words. */
+/**
+ * Holds the content of a PDF. `renderDocumentHtml` and `DocumentPreview` both render it unchanged.
+ */
 export interface DocumentModel {
   title: string;
   fileName: string;

@@ -1,6 +1,9 @@
 import { designTokens } from '../constants/designTokens';
 import { escapeHtml } from './markup';
 
+/** The width inside the padding of an A4 page in WebKit, in CSS pixels. Android's page is wider. */
+export const BODY_WIDTH = 648;
+
 export const PRINT_COLORS = designTokens.light;
 
 const { text, textMuted, primary } = PRINT_COLORS;

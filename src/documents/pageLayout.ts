@@ -1,10 +1,10 @@
 import type { Block, ProfileRow } from './documentModel';
+import { BODY_WIDTH } from './page';
 import { estimateLineCount } from './textMetrics';
 
 // All sizes are CSS pixels of an A4 page in WebKit, whose page is smaller than Android's. They
 // follow the rules in page.ts and blockStyles.ts.
 
-const BODY_WIDTH = 648;
 /** The height between the header with two fields and the longest footer. */
 const BODY_HEIGHT = 820;
 const FONT_SIZE = 13;

@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { detectCrisisText } from '../domain/crisis/crisisText';
-import { useAppearance } from './useAppearance';
+import { useOpenCrisis } from './useOpenCrisis';
 
 /**
  * Sets what submitting a crisis `statement` does. `confirm` opens Crisis and saves on the next
@@ -28,19 +26,13 @@ interface CrisisTextCheck extends CrisisTextState {
 
 /** Checks the free `texts` of a form for signs of crisis. It records nothing. */
 export function useCrisisText(texts: readonly string[], policy: CrisisPolicy): CrisisTextCheck {
-  const navigation = useNavigation();
-  const isDark = useAppearance().colorScheme === 'dark';
+  const openCrisis = useOpenCrisis();
   const [hasOpenedCrisis, setHasOpenedCrisis] = useState(false);
   const checkedText = useDeferredValue(policy === 'ignore' ? '' : texts.join('\n').trim());
   const hasSignal = useMemo(
     () => checkedText !== '' && detectCrisisText(checkedText) !== null,
     [checkedText],
   );
-
-  function openCrisis(reason?: 'text' | 'unsavedText'): void {
-    Keyboard.dismiss();
-    navigation.navigate('Crisis', { reason, isDark });
-  }
 
   return {
     hasSignal,

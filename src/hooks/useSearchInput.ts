@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { cleanText, findTextProblem } from '../domain/common/text';
 import { translate } from '../i18n/translate';
 
-const QUERY_MAX_LENGTH = 100;
+const FILTER_MAX_LENGTH = 100;
 
 interface SearchInput {
   /** The cleaned input. It is empty while `isTooLong`. */
@@ -27,9 +27,9 @@ const KEYBOARD_PROPS = {
 /** The state of a field that filters the user's own texts. The input is never stored. */
 export function useSearchInput(): SearchInput {
   const [input, setInput] = useState('');
-  const isTooLong = findTextProblem(input, QUERY_MAX_LENGTH) === 'tooLong';
+  const isTooLong = findTextProblem(input, FILTER_MAX_LENGTH) === 'tooLong';
   const error = isTooLong
-    ? translate('common.textProblem.tooLong', { maxLength: QUERY_MAX_LENGTH })
+    ? translate('common.textProblem.tooLong', { maxLength: FILTER_MAX_LENGTH })
     : undefined;
   return {
     query: isTooLong ? '' : cleanText(input),

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { createErrorLogger } from '../domain/common/logError';
 import type { KeyValueStorage } from '../services/keyValueStorage';
 import { StorageError } from './storageError';
 import {
@@ -154,7 +155,7 @@ export class Database {
     try {
       await this.storeText(key, text);
     } catch (error) {
-      await Promise.allSettled([this.storeText(key, previousText)]);
+      await this.storeText(key, previousText).catch(createErrorLogger('Undoing a rejected write'));
       throw error;
     }
   }

@@ -17,7 +17,7 @@ function createStatementsSchema(topic: AboutMeTopic): z.ZodType<string[]> {
   return z.array(createTextSchema(STATEMENT_MAX_LENGTH)).max(STATEMENT_MAX_COUNTS[topic]);
 }
 
-/** A checked statement is stored as its text, so a later release cannot change what it says. */
+/** A checked statement is stored as text, so that a later release cannot change its wording. */
 export const aboutMeSchema = z.object({
   name: createFieldSchema('name'),
   allergies: createFieldSchema('allergies'),

@@ -6,7 +6,10 @@ import type { StoreContext } from './storeContext';
 export interface AboutMeState {
   aboutMe: AboutMe;
   loadAboutMe(): Promise<void>;
-  /** `createPatch` receives the stored value, so that quick changes do not undo each other. */
+  /**
+   * `createPatch` receives the stored value, so that concurrent updates do not overwrite each
+   * other.
+   */
   updateAboutMe(createPatch: (aboutMe: AboutMe) => Partial<AboutMe>): Promise<void>;
 }
 

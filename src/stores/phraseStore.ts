@@ -25,8 +25,8 @@ export function createPhraseStore({ services, repositories }: StoreContext): Sto
   const { savedPhrases, ownPhrases, phraseOrder } = repositories;
 
   return createStore((set, get) => {
-    /** Replaces the phrase that has the id of `phrase`, or lists `phrase` first. */
-    function showPhrase(phrase: Phrase): void {
+    /** Replaces the phrase that has the id of `phrase`, or prepends `phrase`. */
+    function upsertPhrase(phrase: Phrase): void {
       const { phrases } = get();
       set({
         phrases: phrases.some(({ id }) => id === phrase.id)
@@ -55,13 +55,13 @@ export function createPhraseStore({ services, repositories }: StoreContext): Sto
         const updatedAt = services.clock.getNow().toISOString();
         const phrase = { ...record, id, customText, updatedAt };
         await ownPhrases.saveRecord(phrase);
-        showPhrase(phrase);
+        upsertPhrase(phrase);
       },
       async rewritePhrase(phrase, customText) {
         const updatedAt = services.clock.getNow().toISOString();
         const rewritten = { ...phrase, customText, updatedAt };
         await savedPhrases.saveRecord(rewritten);
-        showPhrase(rewritten);
+        upsertPhrase(rewritten);
       },
       async movePhrase(fromIndex, toIndex) {
         const phrases = moveItem(get().phrases, fromIndex, toIndex);

@@ -13,7 +13,10 @@ export interface ReportState {
   /** The items of "Quero falar sobre". */
   agenda: readonly string[];
   loadOptions(): Promise<void>;
-  /** `createPatch` receives the stored options, so that quick changes do not undo each other. */
+  /**
+   * `createPatch` receives the stored options, so that concurrent updates do not overwrite each
+   * other.
+   */
   updateOptions(createPatch: (options: ReportOptions) => Partial<ReportOptions>): Promise<void>;
   loadAgenda(): Promise<void>;
   saveAgenda(agenda: string[]): Promise<void>;

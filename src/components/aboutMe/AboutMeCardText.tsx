@@ -5,7 +5,7 @@ import type { AboutMeContent } from '../../i18n/formatAboutMe';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 
-/** Sobre mim in text that another person can read at arm's length. */
+/** Renders the content of "Sobre mim" in large text, for another person to read. */
 export function AboutMeCardText({ lead, fields, topics }: AboutMeContent): ReactElement {
   const sections = [...fields.map((field) => ({ ...field, items: [field.value] })), ...topics];
   return (

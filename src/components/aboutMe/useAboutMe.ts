@@ -2,8 +2,8 @@ import { type LoadStatus, useLoadOnFocus } from '../../hooks/useLoadOnFocus';
 import { useAboutMeStore } from '../../hooks/useStores';
 import type { AboutMeState } from '../../stores/aboutMeStore';
 
-/** Returns the store of Sobre mim, and loads it each time that the screen gains focus. */
-export function useAboutMe(): AboutMeState & { status: LoadStatus } {
+/** Returns the `aboutMe` store, and loads it each time the screen gains focus. */
+export function useAboutMe(): AboutMeState & { loadStatus: LoadStatus } {
   const state = useAboutMeStore((current) => current);
-  return { ...state, status: useLoadOnFocus(state.loadAboutMe) };
+  return { ...state, loadStatus: useLoadOnFocus(state.loadAboutMe) };
 }

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 
 import type { ListedCard } from '../../domain/cards/pinnedCards';
-import { useAction } from '../../hooks/useAction';
 import { useCommunicationCardStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
-import { SaveErrorNotice } from '../storage/SaveErrorNotice';
-import { CheckboxRow } from '../ui/CheckboxRow';
+import { StoredCheckboxRow } from '../storage/StoredCheckboxRow';
 
 interface PinnedCardCheckboxProps {
   card: ListedCard;
@@ -15,22 +13,17 @@ interface PinnedCardCheckboxProps {
 
 export function PinnedCardCheckbox({ card, pinnedIndex }: PinnedCardCheckboxProps): ReactElement {
   const setCardPinned = useCommunicationCardStore((state) => state.setCardPinned);
-  const save = useAction((isPinned: boolean) => setCardPinned(card.id, isPinned));
   const isPinned = pinnedIndex >= 0;
   return (
-    <>
-      <CheckboxRow
-        title={card.text === undefined ? translate(`cards.builtIn.${card.id}.label`) : card.text}
-        subtitle={
-          isPinned
-            ? translate('cards.pinned.position', { position: pinnedIndex + 1 })
-            : translate('cards.pinned.defaultPosition')
-        }
-        isChecked={isPinned}
-        onChange={save.runAction}
-      />
-
-      <SaveErrorNotice error={save.error} />
-    </>
+    <StoredCheckboxRow
+      title={card.text === undefined ? translate(`cards.builtIn.${card.id}.label`) : card.text}
+      subtitle={
+        isPinned
+          ? translate('cards.pinned.position', { position: pinnedIndex + 1 })
+          : translate('cards.pinned.defaultPosition')
+      }
+      isChecked={isPinned}
+      onSave={(isChecked) => setCardPinned(card.id, isChecked)}
+    />
   );
 }

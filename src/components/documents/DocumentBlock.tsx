@@ -29,7 +29,7 @@ function BulletList({ items }: { items: readonly string[] }): ReactElement {
   );
 }
 
-/** A table row as lines of text, because five columns do not fit a phone. */
+/** Renders a table row as lines of text, because five columns do not fit the window's width. */
 function StackedRow({ cells, flag }: TableRow): ReactElement {
   return (
     <View className="border-t border-border py-2">
@@ -56,7 +56,7 @@ function ProfileSection({ label, items, style }: ProfileRow): ReactElement {
   );
 }
 
-/** Draws on the screen the block that `renderDocumentHtml` prints. */
+/** Renders on screen the same `block` that `renderDocumentHtml` prints. */
 export function DocumentBlock({ block }: { block: Block }): ReactElement {
   switch (block.type) {
     case 'heading':

@@ -48,13 +48,13 @@ function PageCard({ title, fields, blocks, footer }: DocumentPage): ReactElement
 interface DocumentPreviewProps extends PropsWithChildren {
   /** Null while it loads, and when there is nothing to print. */
   document: DocumentModel | null;
-  status: LoadStatus;
+  loadStatus: LoadStatus;
 }
 
 /** A screen that shows `document`, and shares that same object as a PDF. `children` precede it. */
 export function DocumentPreview({
   document,
-  status,
+  loadStatus,
   children,
 }: DocumentPreviewProps): ReactElement {
   const { files } = useServices();
@@ -82,7 +82,7 @@ export function DocumentPreview({
         )
       }
     >
-      <LoadGate status={status}>
+      <LoadGate status={loadStatus}>
         {children}
         {document && (
           <FactRow

@@ -30,7 +30,7 @@ export interface ListProps<Item> {
   onChange(items: Item[]): unknown;
   suggestions?: readonly Item[];
   maxCount: number;
-  /** Replaces the refusal of a full list, for a limit that it shares with other items. */
+  /** Replaces the default message for a full list. Use it when other items share the limit. */
   fullMessage?: string;
   isReorderable?: boolean;
 }
@@ -84,10 +84,10 @@ export function ListEditor<Item>({
   }
   const change = useAction(saveItems);
 
-  function runUnlessFull(add: () => unknown): void {
+  function runUnlessFull(addItem: () => unknown): void {
     setOutcome(isFull ? { type: 'full' } : null);
     if (isFull) setRefusalCount(refusalCount + 1);
-    else add();
+    else addItem();
   }
 
   function insertItem(item: Item, index = items.length): void {

@@ -8,7 +8,7 @@ import { useLockStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import { Notice } from '../ui/Notice';
 
-/** Offers the lock, once for each installation. It does not belong beside crisis guidance. */
+/** Offers the lock, once for each installation. Do not render it next to crisis guidance. */
 export function LockOffer(): ReactElement | null {
   const navigation = useNavigation();
   const claimOffer = useLockStore((state) => state.claimOffer);

@@ -13,7 +13,8 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { BiometricUnlock } from './BiometricUnlock';
 import { PinChallenge } from './PinChallenge';
-import { ResetControl, ResetWaitNotice } from './ResetControl';
+import { ResetControl } from './ResetControl';
+import { ResetWaitNotice } from './ResetWaitNotice';
 
 function SupportButtons(): ReactElement {
   const navigation = useNavigation();

@@ -43,7 +43,10 @@ function PinEntry({ hint, onVerified }: PinChallengeProps): ReactElement {
   );
 }
 
-/** Asks for the stored PIN. During a retry delay, the time of its end replaces the keypad. */
+/**
+ * Asks for the stored PIN. During a retry delay, it shows the delay's end time instead of the
+ * keypad.
+ */
 export function PinChallenge(props: PinChallengeProps): ReactElement {
   const retryTimeMs = useLockStore(selectRetryTimeMs);
   return retryTimeMs === null ? <PinEntry {...props} /> : <RetryDelay retryTimeMs={retryTimeMs} />;

@@ -17,12 +17,15 @@ const DIGIT_ROWS = [
 interface PinPadProps {
   title: string;
   hint: string;
-  /** The reason why the last submitted PIN was refused. The next key hides it. */
+  /** Explains why the last submitted PIN was rejected. The next key press hides it. */
   error?: string;
   onSubmit(pin: string): void;
 }
 
-/** The app's own keypad: a system keyboard would cover the SOS buttons and could store the PIN. */
+/**
+ * Renders a numeric keypad, because a system keyboard would cover the SOS buttons and could store
+ * the PIN.
+ */
 export function PinPad({ title, hint, error, onSubmit }: PinPadProps): ReactElement {
   const [pin, setPin] = useState('');
   const [lengthError, setLengthError] = useState<string>();

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import Maximize from 'lucide-react-native/icons/maximize';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { useAction } from '../../hooks/useAction';
-import { useServices } from '../../hooks/useServices';
 import { translate } from '../../i18n/translate';
+import { useTextSharing } from '../sharing/useTextSharing';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -23,13 +22,7 @@ interface PhrasePartCardProps {
 /** Shows exactly the text that its buttons copy and open in full screen. */
 export function PhrasePartCard({ text, partLabel }: PhrasePartCardProps): ReactElement {
   const navigation = useNavigation();
-  const { textSharing } = useServices();
-  const [isCopied, setIsCopied] = useState(false);
-  const copy = useAction(async () => {
-    setIsCopied(false);
-    await textSharing.copyText(text);
-    setIsCopied(true);
-  });
+  const sharing = useTextSharing();
   const copyLabel = translate('common.sharing.copy');
   const showLabel = translate('phrases.show');
 
@@ -47,7 +40,7 @@ export function PhrasePartCard({ text, partLabel }: PhrasePartCardProps): ReactE
           icon={Copy}
           label={copyLabel}
           accessibleName={joinLabels(copyLabel, partLabel)}
-          onPress={copy.runAction}
+          onPress={() => sharing.copyText(text)}
         />
         <Button
           icon={Maximize}
@@ -56,8 +49,8 @@ export function PhrasePartCard({ text, partLabel }: PhrasePartCardProps): ReactE
           onPress={() => navigation.navigate('CardDisplay', { text })}
         />
       </ButtonRow>
-      {isCopied && <StatusLine message={translate('common.sharing.copied')} />}
-      {copy.error && <Notice message={translate('phrases.copyFailed')} />}
+      {sharing.copiedText === text && <StatusLine message={translate('common.sharing.copied')} />}
+      {sharing.hasFailed && <Notice message={translate('phrases.copyFailed')} />}
     </Card>
   );
 }

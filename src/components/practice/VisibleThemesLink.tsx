@@ -5,7 +5,9 @@ import type { ReactElement } from 'react';
 import { translate } from '../../i18n/translate';
 import { Button } from '../ui/Button';
 
-/** Its label does not say whether a theme is hidden. */
+/**
+ * Opens `VisibleThemes`. Its label is constant, so it does not reveal whether a theme is hidden.
+ */
 export function VisibleThemesLink(): ReactElement {
   const navigation = useNavigation();
   return (

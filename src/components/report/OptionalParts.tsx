@@ -12,7 +12,7 @@ import { TextLink } from '../ui/TextLink';
 import { ReportSwitch } from './ReportSwitch';
 import type { Report } from './useReport';
 
-/** The parts that are excluded until the user chooses them, with the links to their editors. */
+/** Lists the report parts that are off by default, with links to their editors. */
 export function OptionalParts({ data, options }: Report): ReactElement {
   const navigation = useNavigation();
   const hasAboutMe = getAboutMeContent(data.aboutMe) !== null;

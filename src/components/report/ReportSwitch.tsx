@@ -7,7 +7,7 @@ import { StoredSwitchRow } from '../storage/StoredSwitchRow';
 
 interface ReportSwitchProps {
   name: ReportSwitchName;
-  /** Says what the part prints. */
+  /** Describes what the part prints. */
   subtitle: string;
 }
 

@@ -13,11 +13,11 @@ export interface Report {
 }
 
 /** Loads the stored options and their data. During a change of period, `data` is the previous one's. */
-export function useReport(): { report: Report | null; status: LoadStatus } {
+export function useReport(): { report: Report | null; loadStatus: LoadStatus } {
   const today = useToday();
   const { options, loadOptions, readData } = useReportStore((state) => state);
   const { period, patterns = false } = options ?? {};
-  const { value: data, status } = useQuery(
+  const { value: data, loadStatus } = useQuery(
     useCallback(async () => {
       await loadOptions();
       // The first load of the options sets `period`, which runs this query again.
@@ -25,5 +25,5 @@ export function useReport(): { report: Report | null; status: LoadStatus } {
     }, [loadOptions, readData, period, patterns, today]),
   );
   const report = data && options && { data, options };
-  return { report, status: status === 'ready' && !report ? 'loading' : status };
+  return { report, loadStatus: loadStatus === 'ready' && !report ? 'loading' : loadStatus };
 }

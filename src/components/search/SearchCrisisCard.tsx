@@ -8,7 +8,10 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 
-/** Stands above the results of a query that states a crisis. Its button stays above the keyboard. */
+/**
+ * Precedes the results of a query that is a crisis `statement`. Its button stays above the
+ * keyboard.
+ */
 export function SearchCrisisCard({ onOpenCrisis }: { onOpenCrisis(): void }): ReactElement {
   const title = translate('crisis.title');
   const crisisLine = translate('search.crisis.number', { number: CRISIS_LINE_NUMBER });

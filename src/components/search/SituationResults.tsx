@@ -10,7 +10,7 @@ import { RowGroup } from '../ui/RowGroup';
 import { TextLink } from '../ui/TextLink';
 import { ResultHeading } from './ResultHeading';
 
-/** A keystroke renders only this many rows, which is more than fit above the keyboard. */
+/** Only this many rows render on each keystroke. That is more than fit above the keyboard. */
 const INITIAL_ROW_COUNT = 4;
 
 interface SituationResultsProps {
@@ -24,7 +24,7 @@ function haveSameSituations(first: SituationResultsProps, second: SituationResul
   );
 }
 
-/** The best situations with their filters, and a link that shows the rest. */
+/** Renders the best-matching situations with their filters, and a link that shows the rest. */
 export const SituationResults = memo(function SituationResults({
   situations,
 }: SituationResultsProps): ReactElement {

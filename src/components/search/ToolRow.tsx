@@ -5,7 +5,7 @@ import { translate } from '../../i18n/translate';
 import { ListRow } from '../ui/ListRow';
 import { type ToolId, TOOLS } from './tools';
 
-/** Opens a part of the app. It goes inside `RowGroup`. */
+/** Opens the screen of `toolId`. Render it inside a `RowGroup`. */
 export const ToolRow = memo(function ToolRow({ toolId }: { toolId: ToolId }): ReactElement {
   const navigation = useNavigation();
   const { icon, openTool } = TOOLS[toolId];

@@ -15,7 +15,9 @@ interface StoredCheckboxRowProps {
   onSave(isChecked: boolean): Promise<void>;
 }
 
-/** A checkbox whose change is written at once. A refusal or a failed write is shown below it. */
+/**
+ * Renders a checkbox that calls `onSave` on each change, with `limitMessage` or the error below it.
+ */
 export function StoredCheckboxRow({
   limitMessage,
   onSave,

@@ -64,7 +64,7 @@ export function canBuildReport(data: ReportData, options: ReportOptions): boolea
   return hasAboutMe || hasReportContent(data, options);
 }
 
-/** Sobre mim has the last page to itself, so that it can be handed to another person. */
+/** "Sobre mim" is printed alone on the last page, so that it can be handed to another person. */
 export function buildReport(
   data: ReportData,
   options: ReportOptions,

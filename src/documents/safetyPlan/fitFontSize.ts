@@ -1,8 +1,8 @@
+import { BODY_WIDTH } from '../page';
 import { estimateLineCount } from '../textMetrics';
 
-/** The printable area of A4 in WebKit, which is smaller than Android's, without header and footer. */
+/** The printable height of A4 in WebKit, which is smaller than Android's, without header and footer. */
 const BODY_HEIGHT = 830;
-const BODY_WIDTH = 648;
 
 /** Widths in ems. */
 export const TITLE_WIDTH = 12;

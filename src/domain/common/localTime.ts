@@ -19,7 +19,7 @@ export function splitLocalTime(time: LocalTime): ClockTime {
   return { hour: Number(time.slice(0, 2)), minute: Number(time.slice(3)) };
 }
 
-export function getLocalTime(instant: Date): LocalTime {
+function getLocalTime(instant: Date): LocalTime {
   return joinLocalTime({ hour: instant.getHours(), minute: instant.getMinutes() });
 }
 

@@ -5,9 +5,9 @@ import { getScriptTexts } from '../conversations/script';
 import { getStem, isLightStem, listContentWords } from './portuguese';
 
 const RESULT_MAX_COUNT = 3;
-/** What a query word counts for when only the script has it. In the title or a blank, it is 1. */
+/** A query word scores this much in the script, and 1 in the title or a blank. */
 const SCRIPT_WORD_SCORE = 0.5;
-/** The least mean score of the query's words. */
+/** A conversation matches when the mean score of the query's words reaches this value. */
 const MIN_SCORE = 0.5;
 
 /** One of the user's conversations, with its texts in lower case and without accents. */

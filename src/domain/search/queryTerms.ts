@@ -5,7 +5,7 @@ import { findCompletions, findCorrections, PREFIX_MIN_LENGTH } from './spelling'
 export const QUERY_MAX_LENGTH = 300;
 const TERM_MAX_COUNT = 16;
 
-/** The weight of a stem that stands in for the typed word, whose own stem has the weight 1. */
+/** Weights the stems that substitute for the typed word. The word's own stem has the weight 1. */
 const STEM_WEIGHTS = { synonym: 0.85, correction: 0.8, completion: 0.8, extension: 0.3 };
 const LIGHT_WORD_WEIGHT = 0.55;
 
@@ -16,8 +16,8 @@ export interface QueryTerm {
   weightsByStem: Map<string, number>;
 }
 
-/** Returns the weight of each indexed word that `word` can be. The last word may be unfinished. */
-function listReadings(index: SearchIndex, word: string, isLast: boolean): [string, number][] {
+/** Returns the weight of each indexed word that can match `word`. The last word may be a prefix. */
+function listCandidateWords(index: SearchIndex, word: string, isLast: boolean): [string, number][] {
   const weighWords = (words: string[], weight: number): [string, number][] => [
     [word, 1],
     ...words.map((candidate): [string, number] => [candidate, weight]),
@@ -50,7 +50,11 @@ export function parseQuery(index: SearchIndex, query: string): QueryTerm[] {
       }
     };
 
-    for (const [reading, weight] of listReadings(index, word, position === words.length - 1)) {
+    for (const [reading, weight] of listCandidateWords(
+      index,
+      word,
+      position === words.length - 1,
+    )) {
       const readingStem = getStem(reading);
       addStems([readingStem], weight);
       addStems(findSynonyms(index, readingStem), weight * STEM_WEIGHTS.synonym);

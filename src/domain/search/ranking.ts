@@ -18,7 +18,7 @@ const PHRASE_WEIGHT = 0.35;
 const PAIR_WEIGHT = 0.15;
 /** Scales the score that a situation gets from its theme. */
 const THEME_WEIGHT = 0.4;
-/** What a light word adds to the length of a phrase. */
+/** Each of the `LIGHT_WORDS` adds this much to the length of a phrase. */
 const LIGHT_WORD_LENGTH = 0.5;
 /** Scales a sensitive situation, unless the query has a word of its subject. */
 const SENSITIVE_WEIGHT = 0.4;
@@ -36,7 +36,7 @@ interface WeighedTerm extends QueryTerm {
   frequency: number;
 }
 
-/** The query term that a stem can stand for. */
+/** Links a stem to the query term that it matches. */
 interface StemMatch {
   termIndex: number;
   stemWeight: number;
@@ -99,7 +99,7 @@ function scorePhrases(phrases: string, matchesByStem: Map<string, StemMatch>): n
   return PHRASE_WEIGHT * bestPhraseScore + PAIR_WEIGHT * sumValues(Object.values(pairScores));
 }
 
-/** Divides the weight of each term among the themes that use it: `chefe` points to `work`. */
+/** Divides each term's weight among the themes that contain it, so that `chefe` favours `work`. */
 function scoreThemes(index: SearchIndex, terms: WeighedTerm[]): Map<ThemeId, number> {
   const scores = new Map<ThemeId, number>();
   for (const { postings, weight, frequency } of terms) {

@@ -13,7 +13,7 @@ export interface SearchIndex {
   vocabulary: string;
 }
 
-/** What a row of the results shows, so that a search loads no other content. */
+/** Holds the fields that a result row shows, so that a search loads no other content. */
 export type DocumentSummary =
   | ({ kind: 'situation' } & SituationSummary)
   | ({ kind: 'template' } & TemplateSummary)

@@ -52,7 +52,7 @@ export function deriveTopThemes(selfCheck: SelfCheck): SelfCheck {
   return { ...selfCheck, topThemes: selectTopThemes(selfCheck) };
 }
 
-/** Returns whether a wrong clock dated `selfCheck` after `now`. */
+/** Returns whether `selfCheck` is dated after `now`, which a wrong device clock can cause. */
 export function isFutureSelfCheck({ at }: SelfCheck, now: Date): boolean {
   return Date.parse(at) - now.getTime() > CLOCK_TOLERANCE_MS;
 }

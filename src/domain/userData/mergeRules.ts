@@ -8,7 +8,8 @@ export type RecordMergeRule<Item> = (stored: Item, incoming: Item) => Resolution
 /** Combines two versions of a single value. `preferred` wins wherever only one can be kept. */
 export type ValueMergeRule<Value> = (preferred: Value, other: Value) => Value;
 
-function getEditTime({ updatedAt }: EditableRecord): number {
+/** Returns `updatedAt` in milliseconds, or 0 for a record that was never edited. */
+export function getEditTime({ updatedAt }: EditableRecord): number {
   return updatedAt ? Date.parse(updatedAt) : 0;
 }
 

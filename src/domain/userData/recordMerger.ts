@@ -33,7 +33,7 @@ function createCopyId(item: object): string {
 export class RecordMerger<Item extends object> {
   private readonly itemsByIdentity = new Map<unknown, Item>();
   private readonly storedByMatchKey = new Map<string, Item>();
-  /** Omits the records that the file replaces, because their content does not stay. */
+  /** Omits the records that the file replaces, because the restore overwrites their content. */
   private readonly storedContentKeys = new Set<string>();
   private readonly incomingContentKeys: ReadonlySet<string>;
 

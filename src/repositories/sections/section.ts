@@ -29,7 +29,7 @@ export interface SectionPlan {
   choice: {
     phoneText: string;
     defaultSource: RestoreSource;
-    /** Choosing the phone's value still takes from the file the parts that it lacks. */
+    /** When true, selecting the stored value still fills its empty parts from the file. */
     isPhoneValueCompleted: boolean;
   } | null;
   /** The user's texts in the file that the restore does not store. */

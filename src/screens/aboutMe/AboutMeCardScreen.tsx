@@ -19,7 +19,7 @@ import { translate } from '../../i18n/translate';
 /** Shows Sobre mim to another person. It is read-only, and links to the editor. */
 export function AboutMeCardScreen(): ReactElement {
   const navigation = useNavigation();
-  const { aboutMe, status } = useAboutMe();
+  const { aboutMe, loadStatus } = useAboutMe();
   const content = getAboutMeContent(aboutMe);
   useKeepAwake();
 
@@ -27,10 +27,10 @@ export function AboutMeCardScreen(): ReactElement {
     navigation.navigate('AboutMe', { isDark: true }, { pop: true });
   }
 
-  if (status !== 'ready' || !content) {
+  if (loadStatus !== 'ready' || !content) {
     return (
       <Screen>
-        <LoadGate status={status}>
+        <LoadGate status={loadStatus}>
           <ReadProblemNotice />
           <EmptyState
             icon={UserRound}

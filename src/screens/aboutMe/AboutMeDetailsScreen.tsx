@@ -30,7 +30,7 @@ function getRules(field: AboutMeField): TextRules {
 
 export function AboutMeDetailsScreen(): ReactElement {
   const { closeScreen } = useRouteActions();
-  const { aboutMe, updateAboutMe, status } = useAboutMe();
+  const { aboutMe, updateAboutMe, loadStatus } = useAboutMe();
   const { name, allergies, medication, contact } = aboutMe;
   const form = useForm({
     draft: DETAILS_DRAFT,
@@ -51,10 +51,12 @@ export function AboutMeDetailsScreen(): ReactElement {
   return (
     <Screen
       footer={
-        status === 'ready' && <Button label={translate('common.save')} onPress={form.submitForm} />
+        loadStatus === 'ready' && (
+          <Button label={translate('common.save')} onPress={form.submitForm} />
+        )
       }
     >
-      <LoadGate status={status}>
+      <LoadGate status={loadStatus}>
         <DraftNotice draft={form} />
         <AppText color="textMuted">{translate('aboutMe.details.introduction')}</AppText>
         {ABOUT_ME_FIELDS.map((field) => (

@@ -10,11 +10,14 @@ import { translate } from '../../i18n/translate';
 
 export function AboutMePreviewScreen(): ReactElement {
   const today = useToday();
-  const { aboutMe, status } = useAboutMe();
-  const content = status === 'ready' ? getAboutMeContent(aboutMe) : null;
+  const { aboutMe, loadStatus } = useAboutMe();
+  const content = loadStatus === 'ready' ? getAboutMeContent(aboutMe) : null;
 
   return (
-    <DocumentPreview document={content && buildAboutMeDocument(content, today)} status={status}>
+    <DocumentPreview
+      document={content && buildAboutMeDocument(content, today)}
+      loadStatus={loadStatus}
+    >
       {!content && <Notice isStatic message={translate('aboutMe.card.emptyTitle')} />}
     </DocumentPreview>
   );

@@ -25,8 +25,8 @@ export function AboutMeScreen({
   route: { params },
 }: StaticScreenProps<AboutMeParams>): ReactElement {
   const navigation = useNavigation();
-  const { aboutMe, updateAboutMe, status } = useAboutMe();
-  const content = status === 'ready' ? getAboutMeContent(aboutMe) : null;
+  const { aboutMe, updateAboutMe, loadStatus } = useAboutMe();
+  const content = loadStatus === 'ready' ? getAboutMeContent(aboutMe) : null;
   const filledFields = content?.fields.map(({ label }) => label).join(', ');
 
   return (
@@ -51,7 +51,7 @@ export function AboutMeScreen({
       }
     >
       <AppText color="textMuted">{translate('aboutMe.introduction')}</AppText>
-      <LoadGate status={status}>
+      <LoadGate status={loadStatus}>
         <ReadProblemNotice />
         <RowGroup>
           <ListRow

@@ -22,7 +22,7 @@ export function AboutMeTopicScreen({
   route: { params },
 }: StaticScreenProps<NonNullable<AboutMeParams> & { topic: AboutMeTopic }>): ReactElement {
   const { closeScreen, replaceScreen } = useRouteActions();
-  const { status } = useAboutMe();
+  const { loadStatus } = useAboutMe();
   const { topic } = params;
   const number = ABOUT_ME_TOPICS.indexOf(topic) + 1;
   const nextTopic = ABOUT_ME_TOPICS[number];
@@ -51,7 +51,7 @@ export function AboutMeTopicScreen({
           {translate('aboutMe.topic.hint', { maxCount: STATEMENT_MAX_COUNTS[topic] })}
         </AppText>
       </View>
-      <LoadGate status={status}>
+      <LoadGate status={loadStatus}>
         <ReadProblemNotice />
         <StatementPicker topic={topic} />
       </LoadGate>

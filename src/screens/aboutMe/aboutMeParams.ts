@@ -1,2 +1,2 @@
-/** `isDark` keeps the editor dark when it opens from the card, which is dark in both schemes. */
+/** `isDark` is set when the editor opens from the card, which is dark in both schemes. */
 export type AboutMeParams = { isDark?: boolean } | undefined;

@@ -31,7 +31,7 @@ export function DiaryScreen(): ReactElement {
   const navigation = useNavigation();
   const readMonth = useMoodEntryStore((state) => state.readMonth);
   const { month, date, selectMonth, selectDate } = useDiarySelection();
-  const { value, status } = useQuery(useCallback(() => readMonth(month), [readMonth, month]));
+  const { value, loadStatus } = useQuery(useCallback(() => readMonth(month), [readMonth, month]));
   const records = value?.month === month ? value : null;
   const [isDayRevealed, setIsDayRevealed] = useState(false);
   useTags();
@@ -61,8 +61,8 @@ export function DiaryScreen(): ReactElement {
             onPress={() => navigation.navigate('Report')}
           />
         </ShortcutRow>
-        {status !== 'loading' && (
-          <LoadGate status={status}>
+        {loadStatus !== 'loading' && (
+          <LoadGate status={loadStatus}>
             <ReadProblemNotice />
           </LoadGate>
         )}
@@ -77,7 +77,7 @@ export function DiaryScreen(): ReactElement {
             selectDate(nextDate);
           }}
         />
-        {status === 'loading' && <Skeleton rowCount={1} />}
+        {loadStatus === 'loading' && <Skeleton rowCount={1} />}
         {records && date && <DayRecords date={date} records={records} isRevealed={isDayRevealed} />}
         {records && !date && (
           <AppText variant="caption" color="textMuted" className="px-2.5">

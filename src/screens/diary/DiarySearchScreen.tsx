@@ -29,7 +29,8 @@ export function DiarySearchScreen({ route }: StaticScreenProps<{ tagId?: string 
 
   const entries = isTooLong ? [] : search.entries;
   const hasFilter = query !== '' || tagIds.length > 0;
-  const isEmpty = search.entries.length === 0 && !search.isSearching && search.status === 'ready';
+  const isEmpty =
+    search.entries.length === 0 && !search.isSearching && search.loadStatus === 'ready';
   const emptyKey = hasFilter ? 'noMatch' : 'noNotes';
 
   return (
@@ -55,7 +56,7 @@ export function DiarySearchScreen({ route }: StaticScreenProps<{ tagId?: string 
       <TextField {...field} label={translate('diary.search.field')} />
       {crisis.hasSignal && <CrisisOffer onOpenCrisis={crisis.openCrisis} />}
       <TagFilter selectedIds={tagIds} onChange={setTagIds} />
-      {search.status === 'failed' ? <ReadFailureNotice /> : <ReadProblemNotice />}
+      {search.loadStatus === 'failed' ? <ReadFailureNotice /> : <ReadProblemNotice />}
       {entries.length > 0 && (
         <SectionHeading
           title={translate(hasFilter ? 'diary.search.results' : 'diary.search.allNotes')}

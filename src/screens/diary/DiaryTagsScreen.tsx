@@ -10,11 +10,11 @@ import { TAG_GROUPS } from '../../constants/diaryTags';
 import { translate } from '../../i18n/translate';
 
 export function DiaryTagsScreen(): ReactElement {
-  const { status } = useTags();
+  const { loadStatus } = useTags();
   return (
     <Screen>
       <AppText color="textMuted">{translate('diary.tags.introduction')}</AppText>
-      <LoadGate status={status}>
+      <LoadGate status={loadStatus}>
         <ReadProblemNotice />
         {TAG_GROUPS.map((group) => (
           <TagSettingsGroup key={group} group={group} />

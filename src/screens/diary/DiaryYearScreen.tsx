@@ -30,7 +30,7 @@ export function DiaryYearScreen({ route }: StaticScreenProps<{ year: string }>):
   const { selectMonth } = useDiarySelection();
   const { scale, readYear } = useMoodEntryStore((state) => state);
   const [year, setYear] = useState(route.params.year);
-  const { value, status } = useQuery(useCallback(() => readYear(year), [readYear, year]));
+  const { value, loadStatus } = useQuery(useCallback(() => readYear(year), [readYear, year]));
   const years = [...(value?.storedYears ?? []), getYear(today)].sort();
   const entriesByMonth = groupBy(value?.entries ?? [], ({ date }) => getMonth(date));
 
@@ -41,7 +41,7 @@ export function DiaryYearScreen({ route }: StaticScreenProps<{ year: string }>):
 
   return (
     <Screen>
-      <LoadGate status={status}>
+      <LoadGate status={loadStatus}>
         <ReadProblemNotice />
         <Card variant="flush" className="gap-1 px-2.5 pb-4">
           <PeriodHeader

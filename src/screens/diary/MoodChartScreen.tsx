@@ -25,7 +25,7 @@ export function MoodChartScreen(): ReactElement {
   const today = useToday();
   const { readHistory, readScreeners } = useMoodEntryStore((state) => state);
   const [period, setPeriod] = useState<Period>(30);
-  const { value, status } = useQuery(
+  const { value, loadStatus } = useQuery(
     useCallback(
       () => Promise.all([readHistory(period, today), readScreeners(period, today)]),
       [readHistory, readScreeners, period, today],
@@ -36,7 +36,7 @@ export function MoodChartScreen(): ReactElement {
   return (
     <Screen>
       <PeriodPicker periods={PERIODS} value={period} onChange={setPeriod} />
-      <LoadGate status={status}>
+      <LoadGate status={loadStatus}>
         <ReadProblemNotice />
         {history?.entries.some(hasScaleAnswer) ? (
           <MoodChart history={history} />

@@ -30,7 +30,7 @@ export function MoodEntryScreen({ route }: StaticScreenProps<{ entry: MoodEntry 
   const { closeScreen } = useRouteActions();
   const { selectDate } = useDiarySelection();
   const removeEntry = useMoodEntryStore((state) => state.removeEntry);
-  const { status: tagStatus } = useTags();
+  const { loadStatus: tagStatus } = useTags();
   const form = useMoodEntryForm(entry, ({ date }) => {
     if (date !== entry.date) selectDate(date);
     closeScreen();

@@ -29,7 +29,7 @@ export function PatternsScreen(): ReactElement {
   const readPatterns = useMoodEntryStore((state) => state.readPatterns);
   const { tags, loadTags } = useDiaryTagStore((state) => state);
   const [period, setPeriod] = useState<Period>(90);
-  const { value: analysis, status } = useQuery(
+  const { value: analysis, loadStatus } = useQuery(
     useCallback(async () => {
       await loadTags();
       return readPatterns(period, today);
@@ -42,7 +42,7 @@ export function PatternsScreen(): ReactElement {
       <AppText variant="caption" color="textMuted">
         {translate('diary.patterns.introduction')}
       </AppText>
-      <LoadGate status={status}>
+      <LoadGate status={loadStatus}>
         <ReadProblemNotice />
         {analysis?.patterns.flatMap((pattern) =>
           findTags(tags, [pattern.tagId]).map((tag) => (

@@ -6,7 +6,7 @@ import { Screen } from '../../components/layout/Screen';
 import { PhraseGate } from '../../components/phrases/PhraseGate';
 import { PhrasePartCard } from '../../components/phrases/PhrasePartCard';
 import { PhraseSourceCard } from '../../components/phrases/PhraseSourceCard';
-import { RemovePhraseButton } from '../../components/phrases/RemovePhraseButton';
+import { RemovePhraseControl } from '../../components/phrases/RemovePhraseControl';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { translate } from '../../i18n/translate';
@@ -54,7 +54,7 @@ function PhraseDetails({ phrase }: { phrase: Phrase }): ReactElement {
         />
       )}
       {isSaved && !situation && <Notice isStatic message={translate('phrases.unknownSituation')} />}
-      <RemovePhraseButton phrase={phrase} />
+      <RemovePhraseControl phrase={phrase} />
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ import { translate } from '../../i18n/translate';
 /** Edits "Quero falar sobre". Each change is written at once. */
 export function AgendaScreen(): ReactElement {
   const { agenda, loadAgenda, saveAgenda } = useReportStore((state) => state);
-  const status = useLoadOnFocus(loadAgenda);
+  const loadStatus = useLoadOnFocus(loadAgenda);
   const title = translate('report.sections.agenda');
 
   return (
@@ -23,7 +23,7 @@ export function AgendaScreen(): ReactElement {
         title={title}
         subtitle={translate('report.agenda.introduction', { maxCount: AGENDA_ITEM_MAX_COUNT })}
       />
-      <LoadGate status={status}>
+      <LoadGate status={loadStatus}>
         <ReadProblemNotice />
         <TextListEditor
           isReorderable

@@ -20,14 +20,14 @@ import { translate } from '../../i18n/translate';
 /** Chooses the notes of the report one by one. There is deliberately no control to choose all. */
 export function ReportNotesScreen(): ReactElement {
   const today = useToday();
-  const { report, status } = useReport();
+  const { report, loadStatus } = useReport();
   const updateOptions = useReportStore((state) => state.updateOptions);
   const notes = report?.data.notes ?? [];
   const chosenNotes = report ? listChosenNotes(report.data, report.options) : [];
   const limit = { maxCount: REPORT_NOTE_MAX_COUNT };
   const isFull = chosenNotes.length >= REPORT_NOTE_MAX_COUNT;
 
-  /** It also drops the ids that this list does not show, so that they do not use up the limit. */
+  /** Also removes the ids that are not in `notes`, so that they do not count towards the limit. */
   function saveChoice(noteId: string, isChosen: boolean): Promise<void> {
     return updateOptions(({ noteIds }) => ({
       noteIds: notes
@@ -52,7 +52,7 @@ export function ReportNotesScreen(): ReactElement {
 
   return (
     <ListScreen isGrouped items={notes} getKey={({ id }) => id} renderItem={renderNote}>
-      <LoadGate status={status}>
+      <LoadGate status={loadStatus}>
         <ReadProblemNotice />
         {notes.length > 0 ? (
           <AppText color="textMuted">{translate('report.notes.introduction', limit)}</AppText>

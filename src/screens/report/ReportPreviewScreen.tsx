@@ -9,7 +9,7 @@ import { translate } from '../../i18n/translate';
 
 export function ReportPreviewScreen(): ReactElement {
   const nickname = useSettingsStore(({ settings }) => settings.nickname);
-  const { report, status } = useReport();
+  const { report, loadStatus } = useReport();
   const { data, options } = report ?? {};
   const document = useMemo(
     () =>
@@ -20,7 +20,7 @@ export function ReportPreviewScreen(): ReactElement {
   );
 
   return (
-    <DocumentPreview document={document} status={status}>
+    <DocumentPreview document={document} loadStatus={loadStatus}>
       {!document && <Notice isStatic message={translate('report.nothingToShare')} />}
     </DocumentPreview>
   );

@@ -28,7 +28,7 @@ const REPORT_PERIODS: readonly Period[] = [7, 30, 90, 365];
 
 export function ReportScreen(): ReactElement {
   const navigation = useNavigation();
-  const { report, status } = useReport();
+  const { report, loadStatus } = useReport();
   const hasContent = report !== null && canBuildReport(report.data, report.options);
 
   return (
@@ -46,7 +46,7 @@ export function ReportScreen(): ReactElement {
       }
     >
       <AppText color="textMuted">{translate('report.introduction')}</AppText>
-      <LoadGate status={status}>
+      <LoadGate status={loadStatus}>
         <ReadProblemNotice />
         {report && <ReportChoices {...report} />}
       </LoadGate>

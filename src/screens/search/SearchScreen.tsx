@@ -1,6 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { CrisisOffer } from '../../components/forms/CrisisOffer';
 import { Screen } from '../../components/layout/Screen';
@@ -17,22 +15,23 @@ import { Skeleton } from '../../components/ui/Skeleton';
 import { cleanText, findTextProblem } from '../../domain/common/text';
 import { type CrisisSignal, detectCrisisText } from '../../domain/crisis/crisisText';
 import { QUERY_MAX_LENGTH } from '../../domain/search/queryTerms';
-import { useAppearance } from '../../hooks/useAppearance';
+import { useOpenCrisis } from '../../hooks/useOpenCrisis';
 import { useThemeFilter } from '../../hooks/useThemeFilter';
 import { translate } from '../../i18n/translate';
 
-/** Searched in place of a statement of crisis, whose own words would find unrelated situations. */
+/** Replaces a query that is a crisis `statement`, whose words would match unrelated situations. */
 const CRISIS_QUERY = 'suicídio';
 
-/** Reads only up to the limit, so that a pasted text of any length takes the same time. */
+/**
+ * Checks only the first `QUERY_MAX_LENGTH` characters, so that a long pasted text takes no longer.
+ */
 function detectQueryCrisis(query: string): CrisisSignal | null {
   return query === '' ? null : detectCrisisText(query.slice(0, QUERY_MAX_LENGTH));
 }
 
 /** The query exists only in this component's state: not in a draft, a route param or storage. */
 export function SearchScreen(): ReactElement {
-  const navigation = useNavigation();
-  const { colorScheme } = useAppearance();
+  const openCrisis = useOpenCrisis();
   const [input, setInput] = useState('');
   const deferredInput = useDeferredValue(input);
   const { query, problem, crisisSignal } = useMemo(() => {
@@ -46,11 +45,6 @@ export function SearchScreen(): ReactElement {
   const { isThemeVisible, loadStatus } = useThemeFilter();
   const searchableConversations = useSearchableConversations();
   useLoadSituationMarks();
-
-  function openCrisis(reason?: 'unsavedText'): void {
-    Keyboard.dismiss();
-    navigation.navigate('Crisis', { reason, isDark: colorScheme === 'dark' });
-  }
 
   function submitQuery(): void {
     if (detectQueryCrisis(cleanText(input)) === 'statement') openCrisis('unsavedText');

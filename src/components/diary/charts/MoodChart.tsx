@@ -20,7 +20,7 @@ import { useCardWidth } from './useCardWidth';
 const PLOT_HEIGHT = 136;
 const AXIS_WIDTH = 92;
 const TICK_LABEL_WIDTH = 44;
-/** A range of up to this many days names each weekday. */
+/** A range of up to this many days labels its ticks with weekday names. */
 const WEEKDAY_MAX_DAY_COUNT = 8;
 const WEEKDAY_LABEL_WIDTH = 27;
 
@@ -38,7 +38,7 @@ export function MoodChart({ history }: { history: MoodHistory }): ReactElement {
   );
 }
 
-/** Mood above energy, on the same dates and each with its own labels. It goes inside a `Card`. */
+/** Renders one plot for mood and one for energy, over the same dates. Render it inside a `Card`. */
 export function MoodPlots({ history, hasCaption = false }: MoodPlotsProps): ReactElement {
   const colors = useColors();
   const width = useCardWidth() - AXIS_WIDTH;

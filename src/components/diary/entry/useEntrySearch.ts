@@ -18,7 +18,7 @@ interface EntrySearchState {
   /** The matches found so far, newest first. */
   entries: MoodEntry[];
   isSearching: boolean;
-  status: LoadStatus;
+  loadStatus: LoadStatus;
   /** Undefined when no older month is left, or while the search continues. */
   showOlder: (() => void) | undefined;
 }
@@ -31,7 +31,7 @@ export function useEntrySearch(filter: EntryFilter): EntrySearchState {
   const controllerRef = useRef<AbortController>(null);
   const minCount = page.filter === filter ? page.minCount : PAGE_SIZE;
 
-  const status = useLoadOnFocus(
+  const loadStatus = useLoadOnFocus(
     useCallback(async () => {
       controllerRef.current?.abort();
       controllerRef.current = new AbortController();
@@ -62,8 +62,8 @@ export function useEntrySearch(filter: EntryFilter): EntrySearchState {
 
   return {
     entries,
-    isSearching: hasOlder === null && status !== 'failed',
-    status,
+    isSearching: hasOlder === null && loadStatus !== 'failed',
+    loadStatus,
     showOlder: hasOlder ? showOlder : undefined,
   };
 }

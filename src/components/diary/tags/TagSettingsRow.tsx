@@ -2,28 +2,26 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { useAction } from '../../../hooks/useAction';
 import { useDiaryTagStore } from '../../../hooks/useStores';
 import { getTagName } from '../../../i18n/formatDiary';
 import { translate } from '../../../i18n/translate';
 import type { DiaryTag } from '../../../schemas/diaryTag';
-import { SaveErrorNotice } from '../../storage/SaveErrorNotice';
-import { SwitchRow } from '../../ui/SwitchRow';
+import { StoredSwitchRow } from '../../storage/StoredSwitchRow';
 import { TextLink } from '../../ui/TextLink';
 import { TagNameForm } from './TagNameForm';
 
 /** Shows or hides `tag`. Only the user's own tags can be renamed. */
 export function TagSettingsRow({ tag }: { tag: DiaryTag }): ReactElement {
-  const save = useAction(useDiaryTagStore((state) => state.saveTag));
+  const saveTag = useDiaryTagStore((state) => state.saveTag);
   const [isRenaming, setIsRenaming] = useState(false);
   const name = getTagName(tag);
   const renameLabel = translate('diary.tags.rename');
   return (
     <>
-      <SwitchRow
+      <StoredSwitchRow
         title={name}
         isOn={!tag.isHidden}
-        onChange={(isOn) => void save.runAction({ ...tag, isHidden: !isOn })}
+        onSave={(isOn) => saveTag({ ...tag, isHidden: !isOn })}
       />
       {tag.name !== null && !isRenaming && (
         <TextLink
@@ -34,12 +32,9 @@ export function TagSettingsRow({ tag }: { tag: DiaryTag }): ReactElement {
           className="-mt-3 px-4"
         />
       )}
-      {(isRenaming || save.error) && (
+      {isRenaming && (
         <View className="gap-3 px-4 pb-4">
-          <SaveErrorNotice error={save.error} />
-          {isRenaming && (
-            <TagNameForm group={tag.group} tag={tag} onClose={() => setIsRenaming(false)} />
-          )}
+          <TagNameForm group={tag.group} tag={tag} onClose={() => setIsRenaming(false)} />
         </View>
       )}
     </>

@@ -3,7 +3,7 @@ import { useDiaryTagStore } from '../../../hooks/useStores';
 import type { DiaryTag } from '../../../schemas/diaryTag';
 
 /** Loads the tags on focus. The components inside the screen then read them from the store. */
-export function useTags(): { tags: DiaryTag[]; status: LoadStatus } {
+export function useTags(): { tags: DiaryTag[]; loadStatus: LoadStatus } {
   const { tags, loadTags } = useDiaryTagStore((state) => state);
-  return { tags, status: useLoadOnFocus(loadTags) };
+  return { tags, loadStatus: useLoadOnFocus(loadTags) };
 }

@@ -10,7 +10,7 @@ import { RemoveControl } from '../storage/RemoveControl';
 import { PHRASE_DRAFT } from './phraseDraft';
 
 /** After a confirmation, removes `phrase` with its unsaved draft and closes the screen. */
-export function RemovePhraseButton({ phrase }: { phrase: Phrase }): ReactElement {
+export function RemovePhraseControl({ phrase }: { phrase: Phrase }): ReactElement {
   const { closeScreen } = useRouteActions();
   const { accessibility } = useServices();
   const removePhrase = usePhraseStore((state) => state.removePhrase);
