@@ -12,6 +12,7 @@ import {
 } from '../../src/domain/safetyPlan/safetyPlan';
 import type { SafetyPlan, StoredContact } from '../../src/schemas/safetyPlan';
 import type { AppContext } from '../prepareApp';
+import { createFillerText } from './createFillerText';
 import { seedFavoritePerson } from './seedFavoritePerson';
 
 export const SAMPLE_CONTACTS: StoredContact[] = [
@@ -50,11 +51,9 @@ export async function seedSafetyPlan(
 
 /** Returns a plan at every limit, whose texts repeat `filler`. */
 export function createLargestPlanContent(filler: string): PlanContent {
-  const createText = (length: number): string =>
-    Array.from(filler.repeat(length)).slice(0, length).join('');
   const texts = {
-    name: createText(PERSON_NAME_MAX_LENGTH),
-    note: createText(CONTACT_NOTE_MAX_LENGTH),
+    name: createFillerText(filler, PERSON_NAME_MAX_LENGTH),
+    note: createFillerText(filler, CONTACT_NOTE_MAX_LENGTH),
   };
   const plan = {
     ...EMPTY_PLAN,
@@ -63,7 +62,7 @@ export function createLargestPlanContent(filler: string): PlanContent {
   for (const partId of PLAN_PART_IDS) {
     plan[partId] = Array.from(
       { length: PLAN_ITEM_MAX_COUNT },
-      (_, index) => `${createText(PLAN_ITEM_MAX_LENGTH - 1)}${index}`,
+      (_, index) => `${createFillerText(filler, PLAN_ITEM_MAX_LENGTH - 1)}${index}`,
     );
   }
   const person = { ...texts, phone: '+5511912345678', photoId: null };

@@ -1,12 +1,11 @@
 import type { Pain } from '../domain/cards/pain';
+import { formatList } from './formatList';
 import { translate } from './translate';
 
 /** Returns the text of the pain card, such as "Estou com dor na cabeça e nos pés. A dor é forte." */
 export function describePain({ regions, level }: Pain): string {
   const names = regions.map((region) => translate(`cards.pain.regions.${region}.phrase`));
-  const regionList = [names.slice(0, -1).join(', '), ...names.slice(-1)]
-    .filter(Boolean)
-    .join(` ${translate('cards.pain.conjunction')} `);
+  const regionList = formatList(names);
   const locationText = regionList
     ? translate('cards.pain.location', { regions: regionList })
     : translate('cards.builtIn.pain.text');

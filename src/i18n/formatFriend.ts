@@ -4,6 +4,7 @@ import { countDaysBetween, getLocalDate } from '../domain/common/dates';
 import { foldText } from '../domain/common/text';
 import type { LocalDate } from '../schemas/datedRecord';
 import { formatDayAndMonth, formatTime } from './formatDate';
+import { formatList } from './formatList';
 import { translate } from './translate';
 
 const TAG_LENGTH = 4;
@@ -26,9 +27,7 @@ export function formatFriendName(
 
 /** Returns a list of names such as "Rafa, Bia e Caio". */
 export function formatFriendNames(namedFriends: Friend[], friends: Friend[]): string {
-  const names = namedFriends.map((friend) => formatFriendName(friend, friends));
-  const last = names.pop() ?? '';
-  return names.length > 0 ? translate('friends.names', { first: names.join(', '), last }) : last;
+  return formatList(namedFriends.map((friend) => formatFriendName(friend, friends)));
 }
 
 function formatDayAtTime(day: string, instant: Date): string {

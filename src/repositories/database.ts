@@ -80,21 +80,21 @@ export class Database {
   }
 
   /**
-   * Replaces the value of `key` with the result of `change`; a null result removes the key.
+   * Replaces the value of `key` with the result of `applyChange`; a null result removes the key.
    * Nothing is written after a failed read, over a newer format or above the size limit. A damaged
    * value is copied to its own key first.
    */
   updateValue<Data, Result extends Data | null>(
     key: string,
     schema: Schema<Data>,
-    change: (current: Data | null) => Result,
+    applyChange: (current: Data | null) => Result,
   ): Promise<Result> {
     return this.getMutex(key).runExclusive(async () => {
       const previousText = await this.readText(key);
       const stored = decodeValue(key, previousText, schema);
       if (stored.status === 'newer_format') throw new StorageError('newer_format', key);
 
-      const data = change(stored.status === 'valid' ? stored.data : null);
+      const data = applyChange(stored.status === 'valid' ? stored.data : null);
       const text = data === null ? null : encodeValue(data);
       // Format 1 had no size limit, so a readable value above it may still shrink.
       if (text && !isWithinSizeLimit(text) && countBytes(text) > countBytes(previousText ?? '')) {

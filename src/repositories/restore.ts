@@ -1,3 +1,4 @@
+import { logError } from '../domain/common/logError';
 import { createTimeSlicer } from '../domain/common/timeSlicer';
 import { listSeenIds } from '../domain/practice/practice';
 import type { TranslationKey } from '../i18n/translate';
@@ -76,6 +77,7 @@ export async function validateSections(
       try {
         content.addData(migrateData(name, batch, version));
       } catch (error) {
+        logError(`Validating the section ${name}`, error);
         return error instanceof SectionLimitError
           ? { refusalCause: 'over_limit', limit: error.limit }
           : { refusalCause: 'invalid_section', label };

@@ -1,9 +1,10 @@
 import { z } from 'zod/v3';
 
+import { logError } from '../domain/common/logError';
 import { FORMAT_VERSION, migrateData } from './migrations';
 
 /** Android cannot read a row that exceeds its 2 MB cursor window. */
-export const VALUE_MAX_SIZE_BYTES = 1_900_000;
+const VALUE_MAX_SIZE_BYTES = 1_900_000;
 
 /** A schema that may fill defaults or derive fields, so its input differs from `Data`. */
 export type Schema<Data> = z.ZodType<Data, z.ZodTypeDef, unknown>;
@@ -29,7 +30,8 @@ export function decodeValue<Data>(
     const { version, data } = envelopeSchema.parse(JSON.parse(text));
     if (version > FORMAT_VERSION) return { status: 'newer_format' };
     return { status: 'valid', data: schema.parse(migrateData(getKindName(key), data, version)) };
-  } catch {
+  } catch (error) {
+    logError(`Decoding ${getKindName(key)}`, error);
     return { status: 'damaged' };
   }
 }

@@ -8,8 +8,8 @@ export interface ValueRepository<Value> {
   readValue(): Promise<Value | null>;
   /** Distinguishes a damaged or newer value from a missing one. It rejects when the read fails. */
   inspectValue(): Promise<StoredValue<Value>>;
-  /** `change` receives the stored value, so an update never builds on stale state. */
-  updateValue(change: (current: Value | null) => Value): Promise<Value>;
+  /** `applyChange` receives the stored value, so an update never builds on stale state. */
+  updateValue(applyChange: (current: Value | null) => Value): Promise<Value>;
   removeValue(): Promise<void>;
 }
 
@@ -22,8 +22,8 @@ export function createValueRepository<Value>(
     hasValue: async () => (await database.inspectValue(key, schema)).status !== 'missing',
     readValue: () => database.readValue(key, schema),
     inspectValue: () => database.inspectValue(key, schema),
-    updateValue: (change) =>
-      database.updateValue(key, schema, (current) => schema.parse(change(current))),
+    updateValue: (applyChange) =>
+      database.updateValue(key, schema, (current) => schema.parse(applyChange(current))),
     async removeValue() {
       await database.updateValue(key, schema, () => null);
     },

@@ -51,7 +51,7 @@ export interface FriendsSync {
   syncProfile(): Promise<void>;
   /** Applies `patch` to the list, and to the response of a refresh that is in flight. */
   applyPatch(patch: ListPatch): void;
-  updateActivity(change: (activity: FriendsActivity) => FriendsActivity): void;
+  updateActivity(applyChange: (activity: FriendsActivity) => FriendsActivity): void;
 }
 
 /** Keeps the `FriendsData` of `store` synchronized with storage, the settings and the server. */
@@ -66,8 +66,8 @@ export function createFriendsSync(
   const profileMutex = new Mutex();
   let patchesSinceRequest: ListPatch[] = [];
 
-  function updateActivity(change: (activity: FriendsActivity) => FriendsActivity): void {
-    const activity = change(getState().activity);
+  function updateActivity(applyChange: (activity: FriendsActivity) => FriendsActivity): void {
+    const activity = applyChange(getState().activity);
     if (JSON.stringify(activity) === JSON.stringify(getState().activity)) return;
     setState({ activity });
     // A failed write only means that a notice appears again after the next launch.

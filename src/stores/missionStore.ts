@@ -34,14 +34,14 @@ export function createMissionStore({ repositories }: StoreContext): StoreApi<Mis
     }
 
     /**
-     * Applies `change` to the stored record, so that concurrent actions do not overwrite each
+     * Applies `applyChange` to the stored record, so that concurrent actions do not overwrite each
      * other.
      */
-    async function updateRecord(date: LocalDate, change: MissionChange): Promise<void> {
+    async function updateRecord(date: LocalDate, applyChange: MissionChange): Promise<void> {
       const missions = getMissions();
-      let record = change(missions, createDailyMission(missions, date));
+      let record = applyChange(missions, createDailyMission(missions, date));
       await repositories.dailyMissions.mergeRecords([record], (stored) => {
-        record = change(missions, stored);
+        record = applyChange(missions, stored);
         return record;
       });
       setRecord(date, record);

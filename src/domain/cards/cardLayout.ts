@@ -5,7 +5,7 @@ export const CARD_MAX_FONT_SIZE = 104;
 /** The font shrinks to this size to fit the height. Text that is still too tall scrolls. */
 export const CARD_READABLE_FONT_SIZE = 24;
 /** A word that is wider than the line at this size is broken instead of shrinking the text. */
-export const CARD_MIN_FONT_SIZE = 20;
+const CARD_MIN_FONT_SIZE = 20;
 /** A word that is wider than the line at this size may wrap at its punctuation. */
 const UNWRAPPED_WORD_FONT_SIZE = 32;
 const ZERO_WIDTH_SPACE = '\u200B';

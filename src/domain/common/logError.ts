@@ -1,6 +1,6 @@
 /**
- * Writes a caught `error` to the device log. `context` is a constant that names the failed
- * operation. The error's message is omitted, because it can quote the user's text.
+ * Writes a caught `error` to the device log. `context` names the failed operation, and must hold
+ * no user data. The error's message is omitted, because it can quote the user's text.
  */
 export function logError(context: string, error: unknown): void {
   const name = error instanceof Error ? error.name : typeof error;

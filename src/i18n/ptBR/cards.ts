@@ -75,7 +75,6 @@ export const cards = {
     edit: 'Mudar o local ou a força',
     location: 'Estou com dor %{regions}.',
     level: 'A dor é %{level}.',
-    conjunction: 'e',
     regions: {
       head: { label: 'Cabeça', phrase: 'na cabeça' },
       ears: { label: 'Ouvido', phrase: 'no ouvido' },

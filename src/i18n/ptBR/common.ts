@@ -44,6 +44,7 @@ export const common = {
     newer_format:
       'Uma parte dos seus dados é de uma versão mais nova do Ao Lado. Nada foi apagado. Atualize o app para ver tudo.',
   },
+  list: '%{others} e %{last}',
   dismissNotice: 'Fechar aviso',
   errorScreen: {
     title: 'Esta tela não abriu.',

@@ -3,7 +3,6 @@ export const friends = {
   wait: 'Aguarde',
   offline:
     'O celular está sem internet. A aba Amigos precisa de conexão. O restante do app funciona.',
-  names: '%{first} e %{last}',
   refresh: {
     time: 'Atualizado %{time}',
     action: 'Atualizar',
