@@ -34,7 +34,7 @@ export function createMissionStore({ repositories }: StoreContext): StoreApi<Mis
     }
 
     /**
-     * Applies `applyChange` to the stored record, so that concurrent actions do not overwrite each
+     * Calls `applyChange` with the stored record, so that concurrent actions do not overwrite each
      * other.
      */
     async function updateRecord(date: LocalDate, applyChange: MissionChange): Promise<void> {
