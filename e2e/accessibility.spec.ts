@@ -36,7 +36,7 @@ function findOverflowingText(page) {
   );
 }
 
-/** A run of 20 or more letters is a user's own text, which has to break in order to fit. */
+/** Ignores a word of 20 or more letters, which is user input that must break in order to fit. */
 function findBrokenWords(page) {
   return page.locator('div[dir=auto]:visible, [role=heading]:visible').evaluateAll((texts) =>
     texts
@@ -60,7 +60,7 @@ for (let shardIndex = 0; shardIndex < SHARD_COUNT; shardIndex += 1) {
     previewUrl,
   }) => {
     test.setTimeout(600_000);
-    // The small phone with 200% text is the hardest layout.
+    // The smallest window with 200% text has the least space, so it exposes the most layout errors.
     const device = getDevice('small-200');
     await emulateDevice(page, device);
     await page.addInitScript({ path: require.resolve('axe-core/axe.min.js') });

@@ -5,7 +5,7 @@ import type { Scenario, ScenarioStep } from '../dev/scenarios/scenario';
 
 export type ScenarioScript = Pick<Scenario, 'name' | 'steps'>;
 
-/** Longer than a double tap, and than the delay before a confirmation accepts a tap. */
+/** Exceeds the double-tap interval and the delay before a confirmation accepts a tap. */
 export const TAP_INTERVAL_MS = 550;
 /** A page has settled after this long without a DOM change, or after `SETTLE_MAX_MS` at most. */
 const SETTLE_QUIET_MS = 60;

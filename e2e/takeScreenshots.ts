@@ -42,7 +42,7 @@ async function captureScenario(page: Page, name: string, device: Device): Promis
 
   const hiddenHeight = await measureHiddenHeight(page);
   if (hiddenHeight === 0) return;
-  // Only the page grows: the app still reads the phone's window size.
+  // Only the viewport grows. The app still reads the device's original window size.
   const { width, height } = device.viewport;
   const fullHeight = Math.min(height + hiddenHeight, FULL_HEIGHT_MAX);
   const styleTag = await page.addStyleTag({

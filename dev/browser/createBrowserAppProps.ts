@@ -47,7 +47,8 @@ export async function createScenarioProps(name: string, textScale: number): Prom
 
 /** Returns the props of the preview, or of the scenario in `?scenario=<name>&textScale=<1..2>`. */
 export async function createBrowserAppProps(): Promise<AppProps> {
-  // Precedes any use of SCENARIOS, which loads content that the benchmark must find unloaded.
+  // This runs before `SCENARIOS` is accessed, which would load content before the benchmark times
+  // it.
   const { prepareLaunch } = globalThis as { prepareLaunch?: PrepareLaunch };
   if (prepareLaunch) return createBenchmarkProps(prepareLaunch);
 

@@ -12,7 +12,6 @@ import { listSuggestedStatements } from '../../src/i18n/formatAboutMe';
 import { type AboutMe, EMPTY_ABOUT_ME } from '../../src/schemas/aboutMe';
 import { DEFAULT_REPORT_OPTIONS, type ReportOptions } from '../../src/schemas/report';
 import type { AppContext } from '../prepareApp';
-import { createFillerText } from './createFillerText';
 import { createMoodEntry, createResult, createTaggedEntries, SAMPLE_TODAY } from './sampleDiary';
 import { seedReviewMarks } from './seedPractice';
 
@@ -51,6 +50,11 @@ export const ALL_PARTS_OPTIONS: ReportOptions = {
   patterns: true,
   noteIds: ['note-2'],
 };
+
+/** Repeats `sample` up to `length` characters. */
+export function createFillerText(sample: string, length: number): string {
+  return Array.from(sample.repeat(length)).slice(0, length).join('');
+}
 
 /** Returns an `AboutMe` value at every limit, whose texts repeat `sample`. */
 export function createLargestAboutMe(sample: string): AboutMe {

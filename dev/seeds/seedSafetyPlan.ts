@@ -12,7 +12,7 @@ import {
 } from '../../src/domain/safetyPlan/safetyPlan';
 import type { SafetyPlan, StoredContact } from '../../src/schemas/safetyPlan';
 import type { AppContext } from '../prepareApp';
-import { createFillerText } from './createFillerText';
+import { createFillerText } from './seedConsultation';
 import { seedFavoritePerson } from './seedFavoritePerson';
 
 export const SAMPLE_CONTACTS: StoredContact[] = [

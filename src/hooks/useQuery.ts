@@ -5,20 +5,20 @@ import { type LoadStatus, useLoadOnFocus } from './useLoadOnFocus';
 
 /**
  * `useLoadOnFocus` for a value that only this screen uses. `value` is the result of the latest read
- * that has resolved, so it stays during a reload. It is null unless `status` is `ready`.
+ * that has resolved, so it stays during a reload. It is null unless `loadStatus` is `ready`.
  */
 export function useQuery<Value>(readValue: () => Promise<Value>): {
   value: Value | null;
-  status: LoadStatus;
+  loadStatus: LoadStatus;
 } {
   const [value, setValue] = useState<Value | null>(null);
   const readCountRef = useRef(0);
-  const status = useLoadOnFocus(
+  const loadStatus = useLoadOnFocus(
     useCallback(async () => {
       const readNumber = ++readCountRef.current;
       const result = await readValue();
       if (readNumber === readCountRef.current) setValue((current) => keepIfEqual(current, result));
     }, [readValue]),
   );
-  return { value: status === 'ready' ? value : null, status };
+  return { value: loadStatus === 'ready' ? value : null, loadStatus };
 }

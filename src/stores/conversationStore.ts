@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
 
 import { keepIfEqual } from '../domain/common/keepIfEqual';
+import { getEditTime } from '../domain/userData/mergeRules';
 import type { Conversation } from '../schemas/conversation';
 import type { StoreContext } from './storeContext';
 
@@ -27,7 +28,6 @@ export function createConversationStore({
 }: StoreContext): StoreApi<ConversationState> {
   const { conversations: repository, pinnedConversationId } = repositories;
   const writeMutex = new Mutex();
-  const getEditTime = ({ updatedAt }: Conversation): number => Date.parse(updatedAt ?? '') || 0;
 
   return createStore((set, get) => {
     async function readConversations(): Promise<Conversation[]> {

@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import type { TemplateSummary } from '../../schemas/conversationTemplate';
 import { ListRow } from '../ui/ListRow';
 
-/** Opens the blanks of `template`. It goes inside `RowGroup`. */
+/** Opens the setup form of `template`. Render it inside a `RowGroup`. */
 export const TemplateRow = memo(function TemplateRow({
   template,
 }: {

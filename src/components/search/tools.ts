@@ -50,7 +50,7 @@ function createTabOpener(screen: 'Sos' | 'Diary' | 'Friends'): Tool['openTool'] 
   return ({ navigate }) => navigate('Tabs', { screen }, { pop: true });
 }
 
-/** The parts of the app that search finds. Their keywords are in `content/searchLabels.json`. */
+/** Search can return these screens. Their keywords are in `content/searchLabels.json`. */
 export const TOOLS: Record<ToolId, Tool> = {
   crisis: { icon: LifeBuoy, openTool: ({ navigate }) => navigate('Crisis', {}) },
   safetyPlan: { icon: ShieldCheck, openTool: ({ navigate }) => navigate('SafetyPlan') },

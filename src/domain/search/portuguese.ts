@@ -109,7 +109,7 @@ export function getStem(word: string): string {
   if (UNSTEMMED_WORDS.has(baseWord)) return baseWord;
   // Snowball expects the accents of the suffix `ção`, which `splitWords` has removed.
   const accentedWord = baseWord.replace(/cao$/, 'ção');
-  // It leaves a short word that starts with a vowel whole (`acho`), unless a consonant precedes it.
+  // Snowball does not stem a short word that starts with a vowel (`acho`), unless a consonant is prefixed.
   const stem = /^[aeiou][^aeiou]/.test(baseWord)
     ? stemmer(`h${accentedWord}`).slice(1)
     : stemmer(accentedWord);
