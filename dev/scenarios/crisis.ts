@@ -36,7 +36,7 @@ export const crisisScenarios: Scenario[] = [
   { name: 'crisis-breathing', route: { name: 'Breathing' }, steps: [{ waitMs: 2000 }] },
   {
     name: 'error-screen-without-navigator',
-    setUp: ({ services }) => (services.reminders.onOpen = throwError),
+    setUp: ({ services }) => (services.screenPrivacy.coverAppSwitcher = throwError),
   },
   {
     name: 'error-screen',

@@ -50,6 +50,7 @@ export const lockScenarios: Scenario[] = [
     name: 'lock-offer',
     route: { name: 'ScreenerResult', params: { screener: createResult(0, 'GAD7', '1111111') } },
   },
+  { name: 'lock-plan', route: { name: 'SafetyPlan' }, setUp: seedFullLock },
   { name: 'lock-cards', route: { name: 'Cards' }, setUp: seedFullLock },
   {
     name: 'lock-hidden-situations',

@@ -6,6 +6,7 @@ import { translate } from '../i18n/translate';
 import type { Situation, SituationOption } from '../schemas/content';
 import { isSavedPhrase, type Phrase } from '../schemas/ownPhrase';
 import { findSituation } from './bundledContent';
+import { getListableText } from '../i18n/formatListedText';
 
 /** A field is undefined for an own phrase, and when it needs content that only a later release has. */
 interface PhraseContent {
@@ -45,7 +46,7 @@ export interface PhraseSummary {
 }
 
 /** A phrase of a sensitive situation shows only that situation's title, even when it was rewritten. */
-export function getPhraseSummary(phrase: Phrase): PhraseSummary {
+function getSearchableSummary(phrase: Phrase): PhraseSummary {
   const { situation, words } = getPhraseContent(phrase);
   if (situation && isSensitive(situation)) {
     const caption = translate('phrases.sensitive', { date: formatDayAndMonth(phrase.date) });
@@ -63,12 +64,19 @@ export function getPhraseSummary(phrase: Phrase): PhraseSummary {
   };
 }
 
-/** Returns the phrases whose row contains every word of `query`. Concealed text is not searched. */
+/** Returns the row of `phrase`, in which the user's own words are concealed if they signal crisis. */
+export function getPhraseSummary(phrase: Phrase): PhraseSummary {
+  const summary = getSearchableSummary(phrase);
+  if (summary.title !== phrase.customText || getListableText(summary.title)) return summary;
+  return { title: translate('common.concealed.phrase'), caption: summary.caption };
+}
+
+/** Returns the phrases that contain every word of `query`. Sensitive ones match only by title. */
 export function filterPhrases(phrases: readonly Phrase[], query: string): readonly Phrase[] {
   const terms = listSearchTerms(query);
   if (terms.length === 0) return phrases;
   return phrases.filter((phrase) => {
-    const { title, caption } = getPhraseSummary(phrase);
+    const { title, caption } = getSearchableSummary(phrase);
     return containsTerms(`${title} ${caption}`, terms);
   });
 }

@@ -36,7 +36,7 @@ export function useDraft<Value>(
   baseId = '',
 ): Draft<Value> {
   // Drafts use a separate id while the app is locked, so a public route never shows earlier input.
-  const draftId = useIsLocked('emergency') ? `locked:${baseId}` : baseId;
+  const draftId = useIsLocked('private') ? `locked:${baseId}` : baseId;
   const { random } = useServices();
   const store = kind.getStore(useDraftStore(({ scope }) => scope));
   const edit = useStore(store, (entries) => entries[draftId]?.edit);

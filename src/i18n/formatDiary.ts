@@ -1,15 +1,10 @@
-import { detectCrisisText } from '../domain/crisis/crisisText';
 import type { GuidedNoteAnswers } from '../domain/diary/guidedNote';
 import type { Pattern } from '../domain/diary/patterns';
 import { findTags, isBuiltInTagId } from '../domain/diary/tags';
 import type { DiaryTag } from '../schemas/diaryTag';
 import type { MoodEntry } from '../schemas/moodEntry';
 import { translate } from './translate';
-
-/** Returns the user's `text` if a list may show it, and undefined if it has a sign of crisis. */
-export function getListableText(text: string): string | undefined {
-  return detectCrisisText(text) === null ? text : undefined;
-}
+import { getListedText } from './formatListedText';
 
 /** Returns the name of `tag` for a screen on which the user edits an entry or the tags. */
 export function getTagName({ id, name }: DiaryTag): string {
@@ -19,7 +14,7 @@ export function getTagName({ id, name }: DiaryTag): string {
 /** Returns the name of `tag` for a list, in which a name with a sign of crisis is concealed. */
 export function getListedTagName(tag: DiaryTag): string {
   if (tag.name === null) return getTagName(tag);
-  return getListableText(tag.name) ?? translate('diary.tags.concealed');
+  return getListedText(tag.name, 'tag');
 }
 
 /** Returns the entry's tag names, such as "Reunião, Dor de cabeça". `tags` holds every tag. */

@@ -2,17 +2,21 @@ import type { NavigationContainerRefWithCurrent } from '@react-navigation/native
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
 
 import { useServices } from '../hooks/useServices';
-import type { StackParamList } from './routes';
-
-/** Screenshots must work on these routes, including on Android 12 and earlier. */
-const CAPTURABLE_ROUTE_NAMES: ReadonlySet<string> = new Set<keyof StackParamList>([
-  'CardDisplay',
-  'Situation',
-]);
+import type { RouteDefinitions } from './defineRoute';
+import { cardRoutes } from './routes/cardRoutes';
 
 /**
- * Hides the app in the app switcher, and keeps screenshots possible on `CAPTURABLE_ROUTE_NAMES`.
+ * Returns whether screenshots must work on `route`, including on Android 12 and earlier. `CardDisplay`
+ * also shows phrases and conversation lines, which are private and are not cards.
  */
+function isRouteCapturable(route: { name: string; params?: object } | undefined): boolean {
+  if (route?.name === 'Situation') return true;
+  if (route?.name !== 'CardDisplay') return false;
+  const routes: RouteDefinitions = cardRoutes;
+  return routes[route.name]?.getAccessLevel(route.params) !== 'private';
+}
+
+/** Hides the app in the app switcher, and keeps screenshots possible on cards and situations. */
 export function useAppSwitcherCover(
   navigationRef: NavigationContainerRefWithCurrent<ReactNavigation.RootParamList>,
 ): void {
@@ -23,9 +27,7 @@ export function useAppSwitcherCover(
   );
   const isCapturable = useSyncExternalStore(
     subscribe,
-    () =>
-      navigationRef.isReady() &&
-      CAPTURABLE_ROUTE_NAMES.has(navigationRef.getCurrentRoute()?.name ?? ''),
+    () => navigationRef.isReady() && isRouteCapturable(navigationRef.getCurrentRoute()),
   );
 
   useEffect(() => screenPrivacy.coverAppSwitcher({ isCapturable }), [isCapturable, screenPrivacy]);

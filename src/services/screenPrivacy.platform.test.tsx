@@ -64,6 +64,19 @@ if (IS_IOS) {
       expect(nativeWindow.isSecure).toBe(false);
     });
 
+    it("allows screenshots of the user's own card", async () => {
+      const params = { text: 'Moro na Lapa', isOwnCard: true };
+      await renderOnVersion(32, { route: { name: 'CardDisplay', params } });
+
+      expect(nativeWindow.isSecure).toBe(false);
+    });
+
+    it('makes the window secure for a phrase or a conversation line in full screen', async () => {
+      await renderOnVersion(32, { route: { name: 'CardDisplay', params: { text: 'Bom dia' } } });
+
+      expect(nativeWindow.isSecure).toBe(true);
+    });
+
     it('makes the window secure again when another screen covers the card', async () => {
       await renderOnVersion(32, { route: CARD_ROUTE });
 

@@ -9,24 +9,35 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
+import { getListedCardText } from '../../i18n/formatListedText';
 
-export function CommunicationCardRow({ card }: { card: CommunicationCard }): ReactElement {
+interface CommunicationCardRowProps {
+  card: CommunicationCard;
+  /** Shows a statement of crisis, which the row otherwise conceals. */
+  isCrisisTextShown: boolean;
+}
+
+export function CommunicationCardRow({
+  card,
+  isCrisisTextShown,
+}: CommunicationCardRowProps): ReactElement {
   const navigation = useNavigation();
   const { isLargeText } = useAppearance();
   const { text } = card;
+  const title = isCrisisTextShown ? text : getListedCardText(text);
   return (
     <Card variant="flush" className={isLargeText ? 'flex-col' : 'flex-row'}>
       <Touchable
-        label={text}
+        label={title}
         onPress={() => navigation.navigate('CardDisplay', { text, isOwnCard: true })}
         className={`justify-center p-4 ${isLargeText ? 'grow-0' : 'flex-1'}`}
       >
         <AppText variant="strong" hasLongWords>
-          {text}
+          {title}
         </AppText>
       </Touchable>
       <Touchable
-        label={translate('cards.own.editLabel', { text })}
+        label={translate('cards.own.editLabel', { text: title })}
         onPress={() => navigation.navigate('CardEditor', { card })}
         className={`items-center border-border px-4 py-3 ${isLargeText ? 'flex-row gap-2 border-t' : 'flex-col justify-center gap-1 border-l'}`}
       >

@@ -4,6 +4,7 @@ import type { ListedCard } from '../../domain/cards/pinnedCards';
 import { useCommunicationCardStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import { StoredCheckboxRow } from '../storage/StoredCheckboxRow';
+import { getListedCardText } from '../../i18n/formatListedText';
 
 interface PinnedCardCheckboxProps {
   card: ListedCard;
@@ -16,7 +17,11 @@ export function PinnedCardCheckbox({ card, pinnedIndex }: PinnedCardCheckboxProp
   const isPinned = pinnedIndex >= 0;
   return (
     <StoredCheckboxRow
-      title={card.text === undefined ? translate(`cards.builtIn.${card.id}.label`) : card.text}
+      title={
+        card.text === undefined
+          ? translate(`cards.builtIn.${card.id}.label`)
+          : getListedCardText(card.text)
+      }
       subtitle={
         isPinned
           ? translate('cards.pinned.position', { position: pinnedIndex + 1 })

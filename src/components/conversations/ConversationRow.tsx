@@ -7,6 +7,7 @@ import { useConversationStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import type { Conversation } from '../../schemas/conversation';
 import { ListRow } from '../ui/ListRow';
+import { getListableText, getListedText } from '../../i18n/formatListedText';
 
 const SUBTITLE_VALUE_COUNT = 3;
 
@@ -20,13 +21,13 @@ export const ConversationRow = memo(function ConversationRow({
   const isPinned = useConversationStore(({ pinnedId }) => pinnedId === conversation.id);
   const facts = [
     ...(isPinned ? [translate('conversations.list.pinned')] : []),
-    ...Object.values(conversation.blankValues),
+    ...Object.values(conversation.blankValues).filter(getListableText),
   ];
   return (
     <ListRow
       variant="grouped"
       icon={isPinned ? Pin : MessageSquareText}
-      title={conversation.title}
+      title={getListedText(conversation.title, 'conversation')}
       subtitle={facts.slice(0, SUBTITLE_VALUE_COUNT).join(' · ') || undefined}
       onPress={() => navigation.navigate('Conversation', { conversationId: conversation.id })}
     />

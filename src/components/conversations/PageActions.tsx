@@ -15,6 +15,7 @@ import { SaveErrorNotice } from '../storage/SaveErrorNotice';
 import { ActionRow } from '../ui/ActionRow';
 import { StatusLine } from '../ui/StatusLine';
 import { TextLink } from '../ui/TextLink';
+import { getListedText } from '../../i18n/formatListedText';
 
 export function PageActions({ conversation }: { conversation: Conversation }): ReactElement {
   const navigation = useNavigation();
@@ -24,7 +25,8 @@ export function PageActions({ conversation }: { conversation: Conversation }): R
   const isPinned = pinnedId === conversation.id;
 
   const togglePin = useAction(async () => {
-    const title = conversations.find(({ id }) => id === pinnedId)?.title;
+    const replaced = conversations.find(({ id }) => id === pinnedId);
+    const title = replaced && getListedText(replaced.title, 'conversation');
     await setPinnedId(isPinned ? null : conversation.id);
     if (isPinned) setPinMessage(null);
     else if (title) setPinMessage(translate('conversations.page.pinReplaced', { title }));

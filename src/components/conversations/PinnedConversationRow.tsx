@@ -6,6 +6,7 @@ import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
 import { useConversationStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 import { ListRow } from '../ui/ListRow';
+import { getListedText } from '../../i18n/formatListedText';
 
 /** Links Home to the pinned conversation. It renders nothing when none is pinned. */
 export function PinnedConversationRow(): ReactElement | null {
@@ -18,7 +19,7 @@ export function PinnedConversationRow(): ReactElement | null {
   return (
     <ListRow
       icon={Pin}
-      title={conversation.title}
+      title={getListedText(conversation.title, 'conversation')}
       subtitle={translate('conversations.pinnedLabel')}
       onPress={() => navigation.navigate('Conversation', { conversationId: conversation.id })}
     />

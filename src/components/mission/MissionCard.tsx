@@ -9,6 +9,7 @@ import { getMissions } from '../../content/bundledContent';
 import { HeroCard } from '../ui/HeroCard';
 import { Skeleton } from '../ui/Skeleton';
 import { useDailyMission } from './useDailyMission';
+import { getListableText } from '../../i18n/formatListedText';
 
 export function MissionCard(): ReactElement {
   const navigation = useNavigation();
@@ -18,7 +19,9 @@ export function MissionCard(): ReactElement {
 
   const isEmpty = loadStatus === 'ready' && !record;
   const isDone = record?.status === 'done';
-  const missionText = record && findMissionText(getMissions(), record);
+  const missionText = record?.customText
+    ? getListableText(record.customText)
+    : record && findMissionText(getMissions(), record);
   return (
     <HeroCard
       eyebrow={translate(isDone ? 'mission.done' : 'mission.title')}

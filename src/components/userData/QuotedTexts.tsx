@@ -2,12 +2,12 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 
 import { getNoteExcerpt } from '../../domain/diary/noteSearch';
-import { getListableText } from '../../i18n/formatDiary';
 import { translate } from '../../i18n/translate';
 import type { SectionReview } from '../../repositories/restore';
 import { AppText } from '../ui/AppText';
 import { FactCard } from '../ui/FactCard';
 import { FactRow } from '../ui/FactRow';
+import { getListableText } from '../../i18n/formatListedText';
 
 const SHOWN_TEXT_COUNT = 10;
 

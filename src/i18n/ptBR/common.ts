@@ -37,6 +37,12 @@ export const common = {
       'Não foi salvo, porque esta lista chegou ao limite. Apague um item e tente de novo.',
     closed: 'Não foi salvo, porque os dados estão sendo apagados.',
   },
+  concealed: {
+    card: 'Cartão pessoal',
+    conversation: 'Conversa pessoal',
+    phrase: 'Frase pessoal',
+    tag: 'Etiqueta pessoal',
+  },
   readProblem: {
     read_failed: 'O app não conseguiu ler uma parte dos seus dados. Nada foi apagado.',
     damaged:

@@ -111,7 +111,6 @@ export const diary = {
     saveName: 'Salvar etiqueta',
     duplicate: 'Já existe uma etiqueta com esse nome.',
     tooMany: 'O limite é de %{maxCount} etiquetas criadas por você. Use uma que já existe.',
-    concealed: 'Etiqueta pessoal',
     names: {
       noise: 'Barulho',
       meeting: 'Reunião',

@@ -85,6 +85,7 @@ export const lock = {
   hidden: {
     photos: 'Suas fotos só aparecem com o PIN.',
     cards: 'Seus cartões só aparecem com o PIN.',
+    plan: 'Seu plano e seus contatos só aparecem com o PIN.',
   },
   offer: {
     message: 'Outras pessoas usam este celular? Você pode bloquear o app com um PIN, em Ajustes.',

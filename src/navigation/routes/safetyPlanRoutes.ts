@@ -9,7 +9,7 @@ export const safetyPlanRoutes = {
   SafetyPlan: defineRoute(
     () => SafetyPlanScreen,
     createHeaderGetter('safetyPlan.shortTitle', { isDark: true }),
-    'emergency',
+    'public',
   ),
   SafetyPlanEditor: defineRoute(
     () => SafetyPlanEditorScreen,

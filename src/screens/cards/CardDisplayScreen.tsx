@@ -5,7 +5,6 @@ import { CallPersonCard } from '../../components/cards/callPerson/CallPersonCard
 import { CardDisplay } from '../../components/cards/display/CardDisplay';
 import { PainCard } from '../../components/cards/pain/PainCard';
 import type { BuiltInCardId } from '../../domain/cards/builtInCards';
-import { useIsLocked } from '../../hooks/useIsLocked';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { translate } from '../../i18n/translate';
 
@@ -19,11 +18,6 @@ export function CardDisplayScreen({
   route: { params },
 }: StaticScreenProps<CardDisplayParams>): ReactElement {
   useKeepAwake();
-  // The key discards a displayed answer when the app locks.
-  return <CardContent key={String(useIsLocked('emergency'))} params={params} />;
-}
-
-function CardContent({ params }: { params: CardDisplayParams }): ReactElement {
   if ('text' in params)
     return <CardDisplay key={params.text} draftId={`text:${params.text}`} text={params.text} />;
   const { cardId } = params;

@@ -23,11 +23,12 @@ import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
 import { useCommunicationCardStore } from '../../hooks/useStores';
 import { translate } from '../../i18n/translate';
 
-/** `isFromCrisis` adds the suicide card, which no other entry lists. */
+/** `isFromCrisis` lists the suicide card and the user's similar cards, which no other entry does. */
 type CardsParams = { isFromCrisis?: boolean } | undefined;
 
 /** The built-in cards do not wait for storage, and all of them open after a failed read. */
 export function CardsScreen({ route }: StaticScreenProps<CardsParams>): ReactElement {
+  const isFromCrisis = route.params?.isFromCrisis ?? false;
   const navigation = useNavigation();
   const {
     cards: storedCards,
@@ -44,10 +45,10 @@ export function CardsScreen({ route }: StaticScreenProps<CardsParams>): ReactEle
     <ListScreen
       items={cards.filter(({ id }) => isUnpinned(id))}
       getKey={({ id }) => id}
-      renderItem={(card) => <CommunicationCardRow card={card} />}
+      renderItem={(card) => <CommunicationCardRow card={card} isCrisisTextShown={isFromCrisis} />}
       footer={
         <View className="gap-2">
-          {isLocked && <LockedDataNotice kind="cards" />}
+          {isLocked && loadStatus !== 'failed' && <LockedDataNotice kind="cards" />}
           <LoadGate status={loadStatus} skeletonRowCount={1}>
             <ReadProblemNotice />
             <Button
@@ -69,12 +70,12 @@ export function CardsScreen({ route }: StaticScreenProps<CardsParams>): ReactEle
       <AppText variant="caption" color="textMuted">
         {translate('cards.hint')}
       </AppText>
-      {route.params?.isFromCrisis && <BuiltInCardRow cardId="suicide" />}
+      {isFromCrisis && <BuiltInCardRow cardId="suicide" />}
       {listPinnedCards(cards, pinnedCardIds).map((card) =>
         card.text === undefined ? (
           <BuiltInCardRow key={card.id} cardId={card.id} />
         ) : (
-          <CommunicationCardRow key={card.id} card={card} />
+          <CommunicationCardRow key={card.id} card={card} isCrisisTextShown={isFromCrisis} />
         ),
       )}
       <BuiltInCardGrid cardIds={GRID_CARD_IDS.filter(isUnpinned)} />

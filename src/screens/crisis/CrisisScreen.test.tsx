@@ -217,7 +217,11 @@ describe('the error screen', () => {
         setUp: ({ services }) => (services.keepAwake.keepScreenAwake = throwError),
       },
     ],
-    ['the navigator', { setUp: ({ services }) => (services.reminders.onOpen = throwError) }],
+    ['the tab navigator', { setUp: ({ services }) => (services.reminders.onOpen = throwError) }],
+    [
+      'the root navigator',
+      { setUp: ({ services }) => (services.screenPrivacy.coverAppSwitcher = throwError) },
+    ],
   ])('reaches the crisis line when %s throws', async (_source, setup) => {
     const { services } = await renderApp(setup);
     expect(screen.getByText('Esta tela não abriu.')).toBeOnTheScreen();
@@ -228,10 +232,22 @@ describe('the error screen', () => {
     expect(services.dialer.requests).toEqual([{ kind: 'call', target: '188' }]);
   });
 
+  it.each([
+    [/^Meu plano de segurança/, 'Ideias gerais'],
+    [/^Mostrar um cartão/, 'Não me toque'],
+  ])('opens %s when the tab navigator throws', async (buttonName, expectedText) => {
+    await renderApp({ setUp: ({ services }) => (services.reminders.onOpen = throwError) });
+
+    await pressControl(CRISIS_BUTTON);
+    await pressControl(buttonName);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
   it('offers the favourite person without a navigator', async () => {
     await renderApp({
       setUp(context) {
-        context.services.reminders.onOpen = throwError;
+        context.services.screenPrivacy.coverAppSwitcher = throwError;
         return seedFavoritePerson(context);
       },
     });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { CrisisReason } from '../../components/crisis/CrisisView';
 import { CrisisViewWithContact } from '../../components/crisis/CrisisViewWithContact';
+import { useIsLocked } from '../../hooks/useIsLocked';
 
 type CrisisParams = {
   reason?: CrisisReason;
@@ -12,9 +13,11 @@ type CrisisParams = {
 
 export function CrisisScreen({ route }: StaticScreenProps<CrisisParams>): ReactElement {
   const navigation = useNavigation();
+  // `reason` reveals a questionnaire answer or a typed text, and this route stays open when locked.
+  const isLocked = useIsLocked('private');
   return (
     <CrisisViewWithContact
-      reason={route.params.reason}
+      reason={isLocked ? undefined : route.params.reason}
       onOpenPlan={() => navigation.navigate('SafetyPlan')}
       onBreathe={() => navigation.navigate('Breathing')}
       onClose={navigation.goBack}

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { failReads } from '../../../dev/fakes/simulateFailures';
+import { ABOUT_ME, seedAboutMe } from '../../../dev/seeds/seedConsultation';
 import { SAMPLE_PIN, seedDamagedLock, seedLockReset } from '../../../dev/seeds/seedLock';
 import { seedSafetyPlan } from '../../../dev/seeds/seedSafetyPlan';
 import {
@@ -252,21 +253,112 @@ describe('an open route', () => {
 
     expect(screen.getByLabelText(/Sua foto 1/)).toBeOnTheScreen();
   });
+});
 
-  it('hides an answer that was typed on a card before the lock', async () => {
-    const { services } = await renderLockedApp({ route: { name: 'Cards' } }, FULL_LOCK);
-    await pressControl('Desbloquear');
-    await enterPin(SAMPLE_PIN);
-    await pressControl(/Não me toque/);
-    await pressControl('Escrever');
-    await fillField('Sua resposta', 'Moro na Lapa');
-    await visitBackground(services, MINUTE_MS);
+describe.each([true, false])(
+  'a card answer, with isEmergencyDataOpen %s,',
+  (isEmergencyDataOpen) => {
+    async function typeAnswerBeforeLock() {
+      const { services } = await renderUnlockedApp({}, { isEmergencyDataOpen });
+      await pressControl('Não consigo falar');
+      await pressControl(/Não me toque/);
+      await pressControl('Escrever');
+      await fillField('Sua resposta', 'Moro na Lapa');
+      await pressControl('Mostrar');
+      await visitBackground(services, MINUTE_MS);
+    }
 
-    await pressControl('Escrever');
+    it('leaves the display when the app locks', async () => {
+      await typeAnswerBeforeLock();
 
-    expect(getMountedText()).not.toContain('Lapa');
+      expect(getMountedText()).not.toContain('Lapa');
+    });
+
+    it('is not restored in the field while the app is locked', async () => {
+      await typeAnswerBeforeLock();
+
+      await pressControl('Escrever');
+
+      expect(screen.getByLabelText('Sua resposta')).toHaveDisplayValue('');
+    });
+  },
+);
+
+it('removes an answer from Sobre mim when the app locks', async () => {
+  const { services } = await renderUnlockedApp({ setUp: seedAboutMe(ABOUT_ME) });
+  await pressControl('Não consigo falar');
+  await pressControl(/^Sobre mim/);
+  await pressControl('Escrever');
+  await fillField('Sua resposta', 'Moro na Lapa');
+  await pressControl('Mostrar');
+
+  await visitBackground(services, MINUTE_MS);
+
+  expect(getMountedText()).not.toContain('Lapa');
+});
+
+describe('Crisis', () => {
+  const route = { name: 'Crisis', params: { reason: 'answer' } };
+
+  it('hides why it opened while the app is locked', async () => {
+    await renderLockedApp({ route });
+
+    expect(screen.getByRole('button', { name: 'Ligar para 188' })).toBeOnTheScreen();
+    expect(getMountedText()).not.toContain('questionário');
+  });
+
+  it('does not announce why it opened while the app is locked', async () => {
+    const { services } = await renderLockedApp({ route });
+
+    expect(services.accessibility.announcements.join()).not.toContain('questionário');
   });
 });
+
+describe('the safety plan', () => {
+  const setup = { route: { name: 'SafetyPlan' }, setUp: seedSafetyPlan };
+
+  it('shows the general items while its own items are locked', async () => {
+    await renderLockedApp(setup, FULL_LOCK);
+
+    expect(screen.getByText('Ideias gerais')).toBeOnTheScreen();
+    expect(screen.getByText('Seu plano e seus contatos só aparecem com o PIN.')).toBeOnTheScreen();
+  });
+
+  it('shows its own items after the PIN', async () => {
+    await renderLockedApp(setup, FULL_LOCK);
+
+    await pressControl('Desbloquear');
+    await enterPin(SAMPLE_PIN);
+
+    expect(screen.getByText(/Perco a fala/)).toBeOnTheScreen();
+  });
+
+  it('shows the general items when every read fails', async () => {
+    await renderApp({ ...setup, setUp: failReads(/./) });
+
+    expect(screen.getByText('Ideias gerais')).toBeOnTheScreen();
+  });
+
+  it('opens from SOS without the PIN when it is empty', async () => {
+    await renderLockedApp({ tab: 'Sos' });
+    await advanceTime(10_000);
+    await pressControl('Ver outras opções');
+
+    await pressControl(/Meu plano de segurança/);
+
+    expect(screen.getByText('Ideias gerais')).toBeOnTheScreen();
+  });
+});
+
+it.each(['SafetyPlan', 'Cards', 'CuteAnimals'])(
+  '%s offers one retry and names no PIN when every read fails',
+  async (name) => {
+    await renderApp({ route: { name }, setUp: failReads(/./) });
+
+    expect(screen.getByRole('button', { name: 'Tentar de novo' })).toBeOnTheScreen();
+    expect(screen.queryByText(/com o PIN/)).toBeNull();
+  },
+);
 
 it('removes the PIN with delete all', async () => {
   const { repositories } = await renderUnlockedApp({ route: { name: 'DeleteAll' } });

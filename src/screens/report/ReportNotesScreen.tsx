@@ -14,8 +14,8 @@ import { listChosenNotes, type NoteEntry } from '../../domain/report/report';
 import { useReportStore } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';
 import { formatTimestamp } from '../../i18n/formatDayHeading';
-import { getListableText } from '../../i18n/formatDiary';
 import { translate } from '../../i18n/translate';
+import { getListableText } from '../../i18n/formatListedText';
 
 /** Chooses the notes of the report one by one. There is deliberately no control to choose all. */
 export function ReportNotesScreen(): ReactElement {

@@ -19,6 +19,7 @@ import { usePlanWithContacts } from '../../hooks/usePlanWithContacts';
 import { getPartCaption, getPartTitle } from '../../i18n/formatSafetyPlan';
 import { translate } from '../../i18n/translate';
 import type { PlanPartId } from '../../schemas/safetyPlan';
+import { LockedDataNotice } from '../../components/lock/LockedDataNotice';
 
 function getNextLabel(nextPartId: PlanPartId | undefined): string {
   if (!nextPartId) return translate('safetyPlan.use.showAllShort');
@@ -26,12 +27,12 @@ function getNextLabel(nextPartId: PlanPartId | undefined): string {
 }
 
 /**
- * Displays the plan without waiting for storage. Until the read succeeds, it shows the general
- * items.
+ * Displays the plan without waiting for storage. Until the read succeeds, and while the plan is
+ * locked, it shows the general items.
  */
 export function SafetyPlanScreen(): ReactElement {
   const navigation = useNavigation();
-  const { loadStatus, ...content } = usePlanWithContacts();
+  const { loadStatus, isLocked, ...content } = usePlanWithContacts();
   const [selectedPartId, setSelectedPartId] = useState<PlanPartId>('warningSigns');
   const [isWholePlanShown, setIsWholePlanShown] = useState(false);
   const partIds = listShownParts(content.plan);
@@ -41,12 +42,12 @@ export function SafetyPlanScreen(): ReactElement {
   const nextPartId = partIds[partIndex + 1];
   useAnnouncement(isWholePlanShown ? null : `${getPartCaption(partId)}. ${getPartTitle(partId)}`);
 
-  const readNotice =
-    loadStatus === 'failed' ? (
-      <ReadFailureNotice />
-    ) : (
-      isPlanEmpty(content.plan) && <ReadProblemNotice />
-    );
+  function renderReadNotice(): ReactElement | null {
+    if (isLocked) return <LockedDataNotice kind="plan" />;
+    if (loadStatus === 'failed') return <ReadFailureNotice />;
+    return isPlanEmpty(content.plan) ? <ReadProblemNotice /> : null;
+  }
+
   const links = (
     <ActionRow>
       <TextLink
@@ -66,7 +67,7 @@ export function SafetyPlanScreen(): ReactElement {
     return (
       <Screen key="wholePlan">
         {links}
-        {readNotice}
+        {renderReadNotice()}
         {partIds.map((id) => (
           <Fragment key={id}>
             <PartHeading partId={id} />
@@ -91,7 +92,7 @@ export function SafetyPlanScreen(): ReactElement {
     >
       <StepPicker partId={partId} onChange={setSelectedPartId} />
       <PartHeading partId={partId} description={translate(`safetyPlan.parts.${partId}.guidance`)} />
-      {readNotice}
+      {renderReadNotice()}
       <PlanPartContent partId={partId} content={content} />
       {links}
     </Screen>

@@ -35,7 +35,12 @@ interface CardDisplayProps {
 }
 
 /** Displays `text` full screen with the answer buttons. Back returns from an answer to `text`. */
-export function CardDisplay({
+export function CardDisplay(props: CardDisplayProps): ReactElement {
+  // The key discards a displayed answer when the app locks.
+  return <AnswerableCard key={String(useIsLocked('private'))} {...props} />;
+}
+
+function AnswerableCard({
   text,
   draftId,
   spokenText = text,

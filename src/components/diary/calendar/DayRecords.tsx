@@ -10,7 +10,6 @@ import { findMissionText } from '../../../domain/mission/mission';
 import { useAppearance } from '../../../hooks/useAppearance';
 import { useToday } from '../../../hooks/useToday';
 import { formatDayHeading } from '../../../i18n/formatDayHeading';
-import { getListableText } from '../../../i18n/formatDiary';
 import { translate } from '../../../i18n/translate';
 import type { DailyMission } from '../../../schemas/dailyMission';
 import type { LocalDate } from '../../../schemas/datedRecord';
@@ -23,6 +22,7 @@ import { IconTile } from '../../ui/IconTile';
 import { ScrollTarget } from '../../ui/ScrollTarget';
 import { TextLink } from '../../ui/TextLink';
 import { MoodEntryRow } from '../entry/MoodEntryRow';
+import { getListableText } from '../../../i18n/formatListedText';
 
 function DoneMissionRow({ mission }: { mission: DailyMission }): ReactElement {
   const { isLargeText } = useAppearance();

@@ -7,7 +7,7 @@ import { useAppearance } from '../../../hooks/useAppearance';
 import { useDiaryTagStore } from '../../../hooks/useStores';
 import { useToday } from '../../../hooks/useToday';
 import { formatTimestamp } from '../../../i18n/formatDayHeading';
-import { formatEntryTags, getListableText } from '../../../i18n/formatDiary';
+import { formatEntryTags } from '../../../i18n/formatDiary';
 import { describeAnswers } from '../../../i18n/formatScale';
 import { translate } from '../../../i18n/translate';
 import type { MoodEntry } from '../../../schemas/moodEntry';
@@ -15,6 +15,7 @@ import { AppText } from '../../ui/AppText';
 import { TouchableCard } from '../../ui/Card';
 import { joinLabels } from '../../ui/joinLabels';
 import { EntryMark } from './EntryMark';
+import { getListableText } from '../../../i18n/formatListedText';
 
 /** Only an excerpt with very long words exceeds this line count. */
 const EXCERPT_MAX_LINE_COUNT = 12;
