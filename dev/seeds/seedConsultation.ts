@@ -36,7 +36,7 @@ export function createNoteEntry(daysAgo: number, note: string): NoteEntry {
   return { ...createMoodEntry(daysAgo, 3, 2), id: `note-${daysAgo}`, note };
 }
 
-export const NOTES = [
+const NOTES = [
   createNoteEntry(2, 'A reunião mudou de sala sem aviso.\nFiquei sem fala por meia hora.'),
   createNoteEntry(5, 'Dormi bem depois de caminhar à noite.'),
 ];

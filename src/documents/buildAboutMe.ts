@@ -5,7 +5,7 @@ import type { LocalDate } from '../schemas/datedRecord';
 import type { Block, DocumentModel, DocumentPage, ProfileRow } from './documentModel';
 
 /** The allergies and the medication precede the statements, because a nurse needs them first. */
-export function buildProfileBlock({ lead, fields, topics }: AboutMeContent): Block {
+function buildProfileBlock({ lead, fields, topics }: AboutMeContent): Block {
   const rows = [
     ...fields.map(({ name, label, value }): ProfileRow => {
       return { label, items: [value], style: name === 'allergies' ? 'critical' : 'plain' };

@@ -32,7 +32,10 @@ function useFocusSource(): FocusSource {
   );
 }
 
-/** The caller renders again in the task of the navigation, so a screen uses `useEffectOnFocus`. */
+/**
+ * Renders the caller on each change of focus. A screen should use `useEffectOnFocus`, which does
+ * not.
+ */
 export function useIsScreenFocused(): boolean {
   const { subscribeToFocus, isFocused } = useFocusSource();
   return useSyncExternalStore(subscribeToFocus, isFocused);

@@ -4,8 +4,8 @@ import { keepIfEqual } from '../domain/common/keepIfEqual';
 import { type LoadStatus, useLoadOnFocus } from './useLoadOnFocus';
 
 /**
- * `useLoadOnFocus` for a value that only this screen uses. `value` is the result of the latest read
- * that has resolved, so it stays during a reload. It is null unless `loadStatus` is `ready`.
+ * Runs `readValue` through `useLoadOnFocus` and holds its latest result, which stays during a
+ * reload. `value` is null unless `loadStatus` is `ready`.
  */
 export function useQuery<Value>(readValue: () => Promise<Value>): {
   value: Value | null;

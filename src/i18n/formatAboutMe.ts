@@ -19,7 +19,7 @@ export function listSuggestedStatements(topic: AboutMeTopic): string[] {
   return Object.values(strings.topics[topic].statements);
 }
 
-/** Turns a list with one item a line into running text, whose height its length limits. */
+/** Joins lines into one paragraph, so that the length limit also bounds the printed height. */
 function joinLines(text: string): string {
   return text.replace(/([.,;:])\n+/g, '$1 ').replace(/\n+/g, '; ');
 }

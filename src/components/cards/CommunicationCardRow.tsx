@@ -13,7 +13,7 @@ import { getListedCardText } from '../../i18n/formatListedText';
 
 interface CommunicationCardRowProps {
   card: CommunicationCard;
-  /** Shows a statement of crisis, which the row otherwise conceals. */
+  /** When true, a card whose text is a crisis `statement` is shown instead of concealed. */
   isCrisisTextShown: boolean;
 }
 

@@ -12,7 +12,7 @@ export interface ValueSectionOptions<Value> {
    * that differ. With null there is no choice, and `mergeRule` prefers the phone's value.
    */
   describeValue: ((value: Value) => string) | null;
-  /** Returns whether `value` holds nothing, so that it counts as unset on either side. */
+  /** Returns whether `value` is empty, so that it counts as unset in storage and in the file. */
   isEmpty?(value: Value): boolean;
   /** Returns whether `stored` is a default that the user did not choose, so `incoming` is new. */
   isPlaceholder?(stored: Value, incoming: Value): boolean;
@@ -81,7 +81,7 @@ export function createValueSection<Value>(
     }
 
     const results = { phone: mergeValues(stored, incoming), file: mergeValues(incoming, stored) };
-    // A merge can spell out default fields, which is not a change.
+    // A merge can add fields with their default values, which does not count as a change.
     const isChange = (value: Value): boolean => !isEqual(value, mergeValues(stored, stored));
     const applyPlan: SectionPlan['applyPlan'] = async (source) => {
       if (!isEqual(results[source], stored)) await writeValue(results[source]);
