@@ -145,6 +145,12 @@ for (const [name, aboutMe] of Object.entries({
   });
 }
 
+async function saveCheckIn(page) {
+  await page.getByRole('radio', { name: 'Humor: bom' }).click();
+  await page.getByRole('radio', { name: 'Energia: baixa' }).click();
+  await expect(page.getByText(/^Salvo às/)).toBeVisible();
+}
+
 test('an offline check-in reaches the report, where markup in the nickname is text', async ({
   page,
   previewUrl,
@@ -154,9 +160,7 @@ test('an offline check-in reaches the report, where markup in the nickname is te
     (route) => route.abort(),
   );
   await completeFirstRun(page, previewUrl, '<b>Ana</b> & cia');
-  await page.getByRole('radio', { name: 'Humor: bom' }).click();
-  await page.getByRole('radio', { name: 'Energia: baixa' }).click();
-  await expect(page.getByText(/^Salvo às/)).toBeVisible();
+  await saveCheckIn(page);
   await page.getByRole('tab', { name: 'Diário' }).click();
   await page.getByRole('button', { name: 'Consulta' }).click();
   await page.getByRole('switch', { name: 'Seu apelido' }).click();

@@ -32,7 +32,7 @@ describe('the production export', () => {
   before(() => execFileSync('npm', ['run', 'build']));
 
   for (const platform of ['android', 'ios']) {
-    it(`holds the app and nothing from dev/ or test/ on ${platform}`, () => {
+    it(`contains the app and nothing from dev/ or test/ on ${platform}`, () => {
       const modules = listModules(platform);
 
       assert.ok(modules.includes('/src/App.tsx'));
@@ -42,7 +42,7 @@ describe('the production export', () => {
       );
     });
 
-    it(`holds no Firestore client on ${platform}`, () => {
+    it(`contains no Firestore client on ${platform}`, () => {
       assert.deepEqual(
         listModules(platform).filter((modulePath) => modulePath.includes('firestore')),
         [],

@@ -24,7 +24,7 @@ describe('createProfile', () => {
     expect(await findPathsMentioning(ana.id)).toHaveLength(2);
   });
 
-  it('skips a generated code that another user holds', async () => {
+  it('skips a generated code that another user has', async () => {
     const ana = await createUser();
     const context = createContext('collision', NOW_MS, 'address');
     const generateCode = jest.fn(() => 'ZZZZZZ').mockReturnValueOnce(ana.inviteCode);

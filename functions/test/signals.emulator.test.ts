@@ -23,7 +23,7 @@ describe.each([
   [-1, 'rate_limited'],
   [0, 'ok'],
 ])('at window end + %d ms', (offsetMs, expected) => {
-  it(`answers a second paw with ${expected}`, async () => {
+  it(`responds to a second paw with ${expected}`, async () => {
     const { ana, bia } = await createFriendPair();
     const request = { friendId: bia.id };
     await ana.callFunction('sendPaw', request);
@@ -32,7 +32,7 @@ describe.each([
     expect(await getOutcome(ana.callFunction('sendPaw', request, nowMs))).toBe(expected);
   });
 
-  it(`answers an eleventh preset with ${expected}`, async () => {
+  it(`responds to an eleventh preset with ${expected}`, async () => {
     const { ana, bia } = await createFriendPair();
     const request = { friendId: bia.id, presetId: 1 };
     for (let index = 0; index < 10; index += 1) await ana.callFunction('sendPreset', request);
@@ -64,7 +64,7 @@ describe.each(['sender', 'recipient'])(
     it.each([
       [PAW_RATE_LIMIT.windowMs - 1, 'rate_limited'],
       [PAW_RATE_LIMIT.windowMs, 'ok'],
-    ])('answers a second paw after %d ms with %s', async (delayMs, expected) => {
+    ])('responds to a second paw after %d ms with %s', async (delayMs, expected) => {
       const { ana, bia } = await createFriendPair();
       const request = { friendId: bia.id };
       await ana.callFunction('sendPaw', request);

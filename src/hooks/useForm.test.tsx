@@ -35,7 +35,7 @@ describe.each([
     expect(screen.queryByText(UNSAVED_NOTICE)).toBeNull();
   });
 
-  it('survives Back and is reported as unsaved', async () => {
+  it('is retained after Back and is reported as unsaved', async () => {
     await reopenDraft();
 
     expect(screen.getByLabelText(fieldLabel)).toHaveDisplayValue('Luna');

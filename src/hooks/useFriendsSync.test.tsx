@@ -155,7 +155,7 @@ describe('the notices switch', () => {
     expect(services.friendsApi.state.profile.pushEnabled).toBe(false);
   });
 
-  it('stays on and says so when the write fails', async () => {
+  it('stays on and shows a notice when the write fails', async () => {
     const { services } = await renderApp({ route: { name: 'Settings' } });
     services.storage.isFull = true;
 

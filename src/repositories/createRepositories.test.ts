@@ -162,7 +162,7 @@ describe('one invalid record', () => {
     expect(problems).toEqual(['damaged']);
   });
 
-  it('survives a save and a removal', async () => {
+  it('is retained after a save and a removal', async () => {
     const { storage, moodEntries } = setUpRepositories(values);
 
     await moodEntries.saveRecord(createEntry('b'));
@@ -181,7 +181,7 @@ describe('one invalid setting', () => {
     expect(await setUpRepositories(values).settings.readFields()).toEqual({ nickname: 'Ana' });
   });
 
-  it('survives a change of another setting', async () => {
+  it('is retained after a change of another setting', async () => {
     const { storage, settings } = setUpRepositories(values);
 
     await settings.writeFields({ nickname: 'Bia' });

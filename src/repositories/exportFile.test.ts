@@ -137,7 +137,7 @@ describe('writing a file', () => {
     });
   });
 
-  it('holds everything but the keys that cannot be read', async () => {
+  it('contains everything but the keys that cannot be read', async () => {
     const history = generateHistory(40);
 
     expect(await exportWithValues({}, /moodEntries:2026-12|favoritePerson/)).toMatchObject({
@@ -150,7 +150,7 @@ describe('writing a file', () => {
     });
   });
 
-  it('holds the other sections when the move journal cannot be read', async () => {
+  it('contains the other sections when the move journal cannot be read', async () => {
     expect(await exportWithValues({}, /pendingMove/)).toMatchObject({
       problem: 'read_failed',
       data: { screeners: generateHistory(40).screeners },

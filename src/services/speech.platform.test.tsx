@@ -66,7 +66,7 @@ it('speaks nothing before a tap', async () => {
   expect(utterances).toEqual([]);
 });
 
-it('speaks with the offline Brazilian voice, whatever the silent switch says', async () => {
+it('speaks with the offline Brazilian voice, whatever the silent switch is set to', async () => {
   await renderComfort();
 
   await pressControl(SPEAK);
@@ -85,7 +85,7 @@ it('speaks at the chosen rate', async () => {
   expect(utterances).toMatchObject([{ rate: 0.75 }]);
 });
 
-it('says so, and speaks nothing, when the only Portuguese voice needs the network', async () => {
+it('shows a notice, and speaks nothing, when the only Portuguese voice needs the network', async () => {
   Speech.getAvailableVoicesAsync.mockResolvedValue([ENGLISH_VOICE, NETWORK_VOICE]);
   await renderComfort();
 

@@ -115,7 +115,7 @@ describe.each(FAILURE_MODES)('with a %s at each storage call', (mode) => {
       ),
     ));
 
-  it('a removal holds or is reported', () =>
+  it('a removal persists or is reported', () =>
     forEachHistory((storage, { screeners: [screener] }) =>
       expectAtomicWrite(storage, mode, ({ screeners }) => screeners.removeRecord(screener)),
     ));

@@ -105,7 +105,7 @@ describe('buildReport', () => {
     expect(html).not.toContain('<b>');
   });
 
-  it('says that an included part has no data', () => {
+  it('states that an included part has no data', () => {
     const html = buildHtml({});
 
     expect(html).toContain('Nenhum registro neste período.');

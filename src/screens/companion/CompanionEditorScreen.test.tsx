@@ -97,7 +97,7 @@ it('refuses a blank name', async () => {
   expect(screen.getByText(/Este campo está vazio/)).toBeOnTheScreen();
 });
 
-it('keeps the stored choice and says so when a write fails', async () => {
+it('keeps the stored choice and shows a notice when a write fails', async () => {
   const { services } = await renderApp({ route });
   services.storage.isFull = true;
 

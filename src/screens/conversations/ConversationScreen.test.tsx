@@ -63,7 +63,7 @@ describe('page', () => {
     expect(screen.getByText(/não começou.*\(11\) 3333-4444/)).toBeOnTheScreen();
   });
 
-  it('says that a removed conversation is missing', async () => {
+  it('states that a removed conversation is missing', async () => {
     await renderApp({ route });
 
     expect(screen.getByText('Esta conversa não está mais aqui.')).toBeOnTheScreen();

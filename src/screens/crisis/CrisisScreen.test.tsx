@@ -107,7 +107,7 @@ it.each([
   [/^Ligar para 192/, /disque 192\.$/],
   [/^Chat do CVV/, /^O chat não abriu/],
   [/^Ligar para Mari/, /disque \(11\) 91234-5678\.$/],
-])('says what to do when %s does not open', async (buttonName, expectedNotice) => {
+])('states what to do when %s does not open', async (buttonName, expectedNotice) => {
   const { services } = await renderApp({ route, setUp: seedFavoritePerson });
   services.dialer.isFailing = true;
 
@@ -209,7 +209,7 @@ describe('the error screen', () => {
 
   beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => undefined));
 
-  it.each([
+  describe.each([
     [
       'a screen',
       {
@@ -222,14 +222,21 @@ describe('the error screen', () => {
       'the root navigator',
       { setUp: ({ services }) => (services.screenPrivacy.coverAppSwitcher = throwError) },
     ],
-  ])('reaches the crisis line when %s throws', async (_source, setup) => {
-    const { services } = await renderApp(setup);
-    expect(screen.getByText('Esta tela não abriu.')).toBeOnTheScreen();
+  ])('when %s throws', (_source, setup) => {
+    it('is shown', async () => {
+      await renderApp(setup);
 
-    await pressControl(CRISIS_BUTTON);
-    await pressControl('Ligar para 188');
+      expect(screen.getByText('Esta tela não abriu.')).toBeOnTheScreen();
+    });
 
-    expect(services.dialer.requests).toEqual([{ kind: 'call', target: '188' }]);
+    it('reaches the crisis line', async () => {
+      const { services } = await renderApp(setup);
+
+      await pressControl(CRISIS_BUTTON);
+      await pressControl('Ligar para 188');
+
+      expect(services.dialer.requests).toEqual([{ kind: 'call', target: '188' }]);
+    });
   });
 
   it.each([

@@ -65,7 +65,7 @@ describe('editing an entry', () => {
     expect(screen.getByRole('checkbox', { name: 'Sono bom' })).toBeOnTheScreen();
   });
 
-  it('keeps an unsaved edit after Back, and says so', async () => {
+  it('keeps an unsaved edit after Back, and shows a notice', async () => {
     const { readEntries } = await renderEditor();
     await fillField(NOTE_LABEL, 'Ainda escrevendo');
 
@@ -77,7 +77,7 @@ describe('editing an entry', () => {
     expect(await readEntries()).toEqual([storedEntry]);
   });
 
-  it('keeps the form and says so when the write fails', async () => {
+  it('keeps the form and shows a notice when the write fails', async () => {
     const { services } = await renderEditor();
     services.storage.isFull = true;
 
@@ -177,7 +177,7 @@ describe('deleting an entry', () => {
     expect(await readEntries()).toEqual([storedEntry]);
   });
 
-  it('keeps it and says so when the removal fails', async () => {
+  it('keeps it and shows a notice when the removal fails', async () => {
     const { services } = await renderEditor();
     services.storage.failingReadKeys = /moodEntries/;
 

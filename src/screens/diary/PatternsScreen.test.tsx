@@ -49,7 +49,7 @@ describe('Padrões', () => {
     ['tags', [createMoodEntry(0, 3, 3)], /não têm etiquetas/],
     ['days', createTaggedEntries(8), /pelo menos 5 dias com ela e 5 dias sem ela/],
     ['evidence', createMeetingEntries([1, 2, 6, 4, 11, 20]), /podem ser acaso/],
-  ])('says what is missing without enough %s', async (_input, entries, expectedText) => {
+  ])('states what is missing without enough %s', async (_input, entries, expectedText) => {
     await renderPatterns(entries);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();

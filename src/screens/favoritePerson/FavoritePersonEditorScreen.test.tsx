@@ -66,7 +66,7 @@ it('reports both blank fields at once', async () => {
   expect(screen.getByText('Escreva o número de telefone.')).toBeOnTheScreen();
 });
 
-it('keeps the drafts after Back and says that they are unsaved', async () => {
+it('keeps the drafts after Back and states that they are unsaved', async () => {
   await openEditor();
   await fillForm('11 9');
   await pressControl('Escolher foto');

@@ -62,7 +62,7 @@ describe('the favourite person', () => {
     expect(shareText.mock.calls).toEqual([[message]]);
   });
 
-  it('says so when no SMS app opens', async () => {
+  it('shows a notice when no SMS app opens', async () => {
     const { services } = await renderApp({ route, setUp: seedFavoritePerson });
     services.dialer.isFailing = true;
 

@@ -12,7 +12,7 @@ function countSignIns({ friendsApi }) {
   return friendsApi.calls.filter(({ name }) => name === 'signIn').length;
 }
 
-it('says that the app does not replace professional care', async () => {
+it('states that the app does not replace professional care', async () => {
   await renderApp({ isFirstRun: true });
 
   expect(screen.getByText('Este app não substitui atendimento profissional.')).toBeOnTheScreen();

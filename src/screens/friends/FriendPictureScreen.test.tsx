@@ -40,7 +40,7 @@ it('keeps the previous animal and shows an error when the write fails', async ()
   expect(screen.getByText(/Não foi possível salvar/)).toBeOnTheScreen();
 });
 
-it('survives export and restore', async () => {
+it('is retained by export and restore', async () => {
   const { repositories } = await openPicker();
   await pressControl('Tartaruga-marinha', 'radio');
   screen.unmount();

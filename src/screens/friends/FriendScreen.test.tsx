@@ -315,7 +315,7 @@ describe('removal', () => {
     expect(getRequests(services, 'removeFriend')).toEqual([]);
   });
 
-  it('says why it failed', async () => {
+  it('states why it failed', async () => {
     await openFriend({ failuresByName: { removeFriend: 'unreachable' } });
 
     await pressControl('Remover da lista');

@@ -76,7 +76,7 @@ describe('the introduction', () => {
 });
 
 describe('the list', () => {
-  it('gives each of ten friends a distinct label and says that it is full', async () => {
+  it('gives each of ten friends a distinct label and states that it is full', async () => {
     await renderApp({ tab, setUp: seedFriends({ friends: createFullFriendList() }) });
 
     for (const name of [/^Pessoa 7K3Q/, /^Pessoa 7K9Q/, /^Caio \(7K4Q\)/, /^Caio \(7K5Q\)/]) {

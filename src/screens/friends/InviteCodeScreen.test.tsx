@@ -41,7 +41,7 @@ describe('the invitation', () => {
     return services.textSharing.sharedTexts[0];
   }
 
-  it('says what the app is, and the code field accepts it', async () => {
+  it('states what the app is, and the code field accepts it', async () => {
     const message = await shareInvitation('K7M2QX');
 
     expect(message).toMatch(/Ao Lado, um app gratuito.*Digitar um código”\.$/);

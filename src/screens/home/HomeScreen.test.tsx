@@ -33,7 +33,7 @@ describe('when every read is rejected', () => {
     services.storage.failingReadKeys = /./;
   }
 
-  it('says so and does not repeat first run', async () => {
+  it('shows a notice and does not repeat first run', async () => {
     await renderApp({ setUp });
 
     expect(screen.getByText(/não conseguiu ler/)).toBeOnTheScreen();

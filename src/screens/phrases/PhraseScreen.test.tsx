@@ -29,7 +29,7 @@ describe('a phrase', () => {
     expect(screen.getByText('Copiado.')).toBeOnTheScreen();
   });
 
-  it('says that a copy failed', async () => {
+  it('states that a copy failed', async () => {
     const { services } = await openPhrase(PHRASES.quoted);
     services.textSharing.isFailing = true;
 
@@ -91,7 +91,7 @@ describe('removing a phrase', () => {
     expect(await repositories.savedPhrases.readAll()).toEqual([PHRASES.rewritten]);
   });
 
-  it('keeps it and says so when storage fails', async () => {
+  it('keeps it and shows a notice when storage fails', async () => {
     const { services } = await openPhrase(PHRASES.quoted);
     services.storage.failingReadKeys = /savedPhrases/;
 

@@ -80,7 +80,7 @@ describe('saving a response', () => {
     expect(await repositories.savedPhrases.readAll()).toEqual([phrase]);
   });
 
-  it('says that it failed on a full disk', async () => {
+  it('states that it failed on a full disk', async () => {
     const { services } = await renderApp({ route: situationRoute });
     await pressControl(dentist.options[0].text);
     services.storage.isFull = true;
@@ -139,15 +139,24 @@ describe('the list', () => {
     expect(screen.getByText(PHRASES.rewritten.customText)).toBeOnTheScreen();
   });
 
-  it('does not look empty after a failed read, and retries', async () => {
-    const { services } = await renderApp({
+  function renderUnreadablePhrases() {
+    return renderApp({
       route,
       async setUp(context) {
         await seedPhrases(PHRASES.rewritten)(context);
         context.services.storage.failingReadKeys = /savedPhrases/;
       },
     });
+  }
+
+  it('shows no empty state after a failed read', async () => {
+    await renderUnreadablePhrases();
+
     expect(screen.queryByText('Nenhuma frase guardada')).toBeNull();
+  });
+
+  it('shows the phrases when a failed read is retried', async () => {
+    const { services } = await renderUnreadablePhrases();
     services.storage.failingReadKeys = null;
 
     await pressControl('Tentar de novo');

@@ -98,7 +98,7 @@ describe('a situation', () => {
     expect(await repositories.practiceLogs.readAll()).toHaveLength(1);
   });
 
-  it('continues and says that nothing was saved on a full disk', async () => {
+  it('continues and states that nothing was saved on a full disk', async () => {
     const { services } = await renderApp({ route });
     services.storage.isFull = true;
 
@@ -116,7 +116,7 @@ describe('a situation', () => {
     expect(getHeading('Saúde e consultas')).toBeOnTheScreen();
   });
 
-  it('says that the list has ended after its last situation', async () => {
+  it('states that the list has ended after its last situation', async () => {
     await renderApp({ route: createRoute(first, [first.id]) });
 
     await pressControl('Pular');
@@ -244,7 +244,7 @@ describe('reading aloud', () => {
     },
   );
 
-  it('says that the phone has no Portuguese voice', async () => {
+  it('states that the phone has no Portuguese voice', async () => {
     const { services } = await renderApp({ route });
     services.speech.problem = 'noVoice';
 

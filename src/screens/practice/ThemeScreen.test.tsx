@@ -57,7 +57,7 @@ describe('the rows', () => {
     expectOpenSituation(third);
   });
 
-  it('say whether a situation is seen', async () => {
+  it('show whether a situation is seen', async () => {
     await renderApp({ route, setUp: seedSeenSituations([first.id]) });
 
     expect(screen.getByRole('button', { name: `${first.title}. Vista` })).toBeOnTheScreen();

@@ -35,7 +35,7 @@ it('shows a hidden theme again', async () => {
   expect(screen.getByRole('button', { name: /Namoro e afeto/ })).toBeOnTheScreen();
 });
 
-it('says that every theme is hidden', async () => {
+it('states that every theme is hidden', async () => {
   await renderApp({ tab: 'Practice', setUp: hideThemes([...THEME_IDS]) });
 
   expect(screen.getByText('Todos os temas estão ocultos.')).toBeOnTheScreen();

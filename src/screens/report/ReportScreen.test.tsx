@@ -29,9 +29,14 @@ async function shareReport(services) {
 }
 
 describe('the consultation report', () => {
+  it('selects item 9 by default', async () => {
+    await renderApp({ route, setUp });
+
+    expect(screen.getByRole('switch', { name: 'Pergunta 9 do PHQ-9' })).toBeChecked();
+  });
+
   it('shares 30 days with item 9 and without the nickname by default', async () => {
     const { services } = await renderApp({ route, setUp });
-    expect(screen.getByRole('switch', { name: 'Pergunta 9 do PHQ-9' })).toBeChecked();
 
     const html = await shareReport(services);
 
@@ -69,7 +74,7 @@ describe('the consultation report', () => {
     expect(screen.queryByRole('switch', { name: 'Pergunta 9 do PHQ-9' })).toBeNull();
   });
 
-  it('says beforehand that not every result fits', async () => {
+  it('states in advance that not every result fits', async () => {
     await renderApp({
       route,
       setUp: ({ repositories }) => repositories.screeners.mergeRecords(createDailyResults(30)),
@@ -78,7 +83,7 @@ describe('the consultation report', () => {
     expect(screen.getByText(/mais resultados do que cabe/)).toBeOnTheScreen();
   });
 
-  it('cannot be created with no data, and says what to do', async () => {
+  it('cannot be created with no data, and states what to do', async () => {
     await renderApp({ route });
 
     expect(screen.getByRole('button', { name: 'Ver o resumo' })).toBeDisabled();
@@ -107,7 +112,7 @@ describe('the consultation report', () => {
     expect(services.files.cachedFiles).toHaveLength(1);
   });
 
-  it('says that the PDF failed', async () => {
+  it('states that the PDF failed', async () => {
     const { services } = await renderApp({ route: previewRoute, setUp });
     services.files.isFailing = true;
 

@@ -170,19 +170,22 @@ describe('the stored plan', () => {
   it.each([
     ['no plan', null],
     ['an emptied plan', EMPTY_PLAN],
-  ])("survives export and restore, with the person's note, over %s", async (_name, targetPlan) => {
-    const source = createEmptyRepositories();
-    const target = createEmptyRepositories();
-    await seedSafetyPlan({ repositories: source });
-    if (targetPlan) await target.safetyPlan.updateValue(() => targetPlan);
+  ])(
+    "is retained by export and restore, with the person's note, over %s",
+    async (_name, targetPlan) => {
+      const source = createEmptyRepositories();
+      const target = createEmptyRepositories();
+      await seedSafetyPlan({ repositories: source });
+      if (targetPlan) await target.safetyPlan.updateValue(() => targetPlan);
 
-    await exportAndRestore(source, target);
+      await exportAndRestore(source, target);
 
-    expect(await target.safetyPlan.readValue()).toEqual(SAMPLE_PLAN);
-    expect(await target.favoritePerson.readValue()).toEqual(
-      await source.favoritePerson.readValue(),
-    );
-  });
+      expect(await target.safetyPlan.readValue()).toEqual(SAMPLE_PLAN);
+      expect(await target.favoritePerson.readValue()).toEqual(
+        await source.favoritePerson.readValue(),
+      );
+    },
+  );
 
   it('is removed by delete all', async () => {
     const { repositories } = await renderApp({

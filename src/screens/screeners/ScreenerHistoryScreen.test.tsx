@@ -105,7 +105,7 @@ it('deletes a result after confirmation', async () => {
   expect(await repositories.screeners.readAll()).toEqual([unflagged]);
 });
 
-it('keeps a result and says so when its deletion fails', async () => {
+it('keeps a result and shows a notice when its deletion fails', async () => {
   const { services } = await openHistory();
   await pressControl(/^PHQ-9/);
   services.storage.failingReadKeys = /screeners/;

@@ -100,7 +100,7 @@ describe('the introduction', () => {
     expectScene(situationIds[1]);
   });
 
-  it('says that paused answers are only in memory after a failed write', async () => {
+  it('states that paused answers are only in memory after a failed write', async () => {
     const { services } = await renderApp({ route: introductionRoute });
     services.storage.isFull = true;
     await pressControl('Começar');

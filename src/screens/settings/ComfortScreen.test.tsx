@@ -70,7 +70,7 @@ it.each([
   expect(await repositories.settings.readFields()).toEqual(expected);
 });
 
-it('says that breathing vibration needs the vibration switch', async () => {
+it('states that breathing vibration needs the vibration switch', async () => {
   await renderApp({ route });
 
   await pressControl('Vibrar na respiração', 'switch');
@@ -79,7 +79,7 @@ it('says that breathing vibration needs the vibration switch', async () => {
   expect(screen.getByText(/só vibra com a opção Vibração ligada/)).toBeOnTheScreen();
 });
 
-it('leaves a switch unchanged and says so when the write fails', async () => {
+it('leaves a switch unchanged and shows a notice when the write fails', async () => {
   const { services } = await renderApp({ route });
   services.storage.isFull = true;
 

@@ -92,7 +92,7 @@ describe('adding photos', () => {
     expect(screen.getByText('2 fotos foram adicionadas.')).toBeOnTheScreen();
   });
 
-  it('says nothing on cancel', async () => {
+  it('shows no notice on cancel', async () => {
     await renderGallery();
 
     await pressControl(ADD);
@@ -123,7 +123,7 @@ describe('adding photos', () => {
     expect(screen.getByText(/^Não foi possível salvar/)).toBeOnTheScreen();
   });
 
-  it('says when the picker fails', async () => {
+  it('reports when the picker fails', async () => {
     const { services } = await renderGallery();
     services.photoPicker.result = new Error('No picker activity');
 
@@ -132,7 +132,7 @@ describe('adding photos', () => {
     expect(screen.getByText(/^Não foi possível abrir as fotos/)).toBeOnTheScreen();
   });
 
-  it('says that 7 of 55 photos were left out when 48 fit', async () => {
+  it('states that 7 of 55 photos were left out when 48 fit', async () => {
     const { services } = await renderGallery(2);
     services.photoPicker.result = Array.from({ length: 55 }, (_, index) => `file:///${index}.jpg`);
 

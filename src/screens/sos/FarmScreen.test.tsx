@@ -168,7 +168,7 @@ describe('the end of playback', () => {
 });
 
 describe('with the sound switch off', () => {
-  it('says so, and answers a tap in words', async () => {
+  it('shows a notice, and responds to a tap with text', async () => {
     const { services } = await renderFarm({ isSoundEnabled: false });
 
     await pressControl('Vaca');
@@ -187,7 +187,7 @@ describe('with the sound switch off', () => {
     expect(services.audio.playbacks).toEqual([]);
   });
 
-  it('says when the setting could not be saved', async () => {
+  it('reports when the setting could not be saved', async () => {
     const { services } = await renderFarm({ isSoundEnabled: false });
     services.storage.isFull = true;
 

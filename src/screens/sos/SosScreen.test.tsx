@@ -15,7 +15,7 @@ async function openOptions() {
 afterEach(() => jest.restoreAllMocks());
 
 describe('the breathing step', () => {
-  it('says beforehand when it can be skipped', async () => {
+  it('states in advance when it can be skipped', async () => {
     await renderApp({ tab: 'Sos' });
 
     expect(screen.getByText('As outras opções abrem depois de 10 segundos.')).toBeOnTheScreen();
@@ -168,7 +168,7 @@ describe('the options step', () => {
     expect(screen.getByText(/Passo 2 de 2/)).toBeOnTheScreen();
   });
 
-  it('says on the farm tile that sound is off', async () => {
+  it('states on the farm tile that sound is off', async () => {
     await renderApp({
       tab: 'Sos',
       setUp: ({ repositories }) => repositories.settings.writeFields({ isSoundEnabled: false }),

@@ -75,7 +75,7 @@ describe('online', () => {
     expect(screen.queryByText(/Ana|Paçoca/)).toBeNull();
   });
 
-  it('says that the server part is in progress, not that it waits for the network', async () => {
+  it('states that the server part is in progress, not that it waits for the network', async () => {
     const { services } = await renderSeededApp();
     services.friendsApi.deleteAccount = () => new Promise(() => undefined);
 
@@ -93,7 +93,7 @@ describe('online', () => {
       services.friendsApi.state.failure = null;
     });
 
-    it('says that it failed', () => {
+    it('states that it failed', () => {
       expect(screen.getByText(/Não foi possível apagar os dados do servidor/)).toBeOnTheScreen();
     });
 
@@ -119,7 +119,7 @@ describe('offline', () => {
     return app;
   }
 
-  it('deletes the phone at once and says that the server part is pending', async () => {
+  it('deletes local data at once and states that the server part is pending', async () => {
     const { services } = await deleteOffline();
 
     expectEmptyPhone(services, ['aolado:pendingDeletion']);
@@ -184,7 +184,7 @@ describe('the confirmation', () => {
 });
 
 describe('a device failure', () => {
-  it('deletes the phone and the server on a full disk', async () => {
+  it('deletes local data and the server on a full disk', async () => {
     const { services } = await renderSeededApp();
     services.storage.isFull = true;
 
@@ -194,7 +194,7 @@ describe('a device failure', () => {
     expect(services.friendsApi.state.profile).toBeNull();
   });
 
-  it('says so when the pending server part could not be stored', async () => {
+  it('shows a notice when the pending server part could not be stored', async () => {
     const { services } = await renderSeededApp();
     services.storage.isFull = true;
     await setOnline(services, false);

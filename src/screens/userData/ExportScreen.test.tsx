@@ -10,7 +10,7 @@ function renderExport() {
   });
 }
 
-it('says beforehand that the file holds health data, and no photos or friends', async () => {
+it('states in advance that the file contains health data, and no photos or friends', async () => {
   await renderExport();
 
   expect(screen.getByText(/tem dados de saúde/)).toBeOnTheScreen();
@@ -111,7 +111,7 @@ describe('the row in Ajustes', () => {
     await pressControl('Voltar');
   }
 
-  it('says when the last file was made', async () => {
+  it('shows when the last file was made', async () => {
     await exportFromSettings();
 
     expect(screen.getByText('Último arquivo criado em 11 de janeiro de 2027')).toBeOnTheScreen();

@@ -28,7 +28,7 @@ function startAt(instant) {
 }
 
 describe('a check-in', () => {
-  it('saves nothing on the first tap, and says what is missing', async () => {
+  it('saves nothing on the first tap, and states what is missing', async () => {
     const { repositories } = await renderApp();
 
     await selectValues('Energia: baixa');
@@ -326,7 +326,7 @@ describe('after the user leaves Home', () => {
 });
 
 describe('a first tap', () => {
-  it('survives a visit to another screen', async () => {
+  it('is retained after a visit to another screen', async () => {
     await renderApp();
     await selectValues('Humor: muito ruim');
 
