@@ -15,8 +15,8 @@ const MOTION_SETUPS = {
     repositories.settings.writeFields({ isMotionEnabled: false }),
 };
 
-function getOrbScale() {
-  return getAnimatedStyle(screen.getByTestId('breathing-orb')).transform[0].scale;
+function getOrbScale(orb = screen.getByTestId('breathing-orb')) {
+  return getAnimatedStyle(orb).transform[0].scale;
 }
 
 /** Returns the scale of an orb that eases from 0.72 to 1 in 4 s and back in 6 s. */
@@ -28,8 +28,9 @@ function getExpectedScale(elapsedMs) {
 
 /** Asserts that each frame of the next `durationMs` is on the expected curve and near the last. */
 async function expectEvenFrames(startMs, durationMs) {
+  const orb = screen.getByTestId('breathing-orb');
   const scales = [];
-  await advanceFrames(durationMs, () => scales.push(getOrbScale()));
+  await advanceFrames(durationMs, () => scales.push(getOrbScale(orb)));
 
   const errors = scales.map((scale, index) =>
     Math.abs(scale - getExpectedScale(startMs + (index + 1) * FRAME_MS)),
