@@ -24,6 +24,8 @@ export interface Draft<Value> extends DraftStatus {
   updateValue(getNextValue: (value: Value) => Value): void;
   /** Returns the id for the record that the draft creates. It is stable until the discard. */
   getRecordId(): string;
+  /** Discards the draft after `savedValue` is stored, but keeps an edit made during the write. */
+  completeDraft(savedValue: Value): void;
 }
 
 /**
@@ -67,6 +69,11 @@ export function useDraft<Value>(
       setValue(getNextValue(latestEdit ? latestEdit.value : initialValue));
     },
     discardDraft: () => store.setState({ [draftId]: undefined }),
+    completeDraft(savedValue) {
+      const latestEdit = store.getState()[draftId]?.edit;
+      const hasNewerEdit = latestEdit && latestEdit.value !== savedValue;
+      store.setState({ [draftId]: hasNewerEdit ? { edit: latestEdit } : undefined });
+    },
     getRecordId() {
       const recordId = store.getState()[draftId]?.recordId ?? random.createId();
       updateEntry({ recordId });

@@ -102,11 +102,15 @@ export function useForm<Value extends Record<TextName, string>, TextName extends
     return translate(`common.textProblem.${problem}`, { maxLength });
   }
 
-  function discardDraft(): void {
-    draft.discardDraft();
+  function resetSubmission(): void {
     crisis.resetCheck();
     setSubmitCount(0);
     setSubmittedValue(null);
+  }
+
+  function discardDraft(): void {
+    draft.discardDraft();
+    resetSubmission();
   }
 
   const save = useAction(async () => {
@@ -118,7 +122,8 @@ export function useForm<Value extends Record<TextName, string>, TextName extends
       draft.value,
     );
     await onSubmit(cleanedValue, draft.getRecordId());
-    discardDraft();
+    draft.completeDraft(draft.value);
+    resetSubmission();
   });
 
   function submitForm(): void {

@@ -14,6 +14,11 @@ export function formatTime(instant: Date | string): string {
   return formatClockTime(time.getHours(), time.getMinutes());
 }
 
+/** Returns `clockTime` after its preposition: "às 9:41", or "à 1:05" for hours 0 and 1. */
+export function formatAtTime(clockTime: string): string {
+  return `${/^[01]:/.test(clockTime) ? 'à' : 'às'} ${clockTime}`;
+}
+
 /**
  * Returns the local time at which a record was made, such as "9:41", or undefined if it is unknown.
  */

@@ -3,7 +3,7 @@ import { getStoreUrl } from '../constants/storeUrl';
 import { countDaysBetween, getLocalDate } from '../domain/common/dates';
 import { foldText } from '../domain/common/text';
 import type { LocalDate } from '../schemas/datedRecord';
-import { formatDayAndMonth, formatTime } from './formatDate';
+import { formatAtTime, formatDayAndMonth, formatTime } from './formatDate';
 import { formatList } from './formatList';
 import { translate } from './translate';
 
@@ -31,10 +31,7 @@ export function formatFriendNames(namedFriends: Friend[], friends: Friend[]): st
 }
 
 function formatDayAtTime(day: string, instant: Date): string {
-  return translate(instant.getHours() <= 1 ? 'friends.time.atSingular' : 'friends.time.atPlural', {
-    day,
-    time: formatTime(instant),
-  });
+  return `${day} ${formatAtTime(formatTime(instant))}`;
 }
 
 /** Returns a time such as "hoje às 8:12", "ontem à 1:05" or "em 4 de janeiro às 8:12". */

@@ -1,5 +1,5 @@
 import { getLocalDate } from '../domain/common/dates';
-import { formatDayAndMonth, formatTime } from './formatDate';
+import { formatAtTime, formatDayAndMonth, formatTime } from './formatDate';
 import { translate } from './translate';
 
 const MINUTE_MS = 60_000;
@@ -13,7 +13,7 @@ export function roundUpToMinute(timeMs: number): Date {
 export function formatInstant(instant: Date): string {
   return translate('lock.instant', {
     date: formatDayAndMonth(getLocalDate(instant)),
-    time: formatTime(instant),
+    atTime: formatAtTime(formatTime(instant)),
   });
 }
 

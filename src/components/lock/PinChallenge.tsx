@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLockStore } from '../../hooks/useStores';
-import { formatTime } from '../../i18n/formatDate';
+import { formatAtTime, formatTime } from '../../i18n/formatDate';
 import { roundUpToMinute } from '../../i18n/formatLock';
 import { translate } from '../../i18n/translate';
 import { selectRetryTimeMs } from '../../stores/lockStore';
@@ -18,7 +18,7 @@ interface PinChallengeProps {
 
 function RetryDelay({ retryTimeMs }: { retryTimeMs: number }): ReactElement {
   const count = useLockStore(({ lock }) => lock?.failures?.count ?? 0);
-  const body = translate('lock.delayed', { count, time: formatTime(roundUpToMinute(retryTimeMs)) });
+  const body = translate('lock.delayed', { count, atTime: formatAtTime(formatTime(roundUpToMinute(retryTimeMs))) });
   useAnnouncement(body);
   return <EmptyState icon={Clock} title={translate('lock.delayedTitle')} body={body} />;
 }

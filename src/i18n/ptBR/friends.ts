@@ -23,8 +23,6 @@ export const friends = {
     today: 'hoje',
     yesterday: 'ontem',
     otherDay: 'em %{date}',
-    atSingular: '%{day} à %{time}',
-    atPlural: '%{day} às %{time}',
   },
   introduction: {
     title: 'Contato com amigos, sem chat.',

@@ -8,8 +8,8 @@ export const lock = {
   cards: 'Não consigo falar',
   hint: 'SOS e CVV 188 abrem sem PIN.',
   delayedTitle: 'O app está bloqueado',
-  delayed: 'Foram %{count} tentativas com PIN errado. Você pode tentar de novo às %{time}.',
-  instant: '%{date}, às %{time}',
+  delayed: 'Foram %{count} tentativas com PIN errado. Você pode tentar de novo %{atTime}.',
+  instant: '%{date}, %{atTime}',
   pad: {
     digitCount: 'Números digitados: %{count}',
     erase: 'Apagar',

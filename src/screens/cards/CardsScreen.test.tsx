@@ -26,6 +26,22 @@ async function writeCard(text) {
   return app;
 }
 
+it('keeps text that is typed during a slow save as an unsaved draft', async () => {
+  const { services } = await writeCard('Vou descer.');
+  const { setItem } = services.storage;
+  services.storage.setItem = async (key, value) => {
+    await new Promise((resolve) => setTimeout(resolve, 2000));
+    await setItem(key, value);
+  };
+  await pressControl('Salvar');
+
+  await fillField(FIELD, 'Vou descer. Abra a porta.');
+  await advanceTime(2000);
+  await pressControl('Escrever um cartão');
+
+  expect(screen.getByLabelText(FIELD)).toHaveDisplayValue('Vou descer. Abra a porta.');
+});
+
 describe('a built-in card', () => {
   it.each(builtInCards)('shows "$label" in one tap', async ({ label, text }) => {
     await renderApp({ route });

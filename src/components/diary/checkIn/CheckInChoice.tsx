@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { formatRecordTime } from '../../../i18n/formatDate';
+import { formatAtTime, formatRecordTime } from '../../../i18n/formatDate';
 import { translate } from '../../../i18n/translate';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -16,7 +16,7 @@ export function CheckInChoice({ checkIn }: { checkIn: CheckIn }): ReactElement {
   const { state, dispatchAction, createCurrentRecord } = checkIn;
   const entry = state.versions.at(-1);
   const message = translate('diary.checkIn.choice', {
-    time: (entry && formatRecordTime(entry)) ?? '',
+    atTime: formatAtTime((entry && formatRecordTime(entry)) ?? ''),
   });
   useAnnouncement(message);
   return (

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { type CheckInWrite, findStoredEntry } from '../../../domain/diary/checkIn';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useToday } from '../../../hooks/useToday';
-import { formatRecordTime, formatTickDate } from '../../../i18n/formatDate';
+import { formatAtTime, formatRecordTime, formatTickDate } from '../../../i18n/formatDate';
 import { translate } from '../../../i18n/translate';
 import type { LocalDate } from '../../../schemas/datedRecord';
 import { hasScaleAnswer, type MoodEntry } from '../../../schemas/moodEntry';
@@ -24,7 +24,7 @@ function describeWrite({ kind, entry }: CheckInWrite, today: LocalDate): string 
   if (entry.date !== today && (kind === 'saved' || kind === 'corrected')) {
     return translate('diary.checkIn.savedOnDate', { date: formatTickDate(entry.date, 'day') });
   }
-  return translate(`diary.checkIn.${kind}`, { time: formatRecordTime(entry) ?? '' });
+  return translate(`diary.checkIn.${kind}`, { atTime: formatAtTime(formatRecordTime(entry) ?? '') });
 }
 
 /** Shows the unanswered scale or the result of the write, at a constant minimum height. */
