@@ -137,7 +137,7 @@ test.describe('delete all', () => {
   async function deleteWithUnreachableServer(page, userId) {
     await page.route('**/deleteAll', (route) => route.abort());
     await confirmDeletion(page);
-    await expect(page.getByText('Falta apagar os dados do servidor')).toBeVisible();
+    await expect(page.getByText('Não foi possível apagar os dados do servidor')).toBeVisible();
     expect(await findPathsMentioning(userId)).not.toEqual([]);
   }
 

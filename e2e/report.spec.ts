@@ -29,7 +29,7 @@ import { addDays } from '../src/domain/common/dates';
 import { getAboutMeContent } from '../src/i18n/formatAboutMe';
 import { EMPTY_ABOUT_ME } from '../src/schemas/aboutMe';
 import { DEFAULT_REPORT_OPTIONS } from '../src/schemas/report';
-import { completeFirstRun, expect, test } from './fixtures';
+import { completeFirstRun, expect, pressControl, test } from './fixtures';
 import { countPrintedPages, PRINT_SCALES } from './printedPages';
 
 const flaggedResults = [
@@ -161,10 +161,10 @@ test('an offline check-in reaches the report, where markup in the nickname is te
   );
   await completeFirstRun(page, previewUrl, '<b>Ana</b> & cia');
   await saveCheckIn(page);
-  await page.getByRole('tab', { name: 'Diário' }).click();
-  await page.getByRole('button', { name: 'Consulta' }).click();
+  await pressControl(page, 'Diário', 'tab');
+  await pressControl(page, 'Consulta');
   await page.getByRole('switch', { name: 'Seu apelido' }).click();
-  await page.getByRole('button', { name: 'Ver o resumo' }).click();
+  await pressControl(page, 'Ver o resumo');
 
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Criar PDF' }).click();

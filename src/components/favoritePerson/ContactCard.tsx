@@ -33,7 +33,7 @@ export function ContactCard({
         <View className="p-1">
           <Avatar name={name} photoUri={photoUri} size={isLargeText ? 64 : 112} />
         </View>
-        <AppText role="heading" variant="title" className="text-center">
+        <AppText role="heading" variant="title" hasLongWords className="text-center">
           {name}
         </AppText>
         <AppText selectable variant="scene" hasLongWords color="textMuted" className="text-center">

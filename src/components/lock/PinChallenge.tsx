@@ -18,7 +18,10 @@ interface PinChallengeProps {
 
 function RetryDelay({ retryTimeMs }: { retryTimeMs: number }): ReactElement {
   const count = useLockStore(({ lock }) => lock?.failures?.count ?? 0);
-  const body = translate('lock.delayed', { count, atTime: formatAtTime(formatTime(roundUpToMinute(retryTimeMs))) });
+  const body = translate('lock.delayed', {
+    count,
+    atTime: formatAtTime(formatTime(roundUpToMinute(retryTimeMs))),
+  });
   useAnnouncement(body);
   return <EmptyState icon={Clock} title={translate('lock.delayedTitle')} body={body} />;
 }

@@ -68,8 +68,8 @@ export const report = {
     full: 'O limite é de %{maxCount} notas. Desmarque uma para marcar outra.',
     concealed: 'O texto desta nota não aparece em listas. Se você marcar, ele aparece no resumo.',
     emptyTitle: 'Nenhuma nota neste período',
-    emptyBody:
-      'As notas que você escreve no Diário aparecem aqui. Você pode voltar e escolher outro período.',
+    emptyBody: 'As notas que você escreve no Diário aparecem aqui.',
+    changePeriod: 'Escolher outro período',
   },
   preview: {
     title: 'Antes de enviar',

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
 
@@ -7,6 +8,7 @@ import { LoadGate } from '../../components/storage/LoadGate';
 import { ReadProblemNotice } from '../../components/storage/ReadProblemNotice';
 import { StoredCheckboxRow } from '../../components/storage/StoredCheckboxRow';
 import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { REPORT_NOTE_MAX_COUNT } from '../../constants/consultationLimits';
 import { getNoteExcerpt } from '../../domain/diary/noteSearch';
@@ -19,6 +21,7 @@ import { getListableText } from '../../i18n/formatListedText';
 
 /** Chooses the notes of the report one by one. There is deliberately no control to choose all. */
 export function ReportNotesScreen(): ReactElement {
+  const navigation = useNavigation();
   const today = useToday();
   const { report, loadStatus } = useReport();
   const updateOptions = useReportStore((state) => state.updateOptions);
@@ -61,7 +64,13 @@ export function ReportNotesScreen(): ReactElement {
             icon={NotebookPen}
             title={translate('report.notes.emptyTitle')}
             body={translate('report.notes.emptyBody')}
-          />
+          >
+            <Button
+              variant="secondary"
+              label={translate('report.notes.changePeriod')}
+              onPress={navigation.goBack}
+            />
+          </EmptyState>
         )}
       </LoadGate>
     </ListScreen>

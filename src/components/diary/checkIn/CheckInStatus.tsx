@@ -24,7 +24,9 @@ function describeWrite({ kind, entry }: CheckInWrite, today: LocalDate): string 
   if (entry.date !== today && (kind === 'saved' || kind === 'corrected')) {
     return translate('diary.checkIn.savedOnDate', { date: formatTickDate(entry.date, 'day') });
   }
-  return translate(`diary.checkIn.${kind}`, { atTime: formatAtTime(formatRecordTime(entry) ?? '') });
+  return translate(`diary.checkIn.${kind}`, {
+    atTime: formatAtTime(formatRecordTime(entry) ?? ''),
+  });
 }
 
 /** Shows the unanswered scale or the result of the write, at a constant minimum height. */
