@@ -38,7 +38,7 @@ export function FriendsNews(): ReactElement | null {
       className="flex-row items-center gap-2.5 px-3.5 py-3"
     >
       {!isLargeText && <Icon icon={PawPrint} color="accent" size={20} />}
-      <View className="flex-1 gap-0.5">
+      <View className="flex-1 gap-1.5">
         {sentences.map((sentence) => (
           <AppText key={sentence} variant="caption">
             {sentence}

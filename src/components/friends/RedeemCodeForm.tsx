@@ -29,6 +29,7 @@ export function RedeemCodeForm({ friends }: { friends: Friend[] }): ReactElement
   const [invalidText, setInvalidText] = useState<string | null>(null);
   const addedFriend = friends.find(({ id }) => id === attempt?.result?.addedFriendId);
   const code = parseInviteCode(draft.value);
+  const isInvalid = invalidText === draft.value;
 
   async function submitCode(): Promise<void> {
     if (!isOnline) return;
@@ -45,8 +46,8 @@ export function RedeemCodeForm({ friends }: { friends: Friend[] }): ReactElement
       <Card className="gap-3">
         <TextField
           label={translate('friends.redeem.label')}
-          hint={translate('friends.redeem.hint')}
-          error={invalidText === draft.value ? translate('friends.redeem.invalid') : undefined}
+          hint={isInvalid ? undefined : translate('friends.redeem.hint')}
+          error={isInvalid ? translate('friends.redeem.invalid') : undefined}
           value={draft.value}
           onChangeText={draft.setValue}
           onSubmitEditing={submitCode}

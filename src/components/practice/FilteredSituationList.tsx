@@ -26,7 +26,8 @@ export function FilteredSituationList({
     >
       {children}
       <ReadProblemNotice />
-      {isLoading ? <Skeleton /> : <SituationFilterBar {...filtered} />}
+      {isLoading && <Skeleton />}
+      {!isLoading && situations.length > 0 && <SituationFilterBar {...filtered} />}
     </SituationList>
   );
 }

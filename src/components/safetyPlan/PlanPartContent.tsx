@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import Maximize from 'lucide-react-native/icons/maximize';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 
@@ -67,7 +67,7 @@ export function PlanPartContent({ partId, content }: PlanPartContentProps): Reac
       {partId === 'communication' && (
         <Button
           variant="secondary"
-          icon={Maximize2}
+          icon={Maximize}
           label={translate('safetyPlan.use.showOnScreen')}
           onPress={() =>
             navigation.navigate('CardDisplay', { text: items.join('\n'), isOwnCard: true })

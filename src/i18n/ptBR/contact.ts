@@ -1,7 +1,7 @@
 export const contact = {
   call: 'Ligar',
   callLabel: 'Ligar para %{name}',
-  callFailed: 'A ligação não começou. Para ligar, abra o app de telefone e disque %{number}.',
+  callFailed: 'A ligação não começou. Para ligar, abra o app de telefone e disque\n%{number}.',
   write: 'Escrever',
   writeLabel: 'Escrever para %{name}',
   writeToAnyone: 'Escrever para alguém',
@@ -18,8 +18,8 @@ export const contact = {
     smsLabel: 'Enviar por SMS',
     share: 'WhatsApp ou outro app',
     shareOther: 'Outro app ou outra pessoa',
-    whatsAppFailed: 'O WhatsApp não abriu. Use outro app ou escreva para %{number}.',
-    smsFailed: 'O app de SMS não abriu. Use outro app ou escreva para %{number}.',
+    whatsAppFailed: 'O WhatsApp não abriu. Use outro app ou escreva para\n%{number}.',
+    smsFailed: 'O app de SMS não abriu. Use outro app ou escreva para\n%{number}.',
     shareFailed: 'A lista de apps não abriu. A mensagem continua na tela.',
   },
   form: {

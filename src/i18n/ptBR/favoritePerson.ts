@@ -2,7 +2,7 @@ export const favoritePerson = {
   title: 'Pessoa favorita',
   tileAction: 'Ligar ou escrever',
   tileUnset: 'Ninguém ainda',
-  emptyTitle: 'Ninguém foi escolhido.',
+  emptyTitle: 'Nenhuma pessoa escolhida',
   purpose: 'É alguém para quem você pode ligar ou escrever pelo SOS e pelo plano de segurança.',
   choose: 'Escolher uma pessoa',
   edit: 'Mudar os dados',

@@ -11,7 +11,7 @@ export const firstRun = {
   },
   nickname: {
     title: 'Como o app pode chamar você?',
-    body: 'O apelido é opcional, e você pode mudar depois. Se você usar a aba Amigos, seus amigos veem esse apelido.',
+    body: 'Você pode mudar depois. Se usar a aba Amigos, seus amigos veem o apelido.',
     label: 'Apelido (opcional)',
   },
   species: {

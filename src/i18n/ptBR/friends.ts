@@ -44,14 +44,14 @@ export const friends = {
     },
     full: 'Sua lista está completa, com dez amigos. Para adicionar outra pessoa, remova alguém antes.',
     reset:
-      'O servidor não reconhece mais este celular. Por isso, sua lista começa vazia e você tem um código novo. Você pode enviar esse código aos seus amigos. Os outros dados do app não mudaram.',
+      'O servidor não reconhece mais este celular. Por isso, sua lista começa vazia. Você tem um código novo para enviar aos amigos. Os outros dados do app não mudaram.',
     badge: 'Novidade',
   },
   summary: {
     paw: 'Mandou um toque de pata %{time}.',
     preset: 'Mandou uma mensagem %{time}.',
     duo: 'Fez a missão em dupla.',
-    friendship: 'Na sua lista desde %{date}.',
+    friendship: 'Na lista desde %{date}.',
   },
   news: {
     friendship: { one: '%{names} entrou na sua lista.', other: '%{names} entraram na sua lista.' },

@@ -82,7 +82,7 @@ describe('the favourite person', () => {
   it('does not show a failed read as nobody set', async () => {
     await renderApp({ route, setUp: seedUnreadablePerson });
 
-    expect(screen.queryByText('Ninguém foi escolhido.')).toBeNull();
+    expect(screen.queryByText('Nenhuma pessoa escolhida')).toBeNull();
   });
 
   it('appears after the retry of a failed read', async () => {

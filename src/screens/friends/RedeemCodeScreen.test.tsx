@@ -45,7 +45,7 @@ it('still lists ten friends after an eleventh code', async () => {
 
   await pressControl('Voltar');
 
-  expect(screen.getAllByRole('button', { name: /Na sua lista desde/ })).toHaveLength(10);
+  expect(screen.getAllByRole('button', { name: /Na lista desde/ })).toHaveLength(10);
 });
 
 it('refuses a person who has ten friends', async () => {

@@ -55,6 +55,16 @@ it('omits the situations of a hidden theme from a topic', async () => {
   expect(screen.getByText(visible.title)).toBeOnTheScreen();
 });
 
+it('offers no filter in a topic whose situations are all hidden', async () => {
+  await renderApp({
+    route: { name: 'Topic', params: { tag: 'rumination' } },
+    setUp: hideThemes([...THEME_IDS]),
+  });
+
+  expect(screen.getByText(/são de temas ocultos/)).toBeOnTheScreen();
+  expect(screen.queryByText('Não vistas')).toBeNull();
+});
+
 it('omits a hidden theme from the review list and keeps its mark', async () => {
   const [situation] = getSituations('dating');
 

@@ -1,5 +1,5 @@
 import Eraser from 'lucide-react-native/icons/eraser';
-import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import Maximize from 'lucide-react-native/icons/maximize';
 import { type ReactElement, useState } from 'react';
 
 import { WRITTEN_ANSWER_MAX_LENGTH } from '../../../constants/limits';
@@ -42,7 +42,7 @@ export function WritingView({ draft, onShow }: WritingViewProps): ReactElement {
             label={translate('cards.writing.clear')}
             onPress={draft.discardDraft}
           />
-          <Button icon={Maximize2} label={translate('cards.writing.show')} onPress={showText} />
+          <Button icon={Maximize} label={translate('cards.writing.show')} onPress={showText} />
         </ButtonRow>
       }
     >

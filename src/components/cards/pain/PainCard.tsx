@@ -1,4 +1,4 @@
-import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import Maximize from 'lucide-react-native/icons/maximize';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -26,7 +26,7 @@ export function PainCard(): ReactElement {
           {translate('cards.builtIn.pain.text')}
         </AppText>
         <TextLink
-          icon={Maximize2}
+          icon={Maximize}
           label={translate('cards.pain.enlarge')}
           onPress={() => setIsEnlarged(true)}
         />
