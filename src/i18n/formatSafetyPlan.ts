@@ -24,6 +24,10 @@ export function getPartCaption(partId: PlanPartId): string {
     : translate('safetyPlan.optionalCaption');
 }
 
+export function getNextPartLabel(nextPartId: PlanPartId): string {
+  return translate(getStepNumber(nextPartId) ? 'safetyPlan.use.next' : 'safetyPlan.use.nextPart');
+}
+
 /** Returns the items that replace an empty step, or none when the step has content. */
 export function listGeneralItems(content: PlanContent, partId: PlanPartId): readonly string[] {
   return countPartEntries(content, partId) > 0 ? [] : (GENERAL_PLAN_ITEMS[partId] ?? []);

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import IdCard from 'lucide-react-native/icons/id-card';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -40,7 +40,7 @@ export function HomeBanner(): ReactElement {
             onPress={() => navigation.navigate('Cards')}
             className="-mr-3 mt-auto flex-row items-center gap-1.5 rounded-card bg-surface px-3 py-2"
           >
-            {!isLargeText && <Icon icon={MessageSquareText} color="primary" size={16} />}
+            {!isLargeText && <Icon icon={IdCard} color="primary" size={16} />}
             <AppText variant="label" className="shrink">
               {translate('home.cards')}
             </AppText>

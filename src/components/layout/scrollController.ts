@@ -8,7 +8,7 @@ import { CONTINUATION_CUE_HEIGHT } from './ContinuationCue';
 
 const TOP_MARGIN = 8;
 /** Hidden content up to this height is only the bottom padding of the screen. */
-const BOTTOM_PADDING_TOLERANCE = 24;
+const BOTTOM_PADDING_TOLERANCE = 20;
 
 interface ScrollControllerOptions {
   lastTapRef: RefObject<Tap | null>;

@@ -10,11 +10,12 @@ import { THEME_IMAGES, THEME_SKY_COLORS } from './themeImages';
 /** Keeps the subject in view when a wide container crops the top and the bottom. */
 const SUBJECT_POSITION = { left: '50%', top: '82%' } as const;
 const DIMMING_COLOR = '#040E2070';
-const SKY_FADE_STYLE = { height: 20 };
+const SKY_FADE_STYLES = { light: { height: 20 }, dark: { height: 56 } };
 
-function DarkSchemeDimming(): ReactElement | null {
-  if (useAppearance().colorScheme === 'light') return null;
-  return <View style={[StyleSheet.absoluteFill, { backgroundColor: DIMMING_COLOR }]} />;
+/** The dark scheme uses the screen's background, because the header stays visible on scroll. */
+function useSkyColor(themeId: ThemeId): string {
+  const { background } = useColors();
+  return useAppearance().colorScheme === 'dark' ? background : THEME_SKY_COLORS[themeId];
 }
 
 interface ThemeIllustrationProps {
@@ -28,32 +29,22 @@ export const ThemeIllustration = memo(function ThemeIllustration({
   themeId,
   isBelowSky = false,
 }: ThemeIllustrationProps): ReactElement {
-  const skyColor = THEME_SKY_COLORS[themeId];
+  const { colorScheme } = useAppearance();
+  const skyColor = useSkyColor(themeId);
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}>
       <Artwork source={THEME_IMAGES[themeId]} contentPosition={SUBJECT_POSITION} />
-      {isBelowSky && <LinearGradient colors={[skyColor, `${skyColor}00`]} style={SKY_FADE_STYLE} />}
-      <DarkSchemeDimming />
+      {colorScheme === 'dark' && (
+        <View style={[StyleSheet.absoluteFill, { backgroundColor: DIMMING_COLOR }]} />
+      )}
+      {isBelowSky && (
+        <LinearGradient colors={[skyColor, `${skyColor}00`]} style={SKY_FADE_STYLES[colorScheme]} />
+      )}
     </View>
   );
 });
 
-/**
- * Covers its parent with the colour that continues a theme's picture upwards. In the dark scheme it
- * darkens towards the status bar, whose icons are light.
- */
+/** Covers its parent with the colour that continues a theme's picture upwards. */
 export function ThemeSky({ themeId }: { themeId: ThemeId }): ReactElement {
-  const { colorScheme } = useAppearance();
-  const { background } = useColors();
-  return (
-    <View style={[StyleSheet.absoluteFill, { backgroundColor: THEME_SKY_COLORS[themeId] }]}>
-      <DarkSchemeDimming />
-      {colorScheme === 'dark' && (
-        <LinearGradient
-          colors={[`${background}E6`, `${background}00`]}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-    </View>
-  );
+  return <View style={[StyleSheet.absoluteFill, { backgroundColor: useSkyColor(themeId) }]} />;
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import IdCard from 'lucide-react-native/icons/id-card';
 import type { ReactElement } from 'react';
 
 import { translate } from '../../i18n/translate';
@@ -9,7 +9,7 @@ export function CardsRow(): ReactElement {
   const navigation = useNavigation();
   return (
     <ListRow
-      icon={MessageSquareText}
+      icon={IdCard}
       tone="accent"
       title={translate('sos.cards.title')}
       subtitle={translate('sos.cards.subtitle')}

@@ -24,7 +24,7 @@ export const safetyPlan = {
     helpers: {
       title: 'Pessoas a quem posso pedir ajuda',
       prompt: 'Para quem você pode contar que não está bem?',
-      guidance: 'Sem resposta, tente outra pessoa.',
+      guidance: 'Se a pessoa não responder, tente outra.',
     },
     services: {
       title: 'Profissionais e serviços',
@@ -91,7 +91,7 @@ export const safetyPlan = {
     add: 'Adicionar um contato',
     addFavorite: 'Escolher a pessoa favorita',
     favoriteDetail: 'Ela também aparece no SOS',
-    full: 'O plano tem até %{maxCount} contatos: a pessoa favorita e mais %{storedCount}. Remova um para adicionar outro.',
+    full: 'O plano tem até %{maxCount} contatos, somando todos os passos: a pessoa favorita e mais %{storedCount}. Remova um para adicionar outro.',
     duplicate: 'Este número já está no plano, com o nome %{name}.',
     sameAsFavorite: 'Mesmo número da pessoa favorita. No plano, aparece uma vez só.',
     remove: 'Remover do plano',

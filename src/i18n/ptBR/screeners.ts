@@ -14,7 +14,7 @@ export const screeners = {
       'As respostas ficam neste celular. Ninguém lê o que você responde, e ninguém é avisado.',
     crisis: {
       PHQ9: 'Algumas respostas abrem a tela do CVV, a linha de apoio em crise. O app não liga sozinho.',
-      GAD7: 'No PHQ-9, algumas respostas abrem a tela do CVV. Neste questionário, ela só abre se você tocar em CVV 188.',
+      GAD7: 'Nenhuma resposta abre a tela do CVV. Se quiser apoio, toque em CVV 188.',
     },
     start: 'Começar',
     unfinished:

@@ -1,7 +1,7 @@
 export const sos = {
   breathing: {
     instruction: 'Passo 1 de 2. Inspire por 4 segundos e solte o ar por 6 segundos.',
-    skipLocked: 'As outras opções abrem depois de 10 segundos.',
+    skipLocked: 'Há outras opções depois de 10 segundos.',
     skipUnlocked: 'Você pode respirar pelo tempo que quiser.',
     skip: 'Ver outras opções',
   },

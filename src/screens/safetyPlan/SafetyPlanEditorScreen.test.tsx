@@ -45,7 +45,7 @@ it('saves tapped suggestions in their own parts', async () => {
   const { repositories } = await openPart(1);
 
   await pressControl('Adicionar: Perco a fala');
-  await pressControl('Próxima parte');
+  await pressControl('Próximo passo');
   await pressControl('Adicionar: Respirar devagar');
 
   expect(await repositories.safetyPlan.readValue()).toEqual({

@@ -14,7 +14,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePlanWithContacts } from '../../hooks/usePlanWithContacts';
 import { useRouteActions } from '../../hooks/useRouteActions';
 import { useSafetyPlanStore } from '../../hooks/useStores';
-import { getPartTitle } from '../../i18n/formatSafetyPlan';
+import { getNextPartLabel, getPartTitle } from '../../i18n/formatSafetyPlan';
 import { PLAN_SUGGESTIONS } from '../../i18n/ptBR/safetyPlanItems';
 import { translate } from '../../i18n/translate';
 import type { PlanPartId } from '../../schemas/safetyPlan';
@@ -40,7 +40,9 @@ export function SafetyPlanPartScreen({
       footer={
         <PartNavigation
           previousPartId={PLAN_PART_IDS[partIndex - 1]}
-          nextLabel={translate(nextPartId ? 'safetyPlan.use.nextPart' : 'safetyPlan.editor.finish')}
+          nextLabel={
+            nextPartId ? getNextPartLabel(nextPartId) : translate('safetyPlan.editor.finish')
+          }
           onOpenPart={setPartId}
           onNext={() => (nextPartId ? setPartId(nextPartId) : closeScreen())}
         />

@@ -13,18 +13,13 @@ import { ReadFailureNotice } from '../../components/storage/ReadFailureNotice';
 import { ReadProblemNotice } from '../../components/storage/ReadProblemNotice';
 import { ActionRow } from '../../components/ui/ActionRow';
 import { TextLink } from '../../components/ui/TextLink';
-import { getStepNumber, isPlanEmpty, listShownParts } from '../../domain/safetyPlan/safetyPlan';
+import { isPlanEmpty, listShownParts } from '../../domain/safetyPlan/safetyPlan';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePlanWithContacts } from '../../hooks/usePlanWithContacts';
-import { getPartCaption, getPartTitle } from '../../i18n/formatSafetyPlan';
+import { getNextPartLabel, getPartCaption, getPartTitle } from '../../i18n/formatSafetyPlan';
 import { translate } from '../../i18n/translate';
 import type { PlanPartId } from '../../schemas/safetyPlan';
 import { LockedDataNotice } from '../../components/lock/LockedDataNotice';
-
-function getNextLabel(nextPartId: PlanPartId | undefined): string {
-  if (!nextPartId) return translate('safetyPlan.use.showAllShort');
-  return translate(getStepNumber(nextPartId) ? 'safetyPlan.use.next' : 'safetyPlan.use.nextPart');
-}
 
 /**
  * Displays the plan without waiting for storage. Until the read succeeds, and while the plan is
@@ -84,7 +79,9 @@ export function SafetyPlanScreen(): ReactElement {
       footer={
         <PartNavigation
           previousPartId={partIds[partIndex - 1]}
-          nextLabel={getNextLabel(nextPartId)}
+          nextLabel={
+            nextPartId ? getNextPartLabel(nextPartId) : translate('safetyPlan.use.showAllShort')
+          }
           onOpenPart={setSelectedPartId}
           onNext={() => (nextPartId ? setSelectedPartId(nextPartId) : setIsWholePlanShown(true))}
         />

@@ -18,7 +18,7 @@ describe('the breathing step', () => {
   it('states in advance when it can be skipped', async () => {
     await renderApp({ tab: 'Sos' });
 
-    expect(screen.getByText('As outras opções abrem depois de 10 segundos.')).toBeOnTheScreen();
+    expect(screen.getByText('Há outras opções depois de 10 segundos.')).toBeOnTheScreen();
   });
 
   it('cannot be skipped before one cycle', async () => {
