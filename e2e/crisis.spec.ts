@@ -27,6 +27,19 @@ for (const name of ['crisis', 'crisis-with-person', 'crisis-from-text', 'crisis-
   });
 }
 
+for (const name of ['crisis', 'crisis-from-answer', 'crisis-from-text']) {
+  test(`${name} shows 192 without scrolling`, async ({ page, previewUrl }) => {
+    const device = getDevice('common');
+    await emulateDevice(page, device);
+
+    await openScenario(page, previewUrl, { name }, device);
+
+    await expect(page.getByRole('button', { name: /^Ligar para 192/ })).toBeInViewport({
+      ratio: 1,
+    });
+  });
+}
+
 for (const filler of ['Pedir que alguém fique comigo. ', 'PEDIR QUE ALGUÉM FIQUE ', 'W', '🙂']) {
   test(`the largest plan made of "${filler}" prints on one page`, async ({ page }) => {
     const html = buildSafetyPlanHtml(createLargestPlanContent(filler));

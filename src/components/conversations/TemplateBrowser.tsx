@@ -34,7 +34,7 @@ export function TemplateBrowser(): ReactElement {
       </ChipGroup>
       <RowGroup>
         {!isLargeText && (
-          <View className="h-20 w-full overflow-hidden">
+          <View className="h-28 w-full overflow-hidden">
             <ThemeIllustration themeId={AREA_THEMES[selectedArea]} />
           </View>
         )}

@@ -11,8 +11,13 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
+interface CrisisCallButtonProps {
+  /** Omits the icon, so that extra text on the screen does not push the 192 row out of view. */
+  isCompact: boolean;
+}
+
 /** The number is always visible as text, because a missing SIM cannot be detected. */
-export function CrisisCallButton(): ReactElement {
+export function CrisisCallButton({ isCompact }: CrisisCallButtonProps): ReactElement {
   const { isLargeText } = useAppearance();
   const call = useCall(CRISIS_LINE_NUMBER);
   const label = translate('crisis.call', { number: CRISIS_LINE_NUMBER });
@@ -25,7 +30,7 @@ export function CrisisCallButton(): ReactElement {
         onPress={call.startCall}
         className="grow items-center justify-center gap-0.5 rounded-card bg-crisisFill px-3 py-3.5"
       >
-        {!isLargeText && (
+        {!isLargeText && !isCompact && (
           <View className="h-12 w-12 items-center justify-center rounded-full bg-fillOverlay">
             <Icon icon={Phone} color="onFill" size={24} />
           </View>

@@ -77,7 +77,7 @@ export function CrisisView({
         <AppText role="heading" variant="headline">
           {translate('crisis.title')}
         </AppText>
-        <CrisisCallButton />
+        <CrisisCallButton isCompact={reason !== undefined} />
         {explanation && <AppText variant="caption">{explanation}</AppText>}
         <AppText role="heading" variant="strong">
           {translate('crisis.withoutSpeech')}

@@ -10,6 +10,9 @@ const SCENE_WIDTH = 600;
 const SCENE_HEIGHT = 240;
 const SCENE_VIEW_BOX = `0 0 ${SCENE_WIDTH} ${SCENE_HEIGHT}`;
 
+/** The smallest parent height that does not clip the sun or the moon. */
+export const LANDSCAPE_MIN_HEIGHT = 124;
+
 const STARS = [
   [586, 84],
   [548, 44],

@@ -47,11 +47,11 @@ export function ChoiceList<Value extends string | number>({
             className={`flex-row items-center gap-3 ${isCompact ? 'min-h-12' : 'min-h-14'}`}
           >
             <View className="flex-1">
-              <AppText>{choice.label}</AppText>
+              <AppText variant={choice.description ? 'emphasis' : 'body'}>{choice.label}</AppText>
               {!!choice.description && <AppText variant="caption">{choice.description}</AppText>}
             </View>
             <View
-              className={`h-6 w-6 items-center justify-center rounded-full border-2 ${isChecked ? 'border-primary' : 'border-outline'}`}
+              className={`h-6 w-6 items-center justify-center rounded-full border-2 ${choice.description ? 'self-start' : 'self-center'} ${isChecked ? 'border-primary' : 'border-outline'}`}
             >
               {isChecked && <View className="h-3 w-3 rounded-full bg-primary" />}
             </View>

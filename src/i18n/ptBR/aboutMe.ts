@@ -1,7 +1,6 @@
 export const aboutMe = {
   title: 'Sobre mim',
-  introduction:
-    'O que quem atende você precisa saber, em uma página. Preencha só as partes que quiser.',
+  introduction: 'Uma página para quem atende você. Preencha só o que quiser.',
   lead: 'Estas informações ajudam no meu atendimento.',
   autismLead: 'Sou autista. Estas informações ajudam no meu atendimento.',
   autism: {
@@ -14,11 +13,11 @@ export const aboutMe = {
     title: 'Meus dados',
     row: 'Nome, alergias, remédios e contato',
     filled: 'Preenchido: %{fields}',
-    introduction: 'Todos os campos são opcionais. Um campo vazio não aparece no cartão nem no PDF.',
+    introduction: 'Tudo é opcional. Um campo vazio não aparece no cartão nem no PDF.',
   },
   fields: {
     name: { label: 'Nome', hint: 'Como você quer que chamem você.' },
-    allergies: { label: 'Alergias', hint: 'A remédios, alimentos ou materiais.' },
+    allergies: { label: 'Alergias', hint: 'Alergia a remédio, alimento ou material.' },
     medication: { label: 'Remédios', hint: 'Nome, dose e horário de cada um.' },
     contact: { label: 'Contato', hint: 'Nome e telefone de quem pode ser avisado.' },
   },
@@ -105,8 +104,7 @@ export const aboutMe = {
     subtitle: 'Para quem atende você',
     edit: 'Editar Sobre mim',
     emptyTitle: 'Sobre mim está vazio',
-    emptyBody:
-      'Este cartão diz a quem atende você como você se comunica e o que ajuda. Há frases prontas para marcar.',
+    emptyBody: 'Este cartão diz como você se comunica e o que ajuda. Há frases prontas.',
     fill: 'Preencher',
   },
   pdf: {

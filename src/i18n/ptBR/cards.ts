@@ -103,7 +103,7 @@ export const cards = {
   pinned: {
     title: 'Ordem dos cartões',
     open: 'Escolher quais vêm primeiro',
-    hint: 'Marque os cartões que você mais usa. Eles aparecem no começo da lista, na ordem em que você marcar.',
+    hint: 'Os cartões marcados vêm primeiro, na ordem em que você marcar.',
     position: '%{position}º da lista',
     defaultPosition: 'Na posição de sempre',
   },
@@ -118,7 +118,7 @@ export const cards = {
     newTitle: 'Novo cartão',
     editTitle: 'Editar cartão',
     label: 'Texto do cartão',
-    hint: 'Quem lê pode não conhecer você. Diga o que está acontecendo e o que a pessoa pode fazer. Quanto mais curto o texto, maior a letra.',
+    hint: 'Diga o que está acontecendo e o que a pessoa pode fazer. Quanto mais curto o texto, maior a letra.',
     saved: 'Cartão salvo.',
     remove: 'Apagar este cartão',
     removeQuestion: 'Apagar este cartão? Não é possível desfazer.',

@@ -33,7 +33,7 @@ export const diary = {
     question: 'Como você está agora?',
     pastQuestion: 'Como você estava em %{date}?',
     yesterdayQuestion: 'Como você estava ontem?',
-    hint: 'Dois toques salvam. Os detalhes são opcionais.',
+    hint: 'O registro é salvo quando você escolhe o humor e a energia.',
     day: 'Dia do registro',
     saving: 'Salvando',
     saved: 'Salvo %{atTime}',

@@ -10,7 +10,7 @@ export const settings = {
     body: 'O apelido aparece no Início. Se você usa a aba Amigos, seus amigos também veem esse apelido.',
   },
   links: {
-    AboutMe: { title: 'Sobre mim', subtitle: 'O que quem atende você precisa saber' },
+    AboutMe: { title: 'Sobre mim', subtitle: 'Para quem atende você' },
     Cards: { title: 'Não consigo falar agora', subtitle: 'Cartões para mostrar' },
     SafetyPlanEditor: { title: 'Meu plano de segurança', subtitle: 'Para usar em uma crise' },
     Export: { title: 'Exportar dados', subtitle: 'Guardar uma cópia em arquivo' },
