@@ -219,7 +219,7 @@ export const diary = {
     missing: {
       entries: 'Não há registros neste período. Os padrões comparam dias com e sem uma etiqueta.',
       tags: 'Os registros deste período não têm etiquetas. Abra um registro e marque o que aconteceu.',
-      days: 'Para comparar, uma etiqueta precisa de pelo menos %{minDayCount} dias com ela e %{minDayCount} dias sem ela, com humor ou energia.',
+      days: 'Para comparar uma etiqueta, registre humor ou energia em pelo menos %{minDayCount} dias com ela e %{minDayCount} dias sem ela.',
       evidence:
         'As diferenças deste período podem ser acaso. Com mais dias registrados, um padrão pode aparecer ou não.',
     },
