@@ -1,5 +1,5 @@
 import { type InitialState, useNavigationContainerRef } from '@react-navigation/native';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, startTransition, useEffect, useRef, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppearanceProvider } from './components/layout/AppearanceProvider';
@@ -88,14 +88,20 @@ function Session({
   onRestart,
 }: SessionProps): ReactElement {
   const [stores] = useState(() => createStores(services, onRestart, deletionResult));
+  const [isStarted, setIsStarted] = useState(false);
 
   useEffect(() => {
+    // In a transition, React renders the navigator in short tasks instead of a single long one.
     void stores
       .getStore(createSessionStore)
       .getState()
       .startSession()
-      .finally(services.launchScreen.hideSplash);
-  }, [services, stores]);
+      .finally(() => startTransition(() => setIsStarted(true)));
+  }, [stores]);
+
+  useEffect(() => {
+    if (isStarted) services.launchScreen.hideSplash();
+  }, [isStarted, services]);
 
   return (
     <ServicesContext value={stores.services}>
@@ -103,7 +109,11 @@ function Session({
         <LockTimers />
         <AppearanceProvider>
           <ErrorBoundary renderFallback={(retry) => <FatalErrorScreen onRetry={retry} />}>
-            <RootNavigator initialState={initialState} navigationRef={navigationRef} />
+            <RootNavigator
+              isStarted={isStarted}
+              initialState={initialState}
+              navigationRef={navigationRef}
+            />
           </ErrorBoundary>
         </AppearanceProvider>
       </StoresContext>

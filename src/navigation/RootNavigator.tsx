@@ -31,18 +31,24 @@ const FIRST_RUN_SCREENS = renderScreens(firstRunRoutes);
 const STACK_SCREENS = renderScreens(stackRoutes);
 
 export interface RootNavigatorProps {
+  /** False until the start-up reads have settled or timed out. */
+  isStarted: boolean;
   initialState?: InitialState;
   navigationRef: NavigationContainerRefWithCurrent<ReactNavigation.RootParamList>;
 }
 
-export function RootNavigator({ initialState, navigationRef }: RootNavigatorProps): ReactElement {
+export function RootNavigator({
+  isStarted,
+  initialState,
+  navigationRef,
+}: RootNavigatorProps): ReactElement {
   const phase = useSessionStore((state) => state.phase);
   const { colorScheme, isMotionReduced } = useAppearance();
   const { background } = useColors();
   usePendingDeletion();
   useLateFirstRun(navigationRef);
   useAppSwitcherCover(navigationRef);
-  if (phase === 'starting') return <View style={{ flex: 1, backgroundColor: background }} />;
+  if (!isStarted) return <View style={{ flex: 1, backgroundColor: background }} />;
 
   return (
     <NavigationContainer

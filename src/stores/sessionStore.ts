@@ -1,6 +1,7 @@
 import pTimeout from 'p-timeout';
 import { createStore, type StoreApi } from 'zustand';
 
+import { getLocalDate } from '../domain/common/dates';
 import { createErrorLogger, logError } from '../domain/common/logError';
 import { completeCompanion } from '../domain/companion/companion';
 import { changeSpecies, listCustomTraits } from '../domain/companion/companionEditing';
@@ -8,6 +9,7 @@ import type { Species } from '../schemas/companion';
 import { createCompanionStore } from './companionStore';
 import { createDeletionStore, selectIsDeletionPending } from './deletionStore';
 import { createLockStore } from './lockStore';
+import { createMissionStore } from './missionStore';
 import { createSettingsStore } from './settingsStore';
 import type { Stores } from './storeContext';
 
@@ -33,13 +35,16 @@ export function createSessionStore({
 }: Stores): StoreApi<SessionState> {
   const settings = getStore(createSettingsStore);
   const companion = getStore(createCompanionStore);
+  const mission = getStore(createMissionStore);
   const deletion = getStore(createDeletionStore);
 
   async function loadHomeData(): Promise<void> {
+    const today = getLocalDate(services.clock.getNow());
     await Promise.all([
       getStore(createLockStore).getState().loadLock().catch(createErrorLogger('Reading the lock')),
       settings.getState().loadSettings().catch(createErrorLogger('Reading settings')),
       companion.getState().loadCompanion().catch(createErrorLogger('Reading companion')),
+      mission.getState().loadMission(today).catch(createErrorLogger('Reading the mission')),
     ]);
   }
 

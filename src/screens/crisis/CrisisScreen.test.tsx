@@ -251,6 +251,19 @@ describe('the error screen', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('is not covered by the splash screen', async () => {
+    const hideSplash = jest.fn();
+
+    await renderApp({
+      setUp({ services }) {
+        services.screenPrivacy.coverAppSwitcher = throwError;
+        services.launchScreen.hideSplash = hideSplash;
+      },
+    });
+
+    expect(hideSplash).toHaveBeenCalledTimes(1);
+  });
+
   it('offers the favourite person without a navigator', async () => {
     await renderApp({
       setUp(context) {

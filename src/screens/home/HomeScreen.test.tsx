@@ -27,6 +27,15 @@ it('opens after the start-up timeout when getItem never settles', async () => {
   expect(screen.getByRole('tab', { name: 'SOS' })).toBeOnTheScreen();
 });
 
+it('hides the splash screen only after it has mounted', async () => {
+  const tabCounts = [];
+  const hideSplash = () => tabCounts.push(screen.queryAllByRole('tab').length);
+
+  await renderApp({ setUp: ({ services }) => (services.launchScreen.hideSplash = hideSplash) });
+
+  expect(tabCounts).toEqual([5]);
+});
+
 describe('when every read is rejected', () => {
   async function setUp({ services, repositories }) {
     await repositories.settings.writeFields({ nickname: 'Ana' });
