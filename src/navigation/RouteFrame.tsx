@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { ErrorBoundary } from '../components/layout/ErrorBoundary';
@@ -29,7 +29,10 @@ export function RouteFrame({
   children,
 }: RouteFrameProps): ReactElement {
   const navigation = useNavigation();
-  const isLocked = useIsLocked(accessLevel);
+  const isLockedNow = useIsLocked(accessLevel);
+  // Locking renders at once. Unlocking mounts the screen in an interruptible render, during which
+  // the crisis button responds.
+  const isLocked = useDeferredValue(isLockedNow) || isLockedNow;
   // The system redraws the last frame before the app can check the lock timeout, so the screen is
   // made transparent in the background. It stays mounted, to receive the result of a picker.
   const isConcealed = useLockStore(({ backgroundStart }) => backgroundStart !== null);

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { keepIfEqual } from '../domain/common/keepIfEqual';
 import { upsertById } from '../domain/common/upsertById';
 import type { CommunicationCard } from '../schemas/communicationCard';
 import type { StoreContext } from './storeContext';
@@ -35,7 +36,10 @@ export function createCommunicationCardStore({
         repositories.communicationCards.readAll(),
         readPinnedCardIds(),
       ]);
-      set({ cards, pinnedCardIds });
+      set((state) => ({
+        cards: keepIfEqual(state.cards, cards),
+        pinnedCardIds: keepIfEqual(state.pinnedCardIds, pinnedCardIds),
+      }));
     },
     async saveCard(text, id) {
       const savedCard = { id, text, updatedAt: services.clock.getNow().toISOString() };

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { GridCardId } from '../../domain/cards/builtInCards';
+import { GRID_CARD_IDS } from '../../domain/cards/builtInCards';
 import { useAppearance } from '../../hooks/useAppearance';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { translate } from '../../i18n/translate';
@@ -16,7 +16,12 @@ const MAX_COLUMN_COUNT = 3;
 /** The width that the longest word of a label needs at a text scale of 1. */
 const TILE_MIN_WIDTH = 98;
 
-export function BuiltInCardGrid({ cardIds }: { cardIds: readonly GridCardId[] }): ReactElement {
+/** Renders a tile for each built-in card that is not in `pinnedCardIds`. */
+export const BuiltInCardGrid = memo(function BuiltInCardGrid({
+  pinnedCardIds,
+}: {
+  pinnedCardIds: readonly string[];
+}): ReactElement {
   const navigation = useNavigation();
   const { textScale } = useAppearance();
   const rowWidth = useContentWidth() + GAP;
@@ -26,7 +31,7 @@ export function BuiltInCardGrid({ cardIds }: { cardIds: readonly GridCardId[] })
 
   return (
     <View className="flex-row flex-wrap gap-2">
-      {cardIds.map((cardId) => {
+      {GRID_CARD_IDS.filter((cardId) => !pinnedCardIds.includes(cardId)).map((cardId) => {
         const label = translate(`cards.builtIn.${cardId}.label`);
         return (
           <View key={cardId} style={{ width: Math.floor(rowWidth / columnCount - GAP) }}>
@@ -46,4 +51,4 @@ export function BuiltInCardGrid({ cardIds }: { cardIds: readonly GridCardId[] })
       })}
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useAppearance } from '../../hooks/useAppearance';
 import { translate } from '../../i18n/translate';
@@ -17,7 +17,7 @@ interface CommunicationCardRowProps {
   isCrisisTextShown: boolean;
 }
 
-export function CommunicationCardRow({
+export const CommunicationCardRow = memo(function CommunicationCardRow({
   card,
   isCrisisTextShown,
 }: CommunicationCardRowProps): ReactElement {
@@ -48,4 +48,4 @@ export function CommunicationCardRow({
       </Touchable>
     </Card>
   );
-}
+});

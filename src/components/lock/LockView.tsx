@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { useAppearance } from '../../hooks/useAppearance';
@@ -46,7 +46,8 @@ function SupportButtons(): ReactElement {
 
 /** Replaces a locked route. Only the focused route shows it, so there is one keypad at a time. */
 export function LockView(): ReactElement | null {
-  const { status, lock } = useLockStore((state) => state);
+  // The state is deferred, as in `RouteFrame`, so the keypad stays until the screen replaces it.
+  const { status, lock } = useDeferredValue(useLockStore((state) => state));
   const retryReads = useRetryReads();
   const { isLargeText } = useAppearance();
   const isFocused = useIsScreenFocused();

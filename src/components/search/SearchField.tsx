@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useRef } from 'react';
+import { memo, type ReactElement, useCallback, useRef } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { useAppearance, useColors } from '../../hooks/useAppearance';
@@ -15,16 +15,28 @@ interface SearchFieldProps {
   onSubmit(): void;
 }
 
+const ClearButton = memo(function ClearButton({ onPress }: { onPress(): void }): ReactElement {
+  return (
+    <Touchable
+      label={translate('search.clear')}
+      onPress={onPress}
+      className="-ml-3 items-center justify-center"
+    >
+      <Icon icon={X} color="textMuted" />
+    </Touchable>
+  );
+});
+
 export function SearchField({ query, onChange, onSubmit }: SearchFieldProps): ReactElement {
   const inputRef = useRef<TextInput>(null);
   const colors = useColors();
   const { colorScheme, isLargeText } = useAppearance();
   const { fontFamily, fontSize } = useTextStyle('body');
 
-  function clearQuery(): void {
+  const clearQuery = useCallback(() => {
     onChange('');
     inputRef.current?.focus();
-  }
+  }, [onChange]);
 
   return (
     <View className="flex-row items-center gap-3 rounded-button border-[1.5px] border-primary bg-surface pl-[14.5px] pr-1">
@@ -50,15 +62,7 @@ export function SearchField({ query, onChange, onSubmit }: SearchFieldProps): Re
         className="min-h-[53px] min-w-0 flex-1 px-0 py-2 text-text"
         style={{ fontFamily, fontSize }}
       />
-      {query !== '' && (
-        <Touchable
-          label={translate('search.clear')}
-          onPress={clearQuery}
-          className="-ml-3 items-center justify-center"
-        >
-          <Icon icon={X} color="textMuted" />
-        </Touchable>
-      )}
+      {query !== '' && <ClearButton onPress={clearQuery} />}
     </View>
   );
 }

@@ -34,7 +34,7 @@ function getSummary(query: string, count: number): string {
   return translate(isQueryIncomplete(query) ? 'search.incomplete' : 'search.noMatch.title');
 }
 
-/** It is memoized so that a deferred `query` keeps the search out of a keystroke's first render. */
+/** It is memoized so that input with the same cleaned `query` does not search again. */
 export const SearchResults = memo(function SearchResults({
   query,
   searchableConversations,

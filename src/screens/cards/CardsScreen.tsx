@@ -2,7 +2,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Plus from 'lucide-react-native/icons/plus';
 import UserRound from 'lucide-react-native/icons/user-round';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { BuiltInCardGrid } from '../../components/cards/BuiltInCardGrid';
@@ -16,7 +16,6 @@ import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { ListRow } from '../../components/ui/ListRow';
 import { SectionHeading } from '../../components/ui/SectionHeading';
-import { GRID_CARD_IDS } from '../../domain/cards/builtInCards';
 import { listPinnedCards } from '../../domain/cards/pinnedCards';
 import { useIsLocked } from '../../hooks/useIsLocked';
 import { useLoadOnFocus } from '../../hooks/useLoadOnFocus';
@@ -30,20 +29,20 @@ type CardsParams = { isFromCrisis?: boolean } | undefined;
 export function CardsScreen({ route }: StaticScreenProps<CardsParams>): ReactElement {
   const isFromCrisis = route.params?.isFromCrisis ?? false;
   const navigation = useNavigation();
+  // The stored cards render in a later, interruptible task, so the built-in cards show first.
   const {
     cards: storedCards,
     pinnedCardIds,
     loadCards,
-  } = useCommunicationCardStore((state) => state);
+  } = useDeferredValue(useCommunicationCardStore((state) => state));
   const isLocked = useIsLocked('emergency');
   const cards = isLocked ? [] : storedCards;
-  const loadStatus = useLoadOnFocus(loadCards);
+  const loadStatus = useDeferredValue(useLoadOnFocus(loadCards));
   const isEmpty = !isLocked && loadStatus === 'ready' && cards.length === 0;
-  const isUnpinned = (id: string): boolean => !pinnedCardIds.includes(id);
 
   return (
     <ListScreen
-      items={cards.filter(({ id }) => isUnpinned(id))}
+      items={cards.filter(({ id }) => !pinnedCardIds.includes(id))}
       getKey={({ id }) => id}
       renderItem={(card) => <CommunicationCardRow card={card} isCrisisTextShown={isFromCrisis} />}
       footer={
@@ -78,7 +77,7 @@ export function CardsScreen({ route }: StaticScreenProps<CardsParams>): ReactEle
           <CommunicationCardRow key={card.id} card={card} isCrisisTextShown={isFromCrisis} />
         ),
       )}
-      <BuiltInCardGrid cardIds={GRID_CARD_IDS.filter(isUnpinned)} />
+      <BuiltInCardGrid pinnedCardIds={pinnedCardIds} />
       <ListRow
         icon={UserRound}
         tone="accent"
