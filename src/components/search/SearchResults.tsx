@@ -64,8 +64,10 @@ export const SearchResults = memo(function SearchResults({
     );
   }
 
+  // With a key, the section moves when `isTemplateFirst` changes, instead of mounting again.
   const templateSection = (
     <ResultSection
+      key="templates"
       section="templates"
       rows={templates.map((template, index) => (
         <TemplateRow key={index} template={template} />
